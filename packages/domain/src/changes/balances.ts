@@ -1,0 +1,35 @@
+import { formatMoney } from '../money/currency';
+import { jobTotals, type Totals } from '../money/totals';
+import type { AttentionDraft } from './kind';
+import { write, type RowSet } from './rowSet';
+
+/** The tables that a job's balance follows from. */
+export const MONEY_TABLES = ['chargeLines', 'orderLines', 'payments'] as const;
+
+export function totalsOf(rows: Pick<RowSet, 'ofJob'>, jobId: string): Totals {
+  return jobTotals({
+    chargeLines: rows.ofJob('chargeLines', jobId),
+    orderLines: rows.ofJob('orderLines', jobId),
+    payments: rows.ofJob('payments', jobId),
+  });
+}
+
+/**
+ * Ends a run of changes: brings the balance of each job whose money was written up to date, once
+ * however many changes touched it, and reports the jobs that the run left further in credit.
+ */
+export function settleBalances(rows: RowSet, currency: string, now: string): AttentionDraft[] {
+  const written = [...rows.written('chargeLines'), ...rows.written('payments')];
+  const attention: AttentionDraft[] = [];
+  for (const jobId of new Set(written.map(({ row }) => row.jobId))) {
+    const job = rows.get('jobs', jobId);
+    const { balance, paid } = totalsOf(rows, jobId);
+    if (!job || balance === job.outstandingBalance) continue;
+    rows.put(write('jobs', { ...job, outstandingBalance: balance, updatedAt: now }));
+    if (paid > 0 && balance < Math.min(0, job.outstandingBalance)) {
+      const text = `The customer has paid ${formatMoney(-balance, currency)} more than they owe.`;
+      attention.push({ kind: 'overpaid', jobId, text });
+    }
+  }
+  return attention;
+}

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { Refusal } from '../../errors';
+import { chargeLineEntry } from '../../history/entries';
+import { MAX_AMOUNT_MINOR } from '../../limits';
+import { lineAmount, taxedAmount } from '../../money/line';
+import { isLive } from '../../money/totals';
+import { BILL_TO, CATEGORIES, LINE_KINDS } from '../../records/choices';
+import { fields } from '../../records/fields';
+import type { ChargeLine, Job } from '../../records/tables';
+import { MONEY_TABLES } from '../balances';
+import type { EntryProblem } from '../entryProblem';
+import { jobChange, type JobStep } from '../kind';
+import { addVoidable, checkNotVoid, voidReads } from '../voiding';
+
+export const chargeLineTerms = z.object({
+  kind: z.enum(LINE_KINDS),
+  description: fields.label,
+  unitPrice: fields.signedAmount,
+  quantity: fields.quantity.nullish(),
+  taxable: z.boolean(),
+  taxRate: fields.taxRate,
+  taxIncluded: z.boolean(),
+  category: z.enum(CATEGORIES).nullish(),
+  billTo: z.enum(BILL_TO).nullish(),
+});
+export type ChargeLineTerms = z.output<typeof chargeLineTerms>;
+
+const payload = chargeLineTerms.extend({
+  jobId: fields.label,
+  replacesId: fields.label.nullish(),
+  reason: fields.label.nullish(),
+});
+type LineStep = JobStep<z.output<typeof payload>>;
+
+/** Fills in the defaults and the amount. Throws a `Refusal` when the terms do not fit together. */
+export function toChargeLine(
+  terms: ChargeLineTerms,
+  job: Pick<Job, 'id' | 'billTo'>,
+  origin: Pick<ChargeLine, 'id' | 'authorId' | 'createdAt' | 'replacesId'>,
+): ChargeLine {
+  const { kind, description, unitPrice, taxRate, taxIncluded } = terms;
+  const category = terms.category ?? 'other';
+  if (category === 'discount' && (kind !== 'charge' || unitPrice >= 0)) {
+    throw new Refusal('invalid', 'unitPrice: a discount is a charge with a price below zero');
+  }
+  if (category !== 'discount' && unitPrice < 0) {
+    throw new Refusal('invalid', 'unitPrice: only a discount can be below zero');
+  }
+  const quantity = terms.quantity ?? 1;
+  const amount = lineAmount(quantity, unitPrice);
+  if (Math.abs(amount) > MAX_AMOUNT_MINOR) {
+    throw new Refusal('invalid', 'unitPrice: with this quantity the line is too large');
+  }
+  return {
+    ...origin,
+    jobId: job.id,
+    kind,
+    description,
+    quantity,
+    unitPrice,
+    amount,
+    taxable: kind === 'charge' && terms.taxable,
+    taxRate,
+    taxIncluded,
+    category,
+    billTo: terms.billTo ?? job.billTo,
+    voidedAt: null,
+    voidReason: null,
+  };
+}
+
+function lineOf({ payload, job, entityId, actor, at }: LineStep): ChargeLine {
+  const replacesId = payload.replacesId ?? null;
+  return toChargeLine(payload, job, {
+    id: entityId,
+    authorId: actor.id,
+    createdAt: at,
+    replacesId,
+  });
+}
+
+function checkDiscount(step: LineStep): EntryProblem | null {
+  const discount = lineOf(step);
+  if (discount.category !== 'discount') return null;
+  const charges = step.rows
+    .ofJob('chargeLines', step.job.id)
+    .filter((line) => isLive(line) && line.kind === 'charge' && line.billTo === discount.billTo)
+    .filter((line) => line.id !== discount.replacesId)
+    .reduce((sum, line) => sum + taxedAmount(line).gross, 0);
+  return charges + taxedAmount(discount).gross < 0 ? { kind: 'discountTooLarge', charges } : null;
+}
+
+export const addChargeLine = jobChange({
+  entity: 'chargeLine',
+  op: 'create',
+  table: 'chargeLines',
+  payload,
+  reads: ({ replacesId }) => voidReads('chargeLines', replacesId),
+  jobTables: MONEY_TABLES,
+  checkEntry: (step) =>
+    checkNotVoid(step, 'chargeLines', step.payload.replacesId) ?? checkDiscount(step),
+  apply(step) {
+    const reason = step.payload.replacesId ? step.payload.reason : null;
+    return addVoidable(step, 'chargeLines', lineOf(step), step.payload, (line) =>
+      chargeLineEntry(line, step.company.currency, reason),
+    );
+  },
+});

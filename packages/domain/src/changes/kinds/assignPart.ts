@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { Refusal } from '../../errors';
+import { entryIds, historyEntry } from '../../history/entries';
+import { PART_TARGETS } from '../../records/choices';
+import { fields } from '../../records/fields';
+import { jobChange, type JobStep } from '../kind';
+import { write } from '../rowSet';
+
+function checkOrder({ rows, job }: JobStep<unknown>, orderId: string): void {
+  const order = rows.get('orders', orderId);
+  if (!order) throw new Refusal('missing_dependency', 'The order has not reached the store yet.');
+  if (order.jobId !== job.id && order.customerId !== job.customerId) {
+    throw new Refusal('not_found', "This job's customer has no such order.");
+  }
+}
+
+export const assignPart = jobChange({
+  entity: 'partAssignment',
+  op: 'create',
+  table: 'partAssignments',
+  payload: z
+    .object({
+      jobId: fields.label,
+      partId: fields.label,
+      qty: fields.wholeQuantity,
+      target: z.enum(PART_TARGETS),
+      orderId: fields.label.nullish(),
+    })
+    .refine(({ target, orderId }) => (target === 'job') === !orderId, {
+      path: ['orderId'],
+      error: 'is needed when the target is an order, and only then',
+    }),
+  reads: ({ partId, orderId }) => [
+    { table: 'spareParts', id: partId },
+    ...(orderId ? [{ table: 'orders', id: orderId } as const] : []),
+  ],
+  apply(step) {
+    const { entityId: id, job } = step;
+    const { partId, qty, target } = step.payload;
+    const orderId = step.payload.orderId ?? null;
+    const part = step.rows.get('spareParts', partId);
+    if (!part) throw new Refusal('not_found', `There is no spare part ${partId}.`);
+    if (orderId) checkOrder(step, orderId);
+
+    const entry = historyEntry(entryIds.ofRow('partAssignments', id), id, step.occasion, {
+      kind: 'part',
+      detail: { code: part.code, description: part.description, qty, target, orderId },
+    });
+    const assignment = { id, jobId: job.id, partId, qty, target, orderId, createdAt: step.at };
+    const left = part.stockQty - qty;
+    const text = `Stock of ${part.code} ${part.description} is now ${left}.`;
+    return {
+      writes: [write('partAssignments', assignment), write('history', entry)],
+      stockMove: { partId, qty },
+      attention: left < 0 ? [{ kind: 'negative_stock', jobId: job.id, text }] : [],
+    };
+  },
+});

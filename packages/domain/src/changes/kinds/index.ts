@@ -1,0 +1,31 @@
+import { addChargeLine } from './addChargeLine';
+import { addNote } from './addNote';
+import { addOrder } from './addOrder';
+import { addPayment } from './addPayment';
+import { addSignature } from './addSignature';
+import { assignPart } from './assignPart';
+import { addAttachment, setCaption } from './attachments';
+import { setJobSerial, setLineSerials } from './setSerials';
+import { setStatus } from './setStatus';
+import { setPayments, setTracking } from './switches';
+import { voidChargeLine, voidNote, voidPayment } from './voidRow';
+
+/** Every kind of change. The first that matches a change's entity, op and payload handles it. */
+export const kinds = {
+  addNote,
+  addChargeLine,
+  addPayment,
+  voidNote,
+  voidChargeLine,
+  voidPayment,
+  setStatus,
+  setJobSerial,
+  setLineSerials,
+  addOrder,
+  assignPart,
+  addAttachment,
+  setCaption,
+  addSignature,
+  setTracking,
+  setPayments,
+};

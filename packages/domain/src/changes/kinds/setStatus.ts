@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { Refusal } from '../../errors';
+import { JOB_STATUSES } from '../../records/choices';
+import { fields } from '../../records/fields';
+import type { Job } from '../../records/tables';
+import { deliveryGaps } from '../../status/deliveryGaps';
+import { nextStatuses } from '../../status/moves';
+import { statusConflict, statusEntry, withStatus } from '../../status/statusWrites';
+import { jobChange } from '../kind';
+import { write } from '../rowSet';
+
+/** The later time wins. On a tie the office wins, and among phones the later arrival. */
+function beats(at: string, { statusAt, statusBy }: Job): boolean {
+  return statusAt === null || at > statusAt || (at === statusAt && statusBy !== null);
+}
+
+export const setStatus = jobChange({
+  entity: 'job',
+  op: 'update',
+  table: 'jobs',
+  matches: (payload) => 'status' in payload || !('serial' in payload),
+  payload: z.object({
+    from: z.enum(JOB_STATUSES),
+    status: z.enum(JOB_STATUSES),
+    reason: fields.blankableLabel.nullish(),
+    serial: z.null('must be sent in a change of its own').optional(),
+  }),
+  entryTables: ['orderLines', 'signatures'],
+  checkEntry({ job, rows, payload }) {
+    if (payload.from !== job.status) return { kind: 'statusChanged', status: job.status };
+    if (payload.status !== 'delivered') return null;
+    const gaps = deliveryGaps(rows.ofJob('orderLines', job.id), rows.ofJob('signatures', job.id));
+    return gaps && { kind: 'deliveryIncomplete', gaps };
+  },
+  apply({ id, at, now, job, occasion, payload: { from, status: to, reason } }) {
+    if (to === 'cancelled') throw new Refusal('forbidden', 'Only the office can cancel a job.');
+    if (!nextStatuses(job.type, from).includes(to)) {
+      throw new Refusal('invalid', `status: this job cannot go from ${from} to ${to}`);
+    }
+    const move = { id, from, to, reason: reason || null };
+    const won = beats(at, job);
+    const clashes = job.status !== to && !(won && job.status === from);
+    const writes = [
+      ...(won ? [write('jobs', withStatus(job, to, occasion, now))] : []),
+      statusEntry(move, occasion),
+      ...(clashes ? [statusConflict(job, move, occasion, won)] : []),
+    ];
+    return clashes && !won ? { writes, conflict: true, server: job } : { writes };
+  },
+});

@@ -1,0 +1,50 @@
+import { entryIds } from '../history/entries';
+import type { Company, JobTable, Row, TableName } from '../records/tables';
+import { needsOf, targetOf, type CheckedChange } from './change';
+import { RowSet } from './rowSet';
+
+/** One company's stored rows. Each call may name any number of ids. */
+export interface RowSource {
+  byIds<Table extends TableName>(table: Table, ids: string[]): Promise<Row<Table>[]>;
+  byJobs<Table extends JobTable>(table: Table, jobIds: string[]): Promise<Row<Table>[]>;
+}
+
+/** What the rows are for: the store's verdict, a user's save, or a replay over a download. */
+export type Purpose = 'store' | 'entry' | 'replay';
+
+function note<Table>(wanted: Map<Table, Set<string>>, table: Table, id: string): void {
+  wanted.set(table, (wanted.get(table) ?? new Set<string>()).add(id));
+}
+
+/** Reads all that a run of changes declares, in at most two queries a table. */
+export async function loadRows(
+  source: RowSource,
+  company: Company,
+  changes: readonly CheckedChange[],
+  purpose: Purpose,
+): Promise<RowSet> {
+  const byId = new Map<TableName, Set<string>>();
+  const byJob = new Map<JobTable, Set<string>>();
+  for (const change of changes) {
+    const { jobId, kind } = change;
+    for (const { table, id } of [targetOf(change), ...needsOf(change)]) note(byId, table, id);
+    if (jobId === null) continue;
+    note(byId, 'jobs', jobId);
+    if (purpose === 'replay') note(byId, 'history', entryIds.ofChange(change.id));
+    const entryTables = purpose === 'entry' ? kind.entryTables : undefined;
+    for (const table of [...(kind.jobTables ?? []), ...(entryTables ?? [])]) {
+      note(byJob, table, jobId);
+    }
+  }
+  byId.delete('company');
+
+  const rows = new RowSet();
+  rows.hold('company', company);
+  for (const [table, jobIds] of byJob) {
+    for (const row of await source.byJobs(table, [...jobIds])) rows.hold(table, row);
+  }
+  for (const [table, ids] of byId) {
+    for (const row of await source.byIds(table, [...ids])) rows.hold(table, row);
+  }
+  return rows;
+}

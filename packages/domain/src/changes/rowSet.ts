@@ -1,0 +1,59 @@
+import { JOB_TABLES, type JobTable, type Row, type TableName } from '../records/tables';
+
+export type Write = { [Table in TableName]: { table: Table; row: Row<Table> } }[TableName];
+
+export function write<Table extends TableName>(table: Table, row: Row<Table>): Write {
+  return { table, row } as Write;
+}
+
+const isJobTable = (table: TableName): table is JobTable =>
+  (JOB_TABLES as readonly TableName[]).includes(table);
+
+function inner<Key, Value>(maps: Map<Key, Map<string, Value>>, key: Key): Map<string, Value> {
+  let map = maps.get(key);
+  if (!map) maps.set(key, (map = new Map<string, Value>()));
+  return map;
+}
+
+/** The rows that a run of changes reads and writes, in memory, so that storage works in sets. */
+export class RowSet {
+  private readonly byId = new Map<TableName, Map<string, Row>>();
+  private readonly byJob = new Map<string, Map<string, Row>>();
+  /** For each written row, what it was before: null when it is new. */
+  private readonly originals = new Map<TableName, Map<string, Row | null>>();
+
+  get<Table extends TableName>(table: Table, id: string): Row<Table> | undefined {
+    return this.byId.get(table)?.get(id) as Row<Table> | undefined;
+  }
+
+  /** Complete only for tables that a kind of change has declared that it reads by job. */
+  ofJob<Table extends JobTable>(table: Table, jobId: string): Row<Table>[] {
+    return [...(this.byJob.get(`${table} ${jobId}`)?.values() ?? [])] as Row<Table>[];
+  }
+
+  /** Takes in a row as it is stored. */
+  hold<Table extends TableName>(table: Table, row: Row<Table>): void {
+    inner(this.byId, table).set(row.id, row);
+    if (isJobTable(table)) {
+      inner(this.byJob, `${table} ${(row as Row<JobTable>).jobId}`).set(row.id, row);
+    }
+  }
+
+  put({ table, row }: Write): void {
+    const originals = inner(this.originals, table);
+    if (!originals.has(row.id)) originals.set(row.id, this.get(table, row.id) ?? null);
+    this.hold(table, row);
+  }
+
+  writtenTables(): TableName[] {
+    return [...this.originals.keys()];
+  }
+
+  /** Each written row once, as it now stands, in the order of first writing. */
+  written<Table extends TableName>(table: Table): { row: Row<Table>; before: Row<Table> | null }[] {
+    return Array.from(this.originals.get(table) ?? [], ([id, before]) => ({
+      row: this.get(table, id) as Row<Table>,
+      before: before as Row<Table> | null,
+    }));
+  }
+}

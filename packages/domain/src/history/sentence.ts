@@ -1,0 +1,46 @@
+import { formatMoney } from '../money/currency';
+import type { JobStatus } from '../records/choices';
+import type { HistoryFacts, StatusSide, SubjectFacts } from '../records/historyFacts';
+
+export type DerivedFacts = Exclude<HistoryFacts, { kind: 'note' }>;
+
+const words = (status: JobStatus) => status.replace(/[A-Z]/g, (first) => ` ${first.toLowerCase()}`);
+const side = ({ status, userId }: StatusSide) =>
+  `${userId === null ? 'the office' : 'the field'} set ${words(status)}`;
+const aside = (text: string | null) => (text ? ` (${text})` : '');
+
+function subject({ of, description, amount }: SubjectFacts, currency: string): string {
+  return `${of} "${description}"${amount === null ? '' : ` of ${formatMoney(amount, currency)}`}`;
+}
+
+/** An entry's `text`, for the office's systems. The app words entries from their facts instead. */
+export function sentence({ kind, detail }: DerivedFacts, currency: string): string {
+  switch (kind) {
+    case 'status':
+      return `Status changed from ${words(detail.from)} to ${words(detail.to)}${aside(detail.reason)}`;
+    case 'charge':
+    case 'cost': {
+      const line = `${detail.description}, ${formatMoney(detail.amount, currency)}`;
+      const verb = detail.reason === null ? 'added' : `corrected${aside(detail.reason)}`;
+      return `${kind === 'cost' ? 'Cost' : 'Charge'} ${verb}: ${line}`;
+    }
+    case 'payment':
+      return `Payment of ${formatMoney(detail.amount, currency)} by ${detail.method}${aside(detail.reference)}`;
+    case 'part':
+      return `Part ${detail.target === 'job' ? 'used' : 'ordered'}: ${detail.qty} × ${detail.code} ${detail.description}`;
+    case 'photo':
+      return `Photo added${aside(detail.caption)}`;
+    case 'signature':
+      return `Signed by ${detail.signerName}`;
+    case 'serial': {
+      const serials = detail.serials.map(({ from, to }) => to + aside(from && `was ${from}`));
+      return `Serial for ${detail.description}: ${serials.join(', ')}`;
+    }
+    case 'void':
+      return `Voided ${subject(detail, currency)}${aside(detail.reason)}`;
+    case 'conflict':
+      return detail.about === 'status'
+        ? `Conflict: ${side(detail.overruled)}, but ${side(detail.stands)} later, which stands`
+        : `Conflict: the correction to ${subject(detail, currency)} was not applied, because the original was already void`;
+  }
+}

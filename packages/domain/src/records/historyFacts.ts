@@ -1,0 +1,57 @@
+import type { BillTo, JobStatus, PartTarget, PaymentMethod } from './choices';
+
+export interface LineFacts {
+  description: string;
+  quantity: number;
+  /** Gross. */
+  amount: number;
+  billTo: BillTo;
+  /** Why it replaces an earlier line, when it does. */
+  reason: string | null;
+}
+
+/** A voided or corrected row, in brief. */
+export interface SubjectFacts {
+  of: 'note' | 'charge' | 'cost' | 'payment';
+  /** A line's description, a payment's method, or the start of a note. */
+  description: string;
+  amount: number | null;
+}
+
+export interface StatusSide {
+  status: JobStatus;
+  /** Null for the office. */
+  userId: string | null;
+}
+
+export type ConflictFacts =
+  | { about: 'status'; stands: StatusSide; overruled: StatusSide }
+  | ({ about: 'correction' } & SubjectFacts);
+
+export interface SerialFacts {
+  description: string;
+  serials: { unit: number; from: string | null; to: string }[];
+}
+
+export interface PartFacts {
+  code: string;
+  description: string;
+  qty: number;
+  target: PartTarget;
+  orderId: string | null;
+}
+
+/** What screens and prints word a history entry from. */
+export type HistoryFacts =
+  | { kind: 'note'; detail: null }
+  | { kind: 'status'; detail: { from: JobStatus; to: JobStatus; reason: string | null } }
+  | { kind: 'charge' | 'cost'; detail: LineFacts }
+  | { kind: 'payment'; detail: { amount: number; method: PaymentMethod; reference: string | null } }
+  | { kind: 'part'; detail: PartFacts }
+  | { kind: 'photo'; detail: { caption: string | null } }
+  | { kind: 'signature'; detail: { signerName: string } }
+  | { kind: 'serial'; detail: SerialFacts }
+  | { kind: 'void'; detail: SubjectFacts & { reason: string } }
+  | { kind: 'conflict'; detail: ConflictFacts };
+
+export type HistoryKind = HistoryFacts['kind'];

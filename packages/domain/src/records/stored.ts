@@ -1,0 +1,47 @@
+import type { Column } from './column';
+import { TABLE_NAMES, tables, type Row, type TableName } from './tables';
+
+/** What both SQLite and PostgreSQL can bind: booleans are 0 or 1, and JSON is text. */
+export type StoredValue = string | number | null;
+export type StoredRow = Record<string, StoredValue>;
+export type NamedColumn = Column & { name: string };
+
+const columns = Object.fromEntries(
+  TABLE_NAMES.map((table) => [
+    table,
+    Object.entries<Column>(tables[table]).map(([name, column]) => ({ name, ...column })),
+  ]),
+) as Record<TableName, NamedColumn[]>;
+
+export function columnsOf(table: TableName): readonly NamedColumn[] {
+  return columns[table];
+}
+
+export function toStoredValue({ type }: Column, value: unknown): StoredValue {
+  if (value === null) return null;
+  if (type === 'boolean') return value ? 1 : 0;
+  return type === 'json' ? JSON.stringify(value) : (value as StoredValue);
+}
+
+export function fromStoredValue({ type }: Column, value: unknown): unknown {
+  if (value === null) return null;
+  if (type === 'boolean') return value === 1;
+  return type === 'json' ? JSON.parse(value as string) : value;
+}
+
+function convert(table: TableName, row: object, by: (column: Column, value: unknown) => unknown) {
+  const converted: Record<string, unknown> = {};
+  for (const column of columns[table]) {
+    converted[column.name] = by(column, (row as Record<string, unknown>)[column.name]);
+  }
+  return converted;
+}
+
+export function toStoredRow<Table extends TableName>(table: Table, row: Row<Table>): StoredRow {
+  return convert(table, row, toStoredValue) as StoredRow;
+}
+
+/** Keeps only the record's own fields, so a side's private columns never leak. */
+export function fromStoredRow<Table extends TableName>(table: Table, stored: object): Row<Table> {
+  return convert(table, stored, fromStoredValue) as Row<Table>;
+}

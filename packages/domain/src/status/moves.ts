@@ -1,0 +1,32 @@
+import type { JobStatus, JobType } from '../records/choices';
+
+type Moves = Partial<Record<JobStatus, readonly JobStatus[]>>;
+
+const TRAVEL: Moves = { scheduled: ['enRoute'], enRoute: ['onSite'], awaitingParts: ['onSite'] };
+const SERVICE: Moves = { ...TRAVEL, onSite: ['completed', 'awaitingParts', 'failed'] };
+const DELIVERY: Moves = { ...TRAVEL, onSite: ['delivered', 'failed'] };
+
+/** Where the field may take a job next, the usual move first. */
+export function nextStatuses(type: JobType, from: JobStatus): readonly JobStatus[] {
+  return (type === 'delivery' ? DELIVERY : SERVICE)[from] ?? [];
+}
+
+export const FINISHED_STATUSES: readonly JobStatus[] = [
+  'completed',
+  'delivered',
+  'failed',
+  'cancelled',
+];
+
+export function isFinished(status: JobStatus): boolean {
+  return FINISHED_STATUSES.includes(status);
+}
+
+/** The usual moves from here to the job's end, in order; none when it is finished. */
+export function movesToFinish(
+  type: JobType,
+  from: JobStatus,
+): { from: JobStatus; status: JobStatus }[] {
+  const [status] = nextStatuses(type, from);
+  return status ? [{ from, status }, ...movesToFinish(type, status)] : [];
+}

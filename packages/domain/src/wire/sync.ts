@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { DEFAULT_DAYS_AHEAD, MAX_DAYS_AHEAD } from '../limits';
+import { fields } from '../records/fields';
+import { apiError, opaqueToken, rowSchema, serverTime } from './common';
+
+const record = z.record(z.string(), z.unknown());
+
+/** Only a change's id is checked here, so that one malformed change is refused alone. */
+export const changesRequest = z.object({
+  deviceId: fields.label,
+  deviceModel: fields.blankableLabel,
+  mark: opaqueToken.nullish(),
+  changes: z.array(z.looseObject({ id: fields.uuid })),
+});
+
+export const changeResult = z.discriminatedUnion('outcome', [
+  z.object({ id: z.string(), outcome: z.literal('accepted'), server: record.nullish() }),
+  z.object({ id: z.string(), outcome: z.literal('conflict'), server: record }),
+  z.object({ id: z.string(), outcome: z.literal('refused'), error: apiError }),
+]);
+export const changesReply = z.object({
+  serverTime,
+  mark: opaqueToken,
+  results: z.array(changeResult),
+});
+
+export const downloadQuery = z.object({
+  from: z.iso.date('must be a date such as 2027-01-31'),
+  days: z.coerce.number().int().min(0).max(MAX_DAYS_AHEAD).default(DEFAULT_DAYS_AHEAD),
+  cursor: z.string().max(2000).optional(),
+  mark: z.string().max(2000).optional(),
+});
+
+export const downloadReply = z.object({
+  serverTime,
+  mark: opaqueToken,
+  cursor: opaqueToken,
+  more: z.boolean(),
+  progress: z.object({ done: z.number(), total: z.number() }).nullish(),
+  company: rowSchema('company').nullish(),
+  /** For each table with rows to send, one array per field. See `fromColumnTable`. */
+  records: z.record(z.string(), record),
+  removedJobIds: z.array(z.string()).nullish(),
+  /** Those of the removed jobs that went to someone else, rather than out of the date range. */
+  reassignedJobIds: z.array(z.string()).nullish(),
+});
+
+export const uploadReply = z.object({ remoteKey: z.string().min(1), mark: opaqueToken });
+
+export type ChangeResult = z.output<typeof changeResult>;
+export type ChangesReply = z.output<typeof changesReply>;
+export type DownloadReply = z.output<typeof downloadReply>;
