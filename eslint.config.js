@@ -1,0 +1,108 @@
+import { builtinModules } from 'node:module';
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/*.spec.*', '**/testing/**', '**/__mocks__/**', 'tests/**'];
+
+const NODE = { regex: `^(node:|(${builtinModules.join('|')})$)`, message: 'This runs on phones.' };
+const UI = { regex: '^(react|@react|expo|@expo)', message: 'Only the app knows React and Expo.' };
+const SERVER = { group: ['@field-service/server'], message: 'The server is reached over HTTP.' };
+const SYNC = { group: ['@field-service/sync'], message: 'app → sync → domain ← server.' };
+const SYNC_ON_NODE = { group: ['@field-service/sync/node'], message: 'This runs on phones.' };
+const TEST_HELPERS = { group: ['**/testing'], message: 'Test helpers do not ship.' };
+const DEVICE = {
+  regex: '^(expo-(?!status-bar|font|splash-screen|constants)|@react-native-async-storage)',
+  message: 'Reach the device through platform/.',
+};
+const DATA = {
+  regex: '^(axios|@tanstack/react-query|(@|\\.\\.)(/\\.\\.)*/api(/|$))',
+  allowTypeImports: true,
+  message: 'Screens and components reach data through hooks.',
+};
+
+/** For one file the last matching entry wins, so a narrower entry repeats the wider one's bans. */
+const forbid = (files, patterns, ignores = []) => ({
+  files,
+  ignores: [...TESTS, ...ignores],
+  rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, TEST_HELPERS] }] },
+});
+
+const AMBIENT = 'Time and randomness are handed in, so that a simulation can repeat a run.';
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/android', 'app/ios', 'test-results']),
+
+  js.configs.recommended,
+  { files: ['app/**'], extends: [expo] },
+  tseslint.configs.recommended,
+  {
+    plugins: importPlugin.flatConfigs.recommended.plugins,
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: {
+      ...importPlugin.flatConfigs.typescript.settings,
+      'import/resolver': {
+        typescript: {
+          project: ['tsconfig.json', 'app/tsconfig.json'],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The compiler checks these, and the plugin would parse every dependency to do it again.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    // Metro, Babel and Jest load their configuration, mocks and assets with `require`.
+    files: ['app/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['app/**/*.js'], languageOptions: { globals: globals.jest } },
+
+  {
+    files: ['packages/*/src/**/*.ts', 'server/src/**/*.ts', 'app/App.tsx', 'app/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+      'import/no-relative-packages': 'error',
+    },
+  },
+
+  forbid(['packages/domain/src/**'], [NODE, UI, SERVER, SYNC]),
+  forbid(['packages/sync/src/**'], [NODE, UI, SERVER]),
+  forbid(['packages/sync/src/node/**'], [UI, SERVER]),
+  forbid(['server/src/**'], [UI, SYNC]),
+  forbid(['app/App.tsx', 'app/src/**'], [NODE, SERVER, SYNC_ON_NODE]),
+  forbid(['app/src/{screens,components}/**'], [NODE, SERVER, SYNC_ON_NODE, DEVICE, DATA]),
+  {
+    files: ['packages/*/src/**'],
+    ignores: [...TESTS, 'packages/sync/src/node/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'process', 'Buffer'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: AMBIENT },
+        { object: 'Math', property: 'random', message: AMBIENT },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: AMBIENT },
+      ],
+    },
+  },
+);

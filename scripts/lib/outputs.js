@@ -1,0 +1,43 @@
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { npm, ROOT, runOrExit, say } from './shell.js';
+import { whenStale } from './staleness.js';
+
+export const COMMAND = join(ROOT, 'dist', 'field-service.js');
+export const WEB = join(ROOT, 'dist', 'web');
+
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/lib/outputs.js'];
+
+/** Our workspace packages go inside the bundle; users install only the root's dependencies. */
+export function buildCommand() {
+  const inputs = [...SHARED_INPUTS, 'server', 'packages/domain'];
+  return whenStale({ name: 'command', inputs, output: COMMAND }, async () => {
+    say('Building the command.');
+    // Imported late: this module loads before the first install.
+    const { build } = await import('esbuild');
+    const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+    const { outputFiles } = await build({
+      absWorkingDir: ROOT,
+      entryPoints: ['server/src/command/main.ts'],
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: Object.keys(dependencies),
+      write: false,
+    });
+    // Renamed into place, so that a command starting just now never reads half a file.
+    const draft = `${COMMAND}.${process.pid}`;
+    mkdirSync(dirname(COMMAND), { recursive: true });
+    writeFileSync(draft, outputFiles[0].contents, { mode: 0o755 });
+    renameSync(draft, COMMAND);
+  });
+}
+
+export function buildWeb() {
+  const inputs = [...SHARED_INPUTS, 'app', 'packages'];
+  return whenStale({ name: 'web', inputs, output: join(WEB, 'index.html') }, () => {
+    say('Building the web app.');
+    runOrExit(npm('run', 'build:web', '--workspace', 'app', '--', WEB));
+  });
+}

@@ -1,0 +1,27 @@
+import { configDefaults, defineConfig } from 'vitest/config';
+
+const POSTGRES = 'tests/setup/postgres.js';
+const COMMAND = 'tests/setup/command.js';
+
+// Vitest runs a project's global set-up only when one of that project's files is in the run.
+const project = (name, test) => ({ extends: true, test: { name, ...test } });
+
+export default defineConfig({
+  test: {
+    // Generous, because `npm test` shares the machine's cores among several tools.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      project('packages', { include: ['packages/*/src/**/*.test.ts'] }),
+      project('server', { include: ['server/**/*.test.ts'], globalSetup: [POSTGRES] }),
+      project('command', {
+        include: ['tests/command/**/*.test.ts'],
+        globalSetup: [POSTGRES, COMMAND],
+      }),
+      project('system', {
+        include: ['tests/**/*.test.ts'],
+        exclude: [...configDefaults.exclude, 'tests/command/**'],
+      }),
+    ],
+  },
+});
