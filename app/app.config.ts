@@ -1,0 +1,83 @@
+import type { ExpoConfig } from 'expo/config';
+
+const LAUNCH_COLOUR = '#02492B';
+const appId = process.env.FIELD_SERVICE_APP_ID ?? 'com.example.fieldservice';
+const androidMapKey = process.env.FIELD_SERVICE_ANDROID_MAP_KEY;
+
+const CAMERA_REASON = 'The camera takes photos of your work and attaches them to the job.';
+const PHOTOS_REASON = 'Photos that you choose are attached to the job.';
+const LOCATION_REASON =
+  'While tracking is on, your position is shared with your dispatcher so that they can find the nearest engineer.';
+const BACKGROUND_LOCATION_REASON =
+  'While tracking is on, your position is shared with your dispatcher, also when the app is closed or the phone is locked.';
+
+const config: ExpoConfig = {
+  name: 'Field Service',
+  slug: 'field-service-retail',
+  scheme: 'fieldservice',
+  version: '0.1.0',
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId },
+  android: {
+    package: appId,
+    // A restored backup would bring back a queue without the keys that sign it in.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: LAUNCH_COLOUR,
+    },
+    // Asked for by Expo's template or by a library, for features that this app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  extra: {
+    serverAddress: process.env.FIELD_SERVICE_SERVER ?? '',
+    hasAndroidMapKey: Boolean(androidMapKey),
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: LAUNCH_COLOUR },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_REASON,
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_REASON,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+      },
+    ],
+    'expo-background-fetch',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,7 @@
+import '@/platform/startup';
+
+import { registerRootComponent } from 'expo';
+
+import App from './App';
+
+registerRootComponent(App);

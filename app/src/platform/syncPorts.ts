@@ -1,0 +1,32 @@
+import type { SyncPorts } from '@field-service/sync';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { Platform } from 'react-native';
+import { v4 as uuid } from 'uuid';
+
+import { openDatabase } from './database';
+import { openFiles } from './files';
+import { httpAdapter } from './httpAdapter';
+import { preferences } from './preferences';
+import { secrets } from './secrets';
+
+export const syncPorts: SyncPorts = {
+  openDatabase,
+  openFiles,
+  secrets,
+  preferences,
+  clock: {
+    now: () => Date.now(),
+    after(delayMs, callback) {
+      const timer = setTimeout(callback, delayMs);
+      return () => clearTimeout(timer);
+    },
+  },
+  newId: () => uuid(),
+  async sha256(bytes) {
+    const hash = await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes));
+    return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+  adapter: httpAdapter,
+  deviceModel: modelName ?? Platform.OS,
+};
