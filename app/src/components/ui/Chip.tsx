@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { createStyles } from '@/theme';
+import { chosenState } from './chosenState';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** Leave out for a chip that acts rather than chooses. */
+  selected?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({ label, onPress, selected, icon }: Props) {
+  const styles = useStyles();
+  const ink = selected ? 'onPrimary' : 'primary';
+  return (
+    <Touchable {...chosenState(selected)} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} color={ink} size={16} />}
+        <Text variant="label" color={ink} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, space }) => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md + 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg + space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

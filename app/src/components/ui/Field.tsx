@@ -1,0 +1,114 @@
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { createStyles, useTheme } from '@/theme';
+import { FieldLabel } from './FieldLabel';
+import { Text } from './Text';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  error?: string | null;
+  /** Sits beneath while there is no error. */
+  hint?: string;
+  /** Such as a currency sign; shows once the label has risen. */
+  prefix?: string;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, hint, prefix, trailing, style, ...input }: FieldProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const raised = focused || input.value !== '';
+  const note = error || hint;
+  const described = { 'aria-invalid': Boolean(error), 'aria-describedby': note && noteId };
+  return (
+    <View style={[styles.field, style]}>
+      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+        {prefix && raised ? (
+          <Text aria-hidden variant="large" color="muted" style={styles.prefix}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={note}
+          {...described}
+          {...input}
+          placeholder={raised ? input.placeholder : undefined}
+          placeholderTextColor={colors.muted}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && styles.area,
+            Boolean(prefix) && raised && styles.afterPrefix,
+          ]}
+        />
+        {trailing}
+        <FieldLabel
+          label={label}
+          raised={raised}
+          color={error ? 'danger' : focused ? 'primary' : 'muted'}
+        />
+      </View>
+      {note ? (
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'muted'}
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, size, space, type }) => ({
+  field: { gap: space.xs, paddingTop: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field - 2,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    fontFamily: type.large.fontFamily,
+    fontSize: type.large.fontSize,
+    color: colors.text,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  area: {
+    minHeight: size.textArea,
+    maxHeight: size.textArea * 1.5,
+    paddingTop: space.gutter,
+    textAlignVertical: 'top',
+  },
+  prefix: { paddingLeft: space.gutter },
+  afterPrefix: { paddingLeft: space.xs },
+  note: { paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,68 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles, useTheme } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** `menu` on the drawer's own screens. */
+  leading?: 'back' | 'menu';
+  /** In place of going back one screen. */
+  onBack?: () => void;
+  action?: ComponentProps<typeof IconButton>;
+}
+
+export function Header({ title, subtitle, leading = 'back', onBack, action }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { tightFontScale } = useTheme();
+  const styles = useStyles();
+  const line = {
+    align: 'center',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: tightFontScale,
+  } as const;
+  return (
+    <View style={styles.bar}>
+      {leading === 'menu' ? (
+        <IconButton
+          icon="menu"
+          label={t('menu')}
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
+      ) : (
+        <IconButton
+          icon="chevron-back"
+          label={t('back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" {...line}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" {...line}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.action}>{action && <IconButton {...action} />}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ size, space }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.header,
+    paddingHorizontal: space.xs,
+  },
+  titles: { flex: 1 },
+  action: { width: size.touch },
+}));

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles, type ColorName } from '@/theme';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  /** Sets the icon on a grey disc. */
+  filled?: boolean;
+  count?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, color = 'text', filled, count = 0, ...rest }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = count > 0 ? t('withCount', { label, count }) : label;
+  return (
+    <Touchable {...rest} aria-label={name} style={styles.centre}>
+      <View style={[styles.centre, filled && styles.disc]}>
+        <Icon name={icon} color={color} size={filled ? 20 : 24} />
+      </View>
+      <CountBadge count={count} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, space }) => ({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  disc: { width: 36, height: 36, borderRadius: radius.pill, backgroundColor: colors.track },
+  badge: { position: 'absolute', top: space.xs, right: 0 },
+}));

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStyles, type ColorName, type Tone } from '@/theme';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+  amount?: string;
+  amountColor?: ColorName;
+  /** A small tag under the amount. */
+  mark?: ReactNode;
+  /** Voided: the title and amount are struck through. */
+  struck?: boolean;
+  onPress?: () => void;
+  /** A control at the far right, outside the row's own button. */
+  trailing?: ReactNode;
+  /** Beneath the words, outside the row's own button, so it may hold controls. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function LedgerRow(props: Props) {
+  const { icon, tone, title, subtitle, amount, amountColor, mark, struck, onPress } = props;
+  const styles = useStyles();
+  const Main = onPress ? Touchable : View;
+  return (
+    <View testID={props.testID} style={styles.row}>
+      <View style={styles.line}>
+        <Main {...(onPress && { onPress })} style={styles.main}>
+          <IconDisc icon={icon} tone={struck ? 'neutral' : tone} />
+          <View style={styles.columns}>
+            <View style={styles.words}>
+              <Text variant="label" struck={struck} color={struck ? 'muted' : 'text'}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <View style={styles.figures}>
+              {amount ? (
+                <Text weight="bold" struck={struck} color={struck ? 'muted' : amountColor}>
+                  {amount}
+                </Text>
+              ) : null}
+              {mark}
+            </View>
+          </View>
+        </Main>
+        {props.trailing}
+      </View>
+      {props.children ? <View style={styles.more}>{props.children}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, space }) => ({
+  row: {
+    gap: space.xs,
+    paddingVertical: space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  main: { flex: 1, flexDirection: 'row', gap: space.md },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  figures: { alignItems: 'flex-end', maxWidth: '100%', gap: 2 },
+  more: { gap: space.xs, marginLeft: 40 + space.md },
+}));

@@ -1,0 +1,73 @@
+import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createStyles, useTheme } from '@/theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  /** The accessible name, and the placeholder unless one is given. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+export function SearchField({ label, ...input }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused]}>
+      <Icon name="search" color="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        {...input}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={styles.input}
+      />
+      {input.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="muted"
+          label={t('clearSearch')}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadow, size, space, type }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: shadow.card,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.sm,
+    fontFamily: type.large.fontFamily,
+    fontSize: type.large.fontSize,
+    color: colors.text,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,52 @@
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '@/theme';
+import { Toast, type ToastContent } from './Toast';
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
+
+const Show = createContext<((toast: ToastContent) => void) | null>(null);
+
+/** Toasts hang beneath the header, where neither the keyboard nor a screen's buttons are. */
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  const styles = useStyles();
+  const [toast, setToast] = useState<ToastContent | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <Show value={setToast}>
+      {children}
+      <View role="status" aria-live="polite" style={[styles.area, { top }]}>
+        {toast && <Toast {...toast} onDone={() => setToast(null)} />}
+      </View>
+    </Show>
+  );
+}
+
+/** A new toast replaces the last. An open sheet covers it, so a form shows its errors itself. */
+export function useToast() {
+  const show = useContext(Show);
+  if (!show) throw new Error('useToast needs a ToastProvider above it');
+  return show;
+}
+
+const useStyles = createStyles(({ size, space }) => ({
+  area: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    marginTop: size.header,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+}));

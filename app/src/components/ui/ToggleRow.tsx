@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { createStyles } from '@/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so the knob is only drawn: a native one would be a second control. */
+export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <Text variant="label">{label}</Text>
+        {hint ? (
+          <Text variant="caption" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.knob, value && styles.knobOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  track: {
+    width: 50,
+    height: 30,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.track,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.primary, backgroundColor: colors.primary },
+  knob: {
+    width: 16,
+    height: 16,
+    marginHorizontal: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  knobOn: { width: 22, height: 22, marginHorizontal: 2, backgroundColor: colors.onPrimary },
+}));
