@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+// Routes carry ids, never records, so that an address alone can reopen a screen.
+
+export type MenuParams = {
+  /** `day` is YYYY-MM-DD; without it the Calendar follows today. */
+  Calendar: { day?: string } | undefined;
+  JobSearch: { q?: string } | undefined;
+  Attention: undefined;
+  SyncQueue: undefined;
+};
+
+export type RootParams = {
+  Menu: NavigatorScreenParams<MenuParams> | undefined;
+  SignInAgain: undefined;
+  ServiceJob: { jobId: string };
+  Delivery: { jobId: string };
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's hook for types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged into the library's
+    interface RootParamList extends RootParams {}
+  }
+}
