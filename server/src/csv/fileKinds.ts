@@ -1,0 +1,104 @@
+import {
+  BILL_TO,
+  CATEGORIES,
+  JOB_STATUSES,
+  JOB_TYPES,
+  PAYMENT_METHODS,
+  ROLES,
+} from '@field-service/domain';
+import { amount, choice, code, count, degrees, flag, lines, text, verbatim } from './cells';
+import type { CellReader } from './cells';
+import type { Layout } from './header';
+import { endMoment, moment } from './moments';
+
+export interface FileKind extends Omit<Layout, 'fields'> {
+  /** The key of an office import that its records go under. */
+  list: string;
+  readers: Record<string, CellReader>;
+}
+
+const stocked = { code, description: text, price: amount, stockQty: count, active: flag };
+const stockAliases = { stock: 'stockQty', stockquantity: 'stockQty' };
+const addressAliases = ['', '1', '2', '3', '4', '5'].flatMap((number) => [
+  [`address${number}`, 'addressLines'] as const,
+  [`addressline${number}`, 'addressLines'] as const,
+]);
+
+/** The files that `import` reads. What a value may be is for the import itself to say. */
+export const FILE_KINDS = {
+  users: {
+    list: 'users',
+    key: 'username',
+    readers: {
+      username: code,
+      displayName: text,
+      role: choice(ROLES),
+      password: verbatim,
+      active: flag,
+    },
+  },
+  customers: {
+    list: 'customers',
+    key: 'ref',
+    readers: {
+      ref: code,
+      name: text,
+      addressLines: lines,
+      postcode: code,
+      lat: degrees,
+      lng: degrees,
+      phoneNote: text,
+    },
+    aliases: { ...Object.fromEntries(addressAliases), latitude: 'lat', longitude: 'lng' },
+    spreadField: 'addressLines',
+  },
+  products: { list: 'products', key: 'code', readers: stocked, aliases: stockAliases },
+  parts: {
+    list: 'spareParts',
+    key: 'code',
+    readers: { ...stocked, cost: amount },
+    aliases: stockAliases,
+  },
+  prices: {
+    list: 'priceList',
+    key: 'code',
+    readers: {
+      code,
+      description: text,
+      unitPrice: amount,
+      category: choice(CATEGORIES, { labor: 'labour' }),
+      taxable: flag,
+      active: flag,
+    },
+    aliases: { price: 'unitPrice' },
+  },
+  jobs: {
+    list: 'jobs',
+    key: 'number',
+    readers: {
+      number: code,
+      type: choice(JOB_TYPES),
+      customer: code,
+      assignee: code,
+      scheduledStart: moment,
+      scheduledEnd: endMoment,
+      itemDescription: text,
+      product: code,
+      serial: code,
+      faultDescription: text,
+      billTo: choice(BILL_TO),
+      status: choice(JOB_STATUSES, { canceled: 'cancelled' }),
+      statusAt: moment,
+      ref: code,
+      qty: count,
+      unitPrice: amount,
+      description: text,
+      serialRequired: flag,
+      deposit: amount,
+      depositMethod: choice(PAYMENT_METHODS, { check: 'cheque', banktransfer: 'transfer' }),
+    },
+    aliases: { jobnumber: 'number', quantity: 'qty', lineref: 'ref' },
+  },
+} satisfies Record<string, FileKind>;
+
+export type FileKindName = keyof typeof FILE_KINDS;
