@@ -6,6 +6,7 @@ const androidMapKey = process.env.FIELD_SERVICE_ANDROID_MAP_KEY;
 
 const CAMERA_REASON = 'The camera takes photos of your work and attaches them to the job.';
 const PHOTOS_REASON = 'Photos that you choose are attached to the job.';
+const NETWORK_REASON = "Your work is sent to your store's server, which may be on this network.";
 const LOCATION_REASON =
   'While tracking is on, your position is shared with your dispatcher so that they can find the nearest engineer.';
 const BACKGROUND_LOCATION_REASON =
@@ -18,7 +19,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: { bundleIdentifier: appId, infoPlist: { NSLocalNetworkUsageDescription: NETWORK_REASON } },
   android: {
     package: appId,
     // A restored backup would bring back a queue without the keys that sign it in.
@@ -34,6 +35,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },

@@ -17,6 +17,8 @@ export * from './money/currency';
 export * from './money/line';
 export * from './money/parseAmount';
 export * from './money/totals';
+export * from './places/distance';
+export * from './places/pingRule';
 export * from './records/choices';
 export type { Column } from './records/column';
 export * from './records/columnTable';

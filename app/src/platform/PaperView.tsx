@@ -1,0 +1,19 @@
+import { WebView } from 'react-native-webview';
+
+export interface PaperViewProps {
+  html: string;
+  label: string;
+}
+
+/** Shows a page as it will be printed. No script runs in it, and nothing in it is a link. */
+export function PaperView({ html, label }: PaperViewProps) {
+  return (
+    <WebView
+      source={{ html }}
+      originWhitelist={['*']}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+      accessibilityLabel={label}
+    />
+  );
+}
