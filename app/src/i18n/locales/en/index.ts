@@ -2,3 +2,8 @@
 export { default as common } from './common.json';
 export { default as calendar } from './calendar.json';
 export { default as startup } from './startup.json';
+export { default as engineers } from './engineers.json';
+export { default as photos } from './photos.json';
+export { default as print } from './print.json';
+export { default as settings } from './settings.json';
+export { default as signature } from './signature.json';
