@@ -1,5 +1,10 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import type { RootParams } from './routes';
+import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+import type { CalendarParams, RootParams } from './routes';
+
+const calendar: PathConfig<CalendarParams> = {
+  path: 'calendar/:day(\\d{4}-\\d{2}-\\d{2})?',
+  screens: { Day: '', Week: 'week' },
+};
 
 /**
  * Each screen's address, so that a browser's Back and reload keep the user's place. None may start
@@ -13,16 +18,12 @@ export const linking: LinkingOptions<RootParams> = {
       Menu: {
         initialRouteName: 'Calendar',
         screens: {
-          Calendar: {
-            path: 'calendar/:day(\\d{4}-\\d{2}-\\d{2})?',
-            screens: { Day: '', Week: 'week' },
-          },
+          Calendar: calendar,
           JobSearch: 'search',
           Attention: 'attention',
           SyncQueue: 'queue',
         },
       },
-      SignInAgain: 'sign-in',
       ServiceJob: 'jobs/:jobId',
       Delivery: 'deliveries/:jobId',
     },

@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 // Routes carry ids, never records, so that an address alone can reopen a screen.
 
+export type CalendarParams = { Day: undefined; Week: undefined };
+
 export type MenuParams = {
   /** `day` is YYYY-MM-DD; without it the Calendar follows today. */
   Calendar: { day?: string } | undefined;
@@ -12,7 +14,6 @@ export type MenuParams = {
 
 export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
-  SignInAgain: undefined;
   ServiceJob: { jobId: string };
   Delivery: { jobId: string };
 };

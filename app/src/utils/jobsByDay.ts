@@ -1,15 +1,13 @@
-import type { Job } from '@field-service/domain';
+import type { JobListing } from '@field-service/sync';
 import { addDays, startOfDay } from './dates';
 
-type Slot = Pick<Job, 'scheduledStart' | 'scheduledEnd'>;
-
 /** A job that crosses midnight is on both days. One that ends at midnight is only on the first. */
-export function jobsByDay<T extends Slot>(jobs: readonly T[], days: readonly string[]) {
+export function jobsByDay(listings: readonly JobListing[], days: readonly string[]) {
   return days.map((day) => {
     const from = startOfDay(day);
     const until = startOfDay(addDays(day, 1));
-    const touches = ({ scheduledStart, scheduledEnd }: Slot) =>
+    const touches = ({ job: { scheduledStart, scheduledEnd } }: JobListing) =>
       scheduledStart < until && (scheduledEnd > from || scheduledStart >= from);
-    return { day, jobs: jobs.filter(touches) };
+    return { day, listings: listings.filter(touches) };
   });
 }

@@ -32,7 +32,10 @@ export function Banner({ tone, title, message, icon, action, children, testID }:
       <View style={styles.main}>
         <Icon name={icon ?? ICONS[tone]} tone={tone} />
         <View style={styles.words}>
-          <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+          <View
+            role={tone === 'error' ? 'alert' : undefined}
+            aria-live={tone === 'neutral' ? 'off' : 'polite'}
+          >
             <Text variant="label" tone={tone}>
               {title}
             </Text>

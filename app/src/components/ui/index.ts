@@ -36,3 +36,5 @@ export { ToastProvider, useToast } from './ToastProvider';
 export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';
 export { Wrap } from './Wrap';
+export { ListHeading } from './ListHeading';
+export { PageList } from './PageList';

@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { createStyles } from '@/theme';
+import { createStyles, useTheme } from '@/theme';
 
-export function SplashScreen({ fontsReady }: { fontsReady: boolean }) {
+export function SplashScreen({ fontsReady = true }: { fontsReady?: boolean }) {
   const { t } = useTranslation(['common', 'startup']);
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View role="main" aria-busy style={styles.page}>
@@ -21,6 +22,11 @@ export function SplashScreen({ fontsReady }: { fontsReady: boolean }) {
           </Text>
         </>
       )}
+      <ActivityIndicator
+        aria-label={t('loading')}
+        color={colors.onPrimary}
+        style={styles.spinner}
+      />
     </View>
   );
 }
@@ -34,4 +40,5 @@ const useStyles = createStyles(({ colors, space }) => ({
     padding: space.xl,
     backgroundColor: colors.splash,
   },
+  spinner: { marginTop: space.xl },
 }));

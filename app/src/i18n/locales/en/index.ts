@@ -7,3 +7,7 @@ export { default as photos } from './photos.json';
 export { default as print } from './print.json';
 export { default as settings } from './settings.json';
 export { default as signature } from './signature.json';
+export { default as account } from './account.json';
+export { default as attention } from './attention.json';
+export { default as saving } from './saving.json';
+export { default as sync } from './sync.json';

@@ -1,0 +1,92 @@
+import { checkChange, Refusal } from '@field-service/domain';
+import type { AttentionItem, AttentionKind, Intent } from '@field-service/domain';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, SectionCard, Text, Wrap, type IconName } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useResolveAttention } from '@/hooks/useAttention';
+import { useOpenJob } from '@/hooks/useOpenJob';
+import { createStyles } from '@/theme';
+import { formatMoment } from '@/utils/dates';
+import { describeChange } from '@/utils/describeChange';
+
+const ICONS: Record<AttentionKind, IconName> = {
+  refused_change: 'close-circle-outline',
+  conflict: 'git-compare-outline',
+  overpaid: 'cash-outline',
+  work_after_reassignment: 'swap-horizontal',
+  work_after_cancellation: 'ban-outline',
+  payment_while_disabled: 'card-outline',
+  payment_voided: 'card-outline',
+  negative_stock: 'cog-outline',
+};
+
+/** Null when the change was refused for being malformed: then the item's text is all there is. */
+function describeRefused(change: unknown, currency: string) {
+  try {
+    const { name, id, entityId, payload } = checkChange(change);
+    const intent = { kind: name, id, entityId, payload } as Intent;
+    return describeChange({ intent, facts: null, jobNumber: null }, currency);
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}
+
+export function AttentionCard({ item }: { item: AttentionItem }) {
+  const { t } = useTranslation('attention');
+  const { company, colleagues } = useAccount();
+  const resolve = useResolveAttention();
+  const openJob = useOpenJob();
+  const styles = useStyles();
+  const { id, kind, jobId, jobNumber, username } = item;
+
+  const author = Object.values(colleagues).find((user) => user.username === username);
+  const job = jobNumber && t('job', { number: jobNumber });
+  const facts = [job, author?.displayName ?? username ?? t('office'), formatMoment(item.createdAt)];
+  const refused = item.change && describeRefused(item.change, company.currency);
+  const title = t(`kind.${kind}`);
+  const named = (action: string) => ({
+    label: action,
+    'aria-label': t('named', { action, title: [title, job].filter(Boolean).join(', ') }),
+  });
+  return (
+    <SectionCard
+      testID="attention-item"
+      title={title}
+      icon={ICONS[kind]}
+      tone={kind === 'refused_change' ? 'failed' : 'pending'}
+    >
+      <Text>{item.text}</Text>
+      {refused && (
+        <Card inset>
+          <Text variant="label">{refused.title}</Text>
+          {refused.words ? <Text selectable>{refused.words}</Text> : null}
+        </Card>
+      )}
+      <Text variant="caption" color="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <Wrap style={styles.buttons}>
+        {jobId ? (
+          <Button
+            compact
+            variant="text"
+            {...named(t('openJob'))}
+            onPress={() => openJob({ id: jobId })}
+          />
+        ) : null}
+        <Button
+          compact
+          variant="outline"
+          icon="checkmark"
+          {...named(t('resolve'))}
+          onPress={() => resolve(id)}
+        />
+      </Wrap>
+    </SectionCard>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  buttons: { justifyContent: 'flex-end' },
+}));

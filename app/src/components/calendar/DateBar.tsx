@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, Icon, IconButton, Text, Wrap } from '@/components/ui';
+import { DayPicker } from '@/platform/DayPicker';
+import { createStyles } from '@/theme';
+import { addDays, mondayOf } from '@/utils/dates';
+
+export interface DayChoice {
+  day: string;
+  today: string;
+  onPick: (day: string) => void;
+}
+
+interface Props extends DayChoice {
+  span: 'day' | 'week';
+  title: string;
+  subtitle: string;
+}
+
+export function DateBar({ span, day, today, title, subtitle, onPick }: Props) {
+  const { t } = useTranslation(['calendar', 'common']);
+  const styles = useStyles();
+  const showsToday = span === 'day' ? day === today : mondayOf(day) === mondayOf(today);
+  return (
+    <Wrap style={styles.bar}>
+      <View style={styles.picker}>
+        <DayPicker day={day} onPick={onPick} label={t('pickDay')}>
+          <View style={styles.face}>
+            <View style={styles.row}>
+              <Text variant="title" weight="heavy" style={styles.title}>
+                {title}
+              </Text>
+              <Icon name="chevron-down" size={18} color="muted" />
+            </View>
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          </View>
+        </DayPicker>
+      </View>
+      <View style={styles.row}>
+        {!showsToday && <Chip label={t('common:date.today')} onPress={() => onPick(today)} />}
+        {span === 'week' && (
+          <>
+            <IconButton
+              filled
+              icon="chevron-back"
+              label={t('previousWeek')}
+              onPress={() => onPick(addDays(day, -7))}
+            />
+            <IconButton
+              filled
+              icon="chevron-forward"
+              label={t('nextWeek')}
+              onPress={() => onPick(addDays(day, 7))}
+            />
+          </>
+        )}
+      </View>
+    </Wrap>
+  );
+}
+
+const useStyles = createStyles(({ size, space }) => ({
+  bar: { justifyContent: 'flex-end' },
+  picker: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  face: { minHeight: size.touch, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1, marginRight: space.xs },
+}));

@@ -1,0 +1,83 @@
+import type { JobListing } from '@field-service/sync';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Card, Divider, Icon, Tag, Text, Wrap, type IconName } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useMoney } from '@/hooks/useMoney';
+import { useOpenJob } from '@/hooks/useOpenJob';
+import { createStyles } from '@/theme';
+import { formatSlot } from '@/utils/dates';
+import { JobTag } from './JobTag';
+import { StatusPill } from './StatusPill';
+
+interface Props {
+  listing: JobListing;
+  /** The day that the card is listed under. Without one, the card says its own. */
+  day?: string;
+}
+
+export const JobCard = memo(function JobCard({ listing, day }: Props) {
+  const { t } = useTranslation(['calendar', 'sync']);
+  const { role } = useAccount().user;
+  const money = useMoney();
+  const openJob = useOpenJob();
+  const styles = useStyles();
+  const { job, customer, assigneeName, departed, unsent } = listing;
+  const address =
+    customer && [...customer.addressLines, customer.postcode].filter(Boolean).join(', ');
+  const owed = job.status === 'cancelled' ? 0 : job.outstandingBalance;
+  return (
+    <Card testID="job-card" onPress={() => void openJob(job)}>
+      <Wrap spread>
+        <Text variant="subheading" weight="bold" color="primary" style={styles.slot}>
+          {formatSlot(job.scheduledStart, job.scheduledEnd, day)}
+        </Text>
+        <JobTag job={job} />
+      </Wrap>
+      <View style={styles.facts}>
+        <Text variant="subheading" numberOfLines={2}>
+          {customer?.name}
+        </Text>
+        <Text numberOfLines={2}>{job.itemDescription}</Text>
+        {address ? <Fact icon="location-outline" text={address} /> : null}
+        {role === 'dispatcher' && assigneeName ? (
+          <Fact icon="person-outline" text={t('card.assignee', { name: assigneeName })} />
+        ) : null}
+      </View>
+      <Divider />
+      <Wrap spread>
+        <Wrap style={styles.slot}>
+          <StatusPill status={job.status} />
+          {departed && <Tag tone="warning" label={t(`sync:departed.${departed}`)} />}
+          <SyncMark state={unsent} />
+        </Wrap>
+        {owed > 0 && (
+          <Text weight="bold" color="owed">
+            {t('card.due', { amount: money(owed) })}
+          </Text>
+        )}
+      </Wrap>
+    </Card>
+  );
+});
+
+function Fact({ icon, text }: { icon: IconName; text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={14} color="muted" />
+      <Text variant="caption" color="muted" numberOfLines={1} style={styles.factText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ space }) => ({
+  slot: { maxWidth: '100%' },
+  facts: { gap: 2 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  factText: { flex: 1 },
+}));

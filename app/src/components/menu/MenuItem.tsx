@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CountBadge, Text, Touchable } from '@/components/ui';
+import { createStyles } from '@/theme';
+
+interface Props {
+  label: string;
+  icon: ReactNode;
+  onPress: () => void;
+  current?: boolean;
+  count?: number;
+}
+
+export function MenuItem({ label, icon, onPress, current, count = 0 }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={count > 0 ? t('withCount', { label, count }) : label}
+      accessibilityState={{ selected: current }}
+      {...(current && { 'aria-current': 'page' })}
+      onPress={onPress}
+      style={[styles.item, current && styles.current]}
+    >
+      {icon}
+      <Text
+        variant={current ? 'subheading' : 'large'}
+        color={current ? 'primary' : 'text'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <CountBadge count={count} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, size, space }) => ({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch + space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  current: { backgroundColor: colors.primaryTint },
+  label: { flex: 1 },
+}));

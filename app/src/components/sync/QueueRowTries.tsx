@@ -1,0 +1,62 @@
+import type { QueueItem } from '@field-service/sync';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { createStyles } from '@/theme';
+import { formatTimeFrom, today } from '@/utils/dates';
+import { describeProblem } from '@/utils/describeProblem';
+
+interface Props {
+  item: QueueItem;
+  /** A control at the right. */
+  children: ReactNode;
+}
+
+/** What went wrong with an unsent change, how often it was tried, and what happens next. */
+export function QueueRowTries({ item, children }: Props) {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const needsSignIn = useSyncStatus((status) => status.needsSignIn);
+  const workerAtMs = useSyncStatus((status) => status.retryAtMs);
+  const { error, nextTry, attempts, needsAttention } = item;
+
+  function next(): string {
+    if (nextTry === 'retry') return t('queue.next.retry');
+    if (needsSignIn) return t('queue.next.signIn');
+    // A change with a wait of its own still cannot go before the worker does.
+    const atMs = nextTry === 'worker' ? workerAtMs : Math.max(nextTry, workerAtMs ?? 0);
+    if (atMs === null) return t('queue.next.inTurn');
+    return t('queue.next.at', { time: formatTimeFrom(today(), atMs) });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        {item.stage === 'file' && !needsAttention && (
+          <Text variant="caption" color="muted">
+            {t('queue.imageToGo')}
+          </Text>
+        )}
+        {error && (
+          <Text
+            variant={needsAttention ? 'body' : 'caption'}
+            color={needsAttention ? 'danger' : 'muted'}
+          >
+            {describeProblem(error.code, error.message)}
+          </Text>
+        )}
+        <Text variant="caption" color="muted">
+          {`${t('queue.attempts', { count: attempts })} · ${next()}`}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { FlatList, RefreshControl, View, type FlatListProps } from 'react-native';
+import { createStyles, useTheme } from '@/theme';
+
+interface Props<Item> extends FlatListProps<Item> {
+  /** Scrolls away with the list, so that large text never squeezes the rows out. */
+  above?: ReactNode;
+  /** Leaves a gap between rows, for cards. */
+  spaced?: boolean;
+}
+
+/** A virtualised list that fills a page, inside its gutters. `onRefresh` gives it pull to refresh. */
+export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }: Props<Item>) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      windowSize={7}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={spaced ? Gap : undefined}
+      ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}
+      refreshControl={
+        onRefresh ? (
+          <RefreshControl
+            refreshing={refreshing === true}
+            onRefresh={onRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        ) : undefined
+      }
+      {...list}
+    />
+  );
+}
+
+function Gap() {
+  return <View style={useStyles().gap} />;
+}
+
+const useStyles = createStyles(({ space }) => ({
+  content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  above: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  gap: { height: space.md },
+}));

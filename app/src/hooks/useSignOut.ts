@@ -1,0 +1,40 @@
+import { queueCounts, UnsentWork } from '@field-service/sync';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { engine } from '@/api/engine';
+import { useConfirm, useToast } from '@/components/ui';
+import { useSession } from '@/context/SessionProvider';
+
+export function useSignOut() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const session = useSession();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  async function leadToQueue(count: number) {
+    const wanted = await confirm({
+      title: t('signOut.blocked.title'),
+      message: t('signOut.blocked.message', { count }),
+      confirmLabel: t('signOut.blocked.action'),
+    });
+    if (wanted) navigation.navigate('Menu', { screen: 'SyncQueue' });
+  }
+
+  async function askAndSignOut() {
+    const { waiting } = await session.read(queueCounts);
+    if (waiting > 0) return leadToQueue(waiting);
+    const question = { title: t('signOut.title'), message: t('signOut.message') };
+    if (!(await confirm({ ...question, confirmLabel: t('signOut.action') }))) return;
+    // A browser keeps the address, and the next user should not start on this one's screen.
+    navigation.navigate('Menu', { screen: 'Calendar' });
+    await engine.signOut();
+  }
+
+  return () =>
+    askAndSignOut().catch((error: unknown) =>
+      error instanceof UnsentWork
+        ? leadToQueue(error.waiting)
+        : toast({ tone: 'error', message: t('signOut.failed') }),
+    );
+}

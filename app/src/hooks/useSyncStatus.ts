@@ -1,0 +1,9 @@
+import type { SyncStatus } from '@field-service/sync';
+import { useSyncExternalStore } from 'react';
+import { useSession } from '@/context/SessionProvider';
+
+/** Renders again only when the selected value changes, so `select` must not build an object. */
+export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Value {
+  const session = useSession();
+  return useSyncExternalStore(session.onStatus, () => select(session.getStatus()));
+}

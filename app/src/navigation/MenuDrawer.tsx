@@ -1,0 +1,62 @@
+import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { MenuPanel } from '@/components/menu/MenuPanel';
+import { Icon, type IconName } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { AttentionScreen } from '@/screens/attention/AttentionScreen';
+import { JobSearchScreen } from '@/screens/search/JobSearchScreen';
+import { SyncQueueScreen } from '@/screens/syncQueue/SyncQueueScreen';
+import { useTheme } from '@/theme';
+import { CalendarTabs } from './CalendarTabs';
+import type { MenuParams } from './routes';
+
+const Drawer = createDrawerNavigator<MenuParams>();
+
+const item = (title: string, icon: IconName): DrawerNavigationOptions => ({
+  title,
+  drawerIcon: () => <Icon name={icon} size={22} />,
+});
+
+/** The menu lists these screens, in this order. */
+export function MenuDrawer() {
+  const { t } = useTranslation(['calendar', 'attention', 'sync']);
+  const { colors, size } = useTheme();
+  const { width } = useWindowDimensions();
+  const isDispatcher = useAccount().user.role === 'dispatcher';
+  return (
+    <Drawer.Navigator
+      backBehavior="history"
+      drawerContent={(props) => <MenuPanel {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        overlayColor: colors.scrim,
+        drawerStyle: { width: Math.min(size.dialog - size.touch, width - size.touch) },
+      }}
+    >
+      <Drawer.Screen
+        name="Calendar"
+        component={CalendarTabs}
+        options={item(t('calendar:title'), 'calendar-outline')}
+      />
+      <Drawer.Screen
+        name="JobSearch"
+        component={JobSearchScreen}
+        options={item(t('calendar:search.title'), 'search-outline')}
+      />
+      {isDispatcher && (
+        <Drawer.Screen
+          name="Attention"
+          component={AttentionScreen}
+          options={item(t('attention:title'), 'alert-circle-outline')}
+        />
+      )}
+      <Drawer.Screen
+        name="SyncQueue"
+        component={SyncQueueScreen}
+        options={item(t('sync:title'), 'cloud-upload-outline')}
+      />
+    </Drawer.Navigator>
+  );
+}

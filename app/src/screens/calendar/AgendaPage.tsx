@@ -1,0 +1,72 @@
+import type { JobListing } from '@field-service/sync';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JobCard } from '@/components/job/JobCard';
+import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
+import { AttentionBanner } from '@/components/sync/AttentionBanner';
+import { Notices } from '@/components/sync/Notices';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { EmptyState, ListHeading, Loading, PageList } from '@/components/ui';
+import { useAgenda } from '@/hooks/useJobs';
+import { useSyncNow } from '@/hooks/useSyncNow';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { formatDay } from '@/utils/dates';
+
+type Entry = { day: string; listing: JobListing } | { day: string; count: number };
+
+interface Props {
+  span: 'day' | 'week';
+  first: string;
+  /** The controls that choose the days. */
+  children: ReactNode;
+}
+
+/** The jobs of a day, or of a week under each day's name. */
+export function AgendaPage({ span, first, children }: Props) {
+  const { t } = useTranslation('calendar');
+  const agenda = useAgenda(first, span === 'day' ? 1 : 7);
+  const isWhole = useSyncStatus((status) => status.lastSyncAt !== null);
+  const { syncNow, syncing } = useSyncNow();
+
+  const hasJobs = agenda?.some(({ listings }) => listings.length > 0);
+  const entries = (hasJobs ? (agenda ?? []) : []).flatMap(({ day, listings }): Entry[] => [
+    ...(span === 'week' ? [{ day, count: listings.length }] : []),
+    ...listings.map((listing) => ({ day, listing })),
+  ]);
+  const empty = isWhole ? (
+    <EmptyState icon="calendar-clear-outline" title={t(`empty.${span}`)} hint={t('empty.hint')} />
+  ) : (
+    <EmptyState icon="cloud-download-outline" title={t('empty.downloading')} />
+  );
+
+  return (
+    <PageList
+      spaced
+      data={entries}
+      keyExtractor={(entry) => `${entry.day} ${'listing' in entry ? entry.listing.job.id : ''}`}
+      renderItem={({ item }) =>
+        'listing' in item ? (
+          <JobCard listing={item.listing} day={item.day} />
+        ) : (
+          <ListHeading
+            flush
+            title={formatDay(item.day)}
+            aside={t('jobCount', { count: item.count })}
+          />
+        )
+      }
+      ListEmptyComponent={agenda ? empty : <Loading />}
+      onRefresh={syncNow}
+      refreshing={syncing}
+      above={
+        <>
+          {children}
+          <ExpiredBanner />
+          <SyncBanner />
+          <AttentionBanner />
+          <Notices />
+        </>
+      }
+    />
+  );
+}

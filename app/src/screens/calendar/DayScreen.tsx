@@ -1,0 +1,22 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { DateBar, type DayChoice } from '@/components/calendar/DateBar';
+import { DayStrip } from '@/components/calendar/DayStrip';
+import { formatDay } from '@/utils/dates';
+import { AgendaPage } from './AgendaPage';
+
+export function DayScreen(choice: DayChoice) {
+  const { t } = useTranslation();
+  const { day } = choice;
+  return (
+    <AgendaPage span="day" first={day}>
+      <DateBar
+        {...choice}
+        span="day"
+        title={formatDay(day)}
+        subtitle={dayjs(day).format(t('date.fullFormat'))}
+      />
+      <DayStrip {...choice} />
+    </AgendaPage>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { DateBar, type DayChoice } from '@/components/calendar/DateBar';
+import { addDays, formatDate, mondayOf } from '@/utils/dates';
+import { AgendaPage } from './AgendaPage';
+
+export function WeekScreen(choice: DayChoice) {
+  const { t } = useTranslation(['calendar', 'common']);
+  const monday = mondayOf(choice.day);
+  const thisMonday = mondayOf(choice.today);
+  const names = {
+    [addDays(thisMonday, -7)]: t('weekName.last'),
+    [thisMonday]: t('weekName.this'),
+    [addDays(thisMonday, 7)]: t('weekName.next'),
+  };
+  return (
+    <AgendaPage span="week" first={monday}>
+      <DateBar
+        {...choice}
+        span="week"
+        title={names[monday] ?? t('week')}
+        subtitle={t('common:date.range', {
+          from: formatDate(monday),
+          to: formatDate(addDays(monday, 6)),
+        })}
+      />
+    </AgendaPage>
+  );
+}

@@ -1,0 +1,71 @@
+import { SEARCH_RESULTS } from '@field-service/sync';
+import type { DrawerScreenProps } from '@react-navigation/drawer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { JobCard } from '@/components/job/JobCard';
+import { EmptyState, Header, PageList, Screen, SearchField, Text } from '@/components/ui';
+import { useJobSearch } from '@/hooks/useJobs';
+import type { MenuParams } from '@/navigation/routes';
+import { createStyles } from '@/theme';
+
+const TYPING_PAUSE_MS = 150;
+
+export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuParams, 'JobSearch'>) {
+  const { t } = useTranslation('calendar', { keyPrefix: 'search' });
+  const styles = useStyles();
+  // The search itself lives in the route, so that a reload repeats it.
+  const searched = route.params?.q ?? '';
+  const [typed, setTyped] = useState(searched);
+  const search = useDebouncedCallback(
+    (text: string) => navigation.setParams({ q: text.trim() || undefined }),
+    TYPING_PAUSE_MS,
+  );
+  const latest = useJobSearch(searched);
+  const found = searched === '' ? undefined : latest;
+
+  return (
+    <Screen layout="fill" header={<Header leading="menu" title={t('title')} />}>
+      <View style={styles.field}>
+        <SearchField
+          label={t('field')}
+          value={typed}
+          onChangeText={(text) => {
+            setTyped(text);
+            search(text);
+          }}
+        />
+      </View>
+      <PageList
+        spaced
+        data={found?.listings}
+        keyExtractor={({ job }) => job.id}
+        renderItem={({ item }) => <JobCard listing={item} />}
+        ListEmptyComponent={
+          found ? (
+            <EmptyState
+              icon="search"
+              title={t('none', { text: found.text })}
+              hint={t('noneHint')}
+            />
+          ) : (
+            <EmptyState icon="search" title={t('prompt')} hint={t('promptHint')} />
+          )
+        }
+        ListFooterComponent={
+          found?.listings.length === SEARCH_RESULTS ? (
+            <Text color="muted" align="center" style={styles.capped}>
+              {t('capped', { count: SEARCH_RESULTS })}
+            </Text>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ space }) => ({
+  field: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
+  capped: { paddingTop: space.gutter },
+}));
