@@ -19,13 +19,18 @@ export function useQueueRemedies() {
       .catch(() => toast({ tone: 'error', message: t('problem.device') }));
   }
 
+  function nameOf(item: QueueItem): string {
+    const { title, words } = describeChange(item, currency);
+    return words ? t('discard.item', { title, words }) : title;
+  }
+
   async function askAndDiscard(item: QueueItem) {
     const dependents = await session.read(discardPreview(item.intent.id));
     const warning = t(`discard.${item.stage}`);
     const confirmed = await confirm({
       title: t('discard.title'),
       message: [warning, t('discard.dependents', { count: dependents.length })].join(' ').trim(),
-      items: [item, ...dependents].map((each) => describeChange(each, currency).title),
+      items: [item, ...dependents].map(nameOf),
       confirmLabel: t('discard.action'),
       cancelLabel: t('discard.keep'),
       destructive: true,

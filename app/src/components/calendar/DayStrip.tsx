@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { DayTile } from '@/components/ui';
 import { useBusyDays } from '@/hooks/useJobs';
 import { createStyles, useTheme } from '@/theme';
-import { addDays, daysFrom } from '@/utils/dates';
+import { addDays, daysFrom, formatDate } from '@/utils/dates';
 import type { DayChoice } from './DateBar';
 
 const TILE_WIDTH = 60;
@@ -16,7 +16,7 @@ const daysAround = (day: string) =>
   daysFrom(addDays(day, -DAYS_BEFORE), DAYS_BEFORE + 1 + DAYS_AFTER);
 
 export function DayStrip({ day, today, onPick }: DayChoice) {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation('calendar');
   const { space } = useTheme();
   const styles = useStyles();
   const width = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale * 0.75);
@@ -47,7 +47,7 @@ export function DayStrip({ day, today, onPick }: DayChoice) {
     >
       {days.map((each) => {
         const date = dayjs(each);
-        const fullDate = date.format(t('common:date.fullFormat'));
+        const fullDate = formatDate(each);
         const busy = busyDays.includes(each);
         return (
           <DayTile

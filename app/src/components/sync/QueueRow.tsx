@@ -48,15 +48,11 @@ export const QueueRow = memo(function QueueRow({ item }: { item: QueueItem }) {
       icon={icon}
       tone={TONES[state]}
       title={title}
+      excerpt={words}
       subtitle={[item.customerName, formatMoment(item.at)].filter(Boolean).join(' · ')}
       mark={<Tag tone={TONES[state]} label={t(`queue.state.${state}`)} />}
       onPress={jobId ? () => openJob({ id: jobId }) : undefined}
     >
-      {words ? (
-        <Text numberOfLines={2} color="mutedStrong">
-          {words}
-        </Text>
-      ) : null}
       {state === 'conflict' && (
         <Text variant="caption" tone="warning">
           {t('queue.conflict')}

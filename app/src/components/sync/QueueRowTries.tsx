@@ -21,6 +21,7 @@ export function QueueRowTries({ item, children }: Props) {
   const needsSignIn = useSyncStatus((status) => status.needsSignIn);
   const workerAtMs = useSyncStatus((status) => status.retryAtMs);
   const { error, nextTry, attempts, needsAttention } = item;
+  const problem = error && describeProblem(error.code, error.message);
 
   function next(): string {
     if (nextTry === 'retry') return t('queue.next.retry');
@@ -39,12 +40,14 @@ export function QueueRowTries({ item, children }: Props) {
             {t('queue.imageToGo')}
           </Text>
         )}
-        {error && (
-          <Text
-            variant={needsAttention ? 'body' : 'caption'}
-            color={needsAttention ? 'danger' : 'muted'}
-          >
-            {describeProblem(error.code, error.message)}
+        {problem && needsAttention && (
+          <Text tone="error" style={styles.refusal}>
+            {problem}
+          </Text>
+        )}
+        {problem && !needsAttention && (
+          <Text variant="caption" color="muted">
+            {problem}
           </Text>
         )}
         <Text variant="caption" color="muted">
@@ -56,7 +59,14 @@ export function QueueRowTries({ item, children }: Props) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ radius, space, tones }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
+  refusal: {
+    marginVertical: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: tones.error.fill,
+  },
 }));

@@ -19,12 +19,7 @@ export function ActionTile({ label, icon, hint, tone, ...rest }: Props) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
-    <Touchable
-      {...rest}
-      aria-label={label}
-      accessibilityHint={hint}
-      style={[styles.tile, fontScale > 1.2 && styles.alone]}
-    >
+    <Touchable {...rest} style={[styles.tile, fontScale > 1.2 && styles.alone]}>
       <IconDisc icon={icon} tone={tone} size={32} tile />
       <View style={styles.words}>
         <Text variant="label">{label}</Text>

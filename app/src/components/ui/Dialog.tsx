@@ -41,7 +41,9 @@ export function Dialog(props: Props) {
             {message ? <Text color="mutedStrong">{message}</Text> : null}
             {items?.map((item, index) => (
               <View key={index} style={styles.item}>
-                <Text variant="label">{item}</Text>
+                <Text variant="label" numberOfLines={3}>
+                  {item}
+                </Text>
               </View>
             ))}
           </ScrollView>

@@ -32,6 +32,6 @@ export function IconButton({ icon, label, color = 'text', filled, count = 0, ...
 
 const useStyles = createStyles(({ colors, radius, space }) => ({
   centre: { alignItems: 'center', justifyContent: 'center' },
-  disc: { width: 36, height: 36, borderRadius: radius.pill, backgroundColor: colors.track },
+  disc: { width: 36, height: 36, borderRadius: radius.pill, backgroundColor: colors.primaryTint },
   badge: { position: 'absolute', top: space.xs, right: 0 },
 }));

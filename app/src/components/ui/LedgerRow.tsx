@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStyles, type ColorName, type Tone } from '@/theme';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** In dp. With less room than this for the words, the figures drop beneath them. */
+const LEAST_WORDS_WIDTH = 110;
+
 interface Props {
   icon: IconName;
   tone?: Tone;
   title: string;
+  /** The user's own words, cut to two lines. */
+  excerpt?: string | null;
   subtitle?: string;
   amount?: string;
   amountColor?: ColorName;
@@ -28,6 +33,7 @@ interface Props {
 export function LedgerRow(props: Props) {
   const { icon, tone, title, subtitle, amount, amountColor, mark, struck, onPress } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const Main = onPress ? Touchable : View;
   return (
     <View testID={props.testID} style={styles.row}>
@@ -35,10 +41,11 @@ export function LedgerRow(props: Props) {
         <Main {...(onPress && { onPress })} style={styles.main}>
           <IconDisc icon={icon} tone={struck ? 'neutral' : tone} />
           <View style={styles.columns}>
-            <View style={styles.words}>
+            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
               <Text variant="label" struck={struck} color={struck ? 'muted' : 'text'}>
                 {title}
               </Text>
+              {props.excerpt ? <Text numberOfLines={2}>{props.excerpt}</Text> : null}
               {subtitle ? (
                 <Text variant="caption" color="muted">
                   {subtitle}
@@ -78,7 +85,7 @@ const useStyles = createStyles(({ colors, space }) => ({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '100%', gap: 2 },
   more: { gap: space.xs, marginLeft: 40 + space.md },
 }));

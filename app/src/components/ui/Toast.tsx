@@ -44,11 +44,10 @@ export function Toast({ message, tone = 'success', action, onDone }: Props) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, shadow, size, space }) => ({
+const useStyles = createStyles(({ colors, radius, shadow, space }) => ({
   toast: {
     flexDirection: 'row',
-    width: '100%',
-    maxWidth: size.column - 2 * space.gutter,
+    maxWidth: '100%',
     borderRadius: radius.md,
     backgroundColor: colors.text,
     boxShadow: shadow.raised,
@@ -56,13 +55,14 @@ const useStyles = createStyles(({ colors, radius, shadow, size, space }) => ({
   },
   error: { backgroundColor: colors.danger },
   words: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
   action: { justifyContent: 'center', paddingHorizontal: space.gutter },
 }));

@@ -17,9 +17,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
   return (
     <Touchable
       role="switch"
-      aria-label={label}
       aria-checked={value}
-      accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
