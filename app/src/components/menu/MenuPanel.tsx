@@ -59,7 +59,10 @@ export function MenuPanel({ state, descriptors, navigation }: DrawerContentCompo
         <MenuItem
           label={t('signOut.action')}
           icon={<Icon name="log-out-outline" size={22} />}
-          onPress={() => void signOut()}
+          onPress={() => {
+            navigation.closeDrawer();
+            void signOut();
+          }}
         />
       </View>
     </ScrollView>

@@ -22,8 +22,11 @@ function coveredHeight(): number {
 
 export function KeyboardSafe({ style, children }: KeyboardSafeProps) {
   const covered = useSyncExternalStore(subscribe, coveredHeight);
+  // Some browsers shrink the whole page instead, so this follows the height and not the cover.
+  const visible = useSyncExternalStore(subscribe, () => window.visualViewport?.height);
   useEffect(() => {
-    if (covered > 0) document.activeElement?.scrollIntoView({ block: 'nearest' });
-  }, [covered]);
+    const focused = document.activeElement;
+    if (focused?.matches('input, textarea')) focused.scrollIntoView({ block: 'nearest' });
+  }, [visible]);
   return <View style={[style, { paddingBottom: covered }]}>{children}</View>;
 }
