@@ -1,0 +1,69 @@
+import { MAX_LABEL_CHARS, type LoginReply } from '@field-service/domain';
+import { storeRecords } from '../download/storeRecords';
+import type { Engine } from '../engine';
+import type { SyncPorts } from '../ports';
+import { correctClock, type TimeReading } from '../queue/correctedClock';
+import { Session } from '../session';
+import { Store } from '../store/store';
+import { Http } from '../transport/http';
+import { StoreApi } from '../transport/storeApi';
+import { StatusBoard } from '../worker/status';
+import { Worker } from '../worker/worker';
+import { accountKey, type Account } from './account';
+import { Credentials } from './credentials';
+import { DevicePreferences } from './preferences';
+
+/** One account's database, files, tokens and worker, put together. */
+export interface OpenAccount {
+  key: string;
+  session: Session;
+  engine: Engine;
+  credentials: Credentials;
+  close(): Promise<void>;
+}
+
+export async function openAccount(ports: SyncPorts, account: Account): Promise<OpenAccount> {
+  const key = accountKey(account);
+  const device = await DevicePreferences.load(ports);
+  const files = await ports.openFiles(key);
+  const store = await Store.open(await ports.openDatabase(key), account);
+  const http = new Http(account.serverUrl, ports);
+  const credentials = new Credentials(http, ports.secrets, key);
+  const deviceModel = ports.deviceModel.slice(0, MAX_LABEL_CHARS);
+  const api = new StoreApi(credentials, { deviceId: device.deviceId, deviceModel });
+  const engine = {
+    ports,
+    device,
+    store,
+    files,
+    api,
+    status: new StatusBoard(),
+    openJobs: new Map(),
+  };
+  const worker = new Worker(engine);
+  return {
+    key,
+    session: new Session(account, engine, worker),
+    engine,
+    credentials,
+    close() {
+      worker.stop();
+      http.abortAll();
+      return store.close();
+    },
+  };
+}
+
+export async function storeSignIn(
+  { engine, credentials }: OpenAccount,
+  { accessToken, refreshToken, user, company, serverTime }: LoginReply,
+  timing: Pick<TimeReading, 'sentMs' | 'receivedMs'>,
+): Promise<void> {
+  await engine.store.write(async (tx) => {
+    await correctClock(tx, { ...timing, serverTime, lastChangeMs: tx.state.lastChangeMs });
+    // With a cursor, downloads keep these two rows current, and may already hold newer ones.
+    if (tx.state.cursor === null) await storeRecords(tx, { company: [company], users: [user] });
+  });
+  await credentials.set({ accessToken, refreshToken });
+  engine.status.update({ needsSignIn: false, failure: null, offline: false });
+}

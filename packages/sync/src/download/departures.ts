@@ -1,0 +1,58 @@
+import { JOB_TABLES } from '@field-service/domain';
+import { rebase, touchScopes } from '../overlay/overlay';
+import { column, LIST, list, type Reader, type Transaction } from '../store/db';
+import type { Page } from './page';
+
+/** Marks the jobs that the server says have left this user's scope. */
+export async function markDepartures(tx: Transaction, page: Page): Promise<void> {
+  const { removedJobIds, reassignedJobIds } = page;
+  if (!removedJobIds?.length) return;
+  await tx.run(
+    `INSERT OR REPLACE INTO departures SELECT id, id IN ${LIST} FROM jobs WHERE id IN ${LIST}`,
+    [list(reassignedJobIds ?? []), list(removedJobIds)],
+  );
+  touchScopes(tx, removedJobIds);
+}
+
+/** Marks the jobs that a download from nothing did not send. */
+export async function markUnsentJobs(tx: Transaction): Promise<void> {
+  await tx.run('INSERT OR IGNORE INTO departures SELECT id, 0 FROM jobs WHERE generation < ?', [
+    tx.state.generation,
+  ]);
+  tx.touch('jobs');
+  tx.touchJobs('all');
+}
+
+/** The departed jobs that hold no unsent change, file or draft, and that are not on screen. */
+export function freeToLeave(db: Reader, openJobIds: Iterable<string>): Promise<string[]> {
+  return column(
+    db,
+    `SELECT jobId FROM departures AS gone WHERE jobId NOT IN ${LIST}
+       AND NOT EXISTS (SELECT 1 FROM changes WHERE scope = gone.jobId AND confirmed = 0)
+       AND NOT EXISTS (SELECT 1 FROM uploads WHERE jobId = gone.jobId AND state <> 'done')
+       AND NOT EXISTS (SELECT 1 FROM drafts WHERE jobId = gone.jobId)`,
+    [list(openJobIds)],
+  );
+}
+
+/** Only for the end of a download: in the middle of one, a customer may be ahead of their job. */
+export async function removeDeparted(tx: Transaction, openJobIds: Iterable<string>): Promise<void> {
+  const jobIds = await freeToLeave(tx, openJobIds);
+  if (jobIds.length > 0) {
+    const ids = [list(jobIds)];
+    await rebase(tx, new Set(jobIds), async () => {
+      for (const table of [...JOB_TABLES, 'departures']) {
+        await tx.run(`DELETE FROM ${table} WHERE jobId IN ${LIST}`, ids);
+      }
+      await tx.run(`DELETE FROM jobs WHERE id IN ${LIST}`, ids);
+    });
+  } else if (!tx.state.mayHoldOrphans) {
+    return;
+  }
+  await tx.run('DELETE FROM customers WHERE id NOT IN (SELECT customerId FROM jobs)');
+  await tx.run(
+    `DELETE FROM orders WHERE customerId NOT IN (SELECT id FROM customers)
+       AND NOT EXISTS (SELECT 1 FROM jobs WHERE jobs.id = orders.jobId)`,
+  );
+  tx.setState({ mayHoldOrphans: false });
+}

@@ -1,0 +1,52 @@
+import dayjs from 'dayjs';
+import type { Engine } from '../engine';
+import { correctedNowMs } from '../queue/correctedClock';
+import type { DeviceState } from '../store/state';
+import { exchange } from '../worker/exchange';
+import { readPage } from './page';
+import { storePage, type Fetched } from './storePage';
+
+async function fetchPage(engine: Engine, state: DeviceState): Promise<Fetched> {
+  const { api, device, ports } = engine;
+  const { cursor, answers } = state;
+  const from = dayjs(correctedNowMs(state, ports.clock.now())).format('YYYY-MM-DD');
+  const range = { from, days: device.daysAhead, cursor };
+  const answered = await exchange(
+    engine,
+    async (marks) => readPage(await api.download(range, marks)),
+    state,
+  );
+  const pass = state.pass ?? { fresh: cursor === null, answers, progress: null };
+  return { ...answered, pass, isFirst: state.pass === null };
+}
+
+/** The state as it will be once a page is stored, for asking for the next one meanwhile. */
+function stateAfter({ store }: Engine, { reply, pass, restores }: Fetched): DeviceState {
+  const marks = [...new Set([...store.state.marks, reply.mark])];
+  return { ...store.state, cursor: reply.cursor, pass, marks, restores };
+}
+
+export function showDownloadState({ store, status }: Engine): void {
+  const { lastSyncAt, holdsRecords, pass } = store.state;
+  status.update({ lastSyncAt, hasJobs: holdsRecords, progress: pass?.progress ?? null });
+}
+
+/**
+ * Downloads, or resumes, until the server has no more. Each page is fetched while the one before it
+ * is stored, and `betweenPages` runs while no page is on its way.
+ */
+export async function download(engine: Engine, betweenPages: () => Promise<void>): Promise<void> {
+  let fetched = await fetchPage(engine, engine.store.state);
+  while (fetched.reply.more) {
+    const [next, stored] = await Promise.allSettled([
+      fetchPage(engine, stateAfter(engine, fetched)),
+      storePage(engine, fetched).then(() => showDownloadState(engine)),
+    ]);
+    if (stored.status === 'rejected') throw stored.reason;
+    if (next.status === 'rejected') throw next.reason;
+    fetched = next.value;
+    await betweenPages();
+  }
+  await storePage(engine, fetched);
+  showDownloadState(engine);
+}

@@ -1,0 +1,1 @@
+export const fileName = (attachmentId: string): string => `${encodeURIComponent(attachmentId)}.jpg`;

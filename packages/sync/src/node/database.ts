@@ -1,0 +1,26 @@
+import Database from 'better-sqlite3';
+import type { SqlDatabase } from '../ports';
+
+const CACHED_STATEMENTS = 200;
+
+/** Set up as on a phone: WAL, with every commit synced to disk. */
+export function openNodeDatabase(path: string): SqlDatabase {
+  const connection = new Database(path);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  const statements = new Map<string, Database.Statement>();
+  const prepared = (sql: string) => {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size === CACHED_STATEMENTS) statements.clear();
+      statements.set(sql, (statement = connection.prepare(sql)));
+    }
+    return statement;
+  };
+  return {
+    exec: async (sql) => void connection.exec(sql),
+    run: async (sql, params) => void prepared(sql).run(params),
+    all: async <T>(sql: string, params: readonly unknown[]) => prepared(sql).all(params) as T[],
+    close: async () => void connection.close(),
+  };
+}

@@ -1,0 +1,32 @@
+import axios from 'axios';
+import { createHash, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import type { Clock, SyncPorts } from '../ports';
+import { openNodeDatabase } from './database';
+import { openNodeFiles, openNodeKeyValues } from './files';
+
+export { openNodeDatabase, openNodeFiles };
+
+const systemClock: Clock = {
+  now: () => Date.now(),
+  after(delayMs, callback) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+/** A device that keeps everything in one folder, for tests, the simulation and the benchmark. */
+export function nodePorts(folder: string, overrides: Partial<SyncPorts> = {}): SyncPorts {
+  return {
+    openDatabase: async (name) => openNodeDatabase(join(folder, `${name}.db`)),
+    openFiles: async (name) => openNodeFiles(join(folder, name)),
+    secrets: openNodeKeyValues(join(folder, 'secrets')),
+    preferences: openNodeKeyValues(join(folder, 'preferences')),
+    clock: systemClock,
+    newId: randomUUID,
+    sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    adapter: overrides.adapter ?? axios.getAdapter('http'),
+    deviceModel: 'Node',
+    ...overrides,
+  };
+}

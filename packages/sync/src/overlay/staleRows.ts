@@ -1,0 +1,47 @@
+import { JOB_TABLES, TABLE_NAMES, type TableName } from '@field-service/domain';
+import { needsKeys, rowKey, type StoredChange } from '../queue/storedChange';
+import { LIST, list, type Transaction } from '../store/db';
+import { unpinSettledStock } from './stockPins';
+
+/*
+ * After a restore, a row of an older generation is one that the server has not sent again, and so
+ * has lost. It goes, unless an unconfirmed change could not be shown without it.
+ */
+
+async function dropStale(tx: Transaction, table: TableName, where: string, params: string[]) {
+  const { generation } = tx.state;
+  if (generation === 0) return;
+  await tx.run(
+    `DELETE FROM ${table} WHERE ${where} AND generation < ? AND ? || id NOT IN
+       (SELECT value FROM changes, json_each(changes.needs) WHERE confirmed = 0)`,
+    [...params, generation, rowKey({ table, id: '' })],
+  );
+}
+
+/** For jobs that have just arrived. */
+export async function dropStaleJobRows(tx: Transaction, jobIds: string[]): Promise<void> {
+  if (jobIds.length === 0) return;
+  for (const table of JOB_TABLES) await dropStale(tx, table, `jobId IN ${LIST}`, [list(jobIds)]);
+}
+
+/** For the end of a download from nothing. Jobs leave as departures, and customers with them. */
+export async function dropStaleSharedRows(tx: Transaction): Promise<void> {
+  for (const table of ['orders', 'products', 'spareParts', 'priceList'] as const) {
+    await dropStale(tx, table, '1', []);
+  }
+  await dropStale(tx, 'users', 'id <> ?', [tx.owner.userId]);
+}
+
+/** Lets go of what some changes kept in place, now that they are confirmed or discarded. */
+export async function releaseHeldRows(
+  tx: Transaction,
+  changes: readonly Pick<StoredChange, 'needs' | 'partId'>[],
+): Promise<void> {
+  if (changes.some(({ partId }) => partId !== null)) await unpinSettledStock(tx);
+  const keys = changes.flatMap(needsKeys);
+  for (const table of TABLE_NAMES.filter((name) => !['jobs', 'company', 'users'].includes(name))) {
+    const prefix = rowKey({ table, id: '' });
+    const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    if (ids.length > 0) await dropStale(tx, table, `id IN ${LIST}`, [list(ids)]);
+  }
+}

@@ -1,0 +1,92 @@
+import { fromStoredRow, type Customer, type Job } from '@field-service/domain';
+import type { SqlValue } from '../ports';
+import { toInstant } from '../queue/correctedClock';
+import type { Query, Reader } from '../store/db';
+import { rowSource } from '../store/rows';
+import { matchingWords } from './matching';
+import { NEEDS_ATTENTION, UNSENT } from './queue';
+
+export const SEARCH_RESULTS = 50;
+const SEARCHED = [
+  'jobs.number',
+  'customers.name',
+  'customers.addressLines',
+  'customers.postcode',
+  'jobs.itemDescription',
+  'jobs.serial',
+  '(SELECT group_concat(serials) FROM orderLines WHERE jobId = jobs.id)',
+];
+
+export interface JobListing {
+  job: Job;
+  customer: Customer | null;
+  assigneeName: string | null;
+  /** Set when the job has left the user's scope, and is kept only for its unsent work. */
+  departed: 'reassigned' | 'removed' | null;
+  /** The worst state among the job's unsent changes and files; null when there are none. */
+  unsent: 'waiting' | 'failed' | null;
+}
+
+export async function selectListings(db: Reader, clauses: string, params: readonly SqlValue[]) {
+  const stored = await db.all<{ customerId: string } & Omit<JobListing, 'job' | 'customer'>>(
+    `SELECT jobs.*, (SELECT displayName FROM users WHERE id = assigneeId) AS assigneeName,
+       (SELECT iif(reassigned, 'reassigned', 'removed') FROM departures WHERE jobId = jobs.id)
+         AS departed,
+       (SELECT min(iif(${NEEDS_ATTENTION}, 'failed', 'waiting'))
+          FROM changes LEFT JOIN uploads ON changeId = changes.id
+          WHERE scope = jobs.id AND ${UNSENT}) AS unsent
+     FROM jobs ${clauses}`,
+    params,
+  );
+  const customerIds = stored.map(({ customerId }) => customerId);
+  const customers = await rowSource(db).byIds('customers', customerIds);
+  const byId = new Map(customers.map((customer) => [customer.id, customer]));
+  return stored.map((row): JobListing => ({
+    job: fromStoredRow('jobs', row),
+    customer: byId.get(row.customerId) ?? null,
+    assigneeName: row.assigneeName,
+    departed: row.departed,
+    unsent: row.unsent,
+  }));
+}
+
+/** Holds for jobs with any part in `[from, to)`. It reads one short stretch of the start index. */
+export function overlapping(db: Reader, from: string, to: string): [string, string[]] {
+  const earliestStart = toInstant(Date.parse(from) - db.state.longestJobMs);
+  return [
+    'scheduledStart >= ? AND scheduledStart < ? AND (scheduledEnd > ? OR scheduledStart >= ?)',
+    [earliestStart, to, from, from],
+  ];
+}
+
+/** By start. A job that crosses midnight is in both days. Topics: `jobs`, `queue`, `people`. */
+export function jobsBetween(from: string, to: string): Query<JobListing[]> {
+  return (db) => {
+    const [where, params] = overlapping(db, from, to);
+    return selectListings(db, `WHERE ${where} ORDER BY scheduledStart, number`, params);
+  };
+}
+
+/** Which of the given days have a job. Topic: `jobs`. */
+export function daysWithJobs(days: readonly { from: string; to: string }[]): Query<boolean[]> {
+  return async (db) => {
+    if (days.length === 0) return [];
+    const conditions = days.map(({ from, to }) => overlapping(db, from, to));
+    const tests = conditions.map(([where]) => `(EXISTS (SELECT 1 FROM jobs WHERE ${where}))`);
+    const params = conditions.flatMap(([, each]) => each);
+    const found = await db.all<{ column1: number }>(`VALUES ${tests.join(',')}`, params);
+    return found.map(({ column1 }) => column1 === 1);
+  };
+}
+
+/** By number, customer, address, item or serial; nearest to `now` first. Topics as `jobsBetween`. */
+export function searchJobs(typed: string, now: string): Query<JobListing[]> {
+  const [where, params] = matchingWords(SEARCHED, typed);
+  return (db) =>
+    selectListings(
+      db,
+      `LEFT JOIN customers ON customers.id = customerId WHERE ${where}
+       ORDER BY number <> ?, abs(julianday(scheduledStart) - julianday(?)) LIMIT ${SEARCH_RESULTS}`,
+      [...params, typed.trim(), now],
+    );
+}

@@ -1,0 +1,129 @@
+import type { Intent } from '@field-service/domain';
+import type { StoredUpload } from '../files/uploads';
+import { withDependents } from '../queue/remedies';
+import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../queue/storedChange';
+import type { ChangeSummary, StoredChange } from '../queue/storedChange';
+import { LIST, list, type Query, type Reader } from '../store/db';
+import type { SqlValue } from '../ports';
+
+const RECENTLY_SENT = 30;
+
+/* Conditions on `changes LEFT JOIN uploads`. A photo's record and its file count as one item. */
+export const UNSENT = "(changes.state <> 'done' OR uploads.state <> 'done')";
+export const NEEDS_ATTENTION = `(changes.state = 'failed' OR uploads.stuck IS 1
+  OR (changes.hold IS 'fault' AND changes.faults >= ${FAULTS_TO_SHOW}))`;
+/** The same set as `UNSENT`, found through the two small indexes rather than by a scan. */
+const ALL_UNSENT = `changes.seq IN (SELECT seq FROM changes WHERE state <> 'done' UNION ALL
+  SELECT seq FROM uploads JOIN changes ON changes.id = changeId WHERE uploads.state <> 'done')`;
+const WITH_UPLOADS = 'changes LEFT JOIN uploads ON changeId = changes.id';
+
+export interface QueueItem extends Omit<ChangeSummary, 'kind'> {
+  intent: Intent;
+  jobId: string | null;
+  at: string;
+  /** `file` once the record is at the store and only its image is still to go. */
+  stage: 'record' | 'file';
+  /** Whether it is on its way just now is in the status: `sendingIds` and `upload`. */
+  state: 'queued' | 'failed' | 'done';
+  /** It will not, or may not, go without the user. */
+  needsAttention: boolean;
+  attempts: number;
+  /** The code is the API's, a `FailureKind`, `unanswered` or `fileLost`. The text is English. */
+  error: { code: string; message: string } | null;
+  /**
+   * `retry`: only when the user asks. A number: after a wait of its own, on the device's clock.
+   * `worker`: with the worker's next run, or behind a change that it depends on.
+   */
+  nextTry: 'retry' | 'worker' | number;
+  canDiscard: boolean;
+  outcome: StoredChange['outcome'];
+  doneAt: string | null;
+}
+
+type Joined = StoredChange & { needsAttention: number; upload: string };
+
+function toItem(change: Joined): QueueItem {
+  const { kind, ...summary } = JSON.parse(change.summary) as ChangeSummary;
+  const upload = JSON.parse(change.upload) as StoredUpload | { state: null };
+  const file = change.state === 'done' && upload.state && upload.state !== 'done' ? upload : null;
+  const { attempts, errorCode, error, nextTryMs } = file ?? change;
+  const { id, entityId } = change;
+  return {
+    ...summary,
+    intent: { kind, id, entityId, payload: JSON.parse(change.payload) as unknown } as Intent,
+    jobId: change.scope === ACCOUNT_SCOPE ? null : change.scope,
+    at: change.at,
+    stage: file ? 'file' : 'record',
+    state: file ? (file.state === 'failed' ? 'failed' : 'queued') : change.state,
+    needsAttention: change.needsAttention === 1,
+    attempts,
+    error: errorCode === null ? null : { code: errorCode, message: error ?? '' },
+    nextTry: change.hold === 'refused' ? 'retry' : (nextTryMs ?? 'worker'),
+    canDiscard: (file ? file.stuck : change.discardable) === 1,
+    outcome: change.outcome,
+    doneAt: change.doneAt,
+  };
+}
+
+async function selectItems(db: Reader, clauses: string, params: readonly SqlValue[] = []) {
+  const changes = await db.all<Joined>(
+    `SELECT changes.*, ${NEEDS_ATTENTION} AS needsAttention, json_object('state', uploads.state,
+       'attempts', uploads.attempts, 'nextTryMs', uploads.nextTryMs, 'stuck', stuck,
+       'errorCode', uploads.errorCode, 'error', uploads.error) AS upload
+     FROM ${WITH_UPLOADS} ${clauses}`,
+    params,
+  );
+  return changes.map(toItem);
+}
+
+/** Pings are never counted. Topic: `queue`. */
+export const queueCounts: Query<{ waiting: number; needAttention: number }> = async (db) => {
+  const [counts] = await db.all<{ waiting: number; needAttention: number }>(
+    `SELECT count(*) AS waiting, count(*) FILTER (WHERE ${NEEDS_ATTENTION}) AS needAttention
+     FROM ${WITH_UPLOADS} WHERE ${ALL_UNSENT}`,
+  );
+  return counts ?? { waiting: 0, needAttention: 0 };
+};
+
+/** What needs the user first, then the rest in sending order. Topic: `queue`. */
+export function unsentItems(limit = -1): Query<QueueItem[]> {
+  return (db) =>
+    selectItems(db, `WHERE ${ALL_UNSENT} ORDER BY needsAttention DESC, seq LIMIT ?`, [limit]);
+}
+
+/** Newest first. Topic: `queue`. */
+export const recentlySent: Query<QueueItem[]> = (db) =>
+  selectItems(db, `WHERE ${UNSENT} IS NOT 1 ORDER BY seq DESC LIMIT ${RECENTLY_SENT}`);
+
+/** The other changes that discarding this one would take with it. */
+export function discardPreview(changeId: string): Query<QueueItem[]> {
+  return async (db) => {
+    const [first, ...dependents] = await withDependents(db, changeId);
+    const seqs = first?.state === 'done' ? [] : dependents.map(({ seq }) => seq);
+    return selectItems(db, `WHERE seq IN ${LIST} ORDER BY seq`, [list(seqs)]);
+  };
+}
+
+export interface SyncMark {
+  state: 'waiting' | 'failed';
+  changeId: string;
+  /** The change was refused, so correcting its row means discarding it and reopening its form. */
+  canDiscard: boolean;
+}
+
+/** For each row of a job that an unsent change or file wrote, the job's own row included. */
+export async function syncMarks(db: Reader, jobId: string): Promise<Record<string, SyncMark>> {
+  const changes = await db.all<Pick<Joined, 'id' | 'rowIds' | 'discardable' | 'needsAttention'>>(
+    `SELECT changes.id, rowIds, discardable, ${NEEDS_ATTENTION} AS needsAttention
+     FROM ${WITH_UPLOADS} WHERE scope = ? AND ${UNSENT} ORDER BY needsAttention, seq DESC`,
+    [jobId],
+  );
+  const marks: Record<string, SyncMark> = {};
+  for (const { id, rowIds, discardable, needsAttention } of changes) {
+    const state = needsAttention ? 'failed' : 'waiting';
+    for (const rowId of JSON.parse(rowIds) as string[]) {
+      marks[rowId] = { state, changeId: id, canDiscard: discardable === 1 };
+    }
+  }
+  return marks;
+}

@@ -1,0 +1,145 @@
+import { applyChange, checkChange, loadRows, needsOf, Refusal } from '@field-service/domain';
+import { settleBalances, targetOf, toChange } from '@field-service/domain';
+import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
+import type { Engine } from '../engine';
+import { fileName } from '../files/fileName';
+import { touchScopes, writeOverlay } from '../overlay/overlay';
+import { takeStock } from '../overlay/stockPins';
+import { jobLabels } from '../queries/jobLabels';
+import { LIST, list, type Transaction } from '../store/db';
+import { insertMany, ownCompany, ownRow, rowSource } from '../store/rows';
+import { nextChangeTime } from './correctedClock';
+import { dropDraft, type DraftKey } from './drafts';
+import { ACCOUNT_SCOPE, rowKey, type ChangeSummary, type StoredChange } from './storedChange';
+
+export interface SaveExtras {
+  /** The JPEG of each new attachment, by the attachment's id. */
+  files?: Record<string, Uint8Array>;
+  /** The draft that this save finishes. It goes in the same commit. */
+  clearDraft?: DraftKey;
+}
+
+interface Saved extends Applied {
+  change: CheckedChange;
+}
+
+/** Leaves out what a double tap has saved already. The same id with other content is refused. */
+async function newChanges(tx: Transaction, intents: readonly Intent[], deviceMs: number) {
+  const stored = await tx.all<Pick<StoredChange, 'id' | 'entityId' | 'payload'>>(
+    `SELECT id, entityId, payload FROM changes WHERE id IN ${LIST}`,
+    [list(intents.map(({ id }) => id))],
+  );
+  const known = new Map(stored.map((change) => [change.id, change]));
+  return intents.flatMap((intent) => {
+    const change = checkChange(toChange(intent, nextChangeTime(tx, deviceMs)));
+    const earlier = known.get(change.id);
+    if (!earlier) return [change];
+    if (
+      earlier.entityId === change.entityId &&
+      earlier.payload === JSON.stringify(change.payload)
+    ) {
+      return [];
+    }
+    throw new Refusal('id_reused', 'This form has already been saved with other details.');
+  });
+}
+
+function factsOf({ change, writes }: Saved): HistoryFacts | null {
+  for (const { table, row } of writes) {
+    if (table === 'history' && row.createdAt === change.at && row.voidedAt === null) {
+      return { kind: row.kind, detail: row.detail } as HistoryFacts;
+    }
+  }
+  return null;
+}
+
+async function enqueue(tx: Transaction, saved: readonly Saved[]): Promise<void> {
+  const labels = await jobLabels(
+    tx,
+    saved.flatMap(({ change }) => change.jobId ?? []),
+  );
+  await insertMany(
+    tx,
+    (values) =>
+      `INSERT INTO changes (id, entity, entityId, op, at, payload, scope, target, needs, rowIds,
+         summary, partId, partQty) VALUES ${values}`,
+    saved,
+    (each) => {
+      const { change, writes, stockMove } = each;
+      const label = labels.get(change.jobId ?? ACCOUNT_SCOPE);
+      const summary: ChangeSummary = {
+        kind: change.name,
+        jobNumber: label?.jobNumber ?? null,
+        customerName: label?.customerName ?? null,
+        facts: factsOf(each),
+      };
+      return [
+        change.id,
+        change.entity,
+        change.entityId,
+        change.op,
+        change.at,
+        JSON.stringify(change.payload),
+        change.jobId ?? ACCOUNT_SCOPE,
+        rowKey(targetOf(change)),
+        list(needsOf(change).map(rowKey)),
+        list(writes.map(({ row }) => row.id)),
+        JSON.stringify(summary),
+        stockMove?.partId ?? null,
+        stockMove?.qty ?? null,
+      ];
+    },
+  );
+}
+
+/** The file is on disk before the commit that names it. One that a rollback leaves is swept later. */
+async function keepFile({ files }: Engine, tx: Transaction, saved: Saved, extras: SaveExtras) {
+  const { change, writes } = saved;
+  for (const { table, row } of change.op === 'create' ? writes : []) {
+    if (table !== 'attachments') continue;
+    const bytes = extras.files?.[row.id];
+    if (bytes?.length !== row.bytes) throw new Error('An attachment must be saved with its file');
+    await files.write(fileName(row.id), bytes);
+    await tx.run('INSERT INTO uploads (changeId, attachmentId, jobId, kind) VALUES (?, ?, ?, ?)', [
+      change.id,
+      row.id,
+      row.jobId,
+      row.kind,
+    ]);
+  }
+}
+
+/** Commits one action's changes together with their effects, or nothing at all. */
+export function save(
+  engine: Engine,
+  intents: readonly Intent[],
+  extras: SaveExtras,
+): Promise<void> {
+  return engine.store.write(async (tx) => {
+    if (extras.clearDraft) await dropDraft(tx, extras.clearDraft);
+    const changes = await newChanges(tx, intents, engine.ports.clock.now());
+    const last = changes[changes.length - 1];
+    if (!last) return;
+
+    const [company, actor] = [await ownCompany(tx), await ownRow(tx, 'users')];
+    const rows = await loadRows(rowSource(tx), company, changes, 'entry');
+    const context = { actor, companyId: company.id, purpose: 'entry' } as const;
+    const saved = changes.map((change) => ({
+      change,
+      ...applyChange(rows, change, { ...context, now: change.at }),
+    }));
+    settleBalances(rows, company.currency, last.at);
+
+    await writeOverlay(tx, rows);
+    await enqueue(tx, saved);
+    for (const each of saved) {
+      if (each.stockMove) await takeStock(tx, each.stockMove.partId, each.stockMove.qty);
+      await keepFile(engine, tx, each, extras);
+    }
+    tx.touch('queue');
+    touchScopes(
+      tx,
+      changes.map(({ jobId }) => jobId ?? ACCOUNT_SCOPE),
+    );
+  });
+}

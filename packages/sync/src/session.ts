@@ -1,0 +1,147 @@
+import type { Attachment, AttentionItem, Intent } from '@field-service/domain';
+import type { Account } from './account/account';
+import { dismissNotice } from './download/notices';
+import type { Engine } from './engine';
+import { readFile } from './files/fetchFiles';
+import { recordPing, refreshPositions, type Fix } from './pings/pings';
+import { correctedNowMs } from './queue/correctedClock';
+import { dropDraft, putDraft, type Draft, type DraftKey } from './queue/drafts';
+import { discard, retry } from './queue/remedies';
+import { save, type SaveExtras } from './queue/save';
+import type { DataChange, Query } from './store/db';
+import type { SyncStatus } from './worker/status';
+import type { Worker } from './worker/worker';
+
+/** All that the app can do as the signed-in user. */
+export class Session {
+  constructor(
+    readonly account: Account,
+    private readonly engine: Engine,
+    private readonly worker: Worker,
+  ) {}
+
+  /** Runs one of this package's queries. Screens read nothing but the device's database. */
+  read<Result>(query: Query<Result>): Promise<Result> {
+    return this.engine.store.read(query);
+  }
+
+  /** Called after each commit, with what to read again. Returns the function that unsubscribes. */
+  readonly onData = (listener: (change: DataChange) => void) =>
+    this.engine.store.changes.subscribe(listener);
+
+  readonly getStatus = (): SyncStatus => this.engine.status.current;
+
+  readonly onStatus = (listener: (status: SyncStatus) => void) =>
+    this.engine.status.updates.subscribe(listener);
+
+  /** The time in ms, corrected to the server's clock. */
+  now(): number {
+    return correctedNowMs(this.engine.store.state, this.engine.ports.clock.now());
+  }
+
+  /**
+   * Resolves once one action's changes and their effects are on disk, all together. Saving the same
+   * intents again does nothing. It rejects, with nothing saved, with an `EntryRefusal`, a `Refusal`
+   * or the storage's own error.
+   */
+  async save(intents: readonly Intent[], extras: SaveExtras = {}): Promise<void> {
+    await save(this.engine, intents, extras);
+    this.worker.records.nudge();
+  }
+
+  /** The `bytes` and `sha256` of a new attachment's payload. */
+  async describeFile(file: Uint8Array): Promise<{ bytes: number; sha256: string }> {
+    return { bytes: file.length, sha256: await this.engine.ports.sha256(file) };
+  }
+
+  /** Null while another device has yet to upload it. Rejects if it needs a connection and has none. */
+  readFile(attachment: Attachment): Promise<Uint8Array | null> {
+    return readFile(this.engine, attachment);
+  }
+
+  /** `changeId` is the id under which the draft's form will save. */
+  saveDraft(draft: Draft, changeId: string): Promise<void> {
+    return this.engine.store.write((tx) => putDraft(tx, draft, changeId));
+  }
+
+  deleteDraft(key: DraftKey): Promise<void> {
+    return this.engine.store.write((tx) => dropDraft(tx, key));
+  }
+
+  /** Cuts every wait short. It never rejects: the outcome is in the status and the queue. */
+  syncNow(): Promise<void> {
+    return this.worker.syncNow();
+  }
+
+  /** Sends a refused change again, or with no id all of them, along with whatever else waits. */
+  async retry(changeId: string | null = null): Promise<void> {
+    await this.engine.store.write((tx) => retry(tx, changeId));
+    await this.syncNow();
+  }
+
+  /**
+   * Takes back a queue item that `canDiscard`, with the changes that `discardPreview` names.
+   * To correct it instead, pass its form as a draft: both happen in one commit.
+   */
+  async discard(changeId: string, reopen?: { draft: Draft; changeId: string }): Promise<void> {
+    await this.engine.store.write(async (tx) => {
+      await discard(tx, changeId);
+      if (reopen) await putDraft(tx, reopen.draft, reopen.changeId);
+    });
+    this.worker.records.nudge();
+  }
+
+  dismissNotice(id: string): Promise<void> {
+    return this.engine.store.write((tx) => dismissNotice(tx, id));
+  }
+
+  /** Keeps a job on the phone, whatever the office does, until the returned function is called. */
+  holdOpen(jobId: string): () => void {
+    const { openJobs } = this.engine;
+    openJobs.set(jobId, (openJobs.get(jobId) ?? 0) + 1);
+    return () => {
+      const screens = (openJobs.get(jobId) ?? 1) - 1;
+      if (screens > 0) openJobs.set(jobId, screens);
+      else openJobs.delete(jobId);
+    };
+  }
+
+  /** In the foreground it syncs at once and then every 30 seconds. */
+  setForeground(inForeground: boolean): void {
+    this.worker.setForeground(inForeground);
+  }
+
+  /** Only a hint: it changes the banner and cuts a wait short, but never stops a sync. */
+  hintNetwork(isConnected: boolean): void {
+    if (isConnected) void this.syncNow();
+    else this.engine.status.update({ offline: true });
+  }
+
+  get daysAhead(): number {
+    return this.engine.device.daysAhead;
+  }
+
+  async setDaysAhead(days: number): Promise<void> {
+    await this.engine.device.setDaysAhead(days);
+    this.worker.records.nudge();
+  }
+
+  async recordPing(fix: Fix): Promise<void> {
+    await recordPing(this.engine, fix);
+    this.worker.pings.nudge();
+  }
+
+  /** For dispatchers, online. It updates `cachedPositions`, or rejects with a `SyncFailure`. */
+  refreshPositions(): Promise<void> {
+    return refreshPositions(this.engine);
+  }
+
+  /** For dispatchers, online. */
+  attentionItems(): Promise<AttentionItem[]> {
+    return this.engine.api.attentionItems();
+  }
+
+  resolveAttention(id: string): Promise<void> {
+    return this.engine.api.resolveAttention(id);
+  }
+}

@@ -1,0 +1,116 @@
+import { Emitter } from '../emitter';
+import type { SqlDatabase } from '../ports';
+import { Turns } from '../turns';
+import { readFact, writeFact } from './db';
+import type { DataChange, Owner, Query, Reader, Topic, Transaction } from './db';
+import { migrate, MIGRATIONS } from './migrations';
+import { INITIAL_STATE, type DeviceState } from './state';
+
+const STATE_KEY = 'state';
+
+async function atomically<Result>(sql: SqlDatabase, work: () => Promise<Result>): Promise<Result> {
+  await sql.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await sql.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite may have rolled back already. The first error is the one to report.
+    await sql.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** One account's database: one connection behind one lock. */
+export class Store {
+  readonly changes = new Emitter<DataChange>();
+  private readonly turns = new Turns();
+  private sealed = false;
+
+  private constructor(
+    private readonly sql: SqlDatabase,
+    readonly owner: Owner,
+    private current: DeviceState,
+  ) {}
+
+  static async open(sql: SqlDatabase, owner: Owner, migrations = MIGRATIONS): Promise<Store> {
+    try {
+      await atomically(sql, () => migrate(sql, migrations));
+      const stored = await readFact<DeviceState>(sql, STATE_KEY);
+      return new Store(sql, owner, { ...INITIAL_STATE, ...stored });
+    } catch (error) {
+      await sql.close();
+      throw error;
+    }
+  }
+
+  get state(): DeviceState {
+    return this.current;
+  }
+
+  /** For facts that are not worth a write of their own. They go to disk with the next one. */
+  remember(patch: Partial<DeviceState>): void {
+    this.current = { ...this.current, ...patch };
+  }
+
+  read<Result>(query: Query<Result>): Promise<Result> {
+    return this.locked(() => query(this.reader()));
+  }
+
+  /** Resolves once the work is on disk. `work` must never wait for the network. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.locked(async () => {
+      const change = { topics: new Set<Topic>(), jobIds: new Set<string>() as Set<string> | 'all' };
+      const staged = { patch: null as Partial<DeviceState> | null, seal: false };
+      const stateNow = () => ({ ...this.current, ...staged.patch });
+      const tx: Transaction = {
+        ...this.reader(),
+        get state() {
+          return stateNow();
+        },
+        run: (sql, params = []) => this.sql.run(sql, params),
+        setState: (patch) => void (staged.patch = { ...staged.patch, ...patch }),
+        touch: (...topics) => topics.forEach((topic) => change.topics.add(topic)),
+        touchJobs(jobIds) {
+          if (jobIds === 'all') change.jobIds = 'all';
+          else if (change.jobIds !== 'all') for (const id of jobIds) change.jobIds.add(id);
+        },
+        seal: () => void (staged.seal = true),
+      };
+      const result = await atomically(this.sql, async () => {
+        const outcome = await work(tx);
+        if (staged.patch) await writeFact(tx, STATE_KEY, stateNow());
+        return outcome;
+      });
+      this.current = stateNow();
+      this.sealed = staged.seal;
+      if (change.topics.size > 0 || change.jobIds === 'all' || change.jobIds.size > 0) {
+        this.changes.emit(change);
+      }
+      return result;
+    });
+  }
+
+  /** Lets the work that is already waiting finish first. */
+  close(): Promise<void> {
+    return this.turns.take(() => {
+      this.sealed = true;
+      return this.sql.close();
+    });
+  }
+
+  private reader(): Reader {
+    return {
+      owner: this.owner,
+      state: this.current,
+      all: (sql, params = []) => this.sql.all(sql, params),
+    };
+  }
+
+  private locked<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.turns.take(() => {
+      if (this.sealed) throw new Error('This account has been closed on the device');
+      return work();
+    });
+  }
+}
