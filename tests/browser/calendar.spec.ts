@@ -1,0 +1,78 @@
+import { at, delivery, expect, expectAccessible, serviceJob, test } from './fixtures';
+import { button, chooseFromMenu, jobCards, syncBanner } from './fixtures/steps';
+
+const OVERNIGHT = { number: 'S-2', scheduledStart: at('23:00'), scheduledEnd: at('01:00', 1) };
+const dayIn = (days) =>
+  new Date(at('12:00', days)).toLocaleDateString('en-CA', { timeZone: process.env.TEST_TIME_ZONE });
+
+test('days, weeks and searches find their jobs offline, and Back and reload keep the place', async ({
+  page,
+  office,
+  device,
+}) => {
+  const oven = { number: 'S-3', itemDescription: 'Range cooker', serial: 'RC-77120' };
+  const nextWeek = { scheduledStart: at('09:00', 7), scheduledEnd: at('10:00', 7) };
+  await office.import({
+    jobs: [serviceJob(), serviceJob(OVERNIGHT), serviceJob({ ...oven, ...nextWeek })],
+  });
+  await device.signIn('engineer');
+  await device.goOffline();
+  await expect(jobCards(page)).toHaveText([/S-1/, /23:00 – Tomorrow, 01:00.*S-2/]);
+  await expect(page.getByRole('button', { name: 'has jobs' })).toHaveCount(3);
+
+  await page.getByRole('button', { name: 'has jobs' }).nth(1).click();
+  await expect(jobCards(page)).toHaveText([/Today, 23:00 – 01:00.*S-2/]);
+  await page.getByLabel('Choose a day').fill(dayIn(40));
+  await expect(page.getByText('No jobs assigned for this day')).toBeVisible();
+  await button(page, 'Today').click();
+
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await button(page, 'Next week').click();
+  await jobCards(page).filter({ hasText: 'S-3' }).click();
+  await expect(button(page, 'Back')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Next week')).toBeVisible();
+  await page.reload();
+  await expect(jobCards(page).last()).toContainText('Range cooker');
+  await expect(syncBanner(page)).toContainText('Offline');
+  await expectAccessible(page);
+
+  await chooseFromMenu(page, 'Jobs search');
+  await page.getByRole('searchbox').fill('100% nothing');
+  await expect(page.getByText('No jobs match “100% nothing”')).toBeVisible();
+  await page.getByRole('searchbox').fill('rc-771');
+  await expect(jobCards(page)).toHaveText([/S-3/]);
+  await expectAccessible(page);
+  await jobCards(page).click();
+  await expect(button(page, 'Back')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('RC-77120').first()).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toHaveValue('rc-771');
+
+  await page.goto('/jobs/no-such-job');
+  await expect(page.getByText('This job is not on this device')).toBeVisible();
+  await button(page, 'Go to Calendar').click();
+  await expect(jobCards(page)).toHaveCount(2);
+});
+
+test("a dispatcher sees everyone's jobs and the office's screens; an engineer sees neither", async ({
+  page,
+  office,
+  device,
+  otherDevice,
+}) => {
+  await office.import({ jobs: [serviceJob(), delivery()] });
+  await device.signIn('dispatcher');
+  await expect(jobCards(page)).toHaveText([/D-1.*Dana Driver/, /S-1.*Eli Engineer/]);
+  await button(page, 'Open menu').click();
+  await expect(button(page, 'Needs attention')).toBeVisible();
+  await expectAccessible(page);
+
+  await otherDevice.signIn('engineer');
+  await otherDevice.page.goto('/attention');
+  await expect(jobCards(otherDevice.page)).toHaveText([/S-1/]);
+  await button(otherDevice.page, 'Open menu').click();
+  await expect(button(otherDevice.page, 'Sync Queue')).toBeVisible();
+  await expect(button(otherDevice.page, 'Needs attention')).toHaveCount(0);
+});
