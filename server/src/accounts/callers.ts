@@ -1,0 +1,66 @@
+import { Refusal, type Role } from '@field-service/domain';
+import { instantOf, sha256, type Services } from '../services';
+
+const KEY_PREFIX = 'fsk_';
+const SECRET_BYTES = 32;
+
+export interface UserCaller {
+  kind: 'user';
+  companyId: string;
+  userId: string;
+  username: string;
+  role: Role;
+  /** Names the sign-in that the token belongs to. */
+  refreshHash: string;
+}
+
+export type Caller = UserCaller | { kind: 'key'; companyId: string };
+
+/** Hex, so that no secret starts with a dash, which a command would take for an option. */
+export const newSecret = (services: Services): string => services.randomBytes(SECRET_BYTES).toString('hex');
+
+export const unauthenticated = () => new Refusal('unauthenticated', 'Sign in to continue.');
+
+export const seesAllJobs = (caller: Caller): boolean => caller.kind === 'key' || caller.role === 'dispatcher';
+
+/** Only reads, so that a download never waits for a writer. */
+export async function identify(services: Services, token: string): Promise<Caller> {
+  const hash = sha256(token);
+  const caller = await services.storage.read(async ({ query }): Promise<Caller | undefined> => {
+    if (token.startsWith(KEY_PREFIX)) {
+      const key = await query.selectFrom('apiKeys').select('companyId').where('hash', '=', hash).executeTakeFirst();
+      return key && { kind: 'key', ...key };
+    }
+    const user = await query
+      .selectFrom('accessTokens')
+      .innerJoin('signIns', 'signIns.refreshHash', 'accessTokens.refreshHash')
+      .innerJoin('users', (join) =>
+        join.onRef('users.companyId', '=', 'signIns.companyId').onRef('users.id', '=', 'signIns.userId'),
+      )
+      .select(['signIns.companyId', 'userId', 'username', 'role', 'signIns.refreshHash'])
+      .where('hash', '=', hash)
+      .where('accessTokens.expiresAt', '>', instantOf(services))
+      .where('active', '=', 1)
+      .executeTakeFirst();
+    return user && { kind: 'user', ...user };
+  });
+  if (!caller) throw unauthenticated();
+  return caller;
+}
+
+/** The key is shown this once: only its hash is stored. */
+export async function createApiKey(services: Services, companyId: string): Promise<string> {
+  const key = KEY_PREFIX + newSecret(services);
+  const row = { hash: sha256(key), companyId, createdAt: instantOf(services) };
+  await services.storage.write(({ query }) => query.insertInto('apiKeys').values(row).execute());
+  return key;
+}
+
+/** Revokes one key, or all of the company's. Returns how many. */
+export function revokeApiKeys(services: Services, companyId: string, key?: string): Promise<number> {
+  return services.storage.write(async ({ query }) => {
+    const keys = query.deleteFrom('apiKeys').where('companyId', '=', companyId);
+    const named = key === undefined ? keys : keys.where('hash', '=', sha256(key));
+    return Number((await named.executeTakeFirst()).numDeletedRows);
+  });
+}

@@ -1,0 +1,103 @@
+import { toStoredRow } from '@field-service/domain';
+import type { Company, Row, RowSet, StoredRow } from '@field-service/domain';
+import { instantOf, type Services } from '../services';
+import type { Db } from './db';
+import { recordScopes } from './jobScopes';
+import type { Mark } from './marks';
+import { requireCompany, selectStored } from './records';
+import type { RecordTable } from './schema';
+
+const TOKEN_BYTES = 9;
+/** An arrival number is its commit's version times this, plus a count within the commit. */
+export const ARRIVALS_PER_COMMIT = 2 ** 22;
+
+/** One transaction on one company. Every row that it writes carries its version. */
+export class Commit {
+  private arrivals = 0;
+
+  constructor(
+    readonly db: Db,
+    public company: Company,
+    readonly mark: Mark,
+    readonly now: string,
+  ) {}
+
+  nextArrival(): number {
+    return this.mark.version * ARRIVALS_PER_COMMIT + this.arrivals++;
+  }
+
+  /** `extra` gives the values of columns that only the server has. */
+  putRows<Table extends RecordTable>(
+    table: Table,
+    rows: readonly Row<Table>[],
+    extra?: (row: Row<Table>) => StoredRow,
+  ): Promise<void> {
+    const stored = rows.map((row) =>
+      Object.assign(toStoredRow(table, row), extra?.(row), {
+        companyId: this.company.id,
+        version: this.mark.version,
+        arrival: this.nextArrival(),
+      }),
+    );
+    return this.db.upsert(table, stored, { key: ['companyId', 'id'], update: (name) => name !== 'arrival' });
+  }
+
+  /** Stores what was written to a row set, and notes which jobs' phones have something to fetch. */
+  async save(rows: RowSet): Promise<void> {
+    const { db, mark } = this;
+    const companyId = this.company.id;
+    const jobIds = new Set<string>();
+    const customerIds = new Set<string>();
+    for (const table of rows.writtenTables()) {
+      const written = rows.written(table).map(({ row }) => row);
+      if (table === 'company') await this.putCompany(written[0] as Company);
+      else await this.putRows(table, written as Row<RecordTable>[]);
+      for (const row of written) {
+        if (table === 'jobs') jobIds.add(row.id);
+        else if (table === 'customers') customerIds.add(row.id);
+        else if ('customerId' in row) customerIds.add(row.customerId);
+        if ('jobId' in row && row.jobId !== null) jobIds.add(row.jobId);
+      }
+    }
+    const ofCustomers = { by: 'customerId', values: customerIds } as const;
+    for (const job of await selectStored<{ id: string }>(db, companyId, 'jobs', ofCustomers)) {
+      jobIds.add(job.id);
+    }
+    await recordScopes(db, companyId, mark.version, rows.written('jobs'));
+    await db.upsert(
+      'jobTouches',
+      Array.from(jobIds, (jobId) => ({ companyId, jobId, version: mark.version })),
+      { key: ['companyId', 'jobId'], update: () => true },
+    );
+  }
+
+  async putCompany(company: Company): Promise<void> {
+    this.company = company;
+    const stored = { ...toStoredRow('company', company), version: this.mark.version };
+    await this.db.upsert('company', [stored], { key: ['id'], update: () => true });
+  }
+}
+
+/**
+ * Advancing the counter comes first. It locks the company until the commit, so versions follow
+ * commit order, which timestamps and sequences do not.
+ */
+export async function beginCommit(services: Services, db: Db, companyId: string): Promise<Commit> {
+  const { version } = await db.query
+    .updateTable('counters')
+    .set((row) => ({ version: row('version', '+', 1) }))
+    .where('companyId', '=', companyId)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  const mark = { version, token: services.randomBytes(TOKEN_BYTES).toString('base64url') };
+  await db.query.insertInto('commits').values({ companyId, ...mark }).execute();
+  return new Commit(db, await requireCompany(db, companyId), mark, instantOf(services));
+}
+
+export function inCommit<Result>(
+  services: Services,
+  companyId: string,
+  work: (commit: Commit) => Promise<Result>,
+): Promise<Result> {
+  return services.storage.write(async (db) => work(await beginCommit(services, db, companyId)));
+}

@@ -1,0 +1,89 @@
+import type { StoredRow, StoredValue } from '@field-service/domain';
+import { CompiledQuery, sql, type Kysely, type RawBuilder } from 'kysely';
+import type { Schema } from './schema';
+
+const PARAMS_PER_STATEMENT = 4000;
+
+export type Engine = 'sqlite' | 'postgres';
+
+/** One connection, inside one transaction. */
+export class Db {
+  constructor(
+    readonly query: Kysely<Schema>,
+    readonly engine: Engine,
+  ) {}
+
+  /** The right side of an `in`: any number of values as one parameter. */
+  list(values: Iterable<string>): RawBuilder<string> {
+    const all = [...values];
+    return this.engine === 'sqlite'
+      ? sql`(select value from json_each(${JSON.stringify(all)}))`
+      : sql`(select unnest(${all}::text[]))`;
+  }
+
+  /**
+   * Writes rows of one shape in sets. A row whose `key` is there already gets only its `update`
+   * columns. The SQL is put together here because Kysely's tree for each value costs more than
+   * the write itself.
+   */
+  async upsert(
+    table: keyof Schema,
+    rows: readonly StoredRow[],
+    conflict: { key: readonly string[]; update: (column: string) => boolean },
+  ): Promise<void> {
+    const names = Object.keys(rows[0] ?? {});
+    const updates = names
+      .filter((name) => !conflict.key.includes(name) && conflict.update(name))
+      .map((name) => `"${name}" = excluded."${name}"`);
+    const ending = `on conflict ("${conflict.key.join('","')}") do ${
+      updates.length > 0 ? `update set ${updates.join(',')}` : 'nothing'
+    }`;
+    const rowsPerStatement = Math.floor(PARAMS_PER_STATEMENT / Math.max(names.length, 1));
+    for (let start = 0; start < rows.length; start += rowsPerStatement) {
+      const chunk = rows.slice(start, start + rowsPerStatement);
+      const params: StoredValue[] = [];
+      for (const row of chunk) for (const name of names) params.push(row[name] ?? null);
+      const values = this.placeholders(chunk.length, names.length);
+      const text = `insert into "${table}" ("${names.join('","')}") values ${values} ${ending}`;
+      await this.query.executeQuery(CompiledQuery.raw(text, params));
+    }
+  }
+
+  private placeholders(rows: number, columns: number): string {
+    const tuple = `(${Array<string>(columns).fill('?').join(',')})`;
+    const values = Array<string>(rows).fill(tuple).join(',');
+    let position = 0;
+    return this.engine === 'sqlite' ? values : values.replace(/\?/g, () => `$${++position}`);
+  }
+}
+
+export type Work<Result> = (db: Db) => Promise<Result>;
+
+export interface Database {
+  /** Sees one snapshot throughout, and never waits for a writer. */
+  read<Result>(work: Work<Result>): Promise<Result>;
+  /** Resolves once the work is on disk. A throw rolls it all back. */
+  write<Result>(work: Work<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export function transact<Result>(
+  kysely: Kysely<Schema>,
+  engine: Engine,
+  begin: (run: (statement: string) => Promise<unknown>) => Promise<unknown>,
+  work: Work<Result>,
+): Promise<Result> {
+  return kysely.connection().execute(async (connection) => {
+    const run = (statement: string) => connection.executeQuery(CompiledQuery.raw(statement));
+    await begin(run);
+    try {
+      const result = await work(new Db(connection, engine));
+      await run('commit');
+      return result;
+    } catch (error) {
+      // A lost connection or a full disk has rolled back already. The first error is the news.
+      await run('rollback').catch(() => undefined);
+      throw error;
+    }
+  });
+}

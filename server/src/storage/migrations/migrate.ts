@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { Refusal } from '@field-service/domain';
+import type { Database, Engine } from '../db';
+import { firstRelease } from './firstRelease';
+
+/** Released entries never change: an upgrade is a new entry at the end. */
+const MIGRATIONS = [firstRelease];
+const MIGRATION_LOCK = 4_271_903;
+
+function forEngine(statement: string, engine: Engine): string {
+  const quoted = statement.replace(/\b[a-z]+[A-Z]\w*/g, '"$&"');
+  return engine === 'postgres' ? quoted.replace(/ text\b/g, ' text collate "C"') : quoted;
+}
+
+/** One transaction under one lock: instances may start together, and a failure changes nothing. */
+export async function migrate(database: Database): Promise<void> {
+  // Reading first lets a command start while another process holds the write lock.
+  // A new database has no such table, and any other failure comes again below.
+  const current = await database
+    .read(({ query }) => sql`select number from migrations`.execute(query))
+    .catch(() => null);
+  if (current?.rows.length === MIGRATIONS.length) return;
+
+  await database.write(async ({ query, engine }) => {
+    if (engine === 'postgres') await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(query);
+    await sql`create table if not exists migrations (number integer primary key)`.execute(query);
+    const done = (await sql`select number from migrations`.execute(query)).rows.length;
+    if (done > MIGRATIONS.length) {
+      throw new Refusal('invalid', 'This data was written by a newer release. Upgrade to open it.');
+    }
+    for (const [index, statements] of [...MIGRATIONS.entries()].slice(done)) {
+      for (const statement of statements) await sql.raw(forEngine(statement, engine)).execute(query);
+      await sql`insert into migrations values (${index + 1})`.execute(query);
+    }
+  });
+}

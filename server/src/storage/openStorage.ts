@@ -1,0 +1,39 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Database } from './db';
+import { folderFiles, memoryFiles, type FileStore } from './fileStore';
+import { migrate } from './migrations/migrate';
+import { openPostgres } from './postgres';
+import { openSqliteFile, openSqliteMemory } from './sqlite';
+
+/** Inside the data folder. */
+export const DATABASE_FILE = 'field-service.db';
+export const FILES_FOLDER = 'files';
+
+export type StorageLocation = { data: string; database?: string | undefined } | 'memory';
+
+export interface Storage extends Database {
+  files: FileStore;
+}
+
+function connect(location: StorageLocation): Storage {
+  if (location === 'memory') return { ...openSqliteMemory(), files: memoryFiles() };
+  const { data, database } = location;
+  mkdirSync(data, { recursive: true, mode: 0o700 });
+  return {
+    ...(database ? openPostgres(database) : openSqliteFile(join(data, DATABASE_FILE))),
+    files: folderFiles(join(data, FILES_FOLDER)),
+  };
+}
+
+/** Opens the database and the files, creating or upgrading them if need be. */
+export async function openStorage(location: StorageLocation): Promise<Storage> {
+  const storage = connect(location);
+  try {
+    await migrate(storage);
+    return storage;
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
+}

@@ -1,0 +1,77 @@
+import { derivedId, fromStoredRow, Refusal } from '@field-service/domain';
+import type { Company, Row, RowSource, TableName } from '@field-service/domain';
+import { sql } from 'kysely';
+import type { Db } from './db';
+import type { RecordTable } from './schema';
+
+/** Company codes and usernames ignore case and outer spaces. */
+export const plainName = (name: string): string => name.trim().toLowerCase();
+
+/** The office's ids follow from its own keys, so an import into a restored database repeats them. */
+export const officeIds = {
+  company: (code: string) => derivedId(plainName(code)),
+  user: ({ code }: Pick<Company, 'code'>, name: string) => derivedId(code, 'users', plainName(name)),
+  record: ({ code }: Company, table: TableName, ...keys: string[]) => derivedId(code, table, ...keys),
+};
+
+export interface RowFilter {
+  by: 'id' | 'jobId' | 'customerId' | 'number';
+  values: Iterable<string>;
+  /** Only rows written after this version. */
+  after?: number;
+}
+
+/** Stored rows with the server's own columns, in the order of their first writing. */
+export async function selectStored<Stored extends object = object>(
+  db: Db,
+  companyId: string,
+  table: RecordTable,
+  filter: RowFilter,
+): Promise<Stored[]> {
+  const values = [...filter.values];
+  if (values.length === 0) return [];
+  const after = filter.after ? sql`and +version > ${filter.after}` : sql``;
+  const { rows } = await sql<Stored>`
+    select * from ${sql.id(table)} where "companyId" = ${companyId}
+    and ${sql.id(filter.by)} in ${db.list(values)} ${after} order by arrival`.execute(db.query);
+  return rows;
+}
+
+export async function selectRecords<Table extends RecordTable>(
+  db: Db,
+  companyId: string,
+  table: Table,
+  filter: RowFilter,
+): Promise<Row<Table>[]> {
+  const stored = await selectStored(db, companyId, table, filter);
+  return stored.map((row) => fromStoredRow(table, row));
+}
+
+export async function selectRecord<Table extends RecordTable>(
+  db: Db,
+  companyId: string,
+  table: Table,
+  id: string,
+): Promise<Row<Table> | null> {
+  return (await selectRecords(db, companyId, table, { by: 'id', values: [id] }))[0] ?? null;
+}
+
+export function rowSource(db: Db, companyId: string): RowSource {
+  const select = <Table extends TableName>(table: Table, filter: RowFilter) =>
+    selectRecords(db, companyId, table as RecordTable, filter) as Promise<Row<Table>[]>;
+  return {
+    byIds: (table, values) => select(table, { by: 'id', values }),
+    byJobs: (table, values) => select(table, { by: 'jobId', values }),
+  };
+}
+
+export async function selectCompany(db: Db, id: string): Promise<Company | null> {
+  const stored = await db.query.selectFrom('company').selectAll().where('id', '=', id).executeTakeFirst();
+  return stored ? fromStoredRow('company', stored) : null;
+}
+
+export async function requireCompany(db: Db, id: string): Promise<Company> {
+  const company = await selectCompany(db, id);
+  if (!company) throw new Refusal('not_found', 'There is no such company.');
+  return company;
+}

@@ -1,0 +1,77 @@
+import type { AttentionKind, Rows, TableName } from '@field-service/domain';
+
+type Stored<Row> = {
+  [Name in keyof Row]: Row[Name] extends boolean
+    ? number
+    : Row[Name] extends string | number | null
+      ? Row[Name]
+      : string | null;
+};
+
+/** `version` is the commit that last wrote the row; `arrival` orders rows by first writing. */
+export interface Versioned {
+  companyId: string;
+  id: string;
+  version: number;
+  arrival: number;
+}
+
+export type RecordTable = Exclude<TableName, 'company'>;
+
+/** What decided who downloads a job, from one version up to but not including another. */
+export interface JobScope {
+  companyId: string;
+  jobId: string;
+  fromVersion: number;
+  toVersion: number;
+  assigneeId: string;
+  customerId: string;
+  startsAt: string;
+  endsAt: string;
+  finished: number;
+}
+
+export type Schema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned } & {
+  company: Stored<Rows['company']> & { version: number };
+  spareParts: { importedQty: number | null };
+  /** The company's newest version. Advancing it is also the lock on the company's data. */
+  counters: { companyId: string; version: number };
+  commits: { companyId: string; version: number; token: string };
+  jobScopes: JobScope;
+  /** The last version at which anything that travels with a job was written. */
+  jobTouches: { companyId: string; jobId: string; version: number };
+  appliedChanges: {
+    companyId: string;
+    id: string;
+    hash: string;
+    result: string;
+    arrival: number;
+    event: string;
+  };
+  attention: {
+    companyId: string;
+    id: string;
+    kind: AttentionKind;
+    jobId: string | null;
+    username: string | null;
+    text: string;
+    createdAt: string;
+    change: string | null;
+    resolved: number;
+    arrival: number;
+  };
+  passwords: { companyId: string; userId: string; hash: string };
+  signIns: { refreshHash: string; companyId: string; userId: string; expiresAt: string };
+  accessTokens: { hash: string; refreshHash: string; expiresAt: string };
+  signInFailures: { account: string; at: string };
+  apiKeys: { hash: string; companyId: string; createdAt: string };
+  pings: {
+    companyId: string;
+    userId: string;
+    id: string;
+    lat: number;
+    lng: number;
+    accuracyM: number;
+    at: string;
+  };
+};

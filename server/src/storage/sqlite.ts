@@ -1,0 +1,85 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { closeSync, openSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '@field-service/domain';
+import { transact, type Database } from './db';
+import type { Schema } from './schema';
+
+const READERS = 4;
+const CACHED_STATEMENTS = 300;
+const BUSY_TIMEOUT_MS = 5000;
+const LOCK_POLL_MS = 20;
+const LOCK_WAIT_MS = 120_000;
+
+function kyselyOver(connection: Sqlite.Database): Kysely<Schema> {
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (text: string) => {
+    let statement = statements.get(text);
+    if (!statement) {
+      if (statements.size === CACHED_STATEMENTS) statements.clear();
+      statements.set(text, (statement = connection.prepare(text)));
+    }
+    return statement;
+  };
+  return new Kysely({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
+}
+
+/** SQLite's own busy wait would stop the whole process while a command holds the lock. */
+async function beginWhenFree(run: (statement: string) => Promise<unknown>): Promise<unknown> {
+  for (let waitedMs = 0; waitedMs < LOCK_WAIT_MS; waitedMs += LOCK_POLL_MS) {
+    try {
+      return await run('begin immediate');
+    } catch (error) {
+      if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+    }
+    await sleep(LOCK_POLL_MS);
+  }
+  throw new Refusal('unavailable', 'The database is busy with another write. Try again shortly.');
+}
+
+function database(connections: Sqlite.Database[]): Database {
+  const all = connections.map((connection) => ({ kysely: kyselyOver(connection), users: 0 }));
+  const [writer, ...readers] = all;
+  if (!writer) throw new Error('A database needs a connection');
+  return {
+    async read(work) {
+      const idlest = readers.reduce((a, b) => (b.users < a.users ? b : a), readers[0] ?? writer);
+      idlest.users += 1;
+      try {
+        return await transact(idlest.kysely, 'sqlite', (run) => run('begin'), work);
+      } finally {
+        idlest.users -= 1;
+      }
+    },
+    write: (work) => transact(writer.kysely, 'sqlite', beginWhenFree, work),
+    async close() {
+      // Each waits for the work ahead of it. The writer goes last, and folds in the log.
+      for (const { kysely } of [...readers, writer]) await kysely.connection().execute(async () => {});
+      for (const connection of connections.toReversed()) connection.close();
+    },
+  };
+}
+
+export function openSqliteFile(path: string): Database {
+  // SQLite gives its log files the mode of the database file.
+  closeSync(openSync(path, 'a', 0o600));
+  const writer = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  writer.pragma('journal_mode = WAL');
+  writer.pragma('synchronous = FULL');
+  writer.pragma('busy_timeout = 0');
+  const readers = Array.from(
+    { length: READERS },
+    () => new Sqlite(path, { readonly: true, timeout: BUSY_TIMEOUT_MS }),
+  );
+  return database([writer, ...readers]);
+}
+
+/** One connection serves reads and writes in turn. `image` is an earlier `serialize()`. */
+export function openSqliteMemory(image?: Buffer): Database & { serialize(): Promise<Buffer> } {
+  const connection = new Sqlite(image ?? ':memory:');
+  const opened = database([connection]);
+  return { ...opened, serialize: () => opened.read(async () => connection.serialize()) };
+}
