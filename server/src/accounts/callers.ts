@@ -17,25 +17,33 @@ export interface UserCaller {
 export type Caller = UserCaller | { kind: 'key'; companyId: string };
 
 /** Hex, so that no secret starts with a dash, which a command would take for an option. */
-export const newSecret = (services: Services): string => services.randomBytes(SECRET_BYTES).toString('hex');
+export const newSecret = (services: Services): string =>
+  services.randomBytes(SECRET_BYTES).toString('hex');
 
 export const unauthenticated = () => new Refusal('unauthenticated', 'Sign in to continue.');
 
-export const seesAllJobs = (caller: Caller): boolean => caller.kind === 'key' || caller.role === 'dispatcher';
+export const seesAllJobs = (caller: Caller): boolean =>
+  caller.kind === 'key' || caller.role === 'dispatcher';
 
 /** Only reads, so that a download never waits for a writer. */
 export async function identify(services: Services, token: string): Promise<Caller> {
   const hash = sha256(token);
   const caller = await services.storage.read(async ({ query }): Promise<Caller | undefined> => {
     if (token.startsWith(KEY_PREFIX)) {
-      const key = await query.selectFrom('apiKeys').select('companyId').where('hash', '=', hash).executeTakeFirst();
+      const key = await query
+        .selectFrom('apiKeys')
+        .select('companyId')
+        .where('hash', '=', hash)
+        .executeTakeFirst();
       return key && { kind: 'key', ...key };
     }
     const user = await query
       .selectFrom('accessTokens')
       .innerJoin('signIns', 'signIns.refreshHash', 'accessTokens.refreshHash')
       .innerJoin('users', (join) =>
-        join.onRef('users.companyId', '=', 'signIns.companyId').onRef('users.id', '=', 'signIns.userId'),
+        join
+          .onRef('users.companyId', '=', 'signIns.companyId')
+          .onRef('users.id', '=', 'signIns.userId'),
       )
       .select(['signIns.companyId', 'userId', 'username', 'role', 'signIns.refreshHash'])
       .where('hash', '=', hash)
@@ -57,7 +65,11 @@ export async function createApiKey(services: Services, companyId: string): Promi
 }
 
 /** Revokes one key, or all of the company's. Returns how many. */
-export function revokeApiKeys(services: Services, companyId: string, key?: string): Promise<number> {
+export function revokeApiKeys(
+  services: Services,
+  companyId: string,
+  key?: string,
+): Promise<number> {
   return services.storage.write(async ({ query }) => {
     const keys = query.deleteFrom('apiKeys').where('companyId', '=', companyId);
     const named = key === undefined ? keys : keys.where('hash', '=', sha256(key));

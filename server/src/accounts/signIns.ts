@@ -1,14 +1,18 @@
 import { Refusal, type LoginReply, type LoginRequest } from '@field-service/domain';
 import { instantOf, sha256, type Services } from '../services';
 import type { Db } from '../storage/db';
-import { officeIds, plainName, selectCompany, selectRecord } from '../storage/records';
+import { officeIds, selectCompany, selectRecord } from '../storage/records';
 import { newSecret, unauthenticated, type UserCaller } from './callers';
 import { lockAccount, recordFailure, requireAttemptsLeft } from './throttle';
 
 const ACCESS_LIFE_MS = 3_600_000;
 const REFRESH_LIFE_MS = 90 * 24 * 3_600_000;
 
-export async function passwordHashOf(db: Db, companyId: string, userId: string): Promise<string | null> {
+export async function passwordHashOf(
+  db: Db,
+  companyId: string,
+  userId: string,
+): Promise<string | null> {
   const stored = await db.query
     .selectFrom('passwords')
     .select('hash')
@@ -23,14 +27,17 @@ async function issueAccessToken(services: Services, { query }: Db, refreshHash: 
   const serverTime = instantOf(services);
   const expiresAt = instantOf(services, ACCESS_LIFE_MS);
   await query.deleteFrom('accessTokens').where('expiresAt', '<=', serverTime).execute();
-  await query.insertInto('accessTokens').values({ hash: sha256(accessToken), refreshHash, expiresAt }).execute();
+  await query
+    .insertInto('accessTokens')
+    .values({ hash: sha256(accessToken), refreshHash, expiresAt })
+    .execute();
   return { accessToken, serverTime };
 }
 
 export async function signIn(services: Services, request: LoginRequest): Promise<LoginReply> {
   const { storage, passwords } = services;
   const companyId = officeIds.company(request.companyCode);
-  const userId = officeIds.user({ code: plainName(request.companyCode) }, request.username);
+  const userId = officeIds.user({ code: request.companyCode }, request.username);
   const hash = await storage.read(async (db) => {
     await requireAttemptsLeft(services, db, userId);
     return passwordHashOf(db, companyId, userId);
@@ -43,7 +50,10 @@ export async function signIn(services: Services, request: LoginRequest): Promise
   const reply = await storage.write(async (db) => {
     await lockAccount(db, userId);
     await requireAttemptsLeft(services, db, userId);
-    const [company, user] = [await selectCompany(db, companyId), await selectRecord(db, companyId, 'users', userId)];
+    const [company, user] = [
+      await selectCompany(db, companyId),
+      await selectRecord(db, companyId, 'users', userId),
+    ];
     const isCurrent = hash === (await passwordHashOf(db, companyId, userId));
     if (!matches || !isCurrent || !company || !user?.active) {
       await recordFailure(services, db, userId);
@@ -52,10 +62,14 @@ export async function signIn(services: Services, request: LoginRequest): Promise
     const refreshToken = newSecret(services);
     const refreshHash = sha256(refreshToken);
     const expiresAt = instantOf(services, REFRESH_LIFE_MS);
-    await db.query.insertInto('signIns').values({ refreshHash, companyId, userId, expiresAt }).execute();
+    await db.query
+      .insertInto('signIns')
+      .values({ refreshHash, companyId, userId, expiresAt })
+      .execute();
     return { ...(await issueAccessToken(services, db, refreshHash)), refreshToken, user, company };
   });
-  if (!reply) throw new Refusal('bad_credentials', 'The company code, username or password is wrong.');
+  if (!reply)
+    throw new Refusal('bad_credentials', 'The company code, username or password is wrong.');
   return reply;
 }
 
@@ -75,10 +89,16 @@ export function refreshSignIn(services: Services, refreshToken: string) {
 }
 
 export async function signOut({ storage }: Services, { refreshHash }: UserCaller): Promise<void> {
-  await storage.write(({ query }) => query.deleteFrom('signIns').where('refreshHash', '=', refreshHash).execute());
+  await storage.write(({ query }) =>
+    query.deleteFrom('signIns').where('refreshHash', '=', refreshHash).execute(),
+  );
 }
 
 export async function endSignIns(db: Db, companyId: string, userId: string): Promise<void> {
   await lockAccount(db, userId);
-  await db.query.deleteFrom('signIns').where('companyId', '=', companyId).where('userId', '=', userId).execute();
+  await db.query
+    .deleteFrom('signIns')
+    .where('companyId', '=', companyId)
+    .where('userId', '=', userId)
+    .execute();
 }

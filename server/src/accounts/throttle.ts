@@ -8,12 +8,19 @@ const WINDOW_MS = 15 * 60_000;
 
 export class RateLimited extends Refusal {
   constructor(readonly retryAfterMs: number) {
-    super('rate_limited', `Too many failed sign-ins. Try again in ${Math.ceil(retryAfterMs / 60_000)} min.`);
+    super(
+      'rate_limited',
+      `Too many failed sign-ins. Try again in ${Math.ceil(retryAfterMs / 60_000)} min.`,
+    );
   }
 }
 
 /** Failures are in the database, so that all instances count them together. */
-export async function requireAttemptsLeft(services: Services, db: Db, account: string): Promise<void> {
+export async function requireAttemptsLeft(
+  services: Services,
+  db: Db,
+  account: string,
+): Promise<void> {
   const oldest = await db.query
     .selectFrom('signInFailures')
     .select('at')
@@ -28,10 +35,21 @@ export async function requireAttemptsLeft(services: Services, db: Db, account: s
 
 /** Makes attempts on one account take turns until the transaction ends. SQLite's writers do already. */
 export async function lockAccount({ query, engine }: Db, account: string): Promise<void> {
-  if (engine === 'postgres') await sql`select pg_advisory_xact_lock(hashtext(${account}))`.execute(query);
+  if (engine === 'postgres')
+    await sql`select pg_advisory_xact_lock(hashtext(${account}))`.execute(query);
 }
 
-export async function recordFailure(services: Services, { query }: Db, account: string): Promise<void> {
-  await query.deleteFrom('signInFailures').where('at', '<=', instantOf(services, -WINDOW_MS)).execute();
-  await query.insertInto('signInFailures').values({ account, at: instantOf(services) }).execute();
+export async function recordFailure(
+  services: Services,
+  { query }: Db,
+  account: string,
+): Promise<void> {
+  await query
+    .deleteFrom('signInFailures')
+    .where('at', '<=', instantOf(services, -WINDOW_MS))
+    .execute();
+  await query
+    .insertInto('signInFailures')
+    .values({ account, at: instantOf(services) })
+    .execute();
 }

@@ -27,10 +27,10 @@ export class Commit {
   }
 
   /** `extra` gives the values of columns that only the server has. */
-  putRows<Table extends RecordTable>(
+  putRows<Table extends RecordTable, Each extends Row<Table>>(
     table: Table,
-    rows: readonly Row<Table>[],
-    extra?: (row: Row<Table>) => StoredRow,
+    rows: readonly Each[],
+    extra?: (row: Each) => StoredRow,
   ): Promise<void> {
     const stored = rows.map((row) =>
       Object.assign(toStoredRow(table, row), extra?.(row), {
@@ -39,7 +39,10 @@ export class Commit {
         arrival: this.nextArrival(),
       }),
     );
-    return this.db.upsert(table, stored, { key: ['companyId', 'id'], update: (name) => name !== 'arrival' });
+    return this.db.upsert(table, stored, {
+      key: ['companyId', 'id'],
+      update: (name) => name !== 'arrival',
+    });
   }
 
   /** Stores what was written to a row set, and notes which jobs' phones have something to fetch. */
@@ -90,7 +93,10 @@ export async function beginCommit(services: Services, db: Db, companyId: string)
     .returning('version')
     .executeTakeFirstOrThrow();
   const mark = { version, token: services.randomBytes(TOKEN_BYTES).toString('base64url') };
-  await db.query.insertInto('commits').values({ companyId, ...mark }).execute();
+  await db.query
+    .insertInto('commits')
+    .values({ companyId, ...mark })
+    .execute();
   return new Commit(db, await requireCompany(db, companyId), mark, instantOf(services));
 }
 

@@ -20,7 +20,8 @@ export async function recordScopes(
   jobs: readonly { row: Job; before: Job | null }[],
 ): Promise<void> {
   const moved = jobs.filter(
-    ({ row, before }) => !before || JSON.stringify(scopeOf(row)) !== JSON.stringify(scopeOf(before)),
+    ({ row, before }) =>
+      !before || JSON.stringify(scopeOf(row)) !== JSON.stringify(scopeOf(before)),
   );
   if (moved.length === 0) return;
   await db.query
@@ -32,7 +33,13 @@ export async function recordScopes(
     .execute();
   await db.upsert(
     'jobScopes',
-    moved.map(({ row }) => ({ companyId, jobId: row.id, fromVersion: version, toVersion: OPEN, ...scopeOf(row) })),
+    moved.map(({ row }) => ({
+      companyId,
+      jobId: row.id,
+      fromVersion: version,
+      toVersion: OPEN,
+      ...scopeOf(row),
+    })),
     { key: ['companyId', 'jobId', 'fromVersion'], update: () => true },
   );
 }
@@ -49,5 +56,7 @@ export async function everAssigned(
     .where('companyId', '=', companyId)
     .where('jobId', 'in', db.list(jobIds))
     .execute();
-  return new Set(scopes.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId));
+  return new Set(
+    scopes.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId),
+  );
 }

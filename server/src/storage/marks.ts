@@ -12,7 +12,10 @@ export interface Mark {
 export const formatMark = ({ version, token }: Mark): string => `${version}.${token}`;
 
 export const restored = () =>
-  new Refusal('server_restored', 'The store was restored from a backup. Send kept work again and start afresh.');
+  new Refusal(
+    'server_restored',
+    'The store was restored from a backup. Send kept work again and start afresh.',
+  );
 
 export function parseMark(text: string): Mark {
   const [, version, token] = /^(\d{1,15})\.([\w-]{1,40})$/.exec(text) ?? [];
@@ -26,7 +29,11 @@ export function parseMarks(text: string | null | undefined): Mark[] {
   return marks.map(parseMark);
 }
 
-export async function markAt(db: Db, companyId: string, version: number): Promise<Mark | undefined> {
+export async function markAt(
+  db: Db,
+  companyId: string,
+  version: number,
+): Promise<Mark | undefined> {
   return db.query
     .selectFrom('commits')
     .select(['version', 'token'])
@@ -36,7 +43,11 @@ export async function markAt(db: Db, companyId: string, version: number): Promis
 }
 
 /** Throws `server_restored` unless every mark is part of this database's history. */
-export async function requireMarks(db: Db, companyId: string, marks: readonly Mark[]): Promise<void> {
+export async function requireMarks(
+  db: Db,
+  companyId: string,
+  marks: readonly Mark[],
+): Promise<void> {
   for (const { version, token } of marks) {
     if ((await markAt(db, companyId, version))?.token !== token) throw restored();
   }

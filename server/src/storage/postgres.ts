@@ -27,7 +27,12 @@ export function openPostgres(url: string): Database {
   const [readers, writers] = [connect(url), connect(url)];
   return {
     read: (work) =>
-      transact(readers, 'postgres', (run) => run('begin isolation level repeatable read read only'), work),
+      transact(
+        readers,
+        'postgres',
+        (run) => run('begin isolation level repeatable read read only'),
+        work,
+      ),
     write: (work) =>
       transact(writers, 'postgres', (run) => run('begin isolation level read committed'), work),
     close: async () => void (await Promise.all([readers.destroy(), writers.destroy()])),

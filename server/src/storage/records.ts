@@ -10,8 +10,10 @@ export const plainName = (name: string): string => name.trim().toLowerCase();
 /** The office's ids follow from its own keys, so an import into a restored database repeats them. */
 export const officeIds = {
   company: (code: string) => derivedId(plainName(code)),
-  user: ({ code }: Pick<Company, 'code'>, name: string) => derivedId(code, 'users', plainName(name)),
-  record: ({ code }: Company, table: TableName, ...keys: string[]) => derivedId(code, table, ...keys),
+  user: ({ code }: Pick<Company, 'code'>, name: string) =>
+    derivedId(plainName(code), 'users', plainName(name)),
+  record: ({ code }: Company, table: TableName, ...keys: string[]) =>
+    derivedId(plainName(code), table, ...keys),
 };
 
 export interface RowFilter {
@@ -66,7 +68,11 @@ export function rowSource(db: Db, companyId: string): RowSource {
 }
 
 export async function selectCompany(db: Db, id: string): Promise<Company | null> {
-  const stored = await db.query.selectFrom('company').selectAll().where('id', '=', id).executeTakeFirst();
+  const stored = await db.query
+    .selectFrom('company')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   return stored ? fromStoredRow('company', stored) : null;
 }
 

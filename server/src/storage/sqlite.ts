@@ -33,7 +33,8 @@ async function beginWhenFree(run: (statement: string) => Promise<unknown>): Prom
     try {
       return await run('begin immediate');
     } catch (error) {
-      if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+      if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')))
+        throw error;
     }
     await sleep(LOCK_POLL_MS);
   }
@@ -57,7 +58,8 @@ function database(connections: Sqlite.Database[]): Database {
     write: (work) => transact(writer.kysely, 'sqlite', beginWhenFree, work),
     async close() {
       // Each waits for the work ahead of it. The writer goes last, and folds in the log.
-      for (const { kysely } of [...readers, writer]) await kysely.connection().execute(async () => {});
+      for (const { kysely } of [...readers, writer])
+        await kysely.connection().execute(async () => {});
       for (const connection of connections.toReversed()) connection.close();
     },
   };

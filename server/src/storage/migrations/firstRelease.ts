@@ -79,7 +79,10 @@ export const firstRelease: readonly string[] = [
     'kind text, remoteKey text, caption text, bytes bigint, sha256 text, authorId text, createdAt text',
   ),
   ...jobRecord('signatures', 'signerName text, attachmentId text, signedAt text'),
-  ...jobRecord('partAssignments', 'partId text, qty bigint, target text, orderId text, createdAt text'),
+  ...jobRecord(
+    'partAssignments',
+    'partId text, qty bigint, target text, orderId text, createdAt text',
+  ),
   `create table jobScopes (companyId text, jobId text, fromVersion bigint, toVersion bigint,
      assigneeId text, customerId text, startsAt text, endsAt text, finished bigint,
      primary key (companyId, jobId, fromVersion))`,

@@ -22,14 +22,16 @@ export async function migrate(database: Database): Promise<void> {
   if (current?.rows.length === MIGRATIONS.length) return;
 
   await database.write(async ({ query, engine }) => {
-    if (engine === 'postgres') await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(query);
+    if (engine === 'postgres')
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(query);
     await sql`create table if not exists migrations (number integer primary key)`.execute(query);
     const done = (await sql`select number from migrations`.execute(query)).rows.length;
     if (done > MIGRATIONS.length) {
       throw new Refusal('invalid', 'This data was written by a newer release. Upgrade to open it.');
     }
     for (const [index, statements] of [...MIGRATIONS.entries()].slice(done)) {
-      for (const statement of statements) await sql.raw(forEngine(statement, engine)).execute(query);
+      for (const statement of statements)
+        await sql.raw(forEngine(statement, engine)).execute(query);
       await sql`insert into migrations values (${index + 1})`.execute(query);
     }
   });

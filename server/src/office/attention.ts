@@ -1,0 +1,117 @@
+import { derivedId, Refusal } from '@field-service/domain';
+import type { AttentionDraft, AttentionItem } from '@field-service/domain';
+import type { Services } from '../services';
+import type { Commit } from '../storage/commit';
+
+const KEY = ['companyId', 'id'];
+const refusalId = (changeId: string) => `refused-${changeId}`;
+
+export interface RefusedChange {
+  id: string;
+  jobId: string | null;
+  text: string;
+  /** JSON of the change as it arrived. */
+  change: string;
+}
+
+function item(commit: Commit, username: string | null) {
+  const companyId = commit.company.id;
+  return { companyId, username, createdAt: commit.now, resolved: 0, arrival: commit.nextArrival() };
+}
+
+/** One item per kind and job is open at a time. */
+export async function raiseAttention(
+  commit: Commit,
+  drafts: readonly AttentionDraft[],
+  username: string | null,
+) {
+  if (drafts.length === 0) return;
+  const { db, company, mark } = commit;
+  const open = await db.query
+    .selectFrom('attention')
+    .select(['kind', 'jobId'])
+    .where('companyId', '=', company.id)
+    .where('resolved', '=', 0)
+    .where('jobId', 'in', db.list(new Set(drafts.map(({ jobId }) => jobId))))
+    .execute();
+  const taken = new Set(open.map(({ kind, jobId }) => `${kind} ${jobId}`));
+  const rows = drafts.flatMap(({ kind, jobId, text }) => {
+    if (taken.has(`${kind} ${jobId}`)) return [];
+    taken.add(`${kind} ${jobId}`);
+    return [
+      { id: derivedId(mark.token, kind, jobId), kind, jobId, text, ...item(commit, username) },
+    ];
+  });
+  await db.upsert('attention', rows, { key: KEY, update: () => false });
+}
+
+/** Keeps a copy of each refused change, once, and closes the items of those now accepted. */
+export async function recordRefusals(
+  commit: Commit,
+  username: string,
+  refused: readonly RefusedChange[],
+  acceptedIds: readonly string[],
+): Promise<void> {
+  const { db, company } = commit;
+  const rows = [...new Map(refused.map((each) => [each.id, each])).values()].map((each) => ({
+    ...each,
+    id: refusalId(each.id),
+    kind: 'refused_change',
+    ...item(commit, username),
+  }));
+  await db.upsert('attention', rows, { key: KEY, update: (name) => name === 'text' });
+  if (acceptedIds.length === 0) return;
+  await db.query
+    .updateTable('attention')
+    .set({ resolved: 1 })
+    .where('companyId', '=', company.id)
+    .where('id', 'in', db.list(acceptedIds.map(refusalId)))
+    .execute();
+}
+
+export async function openAttention(
+  { storage }: Services,
+  companyId: string,
+): Promise<AttentionItem[]> {
+  const items = await storage.read(({ query }) =>
+    query
+      .selectFrom('attention as item')
+      .leftJoin('jobs', (join) =>
+        join.onRef('jobs.companyId', '=', 'item.companyId').onRef('jobs.id', '=', 'item.jobId'),
+      )
+      .select([
+        'item.id',
+        'kind',
+        'jobs.id as jobId',
+        'number as jobNumber',
+        'username',
+        'text',
+        'createdAt',
+        'change',
+      ])
+      .where('item.companyId', '=', companyId)
+      .where('resolved', '=', 0)
+      .orderBy('item.arrival')
+      .execute(),
+  );
+  return items.map((each) => ({
+    ...each,
+    change: each.change === null ? null : (JSON.parse(each.change) as Record<string, unknown>),
+  }));
+}
+
+export async function resolveAttention(
+  { storage }: Services,
+  companyId: string,
+  id: string,
+): Promise<void> {
+  const { numUpdatedRows } = await storage.write(({ query }) =>
+    query
+      .updateTable('attention')
+      .set({ resolved: 1 })
+      .where('companyId', '=', companyId)
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  if (numUpdatedRows === 0n) throw new Refusal('not_found', 'There is no such item.');
+}

@@ -1,0 +1,94 @@
+import { fromStoredRow, type Product, type SparePart } from '@field-service/domain';
+import { selectStored } from '../../storage/records';
+import type { Issues } from './issues';
+import { compare, given, load, putIfChanged, type Chunk, type Entry } from './step';
+
+const codesOf = (entries: readonly { record: { code: string } }[]) =>
+  entries.map(({ record }) => record.code);
+
+function toProduct(
+  issues: Issues,
+  { record, path }: Entry<'products' | 'spareParts'>,
+  known?: Product,
+): Product | null {
+  const needed = issues.complete(path, {
+    description: record.description ?? known?.description,
+    price: record.price ?? known?.price,
+  });
+  const { code } = record;
+  const stockQty = record.stockQty ?? known?.stockQty ?? 0;
+  return (
+    needed && {
+      id: code,
+      code,
+      ...needed,
+      stockQty,
+      active: record.active ?? known?.active ?? true,
+    }
+  );
+}
+
+export async function importProducts(chunk: Chunk<'products'>): Promise<void> {
+  await load(chunk, 'products', 'id', codesOf(chunk.entries));
+  for (const entry of chunk.entries) {
+    const product = toProduct(chunk.issues, entry, chunk.rows.get('products', entry.record.code));
+    if (product) chunk.count(putIfChanged(chunk.rows, 'products', product));
+  }
+}
+
+/** The office's stock figure is old news when it repeats, and must not undo the field's movements. */
+export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void> {
+  const { entries, commit, issues } = chunk;
+  const filter = { by: 'id', values: codesOf(entries) } as const;
+  const stored = await selectStored<{ id: string; importedQty: number | null }>(
+    commit.db,
+    commit.company.id,
+    'spareParts',
+    filter,
+  );
+  const byCode = new Map(stored.map((row) => [row.id, row]));
+  const changed: (SparePart & { importedQty: number | null })[] = [];
+  for (const entry of entries) {
+    const { record } = entry;
+    const row = byCode.get(record.code);
+    const known = row && fromStoredRow('spareParts', row);
+    const product = toProduct(issues, entry, known);
+    if (!product) continue;
+    const importedQty = record.stockQty ?? row?.importedQty ?? null;
+    const isOldFigure = importedQty === row?.importedQty;
+    const stockQty = known && isOldFigure ? known.stockQty : product.stockQty;
+    const part = {
+      ...product,
+      stockQty,
+      cost: given(record.cost, known?.cost ?? null),
+      importedQty,
+    };
+    const tally = compare('spareParts', known, part);
+    if (tally !== 'unchanged' || !isOldFigure) changed.push(part);
+    chunk.count(tally);
+  }
+  await commit.putRows('spareParts', changed, ({ importedQty }) => ({ importedQty }));
+}
+
+export async function importPriceList(chunk: Chunk<'priceList'>): Promise<void> {
+  const { entries, rows, issues } = chunk;
+  await load(chunk, 'priceList', 'id', codesOf(entries));
+  for (const { record, path } of entries) {
+    const { code } = record;
+    const known = rows.get('priceList', code);
+    const needed = issues.complete(path, {
+      description: record.description ?? known?.description,
+      unitPrice: record.unitPrice ?? known?.unitPrice,
+    });
+    if (!needed) continue;
+    const category = record.category ?? known?.category ?? 'other';
+    if (needed.unitPrice < 0 && category !== 'discount') {
+      issues.add([...path, 'unitPrice'], 'only a discount can be below zero');
+    }
+    const taxable = record.taxable ?? known?.taxable ?? true;
+    const active = record.active ?? known?.active ?? true;
+    chunk.count(
+      putIfChanged(rows, 'priceList', { id: code, code, ...needed, category, taxable, active }),
+    );
+  }
+}

@@ -1,0 +1,116 @@
+import { RowSet } from '@field-service/domain';
+import { z } from 'zod';
+import type { Services } from '../../services';
+import { inCommit, type Commit } from '../../storage/commit';
+import { plainName } from '../../storage/records';
+import { importPriceList, importProducts, importSpareParts } from './catalogues';
+import { importCustomers, importOrders } from './customers';
+import { Issues } from './issues';
+import { importJobs } from './jobs';
+import { companyRecord, recordSchemas, type ImportKey, type ImportRecord } from './schemas';
+import { compare, type Chunk, type Entry, type Tally } from './step';
+import { hashNewPasswords, importUsers, type NewPasswords } from './users';
+
+/** Other requests get their turn between chunks. A job brings a dozen rows or so with it. */
+const RECORDS_PER_CHUNK = 2000;
+const JOBS_PER_CHUNK = 200;
+const KEYS = Object.keys(recordSchemas) as ImportKey[];
+const list = z.custom<unknown[]>(Array.isArray, 'must be a list').optional();
+const outline = z.strictObject({
+  company: companyRecord.optional(),
+  ...(Object.fromEntries(KEYS.map((key) => [key, list])) as Record<ImportKey, typeof list>),
+});
+
+export type ImportCounts = Record<Tally, number>;
+export interface ImportOptions {
+  dryRun?: boolean | undefined;
+  onProgress?: ((done: number, total: number) => void) | undefined;
+}
+
+interface Step<Key extends ImportKey> {
+  field: keyof ImportRecord<Key> & string;
+  run(chunk: Chunk<Key>, newPasswords: NewPasswords): Promise<void>;
+}
+
+const STEPS: { [Key in ImportKey]: Step<Key> } = {
+  users: { field: 'username', run: importUsers },
+  customers: { field: 'ref', run: importCustomers },
+  products: { field: 'code', run: importProducts },
+  spareParts: { field: 'code', run: importSpareParts },
+  priceList: { field: 'code', run: importPriceList },
+  orders: { field: 'number', run: importOrders },
+  jobs: { field: 'number', run: importJobs },
+};
+
+/** Thrown to roll back a dry run. */
+class DryRunOver extends Error {}
+
+interface Run {
+  commit: Commit;
+  issues: Issues;
+  counts: ImportCounts;
+  newPasswords: NewPasswords;
+  afterChunk(records: number): Promise<void>;
+}
+
+async function importAll<Key extends ImportKey>(run: Run, key: Key, records: readonly unknown[]) {
+  const { commit, issues, counts } = run;
+  const step = STEPS[key];
+  const isFirst = issues.onceEach();
+  const size = key === 'jobs' ? JOBS_PER_CHUNK : RECORDS_PER_CHUNK;
+  for (let start = 0; start < records.length; start += size) {
+    const part = records.slice(start, start + size);
+    const entries = part.flatMap((raw, offset): Entry<Key>[] => {
+      const path = [key, start + offset];
+      const record = issues.parse(recordSchemas[key], raw, path) as ImportRecord<Key> | null;
+      if (!record) return [];
+      const name = String(record[step.field]);
+      return isFirst(key === 'users' ? plainName(name) : name, [...path, step.field])
+        ? [{ record, path }]
+        : [];
+    });
+    const rows = new RowSet();
+    await step.run(
+      { entries, commit, issues, rows, count: (tally) => void counts[tally]++ },
+      run.newPasswords,
+    );
+    await commit.save(rows);
+    await run.afterChunk(part.length);
+  }
+}
+
+/** Adds or updates by the office's own keys, all or nothing. Throws an `ImportRefusal`. */
+export async function importRecords(
+  services: Services,
+  companyId: string,
+  input: unknown,
+  { dryRun, onProgress }: ImportOptions = {},
+): Promise<ImportCounts> {
+  const issues = new Issues();
+  const body = issues.parse(outline, input, []) ?? {};
+  issues.throwIfAny();
+  const newPasswords = await hashNewPasswords(services, companyId, body.users ?? []);
+  const counts = { created: 0, updated: 0, unchanged: 0 };
+  const total = KEYS.reduce((sum, key) => sum + (body[key]?.length ?? 0), 0);
+  let done = 0;
+  const afterChunk = (records: number) => {
+    onProgress?.((done += records), total);
+    return services.pause();
+  };
+  await inCommit(services, companyId, async (commit) => {
+    if (body.company) {
+      const company = { ...commit.company, ...body.company };
+      const tally = compare('company', commit.company, company);
+      if (tally !== 'unchanged') await commit.putCompany(company);
+      counts[tally] += 1;
+    }
+    // In this order, each kind is stored before the kinds that name it.
+    for (const key of KEYS)
+      await importAll({ commit, issues, counts, newPasswords, afterChunk }, key, body[key] ?? []);
+    issues.throwIfAny();
+    if (dryRun) throw new DryRunOver();
+  }).catch((error: unknown) => {
+    if (!(error instanceof DryRunOver)) throw error;
+  });
+  return counts;
+}
