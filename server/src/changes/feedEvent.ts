@@ -27,6 +27,8 @@ export function feedEvent(
     entity,
     op,
     jobNumber: (jobId && rows.get('jobs', jobId)?.number) ?? null,
+    orderNumber:
+      ('orderId' in record && record.orderId && rows.get('orders', record.orderId)?.number) || null,
     username,
     at,
     receivedAt,

@@ -17,6 +17,8 @@ export interface FeedEvent {
   entity: string;
   op: ChangeOp;
   jobNumber: string | null;
+  /** For a part that was put on an order. */
+  orderNumber: string | null;
   username: string;
   at: string;
   receivedAt: string;

@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/lib/programs.js';
+
+// The tests live in a zone where it is about noon, so that no run meets a change of day.
+// Workers load this file again, and inherit the first answer.
+const hoursWest = new Date().getUTCHours() - 12;
+process.env.TEST_TIME_ZONE ??= `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.spec.ts',
+  globalSetup: './tests/setup/browser.js',
+  outputDir: process.env.TEST_OUTPUT ?? 'test-results',
+  forbidOnly: Boolean(process.env.CI),
+  workers: 1,
+  reporter: 'list',
+  // Generous, because `npm test` shares the machine's cores among several tools.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: process.env.TEST_TIME_ZONE,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

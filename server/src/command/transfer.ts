@@ -1,0 +1,88 @@
+import { MAX_IMPORT_BYTES, Refusal } from '@field-service/domain';
+import { Argument, InvalidArgumentError, Option, type Command } from 'commander';
+import { readFileSync, statSync } from 'node:fs';
+import { exportFile } from '../csv/exportFile';
+import { EXPORT_KINDS, type ExportKindName } from '../csv/exportKinds';
+import { FILE_KINDS, type FileKindName } from '../csv/fileKinds';
+import type { HeadingMap } from '../csv/header';
+import { importFile, type FileImport } from '../csv/importFile';
+import { usingCompany, withCompanyOptions, type CompanyOptions } from './storage';
+
+const PROGRESS_EVERY_MS = 1000;
+
+function addMapping(text: string, earlier: HeadingMap): HeadingMap {
+  const [, heading, field] = /^(.+)=([^=]+)$/.exec(text) ?? [];
+  if (!heading || !field) throw new InvalidArgumentError('Write it as "Heading=field".');
+  return [...earlier, [heading, field]];
+}
+
+function readWithinLimit(path: string): Buffer {
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats || stats.isDirectory()) throw new Refusal('not_found', `There is no file ${path}.`);
+  if (stats.size > MAX_IMPORT_BYTES)
+    throw new Refusal('too_large', `${path} is over 100 MB. Split it, and import each part.`);
+  return readFileSync(path);
+}
+
+function progressLines(): FileImport['onProgress'] {
+  let shownMs = Date.now();
+  return (done, total) => {
+    if (Date.now() - shownMs < PROGRESS_EVERY_MS) return;
+    shownMs = Date.now();
+    console.error(`${done} of ${total} records…`);
+  };
+}
+
+const toStandardOutput = (text: string) =>
+  new Promise<void>((resolve, reject) =>
+    process.stdout.write(text, (error) => (error ? reject(error) : resolve())),
+  );
+
+export function addTransfers(program: Command): void {
+  withCompanyOptions(
+    program.command('import').description("load a CSV file of the office's records"),
+  )
+    .addArgument(new Argument('<kind>').choices(Object.keys(FILE_KINDS)))
+    .argument('<file>')
+    .option('--dry-run', 'check the file, and load nothing')
+    .option('--map <heading=field>', "say what one of the file's headings means", addMapping, [])
+    .addOption(
+      new Option('--dates <order>', 'how to read dates such as 01/02/2027').choices(['dmy', 'mdy']),
+    )
+    .action(
+      (
+        kind: FileKindName,
+        path: string,
+        options: CompanyOptions & Omit<FileImport, 'kind' | 'bytes'>,
+      ) => {
+        const file = {
+          ...options,
+          kind,
+          bytes: readWithinLimit(path),
+          onProgress: progressLines(),
+        };
+        return usingCompany(options, async (services, company) => {
+          const { created, updated, unchanged } = await importFile(services, company, file);
+          const verdict = options.dryRun ? 'Dry run, nothing loaded' : 'Imported';
+          console.log(
+            `${verdict}: ${created} created, ${updated} updated, ${unchanged} unchanged.`,
+          );
+        });
+      },
+    );
+
+  withCompanyOptions(
+    program
+      .command('export')
+      .description("print the field's work as CSV, and the next cursor on standard error"),
+  )
+    .addArgument(new Argument('<kind>').choices(Object.keys(EXPORT_KINDS)))
+    .option('--cursor <cursor>', 'only what came after an earlier export')
+    .action((kind: ExportKindName, options: CompanyOptions & { cursor?: string }) =>
+      usingCompany(options, async (services, company) => {
+        console.error(
+          await exportFile(services, company, { kind, cursor: options.cursor }, toStandardOutput),
+        );
+      }),
+    );
+}

@@ -1,0 +1,59 @@
+import { Refusal, type Company } from '@field-service/domain';
+import {
+  importRecords,
+  type ImportCounts,
+  type ImportOptions,
+} from '../office/import/importRecords';
+import { ImportRefusal, type ImportIssue } from '../office/import/issues';
+import type { Services } from '../services';
+import type { Conventions } from './cells';
+import { FILE_KINDS, type FileKindName } from './fileKinds';
+import { refusalOf, type FileProblem } from './fileProblems';
+import { missingColumn, type Header, type HeadingMap } from './header';
+import { gatherJobs, type JobRow } from './jobRows';
+import { columnOf, readSheet } from './sheet';
+
+export interface FileImport extends ImportOptions, Pick<Conventions, 'dates'> {
+  kind: FileKindName;
+  bytes: Buffer;
+  map: HeadingMap;
+}
+
+/** Turns an issue's place in the import into its place in the file. */
+function locate(
+  { path, message }: ImportIssue,
+  rows: readonly JobRow[],
+  header: Header,
+): FileProblem {
+  const [, index, name, part, partField] = path;
+  const row = rows[Number(index)];
+  const field = String(name === 'payments' ? 'deposit' : name === 'lines' ? partField : name);
+  const column = columnOf(header, field);
+  if (!column) throw new Refusal('invalid', missingColumn(field, header));
+  const line =
+    (name === 'lines' && row?.orderLinesAt?.[Number(part)]) || (row?.line ?? header.line);
+  const isEmpty = message.includes('received undefined');
+  return { line, column, message: `${isEmpty ? 'must not be empty' : message}.` };
+}
+
+/** Reads a spreadsheet's file into the same import that the API runs. */
+export async function importFile(
+  services: Services,
+  company: Company,
+  file: FileImport,
+): Promise<ImportCounts> {
+  const kind = FILE_KINDS[file.kind];
+  const sheet = readSheet(file.bytes, kind, { ...company, dates: file.dates }, file.map);
+  const rows: JobRow[] = file.kind === 'jobs' ? gatherJobs(sheet) : sheet.rows;
+  try {
+    return await importRecords(
+      services,
+      company.id,
+      { [kind.list]: rows.map(({ values }) => values) },
+      file,
+    );
+  } catch (error) {
+    if (!(error instanceof ImportRefusal)) throw error;
+    throw refusalOf(error.issues.map((issue) => locate(issue, rows, sheet.header)));
+  }
+}
