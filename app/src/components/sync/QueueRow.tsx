@@ -62,7 +62,7 @@ export const QueueRow = memo(function QueueRow({ item }: { item: QueueItem }) {
         <ProgressBar label={named(t('queue.state.uploading'))} fraction={uploaded} />
       )}
       {isUnsent && (
-        <QueueRowTries item={item}>
+        <QueueRowTries item={item} underWay={state === 'sending' || state === 'uploading'}>
           {!needsAttention && (
             <IconButton
               filled

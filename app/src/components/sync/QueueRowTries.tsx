@@ -10,12 +10,13 @@ import { describeProblem } from '@/utils/describeProblem';
 
 interface Props {
   item: QueueItem;
+  underWay: boolean;
   /** A control at the right. */
   children: ReactNode;
 }
 
 /** What went wrong with an unsent change, how often it was tried, and what happens next. */
-export function QueueRowTries({ item, children }: Props) {
+export function QueueRowTries({ item, underWay, children }: Props) {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const needsSignIn = useSyncStatus((status) => status.needsSignIn);
@@ -51,7 +52,9 @@ export function QueueRowTries({ item, children }: Props) {
           </Text>
         )}
         <Text variant="caption" color="muted">
-          {`${t('queue.attempts', { count: attempts })} · ${next()}`}
+          {underWay
+            ? t('queue.trying', { count: attempts + 1 })
+            : `${t('queue.attempts', { count: attempts })} · ${next()}`}
         </Text>
       </View>
       {children}
