@@ -1,0 +1,96 @@
+import { discardPreview } from '@field-service/sync';
+import assert from 'node:assert/strict';
+import { sha256 } from '../harness';
+import { CREATES } from './ledger';
+import { expectedState } from './model';
+
+const describeEntry = ({ kind, id, phone }) => `${kind} ${id} of ${phone.credentials.username}`;
+
+/**
+ * Sorts a phone's queue. `refused` is what the server turned down by name, `behind` what cannot go
+ * without one of those, and `pending` all that should still go by itself.
+ */
+export async function sortQueue(phone) {
+  const items = await phone.queue();
+  const refused = items.filter(
+    ({ stage, state, needsAttention, error }) =>
+      stage === 'record' &&
+      state === 'failed' &&
+      needsAttention &&
+      ['invalid', 'forbidden', 'not_found', 'missing_dependency'].includes(error.code),
+  );
+  const behind = new Set();
+  for (const { intent } of refused.filter(({ nextTry }) => nextTry === 'retry')) {
+    for (const item of await phone.session.read(discardPreview(intent.id))) {
+      behind.add(item.intent.id);
+    }
+  }
+  const pending = items.filter((item) => !refused.includes(item) && !behind.has(item.intent.id));
+  return { refused, behind, pending };
+}
+
+/** Each saved change was applied exactly once, or is visibly refused on both sides. */
+export async function checkOutcomes({ world, ledger, people, backOffice }, feed) {
+  const appliedIds = new Set(feed.map(({ id }) => id));
+  assert.equal(appliedIds.size, feed.length, 'A change was applied twice');
+  const items = (await world.office.attention()).filter(({ kind }) => kind === 'refused_change');
+  const refusedAtOffice = new Set(items.map(({ change }) => change.id));
+  let refusals = 0;
+
+  for (const { phone } of people) {
+    const { refused, behind } = await sortQueue(phone);
+    const refusedOnPhone = new Set(refused.map(({ intent }) => intent.id));
+    refusals += refused.length;
+    for (const entry of ledger.of(phone, 'saved')) {
+      const { id } = entry;
+      const what = describeEntry(entry);
+      if (refusedOnPhone.has(id) && entry.wasTakenLate && appliedIds.has(id)) continue;
+      if (refusedOnPhone.has(id)) {
+        assert(!appliedIds.has(id), `${what} was applied, but the phone says refused`);
+        assert(refusedAtOffice.has(id), `The office cannot see that ${what} was refused`);
+        assert(backOffice.gaveCauseToRefuse, `${what} was refused for no reason`);
+      } else if (!behind.has(id)) {
+        assert(appliedIds.has(id), `${what} was lost`);
+        assert(!refusedAtOffice.has(id), `${what} was applied, but the office sees it as refused`);
+      }
+    }
+    for (const entry of ledger.of(phone, 'notSaved', 'discarded')) {
+      const hasLanded = appliedIds.has(entry.id) && !entry.wasTakenLate;
+      assert(!hasLanded, `${describeEntry(entry)} was ${entry.state}, and yet was applied`);
+    }
+  }
+  for (const { id, username } of feed) {
+    const entry = ledger.entries.get(id);
+    assert.equal(username, entry.phone.credentials.username, `${id} went under another name`);
+  }
+  return refusals;
+}
+
+/** Rows, voids, balances, stock and files are as the independent model has them. */
+export async function checkAgainstModel({ world: { office }, ledger, backOffice }, feed, server) {
+  const applied = feed.map(({ id }) => ledger.entries.get(id));
+  const expected = expectedState(backOffice.told, applied);
+
+  const isModelled = { history: (row) => row.kind === 'note', orders: (row) => row.jobId };
+  isModelled.attachments = (row) => row.authorId;
+  for (const table of Object.values(CREATES)) {
+    const stored = server[table].filter(isModelled[table] ?? (() => true));
+    const modelled = expected.rows.filter((row) => row.table === table);
+    assert.deepEqual(
+      Object.fromEntries(stored.map(({ id, voidedAt }) => [id, Boolean(voidedAt)])),
+      Object.fromEntries(modelled.map(({ id, isVoid }) => [id, isVoid])),
+    );
+  }
+  const balances = server.jobs.map((job) => [job.number, job.outstandingBalance]);
+  assert.deepEqual(Object.fromEntries(balances), expected.balances);
+  const parts = server.spareParts.filter(({ id }) => id in expected.stock);
+  assert.deepEqual(Object.fromEntries(parts.map((p) => [p.id, p.stockQty])), expected.stock);
+
+  const taken = new Map(applied.flatMap(({ entityId, file }) => (file ? [[entityId, file]] : [])));
+  for (const attachment of server.attachments) {
+    const bytes = await office.file(attachment);
+    assert(bytes, `The file of attachment ${attachment.id} never arrived`);
+    const original = taken.get(attachment.id);
+    assert.equal(sha256(bytes), original ? sha256(original) : attachment.sha256);
+  }
+}
