@@ -1,7 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { DrawerScreenProps } from '@react-navigation/drawer';
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, TabBar } from '@/components/ui';
 import { useQueueCounts } from '@/hooks/useQueue';
@@ -10,14 +8,9 @@ import { DayScreen } from '@/screens/calendar/DayScreen';
 import { WeekScreen } from '@/screens/calendar/WeekScreen';
 import { dayOf } from '@/utils/dates';
 import type { CalendarParams, MenuParams } from './routes';
+import { WhileChosen } from './WhileChosen';
 
 const Tabs = createBottomTabNavigator<CalendarParams>();
-
-/** The tab behind is unmounted, so that it does not read its jobs again after every commit. */
-function WhileChosen({ children }: { children: ReactNode }) {
-  const { key } = useRoute();
-  return useNavigationState(({ routes, index }) => routes[index]?.key === key) ? children : null;
-}
 
 export function CalendarTabs({ route, navigation }: DrawerScreenProps<MenuParams, 'Calendar'>) {
   const { t } = useTranslation('calendar');

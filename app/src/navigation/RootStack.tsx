@@ -1,4 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CustomerBillScreen } from '@/screens/job/CustomerBillScreen';
+import { JobScreen } from '@/screens/job/JobScreen';
+import { PartsPickerScreen } from '@/screens/parts/PartsPickerScreen';
+import { TakePaymentScreen } from '@/screens/payment/TakePaymentScreen';
+import { SerialEntryScreen } from '@/screens/serials/SerialEntryScreen';
 import { MenuDrawer } from './MenuDrawer';
 import type { RootParams } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -16,6 +21,12 @@ export function RootStack() {
       )}
     >
       <Stack.Screen name="Menu" component={MenuDrawer} />
+      <Stack.Screen name="ServiceJob" component={JobScreen} />
+      <Stack.Screen name="Delivery" component={JobScreen} />
+      <Stack.Screen name="CustomerBill" component={CustomerBillScreen} />
+      <Stack.Screen name="SerialEntry" component={SerialEntryScreen} />
+      <Stack.Screen name="TakePayment" component={TakePaymentScreen} />
+      <Stack.Screen name="PartsPicker" component={PartsPickerScreen} />
     </Stack.Navigator>
   );
 }

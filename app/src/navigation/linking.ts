@@ -1,10 +1,21 @@
 import type { LinkingOptions, PathConfig } from '@react-navigation/native';
-import type { CalendarParams, RootParams } from './routes';
+import type { CalendarParams, JobTabParams, RootParams } from './routes';
 
 const calendar: PathConfig<CalendarParams> = {
   path: 'calendar/:day(\\d{4}-\\d{2}-\\d{2})?',
   screens: { Day: '', Week: 'week' },
 };
+
+const job = (path: string): PathConfig<JobTabParams> => ({
+  path,
+  screens: {
+    Details: '',
+    History: 'history',
+    Parts: 'parts',
+    Charges: 'charges',
+    Photos: 'photos',
+  },
+});
 
 /**
  * Each screen's address, so that a browser's Back and reload keep the user's place. None may start
@@ -24,8 +35,12 @@ export const linking: LinkingOptions<RootParams> = {
           SyncQueue: 'queue',
         },
       },
-      ServiceJob: 'jobs/:jobId',
-      Delivery: 'deliveries/:jobId',
+      ServiceJob: job('jobs/:jobId'),
+      Delivery: job('deliveries/:jobId'),
+      CustomerBill: 'jobs/:jobId/bill',
+      SerialEntry: 'jobs/:jobId/serials',
+      TakePayment: 'jobs/:jobId/payment',
+      PartsPicker: 'jobs/:jobId/assign-part',
     },
   },
 };

@@ -12,10 +12,19 @@ export type MenuParams = {
   SyncQueue: undefined;
 };
 
+export type JobTabParams = Record<
+  'Details' | 'History' | 'Parts' | 'Charges' | 'Photos',
+  undefined
+>;
+
 export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
   ServiceJob: { jobId: string };
   Delivery: { jobId: string };
+  CustomerBill: { jobId: string };
+  SerialEntry: { jobId: string };
+  TakePayment: { jobId: string };
+  PartsPicker: { jobId: string };
 };
 
 declare global {

@@ -9,6 +9,7 @@ export { jobDetail, type DeviceAttachment, type JobDetail } from './queries/jobD
 export { daysWithJobs, jobsBetween, searchJobs, type JobListing } from './queries/jobList';
 export { jobParts, searchParts, type JobParts } from './queries/parts';
 export { people, type People } from './queries/people';
+export { lineChoices, priceGuide } from './queries/prices';
 export { discardPreview, queueCounts, recentlySent, unsentItems } from './queries/queue';
 export type { QueueItem, SyncMark } from './queries/queue';
 export { jobDrafts, type Draft, type DraftKey } from './queue/drafts';

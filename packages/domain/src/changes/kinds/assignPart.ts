@@ -34,13 +34,18 @@ export const assignPart = jobChange({
     { table: 'spareParts', id: partId },
     ...(orderId ? [{ table: 'orders', id: orderId } as const] : []),
   ],
+  checkEntry(step) {
+    if (step.payload.orderId) checkOrder(step, step.payload.orderId);
+    return null;
+  },
   apply(step) {
     const { entityId: id, job } = step;
     const { partId, qty, target } = step.payload;
     const orderId = step.payload.orderId ?? null;
     const part = step.rows.get('spareParts', partId);
     if (!part) throw new Refusal('not_found', `There is no spare part ${partId}.`);
-    if (orderId) checkOrder(step, orderId);
+    // A replay goes on showing the part when its order has since left the phone or the customer.
+    if (orderId && step.atStore) checkOrder(step, orderId);
 
     const entry = historyEntry(entryIds.ofRow('partAssignments', id), id, step.occasion, {
       kind: 'part',

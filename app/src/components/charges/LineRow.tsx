@@ -1,0 +1,70 @@
+import { taxedAmount, type ChargeLine, type Job } from '@field-service/domain';
+import type { SyncMark as Mark } from '@field-service/sync';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowMenu } from '@/components/corrections/RowMenu';
+import { VoidReason } from '@/components/corrections/VoidReason';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { LedgerRow } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useOpenForm } from '@/context/OpenForm';
+import { useMoney } from '@/hooks/useMoney';
+import { formatMoment } from '@/utils/dates';
+import { authorName } from '@/utils/wordEntry';
+import { chargeFromCost, lineToCorrect } from './lineForm';
+import { CATEGORY_ICONS, taxWords } from './lineWords';
+
+interface Props {
+  line: ChargeLine;
+  job: Job;
+  mark: Mark | undefined;
+}
+
+export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
+  const { t } = useTranslation(['money', 'job']);
+  const { company, colleagues } = useAccount();
+  const open = useOpenForm();
+  const money = useMoney();
+  const isCost = line.kind === 'cost';
+  const terms = [
+    t('tab.each', { quantity: line.quantity, price: money(line.unitPrice) }),
+    !isCost && taxWords(line),
+    !isCost && line.billTo !== 'customer' && `· ${t(`billTo.${line.billTo}`)}`,
+  ];
+  const made = t('job:byAt', {
+    author: authorName(line.authorId, colleagues),
+    time: formatMoment(line.createdAt),
+  });
+  const chargeOn = {
+    icon: 'trending-up-outline',
+    title: t('tab.chargeOn'),
+    subtitle: t('tab.chargeOnHint', { percent: company.markupPercent }),
+    onPress: () => void open(chargeFromCost(line, job, company)),
+  } as const;
+  const correct = (refusedId: string | null) =>
+    void open(lineToCorrect(line, job, company, refusedId !== null), refusedId);
+  return (
+    <LedgerRow
+      testID="line-row"
+      icon={CATEGORY_ICONS[line.category]}
+      tone={isCost ? 'neutral' : 'primary'}
+      title={line.description}
+      subtitle={`${terms.filter(Boolean).join(' ')}\n${made}`}
+      amount={money(taxedAmount(line).gross)}
+      struck={line.voidedAt !== null}
+      mark={<SyncMark state={mark?.state} />}
+      trailing={
+        <RowMenu
+          of="line"
+          row={line}
+          title={line.description}
+          mark={mark}
+          onCorrect={correct}
+          extra={isCost ? chargeOn : undefined}
+        />
+      }
+    >
+      {line.voidReason ? <VoidReason reason={line.voidReason} /> : null}
+    </LedgerRow>
+  );
+});

@@ -1,0 +1,94 @@
+import type { HistoryEntry, HistoryKind } from '@field-service/domain';
+import type { SyncMark as Mark } from '@field-service/sync';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowMenu } from '@/components/corrections/RowMenu';
+import { VoidReason } from '@/components/corrections/VoidReason';
+import { noteToCorrect } from '@/components/notes/noteForm';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Button, LedgerRow, Tag, Text, Wrap, type IconName } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useOpenForm } from '@/context/OpenForm';
+import type { Tone } from '@/theme';
+import { formatTime } from '@/utils/dates';
+import { authorName, wordEntry } from '@/utils/wordEntry';
+
+const FOLDED_CHARS = 400;
+const FOLDED_LINES = 6;
+const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
+  note: { icon: 'chatbox-ellipses-outline', tone: 'info' },
+  status: { icon: 'navigate-outline', tone: 'onSite' },
+  charge: { icon: 'pricetag-outline', tone: 'primary' },
+  cost: { icon: 'cart-outline', tone: 'neutral' },
+  payment: { icon: 'cash-outline', tone: 'success' },
+  part: { icon: 'cog-outline', tone: 'primary' },
+  photo: { icon: 'image-outline', tone: 'info' },
+  signature: { icon: 'pencil-outline', tone: 'success' },
+  serial: { icon: 'barcode-outline', tone: 'neutral' },
+  void: { icon: 'ban-outline', tone: 'error' },
+  conflict: { icon: 'git-compare-outline', tone: 'warning' },
+};
+
+interface Props {
+  entry: HistoryEntry;
+  mark: Mark | undefined;
+}
+
+export const HistoryRow = memo(function HistoryRow({ entry, mark }: Props) {
+  const { t } = useTranslation('job');
+  const { company, colleagues } = useAccount();
+  const open = useOpenForm();
+  const [unfolded, setUnfolded] = useState(false);
+  const { title, body, amount } = wordEntry(entry, company.currency, colleagues);
+  const isNote = entry.kind === 'note';
+  const struck = entry.voidedAt !== null;
+  const isLong = body !== null && body.length > FOLDED_CHARS;
+  const correct = (refusedId: string | null) =>
+    void open(noteToCorrect(entry, refusedId !== null), refusedId);
+  return (
+    <LedgerRow
+      testID="history-row"
+      {...LOOKS[entry.kind]}
+      title={title}
+      subtitle={t('byAt', {
+        author: authorName(entry.authorId, colleagues),
+        time: formatTime(entry.createdAt),
+      })}
+      amount={amount ?? undefined}
+      struck={struck}
+      mark={<SyncMark state={mark?.state} />}
+      trailing={
+        isNote && <RowMenu of="note" row={entry} title={title} mark={mark} onCorrect={correct} />
+      }
+    >
+      {body || struck ? (
+        <>
+          {body ? (
+            <Text
+              selectable
+              struck={struck}
+              color={struck ? 'muted' : 'text'}
+              numberOfLines={isLong && !unfolded ? FOLDED_LINES : undefined}
+            >
+              {body}
+            </Text>
+          ) : null}
+          <Wrap>
+            {isNote && entry.customerVisible && (
+              <Tag tone="info" icon="eye-outline" label={t('history.customerSees')} />
+            )}
+            {isLong && (
+              <Button
+                compact
+                variant="text"
+                label={t(unfolded ? 'history.readLess' : 'history.readAll')}
+                onPress={() => setUnfolded(!unfolded)}
+              />
+            )}
+          </Wrap>
+          {entry.voidReason ? <VoidReason reason={entry.voidReason} /> : null}
+        </>
+      ) : null}
+    </LedgerRow>
+  );
+});

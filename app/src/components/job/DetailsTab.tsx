@@ -1,0 +1,27 @@
+import type { JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { OrderLinesCard } from '@/components/delivery/OrderLinesCard';
+import { DraftCards } from '@/components/drafts/DraftCards';
+import { BalanceCard } from '@/components/payments/BalanceCard';
+import { Notices } from '@/components/sync/Notices';
+import { Banner, FormScroll } from '@/components/ui';
+import { JobActionTiles } from './JobActionTiles';
+import { JobHeaderCard } from './JobHeaderCard';
+
+export function DetailsTab({ detail }: { detail: JobDetail }) {
+  const { t } = useTranslation('job');
+  const { job, departed, orderLines } = detail;
+  return (
+    <FormScroll>
+      <Notices jobId={job.id} />
+      {departed && (
+        <Banner tone="warning" title={t(`departed.${departed}`)} message={t('departed.hint')} />
+      )}
+      <DraftCards jobId={job.id} />
+      <JobHeaderCard detail={detail} />
+      {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
+      <JobActionTiles detail={detail} />
+      <BalanceCard detail={detail} />
+    </FormScroll>
+  );
+}

@@ -1,0 +1,58 @@
+import type { JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { blankLine } from '@/components/charges/lineForm';
+import { blankNote } from '@/components/notes/noteForm';
+import { NextStatusButton } from '@/components/status/StatusActions';
+import { Button, Wrap } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useOpenForm } from '@/context/OpenForm';
+import { createStyles } from '@/theme';
+
+interface Props {
+  detail: JobDetail;
+  withStatus: boolean;
+}
+
+/** Sits over the tab bar, under the thumb, whichever tab is open. */
+export function JobActionBar({ detail, withStatus }: Props) {
+  const { t } = useTranslation('job');
+  const { company } = useAccount();
+  const open = useOpenForm();
+  const styles = useStyles();
+  const { job } = detail;
+  return (
+    <View style={styles.bar}>
+      {withStatus && <NextStatusButton detail={detail} />}
+      <Wrap>
+        <Button
+          compact
+          variant="outline"
+          style={styles.action}
+          label={t('addNote')}
+          onPress={() => open(blankNote())}
+        />
+        {job.type !== 'delivery' && (
+          <Button
+            compact
+            style={styles.action}
+            label={t('addLine')}
+            onPress={() => open(blankLine(job, company))}
+          />
+        )}
+      </Wrap>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, space }) => ({
+  bar: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  action: { flexGrow: 1 },
+}));

@@ -1,0 +1,59 @@
+import type { JobDetail } from '@field-service/sync';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ChangeStatusTile } from '@/components/status/StatusActions';
+import { ActionTile, Wrap } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+
+export function JobActionTiles({ detail }: { detail: JobDetail }) {
+  const { t } = useTranslation(['job', 'fieldwork', 'money']);
+  const { paymentsEnabled } = useAccount().company;
+  const navigation = useNavigation();
+  const { job, signatures } = detail;
+  const jobId = job.id;
+  const isDelivery = job.type === 'delivery';
+  const signer = signatures[signatures.length - 1]?.signerName;
+  const print = (document: 'receipt' | 'history') => () =>
+    navigation.navigate('PrintPreview', { jobId, document });
+  return (
+    <Wrap>
+      <ActionTile
+        icon="barcode-outline"
+        label={t(isDelivery ? 'fieldwork:delivery.enterSerials' : 'correctSerial')}
+        onPress={() => navigation.navigate('SerialEntry', { jobId })}
+      />
+      {paymentsEnabled && (
+        <ActionTile
+          icon="cash-outline"
+          tone="success"
+          label={t('money:payment.take')}
+          onPress={() => navigation.navigate('TakePayment', { jobId })}
+        />
+      )}
+      {isDelivery && (
+        <ActionTile
+          icon="pencil-outline"
+          tone="info"
+          label={t('fieldwork:delivery.captureSignature')}
+          hint={signer && t('fieldwork:delivery.signedBy', { name: signer })}
+          onPress={() => navigation.navigate('Signature', { jobId })}
+        />
+      )}
+      <ChangeStatusTile detail={detail} />
+      <ActionTile
+        icon="receipt-outline"
+        tone="neutral"
+        label={t('printReceipt')}
+        onPress={print('receipt')}
+      />
+      {!isDelivery && (
+        <ActionTile
+          icon="print-outline"
+          tone="neutral"
+          label={t('printHistory')}
+          onPress={print('history')}
+        />
+      )}
+    </Wrap>
+  );
+}

@@ -1,0 +1,59 @@
+import type { JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Callout, Card, DetailRow, Tag, Text, Wrap } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { formatSlot } from '@/utils/dates';
+import { StatusPill } from './StatusPill';
+
+export function JobHeaderCard({ detail }: { detail: JobDetail }) {
+  const { t } = useTranslation('job');
+  const { user } = useAccount();
+  const { job, customer, assigneeName } = detail;
+  const product = job.productId === null ? undefined : detail.products[job.productId];
+  return (
+    <Card testID="job-header">
+      <Wrap spread>
+        <Text weight="bold" color="primary">
+          {formatSlot(job.scheduledStart, job.scheduledEnd)}
+        </Text>
+        <Wrap>
+          <SyncMark state={detail.marks[job.id]?.state} />
+          <StatusPill status={job.status} />
+        </Wrap>
+      </Wrap>
+      <Text variant="heading">{job.itemDescription}</Text>
+      {job.billTo !== 'customer' && (
+        <Wrap>
+          <Tag tone="info" icon="shield-checkmark-outline" label={t(`coveredBy.${job.billTo}`)} />
+        </Wrap>
+      )}
+      {customer && (
+        <Card inset>
+          <Text variant="subheading">{customer.name}</Text>
+          <Text selectable color="mutedStrong">
+            {[...customer.addressLines, customer.postcode].filter(Boolean).join(', ')}
+          </Text>
+          {customer.phoneNote ? <Text selectable>{customer.phoneNote}</Text> : null}
+        </Card>
+      )}
+      {job.faultDescription ? <Callout title={t('fault')} text={job.faultDescription} /> : null}
+      {product && (
+        <DetailRow
+          label={t('product')}
+          value={
+            product.description === job.itemDescription
+              ? product.code
+              : `${product.code} · ${product.description}`
+          }
+        />
+      )}
+      {job.type !== 'delivery' && (
+        <DetailRow label={t('serial')} value={job.serial ?? t('noSerial')} />
+      )}
+      {job.assigneeId !== user.id && assigneeName ? (
+        <DetailRow label={t('assignee')} value={assigneeName} />
+      ) : null}
+    </Card>
+  );
+}

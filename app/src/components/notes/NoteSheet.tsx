@@ -1,0 +1,82 @@
+import { characterCount, MAX_NOTE_CHARS } from '@field-service/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonPicker } from '@/components/corrections/ReasonPicker';
+import { DraftFooter } from '@/components/drafts/DraftFooter';
+import { Chip, Sheet, TextArea, ToggleRow, Wrap } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useDraftForm } from '@/hooks/useDrafts';
+import { useSave } from '@/hooks/useSave';
+import { useUndo } from '@/hooks/useUndo';
+import type { NoteForm } from './noteForm';
+
+interface Props {
+  jobId: string;
+  initial: NoteForm;
+  onClose: () => void;
+}
+
+export function NoteSheet({ jobId, initial, onClose }: Props) {
+  const { t } = useTranslation('job');
+  const { notePhrases } = useAccount().company;
+  const { form, edit, isKept } = useDraftForm(jobId, initial, ({ text }) => !text.trim());
+  const { save, failure } = useSave();
+  const offerUndo = useUndo(jobId);
+  const [checked, setChecked] = useState(false);
+  const { text, customerVisible, replacesId, entityId } = form;
+  const length = characterCount(text);
+  const tooLong =
+    length > MAX_NOTE_CHARS ? t('note.tooLong', { max: MAX_NOTE_CHARS, length }) : null;
+
+  async function submit() {
+    setChecked(true);
+    const reason = form.reason.trim() || null;
+    if (!text.trim() || tooLong || (replacesId && !reason)) return;
+    const payload = { jobId, text, customerVisible, replacesId, reason };
+    const clearDraft = { jobId, key: form.key };
+    if (!(await save([{ kind: 'addNote', id: form.changeId, entityId, payload }], { clearDraft })))
+      return;
+    onClose();
+    offerUndo(t('note.saved'), 'voidNote', replacesId ? [] : [entityId]);
+  }
+  const addPhrase = (phrase: string) =>
+    edit({ text: text + (/\S$/.test(text) ? ' ' : '') + phrase });
+
+  return (
+    <Sheet
+      title={t(replacesId ? 'note.correctTitle' : 'addNote')}
+      onClose={onClose}
+      footer={
+        <DraftFooter failure={failure} isKept={isKept} label={t('note.save')} onSave={submit} />
+      }
+    >
+      <TextArea
+        autoFocus
+        label={t('note.label')}
+        value={text}
+        onChangeText={(typed) => edit({ text: typed })}
+        error={tooLong ?? (checked && !text.trim() ? t('note.blank') : null)}
+      />
+      {replacesId ? (
+        <ReasonPicker
+          choices={t('corrections.reasons.note', { returnObjects: true })}
+          value={form.reason}
+          onChange={(reason) => edit({ reason })}
+          checked={checked}
+        />
+      ) : (
+        <Wrap>
+          {notePhrases.map((phrase, index) => (
+            <Chip key={index} icon="add" label={phrase} onPress={() => addPhrase(phrase)} />
+          ))}
+        </Wrap>
+      )}
+      <ToggleRow
+        label={t('note.visible')}
+        hint={t('note.visibleHint')}
+        value={customerVisible}
+        onChange={(shown) => edit({ customerVisible: shown })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { RowMenu } from '@/components/corrections/RowMenu';
+import { VoidReason } from '@/components/corrections/VoidReason';
+import { MoneyRows } from '@/components/money/MoneyRows';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Card, LedgerRow, Text } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useMoney } from '@/hooks/useMoney';
+import { formatMoment } from '@/utils/dates';
+import { authorName, methodName } from '@/utils/wordEntry';
+import { METHOD_ICONS } from './methods';
+
+/** What is owed, and the payments so far. */
+export function BalanceCard({ detail }: { detail: JobDetail }) {
+  const { t } = useTranslation(['job', 'money']);
+  const { company, colleagues } = useAccount();
+  const money = useMoney();
+  return (
+    <Card>
+      <MoneyRows detail={detail} />
+      {detail.payments.map((payment) => {
+        const title = t('entry.payment', { method: methodName(payment.method) });
+        const mark = detail.marks[payment.id];
+        return (
+          <LedgerRow
+            key={payment.id}
+            testID="payment-row"
+            icon={METHOD_ICONS[payment.method]}
+            tone="success"
+            title={title}
+            excerpt={payment.reference}
+            subtitle={t('byAt', {
+              author: authorName(payment.takenBy, colleagues),
+              time: formatMoment(payment.takenAt),
+            })}
+            amount={money(payment.amount)}
+            struck={payment.voidedAt !== null}
+            mark={<SyncMark state={mark?.state} />}
+            trailing={<RowMenu of="payment" row={payment} title={title} mark={mark} />}
+          >
+            {payment.voidReason ? <VoidReason reason={payment.voidReason} /> : null}
+          </LedgerRow>
+        );
+      })}
+      {!company.paymentsEnabled && <Text color="muted">{t('money:payment.disabled')}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import type { LineForm } from '@/components/charges/lineForm';
+import type { NoteForm } from '@/components/notes/noteForm';
+
+export type JobForm = NoteForm | LineForm;
+
+/** Opens a form, or the draft that has its key. With `refusedId`, that change is taken back first. */
+type Open = (form: JobForm, refusedId?: string | null) => Promise<void>;
+
+export const OpenForm = createContext<Open | null>(null);
+
+export function useOpenForm(): Open {
+  const open = useContext(OpenForm);
+  if (!open) throw new Error('useOpenForm needs JobForms above it');
+  return open;
+}

@@ -1,0 +1,84 @@
+import { jobDrafts, type Draft, type Session } from '@field-service/sync';
+import { useMemo, useRef, useState } from 'react';
+import { newId } from '@/api/engine';
+import { useSession } from '@/context/SessionProvider';
+import { useLocalQuery } from './useLocalQuery';
+
+/** A form that is kept as a draft. Its ids are part of it, so however often it is resumed it saves once. */
+export interface DraftForm {
+  form: 'note' | 'line';
+  /** A job has one draft of a new note or line, and one for each row that is being corrected. */
+  key: string;
+  changeId: string;
+  entityId: string;
+  replacesId: string | null;
+  reason: string;
+}
+
+export function startForm<Form extends DraftForm['form']>(form: Form, about?: string) {
+  const key = about ? `${form} ${about}` : form;
+  return { form, key, changeId: newId(), entityId: newId(), replacesId: null, reason: '' };
+}
+
+export function useJobDrafts<Form extends DraftForm>(jobId: string): Form[] {
+  const drafts = useLocalQuery(['drafts', jobId], jobDrafts(jobId), { topics: ['drafts'] });
+  return (drafts ?? []).map(({ body }) => body as Form);
+}
+
+export function useDraftStore(jobId: string) {
+  const session = useSession();
+  return useMemo(() => draftStore(session, jobId), [session, jobId]);
+}
+
+function draftStore(session: Session, jobId: string) {
+  const toDraft = (form: DraftForm): Draft => ({ jobId, key: form.key, body: form });
+  return {
+    /** The stored draft under the form's key, or else the form itself. */
+    async resume<Form extends DraftForm>(form: Form): Promise<Form> {
+      const drafts = await session.read(jobDrafts(jobId));
+      return (drafts.find(({ key }) => key === form.key)?.body as Form | undefined) ?? form;
+    },
+    keep: (form: DraftForm) => session.saveDraft(toDraft(form), form.changeId),
+    drop: ({ key }: DraftForm) => session.deleteDraft({ jobId, key }),
+    /** Takes back a refused change and keeps its form as a draft, in one commit. */
+    reopen: (changeId: string, form: DraftForm) =>
+      session.discard(changeId, { draft: toDraft(form), changeId: form.changeId }),
+  };
+}
+
+/** Form state that goes to disk with every edit, so that not even a kill loses what was typed. */
+export function useDraftForm<Form extends DraftForm>(
+  jobId: string,
+  initial: Form,
+  isBlank: (form: Form) => boolean,
+) {
+  const store = useDraftStore(jobId);
+  const [form, setForm] = useState(initial);
+  const [isKept, setKept] = useState(true);
+  const latest = useRef({ form: initial, stored: initial, writing: false });
+
+  /** One write at a time, of the newest form: fast typing never queues up behind the disk. */
+  async function flush() {
+    const state = latest.current;
+    if (state.writing) return;
+    state.writing = true;
+    while (state.stored !== state.form) {
+      const next = (state.stored = state.form);
+      const written = isBlank(next) ? store.drop(next) : store.keep(next);
+      setKept(
+        await written.then(
+          () => true,
+          () => false,
+        ),
+      );
+    }
+    state.writing = false;
+  }
+
+  function edit(patch: Partial<Form>) {
+    latest.current.form = { ...latest.current.form, ...patch };
+    setForm(latest.current.form);
+    void flush();
+  }
+  return { form, edit, isKept };
+}

@@ -1,0 +1,56 @@
+import { deliveryGaps, isFinished, isLive, type JobStatus } from '@field-service/domain';
+import { jobDrafts, jobHistory, type JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/components/ui';
+import { useSession } from '@/context/SessionProvider';
+import { useFormIds } from './useFormIds';
+import { useMoney } from './useMoney';
+import { useSave } from './useSave';
+
+/** Makes a move that needs no reason. Finishing a job asks first, naming what is left open. */
+export function useStatusMove(detail: JobDetail) {
+  const { t } = useTranslation(['fieldwork', 'common']);
+  const session = useSession();
+  const confirm = useConfirm();
+  const money = useMoney();
+  const { idOf } = useFormIds();
+  const { saveOrTell } = useSave();
+  const { job, totals, chargeLines } = detail;
+
+  async function looseEnds(): Promise<string[]> {
+    const drafts = await session.read(jobDrafts(job.id));
+    const work = await session.read(jobHistory(job.id, { kinds: ['cost', 'part', 'status'] }));
+    const hasWork = work.some(
+      (entry) => isLive(entry) && (entry.kind !== 'status' || entry.detail.to === 'onSite'),
+    );
+    const hasCharge = chargeLines.some((line) => isLive(line) && line.kind === 'charge');
+    return [
+      totals.balance > 0 && t('status.owed', { amount: money(totals.balance) }),
+      drafts.length > 0 && t('status.draft'),
+      job.type !== 'delivery' && hasWork && !hasCharge && t('status.uncharged'),
+    ].filter((end) => end !== false);
+  }
+
+  return async (
+    status: Exclude<JobStatus, 'scheduled' | 'cancelled' | 'failed'>,
+  ): Promise<void> => {
+    // A delivery with gaps is not asked about: its save is refused, with the list of them.
+    const willBeRefused =
+      status === 'delivered' && deliveryGaps(detail.orderLines, detail.signatures);
+    if (isFinished(status) && !willBeRefused) {
+      const title = t('status.confirm', { status: t(`common:status.${status}`).toLowerCase() });
+      const question = {
+        title,
+        message: t('status.final'),
+        items: await looseEnds(),
+        confirmLabel: t(`status.move.${status}`),
+      };
+      if (!(await confirm(question))) return;
+    }
+    // The same move from the same moment is the same change, however often it is tapped.
+    const id = idOf(`${job.status} ${job.statusAt} ${status}`);
+    await saveOrTell([
+      { kind: 'setStatus', id, entityId: job.id, payload: { from: job.status, status } },
+    ]);
+  };
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { newId } from '@/api/engine';
+import { useToast } from '@/components/ui';
+import { useSave } from './useSave';
+
+export type VoidKind = 'voidNote' | 'voidChargeLine' | 'voidPayment';
+
+/** Says that rows were saved, and offers to void them again. With no rows it only says so. */
+export function useUndo(jobId: string) {
+  const { t } = useTranslation(['job', 'common']);
+  const toast = useToast();
+  const { saveOrTell } = useSave();
+  return (message: string, kind: VoidKind, rowIds: readonly string[]) => {
+    const payload = { jobId, reason: t('corrections.undoReason') };
+    const voids = rowIds.map((entityId) => ({ kind, id: newId(), entityId, payload }));
+    const undo = async () =>
+      (await saveOrTell(voids)) && toast({ message: t('corrections.undone') });
+    toast({
+      message,
+      action: voids.length > 0 ? { label: t('common:undo'), onPress: undo } : undefined,
+    });
+  };
+}

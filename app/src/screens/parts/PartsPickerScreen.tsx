@@ -1,0 +1,92 @@
+import type { SparePart } from '@field-service/domain';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { JobGate } from '@/components/job/JobGate';
+import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
+import {
+  EmptyState,
+  Header,
+  LedgerRow,
+  PageList,
+  Screen,
+  SearchField,
+  Tag,
+  useToast,
+} from '@/components/ui';
+import { useMoney } from '@/hooks/useMoney';
+import { usePartSearch } from '@/hooks/useParts';
+import type { RootParams } from '@/navigation/routes';
+import { jobTitle } from '@/utils/jobTitle';
+
+const SEARCH_DELAY_MS = 120;
+
+export function PartsPickerScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootParams, 'PartsPicker'>) {
+  const { t } = useTranslation('fieldwork');
+  const money = useMoney();
+  const toast = useToast();
+  const [typed, setTyped] = useState('');
+  const [search] = useDebounce(typed, SEARCH_DELAY_MS, { leading: true });
+  const parts = usePartSearch(search);
+  const [picked, setPicked] = useState<SparePart | null>(null);
+
+  function finish() {
+    setPicked(null);
+    toast({ message: t('parts.saved') });
+    navigation.goBack();
+  }
+  return (
+    <JobGate jobId={route.params.jobId}>
+      {({ job }) => (
+        <Screen
+          layout="fill"
+          header={<Header title={t('parts.assign')} subtitle={jobTitle(job)} />}
+        >
+          <PageList
+            above={
+              <SearchField
+                autoFocus
+                label={t('parts.search')}
+                value={typed}
+                onChangeText={setTyped}
+              />
+            }
+            data={parts}
+            renderItem={({ item }) => (
+              <LedgerRow
+                testID="part-choice"
+                icon="cog-outline"
+                title={item.description}
+                subtitle={t('parts.stock', { code: item.code, count: item.stockQty })}
+                amount={money(item.price)}
+                mark={item.stockQty <= 0 && <Tag tone="warning" label={t('parts.outOfStock')} />}
+                onPress={() => setPicked(item)}
+              />
+            )}
+            ListEmptyComponent={
+              parts && (
+                <EmptyState
+                  icon="search"
+                  title={t('parts.noMatch')}
+                  hint={t('parts.noMatchHint')}
+                />
+              )
+            }
+          />
+          {picked && (
+            <AssignPartSheet
+              job={job}
+              part={picked}
+              onClose={() => setPicked(null)}
+              onSaved={finish}
+            />
+          )}
+        </Screen>
+      )}
+    </JobGate>
+  );
+}

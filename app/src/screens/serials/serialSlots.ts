@@ -1,0 +1,73 @@
+import { fields, serialKey, type Intent, type OrderLine } from '@field-service/domain';
+import type { JobDetail } from '@field-service/sync';
+import { i18n } from '@/i18n';
+
+/** One unit of an order line, or with no line the job's own product. */
+export interface SerialSlot {
+  key: string;
+  line: OrderLine | null;
+  unit: number;
+  saved: string;
+}
+
+/** What has been typed, by slot. A slot that is not here is as it was saved. */
+export type Typed = Record<string, string>;
+
+export function slotsOf({ job, orderLines }: JobDetail): SerialSlot[] {
+  const own =
+    job.type === 'delivery' ? [] : [{ key: job.id, line: null, unit: 0, saved: job.serial ?? '' }];
+  const required = orderLines.filter((line) => line.serialRequired);
+  const units = (required.length > 0 ? required : orderLines).flatMap((line) =>
+    line.serials.map((saved, unit) => ({ key: `${line.id} ${unit}`, line, unit, saved })),
+  );
+  return [...own, ...units];
+}
+
+const valueOf = (slot: SerialSlot, typed: Typed) => (typed[slot.key] ?? slot.saved).trim();
+
+export const changedSlots = (slots: readonly SerialSlot[], typed: Typed): SerialSlot[] =>
+  slots.filter((slot) => valueOf(slot, typed) !== slot.saved);
+
+/** By slot, what is wrong with those that were changed. */
+export function serialErrors(slots: readonly SerialSlot[], typed: Typed): Record<string, string> {
+  const keys = slots.map((slot) => serialKey(valueOf(slot, typed)));
+  const errors: Record<string, string> = {};
+  for (const slot of changedSlots(slots, typed)) {
+    const serial = valueOf(slot, typed);
+    if (serial === '') errors[slot.key] = i18n.t('fieldwork:serials.cleared');
+    else if (!fields.serial.safeParse(serial).success)
+      errors[slot.key] = i18n.t('fieldwork:serials.format');
+    else if (keys.indexOf(serialKey(serial)) !== keys.lastIndexOf(serialKey(serial))) {
+      errors[slot.key] = i18n.t('saving:duplicateSerial', { serial });
+    }
+  }
+  return errors;
+}
+
+/** One change for each line, naming only the units that were changed. */
+export function serialIntents(
+  jobId: string,
+  slots: readonly SerialSlot[],
+  typed: Typed,
+  idOf: (name: string) => string,
+): Intent[] {
+  const changed = changedSlots(slots, typed);
+  return [...new Set(changed.map(({ line }) => line))].map((line): Intent => {
+    const serials = changed
+      .filter((slot) => slot.line === line)
+      .map((slot) => ({ unit: slot.unit, serial: valueOf(slot, typed) }));
+    return line
+      ? {
+          kind: 'setLineSerials',
+          id: idOf(line.id),
+          entityId: line.id,
+          payload: { jobId, serials },
+        }
+      : {
+          kind: 'setJobSerial',
+          id: idOf(jobId),
+          entityId: jobId,
+          payload: { serial: serials[0]?.serial ?? '' },
+        };
+  });
+}

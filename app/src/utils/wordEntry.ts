@@ -1,0 +1,107 @@
+import { formatMoney } from '@field-service/domain';
+import type {
+  ConflictFacts,
+  HistoryEntry,
+  PaymentMethod,
+  StatusSide,
+  SubjectFacts,
+  User,
+} from '@field-service/domain';
+import { i18n } from '@/i18n';
+
+export interface EntryWords {
+  title: string;
+  /** The user's own words, or a further sentence. */
+  body: string | null;
+  amount: string | null;
+}
+
+type Colleagues = Record<string, Pick<User, 'displayName'>>;
+const t = i18n.getFixedT(null, 'job');
+
+export const methodName = (method: PaymentMethod): string => i18n.t(`money:method.${method}`);
+
+export function authorName(authorId: string | null, colleagues: Colleagues): string {
+  return authorId === null
+    ? t('office')
+    : (colleagues[authorId]?.displayName ?? t('entry.someone'));
+}
+
+function subjectOf({ of, description }: SubjectFacts): string {
+  return t(`entry.subject.${of}`, {
+    description: of === 'payment' ? methodName(description as PaymentMethod) : description,
+  });
+}
+
+function conflictSentence(facts: ConflictFacts, colleagues: Colleagues): string {
+  if (facts.about === 'correction')
+    return t('entry.correctionConflict', { subject: subjectOf(facts) });
+  const who = ({ userId }: StatusSide) =>
+    userId === null ? t('entry.theOffice') : authorName(userId, colleagues);
+  return t('entry.statusConflict', {
+    loser: who(facts.overruled),
+    lost: i18n.t(`status.${facts.overruled.status}`),
+    winner: who(facts.stands),
+    won: i18n.t(`status.${facts.stands.status}`),
+  });
+}
+
+/** Words an entry from its facts, for screens and prints alike. */
+export function wordEntry(
+  entry: HistoryEntry,
+  currency: string,
+  colleagues: Colleagues = {},
+): EntryWords {
+  const words = (title: string, body: string | null = null, minor: number | null = null) => ({
+    title,
+    body,
+    amount: minor === null ? null : formatMoney(minor, currency),
+  });
+  const { kind, detail } = entry;
+  switch (kind) {
+    case 'note':
+      return words(t(entry.replacesId ? 'entry.noteCorrected' : 'entry.note'), entry.text);
+    case 'status':
+      return words(
+        t('entry.status', {
+          from: i18n.t(`status.${detail.from}`),
+          to: i18n.t(`status.${detail.to}`),
+        }),
+        detail.reason,
+      );
+    case 'charge':
+    case 'cost': {
+      const { description, reason, amount } = detail;
+      return words(
+        t(`entry.${kind}`, { description }),
+        reason && t('entry.corrected', { reason }),
+        amount,
+      );
+    }
+    case 'payment':
+      return words(
+        t('entry.payment', { method: methodName(detail.method) }),
+        detail.reference,
+        detail.amount,
+      );
+    case 'part':
+      return words(
+        t(`entry.part.${detail.target}`, { qty: detail.qty, description: detail.description }),
+        detail.code,
+      );
+    case 'photo':
+      return words(t('entry.photo'), detail.caption);
+    case 'signature':
+      return words(t('entry.signature', { name: detail.signerName }));
+    case 'serial': {
+      const serials = detail.serials.map(({ from, to }) =>
+        from ? t('entry.serialReplaced', { from, to }) : to,
+      );
+      return words(t('entry.serial', { description: detail.description }), serials.join(', '));
+    }
+    case 'void':
+      return words(t('entry.void', { subject: subjectOf(detail) }), detail.reason, detail.amount);
+    case 'conflict':
+      return words(t('entry.conflict'), conflictSentence(detail, colleagues));
+  }
+}
