@@ -17,6 +17,7 @@ const project = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/afterAll.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`,

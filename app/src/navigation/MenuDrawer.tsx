@@ -5,7 +5,9 @@ import { MenuPanel } from '@/components/menu/MenuPanel';
 import { Icon, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { AttentionScreen } from '@/screens/attention/AttentionScreen';
+import { FindEngineersScreen } from '@/screens/engineers/FindEngineersScreen';
 import { JobSearchScreen } from '@/screens/search/JobSearchScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SyncQueueScreen } from '@/screens/syncQueue/SyncQueueScreen';
 import { useTheme } from '@/theme';
 import { CalendarTabs } from './CalendarTabs';
@@ -20,7 +22,7 @@ const item = (title: string, icon: IconName): DrawerNavigationOptions => ({
 
 /** The menu lists these screens, in this order. */
 export function MenuDrawer() {
-  const { t } = useTranslation(['calendar', 'attention', 'sync']);
+  const { t } = useTranslation(['calendar', 'engineers', 'attention', 'sync', 'settings']);
   const { colors, size } = useTheme();
   const { width } = useWindowDimensions();
   const isDispatcher = useAccount().user.role === 'dispatcher';
@@ -47,6 +49,13 @@ export function MenuDrawer() {
       />
       {isDispatcher && (
         <Drawer.Screen
+          name="FindEngineers"
+          component={FindEngineersScreen}
+          options={item(t('engineers:title'), 'map-outline')}
+        />
+      )}
+      {isDispatcher && (
+        <Drawer.Screen
           name="Attention"
           component={AttentionScreen}
           options={item(t('attention:title'), 'alert-circle-outline')}
@@ -56,6 +65,11 @@ export function MenuDrawer() {
         name="SyncQueue"
         component={SyncQueueScreen}
         options={item(t('sync:title'), 'cloud-upload-outline')}
+      />
+      <Drawer.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={item(t('settings:title'), 'settings-outline')}
       />
     </Drawer.Navigator>
   );

@@ -4,6 +4,8 @@ import { JobScreen } from '@/screens/job/JobScreen';
 import { PartsPickerScreen } from '@/screens/parts/PartsPickerScreen';
 import { TakePaymentScreen } from '@/screens/payment/TakePaymentScreen';
 import { SerialEntryScreen } from '@/screens/serials/SerialEntryScreen';
+import { PrintPreviewScreen } from '@/screens/print/PrintPreviewScreen';
+import { SignatureScreen } from '@/screens/signature/SignatureScreen';
 import { MenuDrawer } from './MenuDrawer';
 import type { RootParams } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -27,6 +29,13 @@ export function RootStack() {
       <Stack.Screen name="SerialEntry" component={SerialEntryScreen} />
       <Stack.Screen name="TakePayment" component={TakePaymentScreen} />
       <Stack.Screen name="PartsPicker" component={PartsPickerScreen} />
+      {/* A stroke from the pad's left edge must not swipe the screen away. */}
+      <Stack.Screen
+        name="Signature"
+        component={SignatureScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="PrintPreview" component={PrintPreviewScreen} />
     </Stack.Navigator>
   );
 }

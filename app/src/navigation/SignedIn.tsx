@@ -6,6 +6,7 @@ import { AccountProvider } from '@/context/AccountProvider';
 import { SessionProvider } from '@/context/SessionProvider';
 import { ConnectivityListener } from '@/listeners/ConnectivityListener';
 import { ForegroundListener } from '@/listeners/ForegroundListener';
+import { TrackingListener } from '@/listeners/TrackingListener';
 import { SplashScreen } from '@/screens/startup/SplashScreen';
 import { useTheme } from '@/theme';
 import { linking } from './linking';
@@ -23,6 +24,7 @@ export function SignedIn({ session }: { session: Session }) {
           <ToastProvider>
             <ConnectivityListener />
             <ForegroundListener />
+            <TrackingListener />
             <NavigationContainer
               linking={linking}
               fallback={<SplashScreen />}

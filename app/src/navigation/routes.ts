@@ -8,8 +8,10 @@ export type MenuParams = {
   /** `day` is YYYY-MM-DD; without it the Calendar follows today. */
   Calendar: { day?: string } | undefined;
   JobSearch: { q?: string } | undefined;
+  FindEngineers: undefined;
   Attention: undefined;
   SyncQueue: undefined;
+  Settings: undefined;
 };
 
 export type JobTabParams = Record<
@@ -21,6 +23,8 @@ export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
   ServiceJob: { jobId: string };
   Delivery: { jobId: string };
+  Signature: { jobId: string };
+  PrintPreview: { jobId: string; document: 'receipt' | 'history' };
   CustomerBill: { jobId: string };
   SerialEntry: { jobId: string };
   TakePayment: { jobId: string };

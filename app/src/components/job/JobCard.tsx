@@ -8,6 +8,7 @@ import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { createStyles } from '@/theme';
+import { addressLine } from '@/utils/addressLine';
 import { formatSlot } from '@/utils/dates';
 import { JobTag } from './JobTag';
 import { StatusPill } from './StatusPill';
@@ -25,8 +26,7 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
   const openJob = useOpenJob();
   const styles = useStyles();
   const { job, customer, assigneeName, departed, unsent } = listing;
-  const address =
-    customer && [...customer.addressLines, customer.postcode].filter(Boolean).join(', ');
+  const address = addressLine(customer);
   const owed = job.status === 'cancelled' ? 0 : job.outstandingBalance;
   return (
     <Card testID="job-card" onPress={() => void openJob(job)}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Callout, Card, DetailRow, Tag, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { addressLine } from '@/utils/addressLine';
 import { formatSlot } from '@/utils/dates';
 import { StatusPill } from './StatusPill';
 
@@ -32,7 +33,7 @@ export function JobHeaderCard({ detail }: { detail: JobDetail }) {
         <Card inset>
           <Text variant="subheading">{customer.name}</Text>
           <Text selectable color="mutedStrong">
-            {[...customer.addressLines, customer.postcode].filter(Boolean).join(', ')}
+            {addressLine(customer)}
           </Text>
           {customer.phoneNote ? <Text selectable>{customer.phoneNote}</Text> : null}
         </Card>

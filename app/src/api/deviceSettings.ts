@@ -1,0 +1,19 @@
+import { PING_MINUTES } from '@field-service/domain';
+import { preferences } from '@/platform/preferences';
+import type { PaperSize } from '@/printing/paper';
+
+export interface DeviceSettings {
+  paper: PaperSize;
+  pingMinutes: number;
+}
+
+export async function readDeviceSettings(): Promise<DeviceSettings> {
+  return {
+    paper: ((await preferences.get('paper')) ?? 'a4') as PaperSize,
+    pingMinutes: Number((await preferences.get('pingMinutes')) ?? PING_MINUTES.usual),
+  };
+}
+
+export async function writeDeviceSettings(patch: Partial<DeviceSettings>): Promise<void> {
+  for (const [key, value] of Object.entries(patch)) await preferences.set(key, String(value));
+}

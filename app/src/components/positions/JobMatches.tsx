@@ -1,0 +1,38 @@
+import type { JobListing } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { EmptyState, LedgerRow, PageList } from '@/components/ui';
+import { useJobSearch } from '@/hooks/useJobs';
+import { addressLine } from '@/utils/addressLine';
+import { jobTitle } from '@/utils/jobTitle';
+
+const TYPING_PAUSE_MS = 150;
+
+interface Props {
+  typed: string;
+  onPick: (listing: JobListing) => void;
+}
+
+export function JobMatches({ typed, onPick }: Props) {
+  const { t } = useTranslation('engineers');
+  const [text] = useDebounce(typed, TYPING_PAUSE_MS);
+  const found = useJobSearch(text);
+  return (
+    <PageList
+      data={found?.listings}
+      keyExtractor={({ job }) => job.id}
+      ListEmptyComponent={
+        found && <EmptyState icon="search" title={t('noMatch')} hint={t('noMatchHint')} />
+      }
+      renderItem={({ item }) => (
+        <LedgerRow
+          icon="location-outline"
+          title={jobTitle(item.job)}
+          excerpt={item.customer?.name}
+          subtitle={addressLine(item.customer)}
+          onPress={() => onPick(item)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Icon, Text } from '@/components/ui';
+import type { MapProps } from '@/platform/streetMap';
+import { createStyles, useTheme } from '@/theme';
+import { formatDistance } from './formatDistance';
+import { plotLayout } from './plotLayout';
+
+const PIN_BOX = 128;
+const EDGE = 56;
+
+/** Pins on a grid whose squares are as long as its scale bar, for where there is no street map. */
+export function PinPlot({ pins, covered }: MapProps) {
+  const { t } = useTranslation('engineers');
+  const { colors, space } = useTheme();
+  const styles = useStyles();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const { pointOf, scale } = plotLayout(pins, {
+    left: EDGE,
+    top: covered.top + EDGE / 2,
+    width: width - 2 * EDGE,
+    height: height - covered.top - covered.bottom - 2 * EDGE,
+  });
+  const steps = (length: number) =>
+    Array.from(
+      { length: Math.ceil(length / scale.dp) },
+      (_, index) => space.gutter + index * scale.dp,
+    );
+  const grid = [
+    ...steps(width).map((x) => `M${x} 0V${height}`),
+    ...steps(height).map((y) => `M0 ${y}H${width}`),
+  ];
+
+  return (
+    <View
+      role="img"
+      aria-label={t('map')}
+      style={styles.ground}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Path d={grid.join('')} stroke={colors.line} strokeWidth={0.5} />
+      </Svg>
+      {width > 0 &&
+        pins.map((pin) => {
+          const { x, y } = pointOf(pin);
+          return (
+            <View
+              key={pin.id}
+              style={[styles.pin, { left: x - PIN_BOX / 2, top: y - PIN_BOX / 2 }]}
+            >
+              {pin.view}
+            </View>
+          );
+        })}
+      {pins.length > 0 && (
+        <View style={[styles.legend, { bottom: covered.bottom + space.sm }]}>
+          <View>
+            <Text variant="caption" color="mutedStrong">
+              {formatDistance(scale.metres)}
+            </Text>
+            <View style={[styles.bar, { width: scale.dp }]} />
+          </View>
+          <View style={styles.north}>
+            <Icon name="arrow-up" size={14} color="mutedStrong" />
+            <Text variant="caption" color="mutedStrong">
+              {t('north')}
+            </Text>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, space }) => ({
+  ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.primaryTint },
+  pin: {
+    position: 'absolute',
+    width: PIN_BOX,
+    height: PIN_BOX,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  legend: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.mutedStrong },
+  north: { flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,39 @@
+import { metresBetween, type Place, type Position } from '@field-service/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { createStyles } from '@/theme';
+import { formatMoment } from '@/utils/dates';
+import { formatDistance } from './formatDistance';
+import { InitialsDisc } from './InitialsDisc';
+
+interface Props {
+  positions: readonly Position[];
+  /** Sorts by distance from here. Without it, by name. */
+  from: Place | null;
+}
+
+export function StaffList({ positions, from }: Props) {
+  const { t } = useTranslation('engineers');
+  const styles = useStyles();
+  return positions
+    .map((position) => ({ ...position, metres: from ? metresBetween(from, position) : 0 }))
+    .sort((a, b) => a.metres - b.metres || a.displayName.localeCompare(b.displayName))
+    .map(({ userId, displayName, at, metres }) => (
+      <View key={userId} testID="staff-row" style={styles.row}>
+        <InitialsDisc name={displayName} />
+        <View style={styles.words}>
+          <Text variant="label">{displayName}</Text>
+          <Text variant="caption" color="muted">
+            {t('lastSeen', { moment: formatMoment(at) })}
+          </Text>
+        </View>
+        {from && <Text weight="bold">{formatDistance(metres)}</Text>}
+      </View>
+    ));
+}
+
+const useStyles = createStyles(({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,83 @@
+import type { Place, Position } from '@field-service/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { StreetMap, type MapPin, type MapProps } from '@/platform/streetMap';
+import { createStyles } from '@/theme';
+import { formatTimeFrom, today } from '@/utils/dates';
+import { InitialsDisc } from './InitialsDisc';
+import { PinPlot } from './PinPlot';
+
+const Ground = StreetMap ?? PinPlot;
+const CAPTION_HEIGHT = 20;
+
+interface Props {
+  positions: readonly Position[];
+  /** The job that distances are measured from. */
+  target: (Place & { number: string }) | null;
+  covered: MapProps['covered'];
+}
+
+export function StaffMap({ positions, target, covered }: Props) {
+  const styles = useStyles();
+  const pin = (id: string, { lat, lng }: Place, disc: ReactNode, caption: string): MapPin => ({
+    id,
+    lat,
+    lng,
+    view: (
+      <View style={styles.pin}>
+        {disc}
+        <Text
+          variant="caption"
+          weight="semibold"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      </View>
+    ),
+  });
+  const pins = positions.map((position) =>
+    pin(
+      position.userId,
+      position,
+      <InitialsDisc name={position.displayName} />,
+      formatTimeFrom(today(), position.at),
+    ),
+  );
+  if (target) {
+    const disc = (
+      <View style={styles.target}>
+        <Icon name="home" color="text" size={18} />
+      </View>
+    );
+    pins.push(pin(`job ${target.number}`, target, disc, target.number));
+  }
+  return <Ground pins={pins} covered={covered} />;
+}
+
+const useStyles = createStyles(({ colors, radius, space }) => ({
+  // As much room above as the caption takes below, so that the disc is on the spot.
+  pin: { alignItems: 'center', paddingTop: CAPTION_HEIGHT },
+  caption: {
+    height: CAPTION_HEIGHT,
+    lineHeight: CAPTION_HEIGHT,
+    maxWidth: 128,
+    paddingHorizontal: space.sm,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.card,
+  },
+  target: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.md,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { newId } from '@/api/engine';
+import { useConfirm } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { locationAccess, type LocationAccess } from '@/platform/location';
+import { openSystemSettings } from '@/platform/systemSettings';
+import { useSave } from './useSave';
+
+export type TrackingProblem = Exclude<LocationAccess, 'granted'> | 'notStarted';
+
+/** The two settings that travel to the office through the queue. */
+export function useSwitches() {
+  const { t } = useTranslation('settings', { keyPrefix: 'tracking' });
+  const { user, company } = useAccount();
+  const { saveOrTell } = useSave();
+  const confirm = useConfirm();
+
+  const saveTracking = (trackingEnabled: boolean) =>
+    saveOrTell([
+      { kind: 'setTracking', id: newId(), entityId: user.id, payload: { trackingEnabled } },
+    ]);
+
+  async function explain(problem: TrackingProblem) {
+    const key = problem === 'denied' && !openSystemSettings ? 'deniedInBrowser' : problem;
+    const offer = key === 'denied' || key === 'backgroundDenied';
+    const buttons = offer ? { confirmLabel: t('openSettings') } : { cancelLabel: null };
+    const wanted = await confirm({ title: t('off'), message: t(`problem.${key}`), ...buttons });
+    if (offer && wanted) openSystemSettings?.();
+  }
+
+  return {
+    async setTracking(on: boolean) {
+      if (!on) return void (await saveTracking(false));
+      const warning = { title: t('warning.title'), message: t('warning.message') };
+      if (!(await confirm({ ...warning, confirmLabel: t('warning.confirm') }))) return;
+      const access = await locationAccess({ ask: true }).catch(() => 'notStarted' as const);
+      await (access === 'granted' ? saveTracking(true) : explain(access));
+    },
+    /** For tracking that was on and can no longer run. */
+    async giveUpTracking(problem: TrackingProblem) {
+      if (await saveTracking(false)) await explain(problem);
+    },
+    setPayments: (paymentsEnabled: boolean) =>
+      saveOrTell([
+        { kind: 'setPayments', id: newId(), entityId: company.id, payload: { paymentsEnabled } },
+      ]),
+  };
+}

@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { useAccount } from '@/context/AccountProvider';
+import { useSwitches, type TrackingProblem } from '@/hooks/useSwitches';
+import { i18n } from '@/i18n';
+import { locationAccess, startLocationUpdates, stopLocationUpdates } from '@/platform/location';
+
+/**
+ * Makes the device follow the user's switch, and turns the switch off if permission has gone.
+ * Unmounting stops nothing: Android unmounts the app's screens while tracking carries on.
+ */
+export function TrackingListener() {
+  const { trackingEnabled } = useAccount().user;
+  const { giveUpTracking } = useSwitches();
+  const giveUp = useEffectEvent((problem: TrackingProblem) => giveUpTracking(problem));
+
+  useEffect(() => {
+    if (!trackingEnabled) return void stopLocationUpdates();
+    let wanted = true;
+    async function start() {
+      if (AppState.currentState === 'background') return;
+      const access = await locationAccess({ ask: false });
+      if (!wanted) return;
+      if (access !== 'granted') return giveUp(access);
+      const t = i18n.getFixedT(null, 'settings', 'tracking.notice');
+      await startLocationUpdates({ title: t('title'), body: t('body') });
+    }
+    const check = () => void start().catch(() => giveUp('notStarted'));
+    check();
+    // Permissions are changed in the system's settings, while the app is away.
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && check(),
+    );
+    return () => {
+      wanted = false;
+      subscription.remove();
+    };
+  }, [trackingEnabled]);
+  return null;
+}

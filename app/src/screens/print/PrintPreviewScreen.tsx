@@ -1,0 +1,108 @@
+import type { JobDetail } from '@field-service/sync';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { JobGate } from '@/components/job/JobGate';
+import { PaperSegments } from '@/components/settings/PaperSegments';
+import { Banner, Button, Header, Loading, Screen, Text, Wrap } from '@/components/ui';
+import { usePrintout, type PrintedDocument } from '@/hooks/usePrintout';
+import { useSettings } from '@/hooks/useSettings';
+import type { RootParams } from '@/navigation/routes';
+import { PaperView } from '@/platform/PaperView';
+import { print, sharePdf } from '@/platform/printer';
+import { createStyles } from '@/theme';
+
+export function PrintPreviewScreen({
+  route: { params },
+}: NativeStackScreenProps<RootParams, 'PrintPreview'>) {
+  // An address can hold any word.
+  const document = params.document === 'history' ? 'history' : 'receipt';
+  return (
+    <JobGate jobId={params.jobId}>
+      {(detail) => <Preview detail={detail} document={document} />}
+    </JobGate>
+  );
+}
+
+function Preview({ detail, document }: { detail: JobDetail; document: PrintedDocument }) {
+  const { t } = useTranslation('print');
+  const styles = useStyles();
+  const { settings, change } = useSettings();
+  const printout = usePrintout(detail, document, settings?.paper ?? 'a4');
+  const [problem, setProblem] = useState<'noPrinter' | 'notShared' | null>(null);
+  const header = <Header title={t('title')} subtitle={printout?.title} />;
+  if (!settings || !printout)
+    return (
+      <Screen header={header}>
+        <Loading />
+      </Screen>
+    );
+
+  // Success is never announced: the system does not say whether anything was printed.
+  const attempt = (action: typeof print, otherwise: typeof problem) => () => {
+    setProblem(null);
+    return action(printout).catch(() => setProblem(otherwise));
+  };
+  const advice =
+    problem === 'notShared'
+      ? 'notShared.message'
+      : sharePdf
+        ? 'noPrinter.orShare'
+        : 'noPrinter.inBrowser';
+
+  return (
+    <Screen
+      layout="fill"
+      header={header}
+      footer={
+        <>
+          {problem && <Banner tone="error" title={t(`${problem}.title`)} message={t(advice)} />}
+          <Wrap>
+            {sharePdf && (
+              <Button
+                pill
+                variant="outline"
+                label={t('share')}
+                onPress={attempt(sharePdf, 'notShared')}
+                style={styles.button}
+              />
+            )}
+            <Button
+              pill
+              icon="print"
+              label={t('print')}
+              onPress={attempt(print, 'noPrinter')}
+              style={styles.button}
+            />
+          </Wrap>
+          {!sharePdf && (
+            <Text variant="caption" color="muted" align="center">
+              {t('pdfFromDialog')}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <View style={styles.preview}>
+        <PaperSegments value={settings.paper} onChange={(paper) => change({ paper })} />
+        <View style={styles.paper}>
+          <PaperView html={printout.html} label={printout.title} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, space }) => ({
+  preview: { flex: 1, gap: space.md, paddingHorizontal: space.gutter },
+  paper: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  button: { flexGrow: 1 },
+}));

@@ -1,0 +1,24 @@
+import { isPingDue } from '@field-service/domain';
+import { lastFix, people } from '@field-service/sync';
+import { readDeviceSettings } from '@/api/deviceSettings';
+import { engine } from '@/api/engine';
+import { defineLocationTask, stopLocationUpdates } from '@/platform/location';
+import { sessionForTask } from './sessionForTask';
+
+defineLocationTask(async (fixes) => {
+  const session = await sessionForTask();
+  if (!session || !(await session.read(people)).user.trackingEnabled) return stopLocationUpdates();
+  const { pingMinutes } = await readDeviceSettings();
+  const stored = await session.read(lastFix);
+  let last = stored && { ...stored, time: stored.deviceMs };
+  for (const fix of fixes) {
+    if (!isPingDue(last, fix, pingMinutes)) continue;
+    const { time: deviceMs, ...place } = fix;
+    await session.recordPing({ ...place, deviceMs });
+    last = { ...fix, deviceMs };
+  }
+});
+
+engine.onSession((session) => {
+  if (!session) void stopLocationUpdates();
+});
