@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { expect, expectAccessible, serviceJob, test } from './fixtures';
+import { button, chooseFromMenu } from './fixtures/steps';
+
+test('acceptance check 9: tracking warns about the battery, and goes back off with a message when denied', async ({
+  page,
+  context,
+  office,
+  device,
+}) => {
+  await context.grantPermissions([]);
+  await device.signIn('engineer');
+  await chooseFromMenu(page, 'Settings');
+  const tracking = page.getByRole('switch', { name: 'Share my location' });
+  await tracking.click();
+  await expect(page.getByRole('dialog')).toContainText('drains the battery heavily');
+  await button(page, 'Turn on').click();
+  await expect(page.getByRole('dialog')).toContainText('Location is not allowed');
+  await button(page, 'OK').click();
+  await expect(tracking).not.toBeChecked();
+
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 53.8, longitude: -1.55 });
+  await tracking.click();
+  await button(page, 'Turn on').click();
+  await expect(tracking).toBeChecked();
+  await expect
+    .poll(() => office.call('GET', '/locations/latest'))
+    .toMatchObject({ positions: [{ displayName: 'Eli Engineer', lat: 53.8 }] });
+
+  await button(page, 'Increase Tracking interval').click();
+  await button(page, 'Decrease Download range').click();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(page.getByText('3 min')).toBeVisible();
+  await expect(page.getByText('13 days')).toBeVisible();
+  await expect(tracking).toBeChecked();
+});
+
+test('acceptance check 10: a dispatcher searches a job and gets engineers by distance, with last-seen times', async ({
+  page,
+  office,
+  device,
+}) => {
+  await office.import({
+    customers: [{ ref: 'C2', name: 'Hill Farm' }],
+    jobs: [serviceJob(), serviceJob({ number: 'S-2', customer: 'C2' })],
+  });
+  for (const [username, lat] of [
+    ['driver', 53.92],
+    ['engineer', 53.83],
+  ]) {
+    const ping = { id: randomUUID(), lat, lng: -1.57, accuracyM: 5, at: new Date().toISOString() };
+    await (await office.as(username)).call('POST', '/locations/batch', { pings: [ping] });
+  }
+  await device.signIn('dispatcher');
+  await chooseFromMenu(page, 'Find Engineers');
+  const staff = page.getByTestId('staff-row');
+  await expect(staff).toHaveText([/Dana Driver/, /Eli Engineer/]);
+
+  await page.getByRole('searchbox').fill('alder road');
+  await page.getByRole('button', { name: 'Service job S-1' }).click();
+  await expect(staff).toHaveText([
+    /Eli EngineerLast seen Today, \d\d:\d\d1\.1 km/,
+    /Dana Driver.*11 km/,
+  ]);
+  await expectAccessible(page);
+
+  await device.goOffline();
+  await page.reload();
+  await expect(page.getByText(/Positions as of Today, \d\d:\d\d/)).toBeVisible();
+  await page.getByRole('searchbox').fill('S-2');
+  await page.getByRole('button', { name: 'Service job S-2' }).click();
+  await expect(page.getByText('Hill Farm has no coordinates')).toBeVisible();
+  await expect(staff).toHaveText([/Dana Driver.*\d$/, /Eli Engineer.*\d$/]);
+  await expectAccessible(page);
+});

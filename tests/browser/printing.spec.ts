@@ -1,0 +1,92 @@
+import { delivery, expect, expectAccessible, serviceJob, test } from './fixtures';
+import { button, jobCards, sign } from './fixtures/steps';
+
+const preview = (page) =>
+  page.locator('iframe:not([name=printout])').contentFrame().locator('body');
+
+/** Stands in for the print dialog: it keeps what it was given, or throws while `noPrinter` is set. */
+const replacePrintDialog = (page) =>
+  page.evaluate(() => {
+    const catchFrame = ({ target }) => {
+      if (target.name !== 'printout') return;
+      target.contentWindow.print = () => {
+        if (window.noPrinter) throw new Error('Printing is not available');
+        window.printed = target.contentDocument.body.textContent;
+      };
+    };
+    document.addEventListener('load', catchFrame, true);
+  });
+
+test('acceptance check 11: printing the history with no printer is a clear error, and with one it prints', async ({
+  page,
+  office,
+  device,
+}) => {
+  const notes = [
+    { ref: '1', text: 'Pump <b>replaced</b>', customerVisible: true },
+    { ref: '2', text: 'Slow to pay' },
+  ];
+  const charges = [
+    { ref: '1', kind: 'charge', description: 'Call-out', unitPrice: 4000 },
+    { ref: '2', kind: 'cost', description: 'Parking', unitPrice: 300 },
+  ];
+  await office.import({ jobs: [serviceJob({ notes, charges })] });
+  await device.signIn('engineer');
+  await device.goOffline();
+  await jobCards(page).click();
+  await button(page, 'Print History').click();
+  await expect(preview(page)).toContainText('Pump <b>replaced</b>');
+  await replacePrintDialog(page);
+
+  await page.evaluate(() => (window.noPrinter = true));
+  await button(page, 'Print').click();
+  await expect(page.getByRole('alert')).toContainText('No printer was found');
+  await expectAccessible(page);
+
+  await page.evaluate(() => (window.noPrinter = false));
+  await button(page, 'Print').click();
+  await expect.poll(() => page.evaluate(() => window.printed)).toContain('Pump <b>replaced</b>');
+  const printed = await page.evaluate(() => window.printed);
+  expect(printed).toMatch(/Call-out.*£48\.00/);
+  expect(printed).not.toMatch(/Slow to pay|Parking/);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a signature given before the serials is kept, says what is missing, and is on the receipt', async ({
+  page,
+  office,
+  device,
+}) => {
+  await office.import({
+    jobs: [delivery({ payments: [{ ref: '1', amount: 2000, method: 'card' }] })],
+  });
+  await device.signIn('driver');
+  await device.goOffline();
+  await jobCards(page).click();
+  await button(page, 'Capture Signature').click();
+  await button(page, 'Accept').click();
+  await expect(page.getByRole('alert')).toHaveText([/Enter the name/, /Ask the customer to sign/]);
+  await expectAccessible(page);
+
+  await sign(page, 'Margaret Okafor');
+  await expect(page.getByRole('dialog')).toContainText('WM-8 Washing machine, 8 kg: 1 serial');
+  await button(page, 'OK').click();
+  await button(page, 'Print Receipt').click();
+  await page.getByRole('radio', { name: '80 mm' }).click();
+  await expect(preview(page)).toContainText(
+    /Test Appliances.*D-1.*Total£120\.00.*Paid£20\.00.*Balance due£100\.00.*Signed by Margaret Okafor/s,
+  );
+  await expect(preview(page).getByRole('img', { name: 'Signature' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: '80 mm' })).toBeChecked();
+  await expectAccessible(page);
+
+  await device.goOnline();
+  await expect
+    .poll(() => office.job('D-1'))
+    .toMatchObject({
+      job: { status: 'onSite' },
+      signatures: [{ signerName: 'Margaret Okafor' }],
+      attachments: [{ kind: 'signature', remoteKey: expect.any(String) }],
+    });
+});
