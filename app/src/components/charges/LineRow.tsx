@@ -4,13 +4,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { Byline } from '@/components/job/Byline';
 import { LedgerRow } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import { useMoney } from '@/hooks/useMoney';
-import { formatMoment } from '@/utils/dates';
-import { authorName } from '@/utils/wordEntry';
 import { chargeFromCost, lineToCorrect } from './lineForm';
 import { CATEGORY_ICONS, taxWords } from './lineWords';
 
@@ -21,8 +19,8 @@ interface Props {
 }
 
 export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
-  const { t } = useTranslation(['money', 'job']);
-  const { company, colleagues } = useAccount();
+  const { t } = useTranslation('money');
+  const { company } = useAccount();
   const open = useOpenForm();
   const money = useMoney();
   const isCost = line.kind === 'cost';
@@ -31,10 +29,6 @@ export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
     !isCost && taxWords(line),
     !isCost && line.billTo !== 'customer' && `· ${t(`billTo.${line.billTo}`)}`,
   ];
-  const made = t('job:byAt', {
-    author: authorName(line.authorId, colleagues),
-    time: formatMoment(line.createdAt),
-  });
   const chargeOn = {
     icon: 'trending-up-outline',
     title: t('tab.chargeOn'),
@@ -49,10 +43,9 @@ export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
       icon={CATEGORY_ICONS[line.category]}
       tone={isCost ? 'neutral' : 'primary'}
       title={line.description}
-      subtitle={`${terms.filter(Boolean).join(' ')}\n${made}`}
+      subtitle={terms.filter(Boolean).join(' ')}
       amount={money(taxedAmount(line).gross)}
       struck={line.voidedAt !== null}
-      mark={<SyncMark state={mark?.state} />}
       trailing={
         <RowMenu
           of="line"
@@ -64,6 +57,7 @@ export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
         />
       }
     >
+      <Byline authorId={line.authorId} at={line.createdAt} mark={mark} />
       {line.voidReason ? <VoidReason reason={line.voidReason} /> : null}
     </LedgerRow>
   );

@@ -53,7 +53,7 @@ export function LineSheet({ detail, initial, onClose }: Props) {
   ];
   const footer = (
     <DraftFooter failure={failure} isKept={isKept} label={t(`line.save.${mode}`)} onSave={submit}>
-      <LineFigures detail={detail} lines={read.lines} />
+      {read.lines.length > 0 && <LineFigures detail={detail} lines={read.lines} />}
     </DraftFooter>
   );
   return (

@@ -57,6 +57,12 @@ export function NoteSheet({ jobId, initial, onClose }: Props) {
         onChangeText={(typed) => edit({ text: typed })}
         error={tooLong ?? (checked && !text.trim() ? t('note.blank') : null)}
       />
+      <ToggleRow
+        label={t('note.visible')}
+        hint={t('note.visibleHint')}
+        value={customerVisible}
+        onChange={(shown) => edit({ customerVisible: shown })}
+      />
       {replacesId ? (
         <ReasonPicker
           choices={t('corrections.reasons.note', { returnObjects: true })}
@@ -71,12 +77,6 @@ export function NoteSheet({ jobId, initial, onClose }: Props) {
           ))}
         </Wrap>
       )}
-      <ToggleRow
-        label={t('note.visible')}
-        hint={t('note.visibleHint')}
-        value={customerVisible}
-        onChange={(shown) => edit({ customerVisible: shown })}
-      />
     </Sheet>
   );
 }

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { MoneyRows } from '@/components/money/MoneyRows';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { Byline } from '@/components/job/Byline';
 import { Card, LedgerRow, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
-import { formatMoment } from '@/utils/dates';
-import { authorName, methodName } from '@/utils/wordEntry';
+import { methodName } from '@/utils/wordEntry';
 import { METHOD_ICONS } from './methods';
 
 /** What is owed, and the payments so far. */
 export function BalanceCard({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation(['job', 'money']);
-  const { company, colleagues } = useAccount();
+  const { company } = useAccount();
   const money = useMoney();
   return (
     <Card>
@@ -30,15 +29,11 @@ export function BalanceCard({ detail }: { detail: JobDetail }) {
             tone="success"
             title={title}
             excerpt={payment.reference}
-            subtitle={t('byAt', {
-              author: authorName(payment.takenBy, colleagues),
-              time: formatMoment(payment.takenAt),
-            })}
             amount={money(payment.amount)}
             struck={payment.voidedAt !== null}
-            mark={<SyncMark state={mark?.state} />}
             trailing={<RowMenu of="payment" row={payment} title={title} mark={mark} />}
           >
+            <Byline authorId={payment.takenBy} at={payment.takenAt} mark={mark} />
             {payment.voidReason ? <VoidReason reason={payment.voidReason} /> : null}
           </LedgerRow>
         );

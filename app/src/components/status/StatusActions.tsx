@@ -2,10 +2,14 @@ import { nextStatuses, type JobStatus } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { ReasonSheet } from '@/components/corrections/ReasonSheet';
 import { StatusPill } from '@/components/job/StatusPill';
 import { ActionTile, Button, Sheet, Text, Wrap } from '@/components/ui';
 import { useStatusMove } from '@/hooks/useStatusMove';
+
+/** The next move appears under the same thumb, and a double tap must not make it too. */
+const SECOND_TAP_MS = 500;
 
 type Move = Exclude<JobStatus, 'scheduled' | 'cancelled'>;
 const movesOf = ({ job }: JobDetail) => nextStatuses(job.type, job.status) as readonly Move[];
@@ -15,8 +19,16 @@ export function NextStatusButton({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('fieldwork');
   const moveTo = useStatusMove(detail);
   const [next] = movesOf(detail);
+  const [settled] = useDebounce(next, SECOND_TAP_MS);
   if (!next || next === 'failed') return null;
-  return <Button variant="accent" label={t(`status.move.${next}`)} onPress={() => moveTo(next)} />;
+  return (
+    <Button
+      variant="accent"
+      disabled={next !== settled}
+      label={t(`status.move.${next}`)}
+      onPress={() => moveTo(next)}
+    />
+  );
 }
 
 /** Leads to every move that the job can make. */

@@ -9,9 +9,9 @@ const SHOWN_WITH_ACTION_MS = 8000;
 
 const Show = createContext<((toast: ToastContent) => void) | null>(null);
 
-/** Toasts hang beneath the header, where neither the keyboard nor a screen's buttons are. */
+/** Toasts float just above a screen's own buttons, so that a thumb can reach Undo. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
   const [toast, setToast] = useState<ToastContent | null>(null);
 
@@ -26,7 +26,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <Show value={setToast}>
       {children}
-      <View role="status" aria-live="polite" style={[styles.area, { top }]}>
+      <View role="status" aria-live="polite" style={[styles.area, { bottom }]}>
         {toast && <Toast {...toast} onDone={() => setToast(null)} />}
       </View>
     </Show>
@@ -45,7 +45,7 @@ const useStyles = createStyles(({ size, space }) => ({
     position: 'absolute',
     left: space.gutter,
     right: space.gutter,
-    marginTop: size.header,
+    marginBottom: size.tabBar + 2 * size.touch + space.xxl,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
