@@ -15,7 +15,8 @@ export function styleSheet(size: PaperSize) {
     header, .parties { display: flex; gap: 2em; justify-content: space-between }
     header > :last-child { text-align: right }
     .parties > * { flex: 1 }
-    .sums { width: 60%; min-width: 16em; margin-left: auto }`;
+    .sums { width: 60%; min-width: 16em; margin-left: auto }
+    @media screen and (max-width: 400px) { body { font-size: 8pt } }`;
   const narrow = markup`
     body { font-size: 9pt }
     header { text-align: center }

@@ -53,7 +53,8 @@ export function StaffMap({ positions, target, covered }: Props) {
         <Icon name="home" color="text" size={18} />
       </View>
     );
-    pins.push(pin(`job ${target.number}`, target, disc, target.number));
+    // First, so that it never hides the person who is nearest.
+    pins.unshift(pin(`job ${target.number}`, target, disc, target.number));
   }
   return <Ground pins={pins} covered={covered} />;
 }
