@@ -77,7 +77,7 @@ export class Link {
           reject(new Error('canceled'));
         });
         const tell = (listener) => (value) => life.isOver || request.abortedMs || listener?.(value);
-        this.#carry(request, this.fault(request) ?? {}, {
+        this.#carry(request, this.fault(request) || {}, {
           onSent: tell(config.onUploadProgress),
           onReceived: tell(config.onDownloadProgress),
           fail: tell(() => reject(new Error('Network Error'))),

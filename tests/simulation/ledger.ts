@@ -22,8 +22,9 @@ export class Ledger {
   /** Listens at the server's door, so it knows what was taken even when the reply is lost. */
   overhear({ path, reply, sentMs }) {
     if (path !== '/sync/changes' || reply.status !== 200) return;
-    for (const { id, outcome } of JSON.parse(reply.body).results) {
+    for (const { id, outcome, error } of JSON.parse(reply.body).results) {
       const entry = this.entries.get(id);
+      entry.waitedForRetry ||= ['invalid', 'forbidden'].includes(error?.code);
       if (outcome !== 'refused') {
         entry.wasTaken = true;
         // A copy that was overtaken by a later one can land after the phone has heard "refused".

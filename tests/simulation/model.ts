@@ -4,7 +4,7 @@ import { CREATES } from './ledger';
 /*
  * What the server should hold, worked out from what people meant and what the office imported.
  * It shares no arithmetic or rule with the product. All that it takes from the server is the order
- * in which changes were applied.
+ * in which changes were applied, and the time that each bore.
  */
 
 const sum = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
@@ -42,6 +42,15 @@ function officeRows(jobs) {
   return rows;
 }
 
+/** The status that was set last. A tie between the office and a phone leaves both. */
+function latestStatuses(job, applied) {
+  const moves = applied.filter(({ kind, entityId }) => kind === 'setStatus' && entityId === job.id);
+  const field = moves.reduce((last, move) => (last?.at > move.at ? last : move), undefined);
+  const { status = 'scheduled', statusAt = '' } = job;
+  if (!field || field.at < statusAt) return [status];
+  return field.at === statusAt ? [status, field.payload.status] : [field.payload.status];
+}
+
 /** `applied` is the ledger's entries, in the order of the server's feed. */
 export function expectedState(told, applied) {
   const jobs = new Map([...told.jobs.values()].map((job) => [job.id, job]));
@@ -67,5 +76,11 @@ export function expectedState(told, applied) {
     const moves = applied.slice(afterChanges).filter(({ payload }) => payload.partId === code);
     return [code, stockQty - sum(moves, ({ payload }) => payload.qty)];
   });
-  return { rows: all, balances: Object.fromEntries(balances), stock: Object.fromEntries(stock) };
+  const statuses = Array.from(jobs.values(), (job) => [job.number, latestStatuses(job, applied)]);
+  return {
+    rows: all,
+    statuses: Object.fromEntries(statuses),
+    balances: Object.fromEntries(balances),
+    stock: Object.fromEntries(stock),
+  };
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import assert from 'node:assert/strict';
 import { MINUTE_MS, SECOND_MS } from '../harness';
 import { checkPhone } from './phoneChecks';
-import { checkAgainstModel, checkOutcomes, sortQueue } from './serverChecks';
+import { checkAgainstModel, checkOrder, checkOutcomes, sortQueue } from './serverChecks';
 
 /** The longest wait of the schedule, after a request that may have only just begun to time out. */
 const BACK_OFF_PERIOD_MS = 10 * MINUTE_MS + 60 * SECOND_MS;
@@ -12,6 +12,8 @@ const GLANCE_MS = 5 * SECOND_MS;
 const AFTERMATH_MS = 3 * MINUTE_MS;
 /** One phone's healing can let another's waiting change through, and that a third's. */
 const MAX_ROUNDS = 8;
+
+const isUnderWay = ({ status }) => status.syncing || status.upload !== null;
 
 function stopFaults(run) {
   run.isStormy = false;
@@ -26,6 +28,7 @@ function stopFaults(run) {
 /** Nobody touches a phone, except to open the app if it is not running and to sign in if asked. */
 async function drainByThemselves({ people, world: { timeline } }) {
   const deadlineMs = timeline.nowMs + BACK_OFF_PERIOD_MS;
+  const requestCount = () => people.reduce((sum, { phone }) => sum + phone.link.requests.length, 0);
   for (;;) {
     const stuck = [];
     for (const person of people) {
@@ -39,6 +42,10 @@ async function drainByThemselves({ people, world: { timeline } }) {
     }
     if (stuck.length === 0) return;
     assert(timeline.nowMs < deadlineMs, `Still queued after the wait: ${JSON.stringify(stuck)}`);
+    const requestsBefore = requestCount();
+    const isQuiet = !people.some(({ isBusy, phone }) => isBusy || isUnderWay(phone));
+    if (isQuiet)
+      await timeline.pass(deadlineMs - timeline.nowMs, () => requestCount() > requestsBefore);
     await timeline.pass(GLANCE_MS);
   }
 }
@@ -72,6 +79,7 @@ async function checkEverything(run) {
   const server = {};
   for (const table of TABLE_NAMES) server[table] = await office.rows(table);
   const refused = await checkOutcomes(run, feed);
+  checkOrder(run, feed);
   await checkAgainstModel(run, feed, server);
   for (const { phone } of run.people) await checkPhone(phone, server);
   return { applied: feed, refused };

@@ -66,9 +66,21 @@ export async function checkOutcomes({ world, ledger, people, backOffice }, feed)
   return refusals;
 }
 
-/** Rows, voids, balances, stock and files are as the independent model has them. */
+/** One phone's edits of one thing were applied in the order of saving, so that the last stands. */
+export function checkOrder({ ledger }, feed) {
+  const latest = new Map();
+  for (const entry of feed.map(({ id }) => ledger.entries.get(id))) {
+    // When the user presses Retry, that is the moment at which they mean it.
+    if (!entry.kind.startsWith('set') || entry.waitedForRetry) continue;
+    const key = `${entry.phone.credentials.username} ${entry.kind} ${entry.entityId}`;
+    assert(!(latest.get(key) > entry.order), `${describeEntry(entry)} was overtaken`);
+    latest.set(key, entry.order);
+  }
+}
+
+/** Rows, voids, balances, statuses, stock and files are as the independent model has them. */
 export async function checkAgainstModel({ world: { office }, ledger, backOffice }, feed, server) {
-  const applied = feed.map(({ id }) => ledger.entries.get(id));
+  const applied = feed.map(({ id, at }) => ({ ...ledger.entries.get(id), at }));
   const expected = expectedState(backOffice.told, applied);
 
   const isModelled = { history: (row) => row.kind === 'note', orders: (row) => row.jobId };
@@ -83,6 +95,9 @@ export async function checkAgainstModel({ world: { office }, ledger, backOffice 
   }
   const balances = server.jobs.map((job) => [job.number, job.outstandingBalance]);
   assert.deepEqual(Object.fromEntries(balances), expected.balances);
+  for (const { number, status } of server.jobs) {
+    assert(expected.statuses[number].includes(status), `Job ${number} has the wrong status`);
+  }
   const parts = server.spareParts.filter(({ id }) => id in expected.stock);
   assert.deepEqual(Object.fromEntries(parts.map((p) => [p.id, p.stockQty])), expected.stock);
 

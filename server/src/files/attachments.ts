@@ -25,6 +25,8 @@ function requireJpeg(bytes: Buffer): void {
 async function visibleAttachment(db: Db, caller: Caller, id: string): Promise<Attachment | null> {
   const attachment = await selectRecord(db, caller.companyId, 'attachments', id);
   if (!attachment || caller.kind === 'key' || seesAllJobs(caller)) return attachment;
+  // Its author may have been a dispatcher then, and must still be able to send the file.
+  if (attachment.authorId === caller.userId) return attachment;
   if ((await everAssigned(db, caller, [attachment.jobId])).size === 0) throw noSuchFile();
   return attachment;
 }

@@ -8,11 +8,17 @@ import { unpinSettledStock } from './stockPins';
  * has lost. It goes, unless an unconfirmed change could not be shown without it.
  */
 
+/** A job that was not sent again, or has left, stays as it was shown until it goes as a whole. */
+const OF_RESENT_JOB = `EXISTS (SELECT 1 FROM jobs WHERE jobs.id = stale.jobId
+  AND jobs.generation > stale.generation AND jobs.id NOT IN (SELECT jobId FROM departures))`;
+
 async function dropStale(tx: Transaction, table: TableName, where: string, params: string[]) {
   const { generation } = tx.state;
   if (generation === 0) return;
+  const isJobTable = JOB_TABLES.some((name) => name === table);
   await tx.run(
-    `DELETE FROM ${table} WHERE ${where} AND generation < ? AND ? || id NOT IN
+    `DELETE FROM ${table} AS stale WHERE ${where} AND ${isJobTable ? OF_RESENT_JOB : '1'}
+       AND generation < ? AND ? || id NOT IN
        (SELECT value FROM changes, json_each(changes.needs) WHERE confirmed = 0)`,
     [...params, generation, rowKey({ table, id: '' })],
   );

@@ -34,7 +34,11 @@ export class Worker {
     const syncRecords = this.healing((hurried) => this.syncRecords(hurried));
     this.records = new Lane(clock, syncRecords, () => this.showState());
     const upload = (hurried: boolean) => uploadFiles(engine, hurried, () => this.records.nudge());
-    this.uploads = new Lane(clock, this.healing(upload));
+    this.uploads = new Lane(clock, this.healing(upload), () => {
+      // With only a file left to send, no other lane may find out that the sign-in has ended.
+      const { running, failure } = this.uploads.state;
+      if (!running && failure?.kind === 'signIn') engine.status.update({ needsSignIn: true });
+    });
     this.fetches = new Lane(clock, () => fetchAhead(engine));
     this.pings = new Lane(clock, () => sendPings(engine, pingBatch));
     showDownloadState(engine);
