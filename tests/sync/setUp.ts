@@ -51,3 +51,15 @@ export function record(phone, query) {
   });
   return seen;
 }
+
+/** All that the phone's database holds, read past the app, which need not be running. */
+export async function dump({ disk }) {
+  const [database] = disk.databases.values();
+  const schema = await database.all('SELECT type, name, sql FROM sqlite_schema', []);
+  const tables = schema.filter(({ type }) => type === 'table');
+  return {
+    schema,
+    version: await database.all('PRAGMA user_version', []),
+    rows: await Promise.all(tables.map(({ name }) => database.all(`SELECT * FROM ${name}`, []))),
+  };
+}

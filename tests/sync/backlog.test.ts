@@ -1,0 +1,37 @@
+import { queueCounts } from '@field-service/sync';
+import { expect, test } from 'vitest';
+import { apiError, HOUR_MS, OFFLINE, randomStream } from '../harness';
+import { A, appliedIds, B, C, idsOf, record, setUp } from './setUp';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+/** 400 kbit/s: a body at the limit takes five seconds. */
+const BYTES_PER_MS = 50;
+
+test('2,000 changes and 5,000 pings get through a 256 KB limit on a slow link, none failed', async () => {
+  const { phone, link, make, office, timeline } = await setUp();
+  const random = randomStream(0, 'backlog');
+  link.fault = () => OFFLINE;
+  const notes = Array.from({ length: 2000 }, (_, index) =>
+    make.note([A, B, C][index % 3], random.bytes(600).toString('base64')),
+  );
+  await phone.save(...notes);
+  for (let index = 0; index < 5000; index++) {
+    const deviceMs = timeline.nowMs - index * 1000;
+    await phone.session.recordPing({ lat: 53 + index / 1e4, lng: -1, accuracyM: 9, deviceMs });
+  }
+  const needAttention = record(phone, async (db) => (await queueCounts(db)).needAttention);
+
+  link.fault = ({ body = '' }) => ({
+    requestMs: body.length / BYTES_PER_MS,
+    ...(body.length > BODY_LIMIT_BYTES && apiError('too_large')),
+  });
+  await timeline.pass(HOUR_MS);
+
+  const batches = link.to('/sync/changes');
+  expect(batches[0].body.length).toBeGreaterThan(BODY_LIMIT_BYTES);
+  expect(batches[0].headers['Content-Encoding']).toBe('gzip');
+  expect(await appliedIds(office)).toEqual(idsOf(notes));
+  expect(await office.stored('pings')).toHaveLength(5000);
+  expect(needAttention).toEqual([0]);
+  expect(await phone.queue()).toEqual([]);
+});
