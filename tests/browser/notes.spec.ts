@@ -81,6 +81,8 @@ test('drafts survive a sync, an expired sign-in and a kill, and are never sent',
   await office.import({
     jobs: [{ number: 'S-1', notes: [{ ref: 'n', text: 'News from the office' }] }],
   });
+  // A trial click waits for the sheet to finish sliding in.
+  await button(page, 'Save Note').click({ trial: true });
   const before = await button(page, 'Save Note').boundingBox();
 
   await Promise.all([page.waitForResponse('**/sync/download*'), device.goOnline()]);

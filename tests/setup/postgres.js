@@ -10,7 +10,11 @@ import { findPostgres } from '../../scripts/lib/programs.js';
  * Starts a throwaway cluster and hands its URL to the tests as TEST_POSTGRES_URL, unless that is
  * set already. TEST_POSTGRES=required makes missing binaries an error; TEST_POSTGRES=off skips it.
  */
-export default async function startPostgres() {
+export default function startPostgresForTests() {
+  return startPostgres({ fsync: 'off' });
+}
+
+export async function startPostgres({ fsync }) {
   if (process.env.TEST_POSTGRES_URL) return;
   const binaries = process.env.TEST_POSTGRES === 'off' ? undefined : findPostgres();
   if (!binaries) {
@@ -27,7 +31,7 @@ export default async function startPostgres() {
     execFileSync(join(binaries, program), ['-D', data, ...args], { cwd: folder, ...owner });
 
   const port = await freePort();
-  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c fsync=off -c max_connections=200`;
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c fsync=${fsync} -c max_connections=200`;
   run('initdb', '--no-sync', '--auth=trust', '--username=postgres', '-E', 'UTF8', '--locale=C');
   run('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '-o', settings);
   process.env.TEST_POSTGRES_URL = `postgres://postgres@127.0.0.1:${port}/postgres`;

@@ -4,7 +4,8 @@ import { delivery, serviceJob, slot } from '../testing';
 import { ENGINES, openShop } from '../testing/shop';
 
 const numbers = ({ rows }) => (rows.jobs ?? []).map(({ number }) => number).sort();
-const noted = (number, fields = {}) => serviceJob(number, { notes: [{ ref: 'n', text: `About ${number}` }], ...fields });
+const noted = (number, fields = {}) =>
+  serviceJob(number, { notes: [{ ref: 'n', text: `About ${number}` }], ...fields });
 
 describe.each(ENGINES)('downloading on %s', (engine) => {
   it("sends a user's own jobs in the window, then only what differs", async () => {
@@ -29,7 +30,13 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
     const idle = await engineer.page({ cursor: first.cursor });
     expect([idle.body.records, idle.size < 400]).toEqual([{}, true]);
 
-    await shop.office.import({ customers: [{ ref: 'C1', name: 'Ada Singh' }], jobs: [{ number: 'today', ...slot(1) }, { number: 'theirs', ...slot(1) }] });
+    await shop.office.import({
+      customers: [{ ref: 'C1', name: 'Ada Singh' }],
+      jobs: [
+        { number: 'today', ...slot(1) },
+        { number: 'theirs', ...slot(1) },
+      ],
+    });
     const second = await engineer.download({ cursor: first.cursor });
     expect(Object.keys(second.rows).sort()).toEqual(['customers', 'jobs']);
     expect([numbers(second), second.pages[0].company]).toEqual([['today'], undefined]);
@@ -38,33 +45,65 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
   it('sends a job whole as it enters, by assignment or by the days passing, and names one that leaves', async () => {
     const shop = await openShop(engine);
     const leaving = await shop.add(noted('leaving'));
-    await shop.office.import({ jobs: [noted('month-old', { ...slot(-30), assignee: 'colleague', customer: 'C2' }), noted('far', slot(15))] });
+    await shop.office.import({
+      jobs: [
+        noted('month-old', { ...slot(-30), assignee: 'colleague', customer: 'C2' }),
+        noted('far', slot(15)),
+      ],
+    });
     const engineer = await shop.as('engineer');
     const { cursor } = await engineer.download();
-    await shop.office.import({ jobs: [{ number: 'month-old', assignee: 'engineer' }, { number: 'leaving', assignee: 'colleague' }] });
+    await shop.office.import({
+      jobs: [
+        { number: 'month-old', assignee: 'engineer' },
+        { number: 'leaving', assignee: 'colleague' },
+      ],
+    });
 
     const next = await engineer.download({ cursor, from: '2027-01-13' });
 
-    expect(next.rows.history.map(({ text }) => text).sort()).toEqual(['About far', 'About month-old']);
+    expect(next.rows.history.map(({ text }) => text).sort()).toEqual([
+      'About far',
+      'About month-old',
+    ]);
     expect(next.rows.customers.map(({ ref }) => ref).sort()).toEqual(['C1', 'C2']);
     expect([next.removed, next.pages[0].reassignedJobIds]).toEqual([[leaving], [leaving]]);
   });
 
   it.each([
-    ['23-hour', '2027-03-28', '2027-03-28T00:30:00Z', '2027-03-28T22:30:00Z', '2027-03-28T23:30:00Z'],
-    ['25-hour', '2027-10-31', '2027-10-30T23:30:00Z', '2027-10-31T23:30:00Z', '2027-11-01T00:30:00Z'],
+    [
+      '23-hour',
+      '2027-03-28',
+      '2027-03-28T00:30:00Z',
+      '2027-03-28T22:30:00Z',
+      '2027-03-28T23:30:00Z',
+    ],
+    [
+      '25-hour',
+      '2027-10-31',
+      '2027-10-30T23:30:00Z',
+      '2027-10-31T23:30:00Z',
+      '2027-11-01T00:30:00Z',
+    ],
   ])('keeps 00:30 and 23:30 of a %s day in its window', async (_, from, early, late, nextDay) => {
     const shop = await openShop(engine);
     const at = (number, time) => serviceJob(number, { scheduledStart: time, scheduledEnd: time });
     await shop.office.import({ jobs: [at('early', early), at('late', late), at('next', nextDay)] });
 
-    expect(numbers(await (await shop.as('engineer')).download({ from, days: 0 }))).toEqual(['early', 'late']);
+    expect(numbers(await (await shop.as('engineer')).download({ from, days: 0 }))).toEqual([
+      'early',
+      'late',
+    ]);
   });
 
   it('pages with today first and no job in halves, and follows up what was written meanwhile', async () => {
     const shop = await openShop(engine);
     const jobs = Array.from({ length: 600 }, (_, n) => noted(`J${n}`, slot((n % 60) - 50)));
-    const spareParts = Array.from({ length: 21_000 }, (_, n) => ({ code: `P${n}`, description: 'Part', price: n }));
+    const spareParts = Array.from({ length: 21_000 }, (_, n) => ({
+      code: `P${n}`,
+      description: 'Part',
+      price: n,
+    }));
     await shop.office.import({ jobs, spareParts });
     const engineer = await shop.as('engineer');
 
@@ -74,10 +113,15 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
 
     expect(first.records.jobs.number).toEqual(expect.arrayContaining(['J50', 'J590']));
     expect(first.records.history.jobId).toEqual(first.records.jobs.id);
-    const sizes = rest.pages.map(({ records }) => Object.values(records).reduce((sum, { id }) => sum + id.length, 0));
+    const sizes = rest.pages.map(({ records }) =>
+      Object.values(records).reduce((sum, { id }) => sum + id.length, 0),
+    );
     expect(Math.max(...sizes)).toBe(20_000);
     expect(new Set([...first.records.jobs.number, ...numbers(rest)]).size).toBe(600);
-    expect([rest.rows.spareParts.length, rest.rows.jobs.at(-1).itemDescription]).toEqual([21_001, 'Changed']);
+    expect([rest.rows.spareParts.length, rest.rows.jobs.at(-1).itemDescription]).toEqual([
+      21_001,
+      'Changed',
+    ]);
   });
 
   it("knows no made-up mark or cursor, nor another user's", async () => {
@@ -85,7 +129,12 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
     const engineer = await shop.as('engineer');
     const { cursor } = await (await shop.as('dispatcher')).download();
 
-    for (const query of [{ cursor }, { cursor: 'nonsense' }, { mark: '1.nonsense' }, { mark: '\0' }]) {
+    for (const query of [
+      { cursor },
+      { cursor: 'nonsense' },
+      { mark: '1.nonsense' },
+      { mark: '\0' },
+    ]) {
       expect((await engineer.page(query)).code).toBe('server_restored');
     }
     expect((await engineer.page({ days: 91 })).code).toBe('invalid');
@@ -98,7 +147,9 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
     let [started, release] = [() => {}, () => {}];
     const hasStarted = new Promise((resolve) => (started = resolve));
     const slow = inCommit(shop.services, shop.office.company.id, async (commit) => {
-      await commit.putRows('products', [{ id: 'A', code: 'A', description: 'A', price: 1, stockQty: 0, active: true }]);
+      await commit.putRows('products', [
+        { id: 'A', code: 'A', description: 'A', price: 1, stockQty: 0, active: true },
+      ]);
       started();
       await new Promise((resolve) => (release = resolve));
     });
@@ -110,6 +161,8 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
     await Promise.all([slow, quick]);
     const after = await engineer.download({ cursor: during.cursor });
 
-    expect([...(during.rows.products ?? []), ...after.rows.products].map(({ code }) => code)).toEqual(['A', 'B']);
+    expect(
+      [...(during.rows.products ?? []), ...after.rows.products].map(({ code }) => code),
+    ).toEqual(['A', 'B']);
   });
 });

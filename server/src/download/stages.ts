@@ -1,6 +1,6 @@
-import { fromStoredRow, MAX_PAGE_ROWS } from '@field-service/domain';
+import { fromStoredValues, MAX_PAGE_ROWS } from '@field-service/domain';
 import { sql } from 'kysely';
-import type { Versioned } from '../storage/schema';
+import { columnNames } from '../storage/records';
 import type { Pass } from './cursor';
 import { rowsOfJobs } from './jobRows';
 import type { Page } from './page';
@@ -37,15 +37,18 @@ function sharedStage(table: SharedTable): Stage {
     while (page.size < rowLimit) {
       const limit = Math.min(ROWS_PER_READ, rowLimit - page.size);
       const [version, id] = pass.after ?? [(move.since?.version ?? 0) + 1, ''];
-      const { rows } = await sql<Versioned>`
+      const rows = await move.db.values(
+        [...columnNames(table), 'version'],
+        sql`
         select * from ${sql.id(table)} where "companyId" = ${move.companyId}
         and (version, id) > (${Number(version) || 0}, ${id})
-        order by version, id limit ${limit}`.execute(move.db.query);
-      for (const row of rows) page.add(table, fromStoredRow(table, row));
+        order by version, id limit ${limit}`,
+      );
+      for (const row of rows) page.add(table, fromStoredValues(table, row));
       pass.done += rows.length;
       const last = rows.at(-1);
       if (!last || rows.length < limit) return true;
-      pass.after = [last.version, last.id];
+      pass.after = [Number(last.at(-1)), fromStoredValues(table, last).id];
       await pause();
     }
     return false;

@@ -4,7 +4,7 @@ import { instantOf, type Services } from '../services';
 import type { Db } from './db';
 import { recordScopes } from './jobScopes';
 import type { Mark } from './marks';
-import { requireCompany, selectStored } from './records';
+import { requireCompany, selectValues } from './records';
 import type { RecordTable } from './schema';
 
 const TOKEN_BYTES = 9;
@@ -63,8 +63,8 @@ export class Commit {
       }
     }
     const ofCustomers = { by: 'customerId', values: customerIds } as const;
-    for (const job of await selectStored<{ id: string }>(db, companyId, 'jobs', ofCustomers)) {
-      jobIds.add(job.id);
+    for (const [id] of await selectValues(db, companyId, 'jobs', ofCustomers, ['id'])) {
+      jobIds.add(id as string);
     }
     await recordScopes(db, companyId, mark.version, rows.written('jobs'));
     await db.upsert(

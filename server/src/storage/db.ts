@@ -22,6 +22,22 @@ export class Db {
   }
 
   /**
+   * Some columns of a query's rows, in the query's order. The database packs them into one JSON
+   * text, which is over three times faster than having the driver build each row.
+   */
+  async values(columns: readonly string[], query: RawBuilder<unknown>): Promise<StoredValue[][]> {
+    const names = `"${columns.join('","')}"`;
+    const packed =
+      this.engine === 'sqlite'
+        ? `json_group_array(json_array(${names}))`
+        : `json_agg(json_build_array(${names}))::text`;
+    const { rows } = await sql<{
+      packed: string | null;
+    }>`select ${sql.raw(packed)} as packed from (${query}) as found`.execute(this.query);
+    return JSON.parse(rows[0]?.packed ?? '[]') as StoredValue[][];
+  }
+
+  /**
    * Writes rows of one shape in sets. A row whose `key` is there already gets only its `update`
    * columns. The SQL is put together here because Kysely's tree for each value costs more than
    * the write itself.

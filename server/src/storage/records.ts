@@ -1,5 +1,11 @@
-import { derivedId, fromStoredRow, Refusal } from '@field-service/domain';
-import type { Company, Row, RowSource, TableName } from '@field-service/domain';
+import {
+  columnsOf,
+  derivedId,
+  fromStoredRow,
+  fromStoredValues,
+  Refusal,
+} from '@field-service/domain';
+import type { Company, Row, RowSource, StoredValue, TableName } from '@field-service/domain';
 import { sql } from 'kysely';
 import type { Db } from './db';
 import type { RecordTable } from './schema';
@@ -23,20 +29,25 @@ export interface RowFilter {
   after?: number;
 }
 
-/** Stored rows with the server's own columns, in the order of their first writing. */
-export async function selectStored<Stored extends object = object>(
+export const columnNames = (table: TableName): string[] => columnsOf(table).map(({ name }) => name);
+
+/** Any columns of the matching rows, in the order of the rows' first writing. */
+export async function selectValues(
   db: Db,
   companyId: string,
   table: RecordTable,
   filter: RowFilter,
-): Promise<Stored[]> {
+  columns: readonly string[],
+): Promise<StoredValue[][]> {
   const values = [...filter.values];
   if (values.length === 0) return [];
+  // The plus keeps SQLite off the index by version, which would read the whole company's news.
   const after = filter.after ? sql`and +version > ${filter.after}` : sql``;
-  const { rows } = await sql<Stored>`
-    select * from ${sql.id(table)} where "companyId" = ${companyId}
-    and ${sql.id(filter.by)} in ${db.list(values)} ${after} order by arrival`.execute(db.query);
-  return rows;
+  return db.values(
+    columns,
+    sql`select * from ${sql.id(table)} where "companyId" = ${companyId}
+      and ${sql.id(filter.by)} in ${db.list(values)} ${after} order by arrival`,
+  );
 }
 
 export async function selectRecords<Table extends RecordTable>(
@@ -45,8 +56,8 @@ export async function selectRecords<Table extends RecordTable>(
   table: Table,
   filter: RowFilter,
 ): Promise<Row<Table>[]> {
-  const stored = await selectStored(db, companyId, table, filter);
-  return stored.map((row) => fromStoredRow(table, row));
+  const found = await selectValues(db, companyId, table, filter, columnNames(table));
+  return found.map((values) => fromStoredValues(table, values));
 }
 
 export async function selectRecord<Table extends RecordTable>(

@@ -9,7 +9,7 @@ type Stored<Row> = {
 };
 
 /** `version` is the commit that last wrote the row; `arrival` orders rows by first writing. */
-export interface Versioned {
+interface Versioned {
   companyId: string;
   id: string;
   version: number;

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@field-service/domain';
@@ -9,16 +9,26 @@ import type { Schema } from './schema';
 const READERS = 4;
 const CACHED_STATEMENTS = 300;
 const BUSY_TIMEOUT_MS = 5000;
+/** At SQLite's default of 1,000 every full batch would wait for a checkpoint. The log is synced anyway. */
+const CHECKPOINT_PAGES = 8000;
 const LOCK_POLL_MS = 20;
 const LOCK_WAIT_MS = 120_000;
 
 function kyselyOver(connection: Sqlite.Database): Kysely<Schema> {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   const prepare = (text: string) => {
     let statement = statements.get(text);
     if (!statement) {
       if (statements.size === CACHED_STATEMENTS) statements.clear();
-      statements.set(text, (statement = connection.prepare(text)));
+      const prepared = connection.prepare(text);
+      // better-sqlite3 binds arguments twice as fast as the items of an array.
+      statement = {
+        reader: prepared.reader,
+        all: (params) => prepared.all(...params),
+        run: (params) => prepared.run(...params),
+        iterate: (params) => prepared.iterate(...params),
+      };
+      statements.set(text, statement);
     }
     return statement;
   };
@@ -72,6 +82,7 @@ export function openSqliteFile(path: string): Database {
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('busy_timeout = 0');
+  writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const readers = Array.from(
     { length: READERS },
     () => new Sqlite(path, { readonly: true, timeout: BUSY_TIMEOUT_MS }),

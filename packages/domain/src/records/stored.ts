@@ -23,7 +23,7 @@ export function toStoredValue({ type }: Column, value: unknown): StoredValue {
   return type === 'json' ? JSON.stringify(value) : (value as StoredValue);
 }
 
-export function fromStoredValue({ type }: Column, value: unknown): unknown {
+function fromStoredValue({ type }: Column, value: unknown): unknown {
   if (value === null) return null;
   if (type === 'boolean') return value === 1;
   return type === 'json' ? JSON.parse(value as string) : value;
@@ -44,4 +44,15 @@ export function toStoredRow<Table extends TableName>(table: Table, row: Row<Tabl
 /** Keeps only the record's own fields, so a side's private columns never leak. */
 export function fromStoredRow<Table extends TableName>(table: Table, stored: object): Row<Table> {
   return convert(table, stored, fromStoredValue) as Row<Table>;
+}
+
+/** From values in the order of `columnsOf`. Any that follow those are left out. */
+export function fromStoredValues<Table extends TableName>(
+  table: Table,
+  values: readonly StoredValue[],
+): Row<Table> {
+  const row: Record<string, unknown> = {};
+  let index = 0;
+  for (const column of columns[table]) row[column.name] = fromStoredValue(column, values[index++]);
+  return row as Row<Table>;
 }

@@ -31,6 +31,13 @@ export function showDownloadState({ store, status }: Engine): void {
   status.update({ lastSyncAt, hasJobs: holdsRecords, progress: pass?.progress ?? null });
 }
 
+/** Storing may never leave the event loop, so the request for the next page is let out first. */
+async function storeAfterATurn(engine: Engine, fetched: Fetched): Promise<void> {
+  await new Promise<void>((resolve) => engine.ports.clock.after(0, resolve));
+  await storePage(engine, fetched);
+  showDownloadState(engine);
+}
+
 /**
  * Downloads, or resumes, until the server has no more. Each page is fetched while the one before it
  * is stored, and `betweenPages` runs while no page is on its way.
@@ -40,7 +47,7 @@ export async function download(engine: Engine, betweenPages: () => Promise<void>
   while (fetched.reply.more) {
     const [next, stored] = await Promise.allSettled([
       fetchPage(engine, stateAfter(engine, fetched)),
-      storePage(engine, fetched).then(() => showDownloadState(engine)),
+      storeAfterATurn(engine, fetched),
     ]);
     if (stored.status === 'rejected') throw stored.reason;
     if (next.status === 'rejected') throw next.reason;

@@ -1,12 +1,12 @@
 import { MAX_BATCH_BYTES } from '@field-service/domain';
 import { msUntil, soonest } from '../worker/schedule';
-import { needsKeys, type StoredChange } from './storedChange';
+import { needsKeys, type Unsent } from './storedChange';
 
 /** A character is at most three bytes of UTF-8; the fourth quarter is left for the envelopes. */
 const MAX_BATCH_PAYLOAD_CHARS = MAX_BATCH_BYTES / 4;
 
 export interface Choice {
-  batch: StoredChange[];
+  batch: Unsent[];
   /** How long until a change that waits on its own is due; null when none does. */
   waitMs: number | null;
 }
@@ -21,12 +21,12 @@ export interface Moment {
 }
 
 /** Picks the next request from the unsent changes, which come in the order that they were saved. */
-export function chooseBatch(unsent: readonly StoredChange[], moment: Moment): Choice {
+export function chooseBatch(unsent: readonly Unsent[], moment: Moment): Choice {
   const { nowMs, limit, hurried, tried } = moment;
   const heldRows = new Set<string>();
   const waits: number[] = [];
-  const ready: StoredChange[] = [];
-  const riders = new Set<StoredChange>();
+  const ready: Unsent[] = [];
+  const riders = new Set<Unsent>();
 
   for (const change of unsent) {
     const { hold, id } = change;
@@ -55,8 +55,8 @@ export function chooseBatch(unsent: readonly StoredChange[], moment: Moment): Ch
   return { batch: firstRequest(going, limit), waitMs: soonest(waits) };
 }
 
-function firstRequest(going: readonly StoredChange[], limit: number): StoredChange[] {
-  const batch: StoredChange[] = [];
+function firstRequest(going: readonly Unsent[], limit: number): Unsent[] {
+  const batch: Unsent[] = [];
   let chars = 0;
   for (const change of going) {
     chars += change.payload.length;

@@ -1,10 +1,11 @@
 import { entryIds, type ChangesReply } from '@field-service/domain';
 import { addNotices } from '../download/notices';
+import { jobLabels } from '../queries/jobLabels';
 import { LIST, list, type Transaction } from '../store/db';
 import type { SyncFailure } from '../transport/failure';
 import { waitAfterMs } from '../worker/schedule';
 import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from './storedChange';
-import type { ChangeSummary, Hold, StoredChange } from './storedChange';
+import type { Hold, Unsent } from './storedChange';
 
 /** What these refusals lack may be on its way from this phone, another phone or the office. */
 const MAY_YET_ARRIVE = ['missing_dependency', 'not_found'];
@@ -17,13 +18,13 @@ interface Setback {
   discardable: boolean;
 }
 
-export function touchQueue(tx: Transaction, changes: readonly Pick<StoredChange, 'scope'>[]): void {
+export function touchQueue(tx: Transaction, changes: readonly Pick<Unsent, 'scope'>[]): void {
   tx.touch('queue');
   tx.touchJobs(changes.map(({ scope }) => scope).filter((scope) => scope !== ACCOUNT_SCOPE));
 }
 
 /** Gives a change a wait of its own, counted from its own setbacks, and lets others go past. */
-function setBack(tx: Transaction, change: StoredChange, setback: Setback, nowMs: number) {
+function setBack(tx: Transaction, change: Unsent, setback: Setback, nowMs: number) {
   const { hold, state, error, discardable } = setback;
   const faults = change.hold === hold ? change.faults + 1 : 1;
   return tx.run(
@@ -44,12 +45,12 @@ function setBack(tx: Transaction, change: StoredChange, setback: Setback, nowMs:
 
 export async function recordAnswers(
   tx: Transaction,
-  batch: readonly StoredChange[],
+  batch: readonly Unsent[],
   { results, serverTime }: ChangesReply,
   nowMs: number,
 ): Promise<void> {
   const byId = new Map(results.map((result) => [result.id, result]));
-  const done = { accepted: [] as StoredChange[], conflict: [] as StoredChange[] };
+  const done = { accepted: [] as Unsent[], conflict: [] as Unsent[] };
   for (const change of batch) {
     const result = byId.get(change.id);
     if (!result) {
@@ -75,10 +76,15 @@ export async function recordAnswers(
       [outcome, serverTime, answers, list(changes.map(({ seq }) => seq))],
     );
   }
-  const conflicts = done.conflict.map(({ id, scope, summary }) => {
-    const { jobNumber, customerName } = JSON.parse(summary) as ChangeSummary;
-    const label = { jobId: scope, jobNumber: jobNumber ?? '', customerName: customerName ?? '' };
-    return { id: entryIds.ofConflict(id), kind: 'conflict' as const, at: serverTime, ...label };
+  const labels = await jobLabels(
+    tx,
+    done.conflict.map(({ scope }) => scope),
+  );
+  const conflicts = done.conflict.flatMap(({ id, scope }) => {
+    const label = labels.get(scope);
+    return label
+      ? { ...label, id: entryIds.ofConflict(id), kind: 'conflict' as const, at: serverTime }
+      : [];
   });
   await addNotices(tx, conflicts);
   touchQueue(tx, batch);
@@ -87,7 +93,7 @@ export async function recordAnswers(
 /** The server answered for the request as a whole, in a way that is down to what was in it. */
 export async function recordSetback(
   tx: Transaction,
-  batch: readonly StoredChange[],
+  batch: readonly Unsent[],
   error: SyncFailure,
   nowMs: number,
 ): Promise<void> {
@@ -102,7 +108,7 @@ export async function recordSetback(
 /** The request failed for reasons of its own. A change that has a hold keeps its own error. */
 export async function recordAttempt(
   tx: Transaction,
-  batch: readonly StoredChange[],
+  batch: readonly Unsent[],
   { code, message }: SyncFailure,
 ): Promise<void> {
   await tx.run(

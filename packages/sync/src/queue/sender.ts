@@ -1,5 +1,5 @@
 import type { Engine } from '../engine';
-import { LIST, list } from '../store/db';
+import { LIST, list, packed } from '../store/db';
 import { SyncFailure } from '../transport/failure';
 import { BatchSize } from '../worker/batchSize';
 import { acceptMark, exchange } from '../worker/exchange';
@@ -7,7 +7,7 @@ import { NOTHING_SENDING } from '../worker/status';
 import { chooseBatch, type Choice } from './chooseBatch';
 import { correctClock } from './correctedClock';
 import { recordAnswers, recordAttempt, recordSetback, touchQueue } from './outcomes';
-import { toWire, type StoredChange } from './storedChange';
+import { AS_UNSENT, toWire, type Unsent } from './storedChange';
 
 /** When this many changes in a row fail alone, the fault is the server's and not theirs. */
 const LONE_FAULTS_IN_AN_OUTAGE = 2;
@@ -51,7 +51,9 @@ export class Sender {
   private choose(hurried: boolean, tried: ReadonlySet<string>) {
     const { store, ports } = this.engine;
     return store.write(async (tx) => {
-      const unsent = await tx.all<StoredChange>(
+      const unsent = await packed<Unsent>(
+        tx,
+        AS_UNSENT,
         "SELECT * FROM changes WHERE state <> 'done' ORDER BY seq",
       );
       const moment = { nowMs: ports.clock.now(), limit: this.size.limit, hurried, tried };
@@ -68,7 +70,7 @@ export class Sender {
     });
   }
 
-  private async send(batch: StoredChange[], state: Engine['store']['state']): Promise<void> {
+  private async send(batch: Unsent[], state: Engine['store']['state']): Promise<void> {
     const { api, store, status } = this.engine;
     status.update({ sendingIds: new Set(batch.map(({ id }) => id)) });
     try {
@@ -90,12 +92,12 @@ export class Sender {
     }
   }
 
-  private isDownToContent({ kind }: SyncFailure, batch: readonly StoredChange[]): boolean {
+  private isDownToContent({ kind }: SyncFailure, batch: readonly Unsent[]): boolean {
     return kind === 'refused' || (batch.length === 1 && (kind === 'fault' || kind === 'tooLarge'));
   }
 
   /** Returns whether a smaller batch is worth sending at once, rather than after a wait. */
-  private shrinkAfter({ kind }: SyncFailure, batch: readonly StoredChange[]): boolean {
+  private shrinkAfter({ kind }: SyncFailure, batch: readonly Unsent[]): boolean {
     if (kind === 'fault') this.faultsInARow += 1;
     const isSearching = kind === 'tooLarge' || (kind === 'fault' && this.faultsInARow > 1);
     if (isSearching || kind === 'timeout') this.size.halve(batch.length);

@@ -1,7 +1,7 @@
-import { columnsOf, fromStoredRow, toStoredValue } from '@field-service/domain';
+import { columnsOf, fromStoredValues, toStoredValue } from '@field-service/domain';
 import type { Company, Row, RowSource, TableName } from '@field-service/domain';
 import type { SqlValue } from '../ports';
-import { LIST, list, type Reader, type Transaction } from './db';
+import { LIST, list, packed, type Reader, type Transaction } from './db';
 
 /** Far below SQLite's limit of 32,766, and about where larger statements stop being faster. */
 const PARAMS_PER_STATEMENT = 2000;
@@ -60,8 +60,10 @@ export async function selectRows<Table extends TableName>(
   clauses = '',
   params: readonly SqlValue[] = [],
 ): Promise<Row<Table>[]> {
-  const stored = await db.all<object>(`SELECT ${table}.* FROM ${table} ${clauses}`, params);
-  return stored.map((row) => fromStoredRow(table, row));
+  const names = columnsOf(table).map(({ name }) => name);
+  const query = `SELECT ${table}.* FROM ${table} ${clauses}`;
+  const found = await packed<SqlValue[]>(db, `json_array("${names.join('","')}")`, query, params);
+  return found.map((values) => fromStoredValues(table, values));
 }
 
 export function rowSource(db: Reader): RowSource {

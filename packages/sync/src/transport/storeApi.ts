@@ -16,12 +16,14 @@ import { expectJson, failureOf } from './replies';
 
 /** Below about a packet, zipping saves no time on any link. */
 const GZIP_FROM_CHARS = 1400;
+/** Most of a zipped batch is random ids, which no higher level shrinks. */
+const GZIP_LEVEL = 2;
 
 function batchBody(value: object): Pick<Request, 'body' | 'headers'> {
   const { body, headers } = jsonBody(value);
   if (typeof body !== 'string' || body.length < GZIP_FROM_CHARS) return { body, headers };
   return {
-    body: gzipSync(strToU8(body), { mtime: 0 }),
+    body: gzipSync(strToU8(body), { level: GZIP_LEVEL, mtime: 0 }),
     headers: { ...headers, 'Content-Encoding': 'gzip' },
   };
 }

@@ -1,5 +1,5 @@
-import { fromStoredRow, type Product, type SparePart } from '@field-service/domain';
-import { selectStored } from '../../storage/records';
+import { fromStoredValues, type Product, type SparePart } from '@field-service/domain';
+import { columnNames, selectValues } from '../../storage/records';
 import type { Issues } from './issues';
 import { compare, given, load, putIfChanged, type Chunk, type Entry } from './step';
 
@@ -40,22 +40,25 @@ export async function importProducts(chunk: Chunk<'products'>): Promise<void> {
 export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void> {
   const { entries, commit, issues } = chunk;
   const filter = { by: 'id', values: codesOf(entries) } as const;
-  const stored = await selectStored<{ id: string; importedQty: number | null }>(
-    commit.db,
-    commit.company.id,
-    'spareParts',
-    filter,
+  const columns = [...columnNames('spareParts'), 'importedQty'];
+  const stored = await selectValues(commit.db, commit.company.id, 'spareParts', filter, columns);
+  const byCode = new Map(
+    stored.map((values) => {
+      const part = {
+        ...fromStoredValues('spareParts', values),
+        importedQty: values.at(-1) as number | null,
+      };
+      return [part.code, part];
+    }),
   );
-  const byCode = new Map(stored.map((row) => [row.id, row]));
   const changed: (SparePart & { importedQty: number | null })[] = [];
   for (const entry of entries) {
     const { record } = entry;
-    const row = byCode.get(record.code);
-    const known = row && fromStoredRow('spareParts', row);
+    const known = byCode.get(record.code);
     const product = toProduct(issues, entry, known);
     if (!product) continue;
-    const importedQty = record.stockQty ?? row?.importedQty ?? null;
-    const isOldFigure = importedQty === row?.importedQty;
+    const importedQty = record.stockQty ?? known?.importedQty ?? null;
+    const isOldFigure = importedQty === known?.importedQty;
     const stockQty = known && isOldFigure ? known.stockQty : product.stockQty;
     const part = {
       ...product,

@@ -52,7 +52,7 @@ export function toChargeLine(
     throw new Refusal('invalid', 'unitPrice: with this quantity the line is too large');
   }
   return {
-    ...origin,
+    id: origin.id,
     jobId: job.id,
     kind,
     description,
@@ -64,6 +64,9 @@ export function toChargeLine(
     taxIncluded,
     category,
     billTo: terms.billTo ?? job.billTo,
+    authorId: origin.authorId,
+    createdAt: origin.createdAt,
+    replacesId: origin.replacesId,
     voidedAt: null,
     voidReason: null,
   };
