@@ -2,11 +2,22 @@ import '@/tasks/backgroundSync';
 import '@/tasks/tracking';
 
 import { cachedPositions, lastFix, queueCounts, searchJobs } from '@field-service/sync';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Camera, CameraView } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
 import { printAsync } from 'expo-print';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { engine } from '@/api/engine';
+import { jobTitle } from '@/utils/jobTitle';
 import App from './App';
 import { startDemoServer } from './jest/demoServer';
 import radio from './jest/native/radio';
@@ -31,10 +42,25 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const read = (query) => engine.getSession().read(query);
 
 /** The drawer is revealed by an animation, which jest does not run. */
-async function open(item) {
-  render(<App />);
+async function chooseFromMenu(item) {
   fireEvent.press(await screen.findByLabelText(item, { includeHiddenElements: true }));
 }
+
+function open(item) {
+  render(<App />);
+  return chooseFromMenu(item);
+}
+
+async function openJob(type) {
+  const listings = await read(searchJobs('', new Date().toISOString()));
+  const { job } = listings.find((each) => each.job.type === type);
+  await open('Jobs search');
+  fireEvent.changeText(await screen.findByLabelText('Search jobs'), job.number);
+  fireEvent.press(await screen.findByText(jobTitle(job)));
+}
+
+const openTab = async (name) => fireEvent.press(await screen.findByRole('tab', { name }));
+const heading = (name) => screen.findByRole('heading', { name });
 
 let server;
 beforeAll(async () => (server = await startDemoServer()));
@@ -52,13 +78,60 @@ test('a phone signs in to the address that was typed, and downloads', async () =
   expect(await screen.findByText(/^Last synced/)).toBeVisible();
 });
 
-test('a signature and its receipt work with no signal, and the background task sends them', async () => {
-  const listings = await read(searchJobs('', new Date().toISOString()));
-  const { job } = listings.find((each) => each.job.type === 'delivery');
+test("the Calendar's week, the Sync Queue and Needs attention open", async () => {
+  await open('Sync Queue');
+  expect(await screen.findByText('Everything has reached the office')).toBeVisible();
+  await chooseFromMenu(/^Needs attention/);
+  expect(await heading('Needs attention')).toBeVisible();
+  await chooseFromMenu('Calendar');
+  await openTab('Week');
+  expect(await screen.findByText('This week')).toBeVisible();
+});
+
+test("a service job's tabs, sheets and screens open, and a note reaches its history", async () => {
+  await openJob('serviceJob');
+  for (const [tab, action, title, exit] of [
+    ['Details', 'Correct Serial', 'Serial Entry', 'Back'],
+    ['Details', 'Take Payment', 'Take Payment', 'Back'],
+    ['Details', /Change Status/, 'Change Status', 'Close'],
+    ['Parts', 'Assign Part', 'Assign Part', 'Back'],
+    ['Charges', 'Show customer', 'Your bill', 'Back'],
+    ['Charges', 'Add Cost/Charge', 'Add Cost/Charge', 'Close'],
+  ]) {
+    await openTab(tab);
+    await press(action);
+    expect(await heading(title)).toBeVisible();
+    await press(exit);
+  }
+  await openTab('History');
+  await press('Add Note');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Typed on a phone');
+  await press(/^Save/);
+  expect(await screen.findByText('Typed on a phone')).toBeVisible();
+});
+
+test("a refused camera is explained, and an allowed one's picture is shrunk and kept", async () => {
   radio.connected = false;
-  await open('Jobs search');
-  fireEvent.changeText(await screen.findByLabelText('Search jobs'), job.number);
-  fireEvent.press(await screen.findByText(`Delivery ${job.number}`));
+  await openJob('serviceJob');
+  await openTab('Photos');
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await press('Take photo');
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+
+  const picture = new File(Paths.cache, 'camera.jpg');
+  picture.write(Buffer.from('4000x3000'));
+  CameraView.commands.takePictureAsync.mockResolvedValueOnce({ uri: picture.uri });
+  await press('Take photo');
+  fireEvent(await screen.findByTestId('CameraView'), 'cameraReady');
+  await press('Capture');
+  const thumb = await screen.findByRole('button', { name: 'Pending' });
+  const { uri } = (await within(thumb).findByLabelText(/^Photo \d+$/)).props.source;
+  expect(atob(uri.split(',')[1])).toContain('2000x1500 jpeg 0.8');
+});
+
+test('a signature and its receipt work with no signal, and the background task sends them', async () => {
+  radio.connected = false;
+  await openJob('delivery');
   await press(/Capture Signature/);
   fireEvent.changeText(await screen.findByLabelText("Signer's name"), 'Ada Signer');
   await press('Accept');
@@ -104,9 +177,13 @@ test('Find Engineers lists field staff, and signing out stops the tracking', asy
   await open('Find Engineers');
   const rows = await screen.findAllByTestId('staff-row');
   expect(rows).toHaveLength((await read(cachedPositions)).positions.length);
+  // Android's map would crash without a key, and this build has none.
+  expect(screen.UNSAFE_queryAllByType('Marker')).toHaveLength(
+    Platform.OS === 'ios' ? rows.length : 0,
+  );
 
   await engine.getSession().syncNow();
-  fireEvent.press(screen.getByLabelText('Sign out', { includeHiddenElements: true }));
+  await chooseFromMenu('Sign out');
   await screen.findByText('Sign out?');
   await press('Sign out');
   expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
