@@ -71,7 +71,7 @@ export const MISHAPS = {
     },
   },
   'expired token': { weight: 1, strike: ({ world }) => world.office.expireAccessTokens() },
-  'expired sign-in': { weight: 0.5, strike: ({ world }) => world.office.expireSignIns() },
+  'expired sign-in': { weight: 1, strike: ({ world }) => world.office.expireSignIns() },
   restore: {
     weight: 2,
     strike({ ledger, backOffice }) {
@@ -80,7 +80,7 @@ export const MISHAPS = {
     },
   },
   'night off': {
-    weight: 0.3,
+    weight: 1,
     strike({ people, random, world }) {
       for (const { phone } of people) phone.kill();
       return world.timeline.pass(random.between(8 * HOUR_MS, 3 * DAY_MS));

@@ -67,12 +67,13 @@ export async function checkOutcomes({ world, ledger, people, backOffice }, feed)
 }
 
 /** One phone's edits of one thing were applied in the order of saving, so that the last stands. */
-export function checkOrder({ ledger }, feed) {
+export function checkOrder({ ledger, people }, feed) {
   const latest = new Map();
   for (const entry of feed.map(({ id }) => ledger.entries.get(id))) {
     // When the user presses Retry, that is the moment at which they mean it.
     if (!entry.kind.startsWith('set') || entry.waitedForRetry) continue;
-    const key = `${entry.phone.credentials.username} ${entry.kind} ${entry.entityId}`;
+    const phoneIndex = people.findIndex(({ phone }) => phone === entry.phone);
+    const key = `${phoneIndex} ${entry.kind} ${entry.entityId}`;
     assert(!(latest.get(key) > entry.order), `${describeEntry(entry)} was overtaken`);
     latest.set(key, entry.order);
   }

@@ -34,8 +34,11 @@ async function setUp(seed) {
     count: (kind) => (faults[kind] = (faults[kind] ?? 0) + 1),
     watch: (promise) => void promise.catch((error) => defects.push(error)),
   };
-  run.people = staff.map(
-    ({ username }) => new Person(run, world.newPhone(username), randomStream(seed, username)),
+  // The last phone may be somebody's second, so that two of them work on the same jobs.
+  const owners = [...staff.slice(0, -1), random.chance(0.5) ? random.pick(staff) : staff.at(-1)];
+  run.people = owners.map(
+    ({ username }, index) =>
+      new Person(run, world.newPhone(username), randomStream(seed, `person ${index}`)),
   );
   await run.backOffice.open();
   return run;
@@ -47,6 +50,8 @@ async function storm(run) {
   const some = (kinds) => Object.keys(kinds).filter(() => random.chance(0.7));
   const [requestFaults, rate] = [some(REQUEST_FAULTS), random.pick([0.03, 0.15, 0.4])];
   const mishaps = Object.fromEntries(some(MISHAPS).map((kind) => [kind, MISHAPS[kind].weight]));
+  // Restores have the most ways to go wrong, and some need a second one during the healing.
+  if (random.chance(0.3)) mishaps.restore = 8 * MISHAPS.restore.weight;
   for (const person of people) {
     person.phone.link.fault = weatherFor(run, person, requestFaults, rate);
     person.act();
