@@ -4,7 +4,7 @@ import { ERROR_STATUS } from '@field-service/domain';
 
 export const OFFLINE = { cut: 'request' };
 
-export const loginPage = (status = 200) => ({
+const loginPage = (status = 200) => ({
   status,
   headers: { 'content-type': 'text/html' },
   body: '<!doctype html><title>Guest Wi-Fi</title><h1>Accept the terms to go online</h1>',

@@ -1,4 +1,4 @@
-import { jpeg, serviceJob } from '@field-service/server/testing';
+import { DAY_MS, jpeg, serviceJob } from '@field-service/server/testing';
 import { expect, test } from 'vitest';
 import { jobIdOf, MINUTE_MS, SECOND_MS } from '../harness';
 import { A, appliedIds, B, idsOf, jobNumbers, setUp } from './setUp';
@@ -109,4 +109,20 @@ test('a job that stays on the phone after a restore has taken it away stays whol
   release();
   await phone.sync();
   expect(await jobNumbers(phone)).toEqual(['B', 'C']);
+});
+
+test("changes are kept for 30 days by the server's clock, whatever the phone's says", async () => {
+  const { phone, make, office, timeline } = await setUp();
+  const backup = await office.backUp();
+  const [older, newer] = [make.note(A, '31 days ago'), make.note(A, '29 days ago')];
+  await phone.save(older);
+  await timeline.pass(2 * DAY_MS);
+  await phone.save(newer);
+  await timeline.pass(29 * DAY_MS);
+  phone.skewMs = 365 * DAY_MS;
+  await phone.sync();
+
+  await office.restore(backup);
+  await phone.sync();
+  expect(await appliedIds(office)).toEqual([newer.id]);
 });
