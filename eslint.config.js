@@ -70,6 +70,11 @@ export default defineConfig(
     files: ['app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // These hand functions to a page.
+  {
+    files: ['bench/screens.js', 'scripts/screenshots.js'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['app/**/*.js'], languageOptions: { globals: globals.jest } },
 
   {

@@ -16,8 +16,13 @@ exports.openDatabaseAsync = async (name) => {
   };
   return {
     execAsync: async (sql) => void db.exec(sql),
-    runAsync: query,
-    getAllAsync: query,
+    prepareAsync: async (sql) => ({
+      async executeAsync(params) {
+        const rows = await query(sql, params);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    }),
     closeAsync: async () => void db.close(),
   };
 };

@@ -16,9 +16,35 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: always, mutations: always } });
 }
 
-export function invalidateChanged(client: QueryClient, { topics, jobIds }: DataChange): void {
-  const isAffected = ({ topics: watched = [], jobId }: Watch = {}) =>
+function affects(
+  { topics, jobIds }: DataChange,
+  { topics: watched = [], jobId }: Watch = {},
+): boolean {
+  return (
     watched.some((topic) => topics.has(topic)) ||
-    (jobId !== undefined && (jobIds === 'all' || jobIds.has(jobId)));
-  void client.invalidateQueries({ predicate: ({ meta }) => isAffected(meta) });
+    (jobId !== undefined && (jobIds === 'all' || jobIds.has(jobId)))
+  );
+}
+
+/**
+ * Gives the listener that reads queries again after commits. Commits that come during a round of
+ * reading wait for the next: cancelling it would keep a save off the screen until its sync was over.
+ */
+export function rereadOnChange(client: QueryClient): (change: DataChange) => void {
+  const waiting: DataChange[] = [];
+  let isReading = false;
+  async function reread() {
+    isReading = true;
+    while (waiting.length > 0) {
+      const changes = waiting.splice(0);
+      await client.invalidateQueries({
+        predicate: ({ meta }) => changes.some((change) => affects(change, meta)),
+      });
+    }
+    isReading = false;
+  }
+  return (change) => {
+    waiting.push(change);
+    if (!isReading) void reread();
+  };
 }

@@ -1,7 +1,7 @@
 import type { Session } from '@field-service/sync';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
-import { createQueryClient, invalidateChanged } from '@/api/queryClient';
+import { createQueryClient, rereadOnChange } from '@/api/queryClient';
 
 const Current = createContext<Session | null>(null);
 
@@ -14,10 +14,7 @@ interface Props {
 export function SessionProvider({ session, children }: Props) {
   const [client] = useState(createQueryClient);
   // A layout effect, so that no commit falls between the children's first reads and this.
-  useLayoutEffect(
-    () => session.onData((change) => invalidateChanged(client, change)),
-    [session, client],
-  );
+  useLayoutEffect(() => session.onData(rereadOnChange(client)), [session, client]);
   return (
     <Current value={session}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

@@ -1,21 +1,49 @@
-import type { SqlDatabase } from '@field-service/sync';
-import { openDatabaseAsync } from 'expo-sqlite';
+import type { SqlDatabase, SqlValue } from '@field-service/sync';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+
+const CACHED_STATEMENTS = 100;
+/** Enough for a large catalogue, so that a search does not read it from storage each time. */
+const PAGE_CACHE_KB = 24_000;
+
+/** Preparing and finalising are each a trip to another thread, so statements are kept for reuse. */
+function statementRunner(db: SQLiteDatabase) {
+  const statements = new Map<string, SQLiteStatement>();
+  return async <Row>(sql: string, params: readonly SqlValue[]): Promise<Row[]> => {
+    const statement = statements.get(sql) ?? (await db.prepareAsync(sql));
+    statements.delete(sql);
+    try {
+      // Reading to the end leaves no statement open, which would stop the next commit.
+      const rows = await (await statement.executeAsync<Row>([...params])).getAllAsync();
+      statements.set(sql, statement);
+      const [leastUsed] = statements;
+      if (leastUsed && statements.size > CACHED_STATEMENTS) {
+        statements.delete(leastUsed[0]);
+        await leastUsed[1].finalizeAsync();
+      }
+      return rows;
+    } catch (error) {
+      // Finalising a statement that failed throws the same error again.
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  };
+}
 
 /** Opens a connection whose every commit is on disk before it returns. */
 export async function connect(fileName: string, platformPragmas: string): Promise<SqlDatabase> {
   const db = await openDatabaseAsync(fileName, { useNewConnection: true });
   try {
-    await db.execAsync(`${platformPragmas}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL`);
+    await db.execAsync(`${platformPragmas}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+      PRAGMA cache_size = -${PAGE_CACHE_KB}`);
   } catch (error) {
     await db.closeAsync();
     throw error;
   }
+  const all = statementRunner(db);
   return {
     exec: (sql) => db.execAsync(sql),
-    async run(sql, params) {
-      await db.runAsync(sql, [...params]);
-    },
-    all: (sql, params) => db.getAllAsync(sql, [...params]),
+    run: async (sql, params) => void (await all(sql, params)),
+    all,
     close: () => db.closeAsync(),
   };
 }
