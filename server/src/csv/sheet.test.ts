@@ -83,3 +83,11 @@ describe('a jobs file', () => {
     );
   });
 });
+
+it('joins address columns by their numbers, wherever they stand', () => {
+  const file = Buffer.from('Address 2,Ref,Address 1\nLeeds,C1,1 Mill Lane');
+
+  const { rows } = readSheet(file, FILE_KINDS.customers, { currency: 'GBP', timeZone: 'UTC' }, []);
+
+  expect(rows[0].values.addressLines).toEqual(['1 Mill Lane', 'Leeds']);
+});

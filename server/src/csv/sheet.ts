@@ -38,12 +38,16 @@ export function readSheet(
 ): Sheet {
   const text = textOf(bytes);
   const header = findHeader(text, { ...kind, fields: Object.keys(kind.readers) }, map);
+  // By number, so that Address 1 comes before Address 2 wherever the file puts them.
+  const columns = header.fields
+    .map((field, at) => ({ field, at, number: /\d*$/.exec(header.headings[at] ?? '')?.[0] }))
+    .sort((a, b) => Number(a.number) - Number(b.number));
   const rows: SheetRow[] = [];
   const problems: FileProblem[] = [];
 
   function valuesOf({ line, cells }: FileRow): SheetRow['values'] {
     const values: SheetRow['values'] = {};
-    header.fields.forEach((field, at) => {
+    columns.forEach(({ field, at }) => {
       const cell = cells[at];
       if (!field || !cell) return;
       try {
