@@ -84,10 +84,8 @@ describe('a jobs file', () => {
   });
 });
 
-it('joins address columns by their numbers, wherever they stand', () => {
-  const file = Buffer.from('Address 2,Ref,Address 1\nLeeds,C1,1 Mill Lane');
+test('address columns are joined by their numbers, wherever they stand', () => {
+  const [customer] = valuesOf('Address 2,Ref,Address 1\nLeeds,C1,1 Mill Lane', 'customers');
 
-  const { rows } = readSheet(file, FILE_KINDS.customers, { currency: 'GBP', timeZone: 'UTC' }, []);
-
-  expect(rows[0].values.addressLines).toEqual(['1 Mill Lane', 'Leeds']);
+  expect(customer.addressLines).toEqual(['1 Mill Lane', 'Leeds']);
 });

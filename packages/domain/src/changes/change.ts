@@ -14,7 +14,7 @@ export type Intent<Name extends ChangeName = ChangeName> = {
 }[Name];
 
 /** A change as it travels. */
-export const changeSchema = z.object({
+const changeSchema = z.object({
   id: fields.uuid,
   entity: z.string(),
   entityId: fields.label,

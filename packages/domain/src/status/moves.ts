@@ -11,12 +11,7 @@ export function nextStatuses(type: JobType, from: JobStatus): readonly JobStatus
   return (type === 'delivery' ? DELIVERY : SERVICE)[from] ?? [];
 }
 
-export const FINISHED_STATUSES: readonly JobStatus[] = [
-  'completed',
-  'delivered',
-  'failed',
-  'cancelled',
-];
+const FINISHED_STATUSES: readonly JobStatus[] = ['completed', 'delivered', 'failed', 'cancelled'];
 
 export function isFinished(status: JobStatus): boolean {
   return FINISHED_STATUSES.includes(status);

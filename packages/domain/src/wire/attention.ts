@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ATTENTION_KINDS } from '../records/choices';
 
-export const attentionItem = z.object({
+const attentionItem = z.object({
   id: z.string(),
   kind: z.enum(ATTENTION_KINDS),
   jobId: z.string().nullable(),

@@ -13,7 +13,7 @@ export const changesRequest = z.object({
   changes: z.array(z.looseObject({ id: fields.uuid })),
 });
 
-export const changeResult = z.discriminatedUnion('outcome', [
+const changeResult = z.discriminatedUnion('outcome', [
   z.object({ id: z.string(), outcome: z.literal('accepted'), server: record.nullish() }),
   z.object({ id: z.string(), outcome: z.literal('conflict'), server: record }),
   z.object({ id: z.string(), outcome: z.literal('refused'), error: apiError }),

@@ -8,7 +8,7 @@ import { matchingWords } from './matching';
 const SEARCH_RESULTS = 50;
 
 /** With the stock that this phone's own unconfirmed movements leave. */
-export async function selectParts(db: Reader, clauses: string, params: readonly SqlValue[]) {
+async function selectParts(db: Reader, clauses: string, params: readonly SqlValue[]) {
   const parts = await db.all<{ stockQty: number; pinned: number | null }>(
     `SELECT *, (SELECT stockQty FROM stockPins WHERE partId = id) AS pinned
      FROM spareParts ${clauses}`,
