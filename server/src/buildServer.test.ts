@@ -35,14 +35,18 @@ describe.each(ENGINES)('the server on %s', (engine) => {
     const callers = { nobody: shop.withToken(null), key: shop.withToken(key) };
     for (const role of STAFF) callers[role] = await shop.as(role);
     const { paths } = (await callers.nobody.call('GET', '/openapi.json')).body;
-    const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`));
+    const routes = Object.entries(paths).flatMap(([path, methods]) =>
+      Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+    );
 
     expect(routes.sort()).toEqual(Object.keys(ACCESS).sort());
     for (const [route, allowed] of Object.entries(ACCESS)) {
       const [method, path] = route.replace(/\{\w+\}/, 'x').split(' ');
       for (const [who, caller] of Object.entries(callers)) {
         const { status } = await caller.call(method, path);
-        const expected = allowed.includes(who) ? [200, 204, 400, 404] : [who === 'nobody' ? 401 : 403];
+        const expected = allowed.includes(who)
+          ? [200, 204, 400, 404]
+          : [who === 'nobody' ? 401 : 403];
         expect(expected, `${route} as ${who}`).toContain(status);
       }
     }
@@ -54,14 +58,23 @@ describe.each(ENGINES)('the server on %s', (engine) => {
     const shop = await openShop(engine);
     const jobId = await shop.add(serviceJob('1'));
     const dispatcher = await shop.as('dispatcher');
-    const { body: photo } = await dispatcher.call('POST', '/office/jobs/1/attachments', form(jpeg()));
+    const { body: photo } = await dispatcher.call(
+      'POST',
+      '/office/jobs/1/attachments',
+      form(jpeg()),
+    );
     const note = (text) => shop.change('historyEntry', 'create', { jobId, text });
     await dispatcher.send(note('Private'), note(''));
     const [item] = await shop.office.attention();
     await shop.addCompany('rival');
     const rival = await shop.as('dispatcher', 'rival');
 
-    for (const path of ['/office/feed', '/office/attention', '/locations/latest', '/sync/download?from=2027-01-12']) {
+    for (const path of [
+      '/office/feed',
+      '/office/attention',
+      '/locations/latest',
+      '/sync/download?from=2027-01-12',
+    ]) {
       expect(JSON.stringify((await rival.call('GET', path)).body)).not.toContain(jobId);
     }
     const refused = [
@@ -70,9 +83,16 @@ describe.each(ENGINES)('the server on %s', (engine) => {
       await rival.call('GET', `/attachments/${photo.remoteKey}`),
       await rival.call('POST', `/office/attention/${item.id}/resolve`),
     ];
-    const payments = shop.change('company', 'update', { paymentsEnabled: false }, { entityId: shop.office.company.id });
+    const payments = shop.change(
+      'company',
+      'update',
+      { paymentsEnabled: false },
+      { entityId: shop.office.company.id },
+    );
     const results = await rival.send(note('Theirs'), payments);
-    expect([...refused, ...results.map(({ error }) => error)].map(({ code }) => code)).toEqual(Array(6).fill('not_found'));
+    expect([...refused, ...results.map(({ error }) => error)].map(({ code }) => code)).toEqual(
+      Array(6).fill('not_found'),
+    );
   });
 
   it('has a column for every field of every record', async () => {
@@ -80,30 +100,47 @@ describe.each(ENGINES)('the server on %s', (engine) => {
 
     for (const table of TABLE_NAMES) {
       const names = columnsOf(table).map(({ name }) => name);
-      await expect(services.storage.read(({ query }) => query.selectFrom(table).select(names).execute())).resolves.toBeDefined();
+      await expect(
+        services.storage.read(({ query }) => query.selectFrom(table).select(names).execute()),
+      ).resolves.toBeDefined();
     }
   });
 });
 
 it("answers every failure in the API's shape, with security headers, and logs no secret or note", async () => {
   const logged = [];
-  const shop = await openShop('memory', { options: { logger: { stream: { write: (line) => logged.push(line) } } } });
+  const shop = await openShop('memory', {
+    options: { logger: { stream: { write: (line) => logged.push(line) } } },
+  });
   const jobId = await shop.add(serviceJob('1'));
   const { accessToken } = (await shop.login('engineer')).body;
   const engineer = shop.withToken(accessToken);
   const json = { 'content-type': 'application/json' };
-  await shop.services.storage.write(({ query }) => query.schema.dropTable('appliedChanges').execute());
+  await shop.services.storage.write(({ query }) =>
+    query.schema.dropTable('appliedChanges').execute(),
+  );
 
   const replies = [
     await engineer.call('POST', '/sync/changes', '{"cut off', json),
     await engineer.call('POST', '/sync/changes', 'a=b', { 'content-type': 'text/csv' }),
     await engineer.call('GET', '/office/jobs/%zz'),
     await engineer.call('PUT', '/stand-in/failure', { mode: 'refuse' }),
-    await engineer.batch([shop.change('historyEntry', 'create', { jobId, text: 'Key under the mat' })]),
+    await engineer.batch([
+      shop.change('historyEntry', 'create', { jobId, text: 'Key under the mat' }),
+    ]),
   ];
 
-  expect(replies.map(({ code }) => code)).toEqual(['invalid', 'invalid', 'invalid', 'not_found', 'internal']);
-  expect(replies[0].headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval'");
+  expect(replies.map(({ code }) => code)).toEqual([
+    'invalid',
+    'invalid',
+    'invalid',
+    'not_found',
+    'internal',
+  ]);
+  expect(replies[0].headers['content-security-policy']).toContain(
+    "script-src 'self' 'wasm-unsafe-eval'",
+  );
   expect(logged.join()).toContain('Request failed');
-  for (const secret of [accessToken, PASSWORD, 'under the mat']) expect(logged.join()).not.toContain(secret);
+  for (const secret of [accessToken, PASSWORD, 'under the mat'])
+    expect(logged.join()).not.toContain(secret);
 });

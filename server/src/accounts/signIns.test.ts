@@ -6,8 +6,15 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
   it('ignores case and spaces, and answers every wrong part alike', async () => {
     const shop = await openShop(engine);
 
-    expect((await shop.login(' Engineer ', PASSWORD, 'SHOP ')).body).toMatchObject({ user: { role: 'engineer' }, company: { currency: 'GBP' } });
-    const wrong = [await shop.login('nobody'), await shop.login('engineer', 'wrong'), await shop.login('engineer', PASSWORD, 'other')];
+    expect((await shop.login(' Engineer ', PASSWORD, 'SHOP ')).body).toMatchObject({
+      user: { role: 'engineer' },
+      company: { currency: 'GBP' },
+    });
+    const wrong = [
+      await shop.login('nobody'),
+      await shop.login('engineer', 'wrong'),
+      await shop.login('engineer', PASSWORD, 'other'),
+    ];
     expect(new Set(wrong.map(({ body }) => JSON.stringify(body))).size).toBe(1);
     expect(wrong[0]).toMatchObject({ status: 401, code: 'bad_credentials' });
   });
@@ -15,10 +22,15 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
   it('allows ten failures in 15 minutes, even when they come at once', async () => {
     const shop = await openShop(engine);
 
-    const guesses = await Promise.all(Array.from({ length: 14 }, () => shop.login('engineer', 'wrong')));
+    const guesses = await Promise.all(
+      Array.from({ length: 14 }, () => shop.login('engineer', 'wrong')),
+    );
 
     expect(guesses.filter(({ code }) => code === 'bad_credentials')).toHaveLength(10);
-    expect(await shop.login('engineer')).toMatchObject({ status: 429, headers: { 'retry-after': '900' } });
+    expect(await shop.login('engineer')).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': '900' },
+    });
     expect((await shop.login('driver')).status).toBe(200);
     shop.clock.nowMs += 15 * 60_000;
     expect((await shop.login('engineer')).status).toBe(200);
@@ -40,13 +52,24 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
 
   it('ends sign-ins on logout, a new password or disabling, but not on the same password', async () => {
     const shop = await openShop(engine);
-    const people = [await shop.as('engineer'), await shop.as('engineer'), await shop.as('driver'), await shop.as('colleague')];
+    const people = [
+      await shop.as('engineer'),
+      await shop.as('engineer'),
+      await shop.as('driver'),
+      await shop.as('colleague'),
+    ];
 
     await people[0].call('POST', '/auth/logout');
-    const users = [{ username: 'engineer', password: PASSWORD }, { username: 'driver', password: 'another one' }, { username: 'colleague', active: false }];
+    const users = [
+      { username: 'engineer', password: PASSWORD },
+      { username: 'driver', password: 'another one' },
+      { username: 'colleague', active: false },
+    ];
     expect(await shop.office.import({ users })).toEqual({ created: 0, updated: 2, unchanged: 1 });
 
-    expect(await Promise.all(people.map(async (person) => (await person.page({})).status))).toEqual([401, 200, 401, 401]);
+    expect(await Promise.all(people.map(async (person) => (await person.page({})).status))).toEqual(
+      [401, 200, 401, 401],
+    );
     expect((await shop.login('colleague')).code).toBe('bad_credentials');
   });
 });

@@ -29,13 +29,29 @@ export function form(bytes, fields = {}) {
 function callerWith(server, token) {
   const call = async (method, url, payload = undefined, headers = {}) => {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
-    const reply = await server.app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+    const reply = await server.app.inject({
+      method,
+      url,
+      payload,
+      headers: { ...authorization, ...headers },
+    });
     const isJson = reply.headers['content-type']?.includes('json') && reply.body !== '';
     const body = isJson ? reply.json() : reply.rawPayload;
-    return { status: reply.statusCode, body, code: body.error?.code, headers: reply.headers, size: reply.rawPayload.length };
+    return {
+      status: reply.statusCode,
+      body,
+      code: body.error?.code,
+      headers: reply.headers,
+      size: reply.rawPayload.length,
+    };
   };
-  const batch = (changes, mark = undefined) => call('POST', '/sync/changes', { deviceId: 'device', deviceModel: 'Test', mark, changes });
-  const page = (query) => call('GET', `/sync/download?${new URLSearchParams({ from: '2027-01-12', days: 14, ...query })}`);
+  const batch = (changes, mark = undefined) =>
+    call('POST', '/sync/changes', { deviceId: 'device', deviceModel: 'Test', mark, changes });
+  const page = (query) =>
+    call(
+      'GET',
+      `/sync/download?${new URLSearchParams({ from: '2027-01-12', days: 14, ...query })}`,
+    );
   return {
     call,
     batch,
@@ -77,7 +93,8 @@ export async function openShop(engine, options = {}) {
     office,
     withToken,
     login,
-    as: async (username, code = 'shop') => withToken((await login(username, PASSWORD, code)).body.accessToken),
+    as: async (username, code = 'shop') =>
+      withToken((await login(username, PASSWORD, code)).body.accessToken),
     /** Imports a job and returns its id. */
     async add(job) {
       await office.import({ jobs: [job] });
