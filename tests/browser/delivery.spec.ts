@@ -1,6 +1,6 @@
 import { delivery, expect, expectAccessible, serviceJob, test } from './fixtures';
 import { afterSync, chooseForRow, field, onTop, openOffline, openTab, shown } from './fixtures/job';
-import { button, jobCards, syncBanner } from './fixtures/steps';
+import { button, chooseFromMenu, jobCards, syncBanner } from './fixtures/steps';
 
 const serial = (page, unit, qty) => field(page, `Serial ${unit} of ${qty}, WM-8`);
 
@@ -116,7 +116,16 @@ test('acceptance check 5: with payments disabled there is no Take Payment, and t
   office,
   device,
 }) => {
-  await openOffline({ page, office, device }, delivery(), { company: { paymentsEnabled: false } });
+  await office.import({ jobs: [delivery()] });
+  await device.signIn('dispatcher');
+  await chooseFromMenu(page, 'Settings');
+  await page.getByRole('switch', { name: /Take payments in the field/ }).click();
+  await expect
+    .poll(async () => (await office.call('GET', '/office/feed')).events)
+    .toMatchObject([{ record: { paymentsEnabled: false } }]);
+
+  await chooseFromMenu(page, 'Calendar');
+  await jobCards(page).click();
 
   await expect(page.getByText('Payments disabled by your company')).toBeVisible();
   await expect(shown(page, 'balance')).toContainText('£120.00');

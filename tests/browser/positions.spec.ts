@@ -7,6 +7,7 @@ test('acceptance check 9: tracking warns about the battery, and goes back off wi
   context,
   office,
   device,
+  otherDevice,
 }) => {
   await context.grantPermissions([]);
   await device.signIn('engineer');
@@ -27,6 +28,14 @@ test('acceptance check 9: tracking warns about the battery, and goes back off wi
   await expect
     .poll(() => office.call('GET', '/locations/latest'))
     .toMatchObject({ positions: [{ displayName: 'Eli Engineer', lat: 53.8 }] });
+
+  // The same user's second device has no permission, and must leave this one's tracking alone.
+  await otherDevice.signIn('engineer');
+  await chooseFromMenu(otherDevice.page, 'Settings');
+  await expect(
+    otherDevice.page.getByRole('switch', { name: 'Share my location' }),
+  ).not.toBeChecked();
+  expect((await office.call('GET', '/office/feed')).events).toHaveLength(1);
 
   await button(page, 'Increase Tracking interval').click();
   await button(page, 'Decrease Download range').click();

@@ -5,12 +5,15 @@ import type { PaperSize } from '@/printing/paper';
 export interface DeviceSettings {
   paper: PaperSize;
   pingMinutes: number;
+  /** The id of the user who last accepted tracking on this device, or empty. */
+  trackedUser: string;
 }
 
 export async function readDeviceSettings(): Promise<DeviceSettings> {
   return {
     paper: ((await preferences.get('paper')) ?? 'a4') as PaperSize,
     pingMinutes: Number((await preferences.get('pingMinutes')) ?? PING_MINUTES.usual),
+    trackedUser: (await preferences.get('trackedUser')) ?? '',
   };
 }
 

@@ -5,6 +5,7 @@ import { useAccount } from '@/context/AccountProvider';
 import { locationAccess, type LocationAccess } from '@/platform/location';
 import { openSystemSettings } from '@/platform/systemSettings';
 import { useSave } from './useSave';
+import { useSettings } from './useSettings';
 
 export type TrackingProblem = Exclude<LocationAccess, 'granted'> | 'notStarted';
 
@@ -13,6 +14,7 @@ export function useSwitches() {
   const { t } = useTranslation('settings', { keyPrefix: 'tracking' });
   const { user, company } = useAccount();
   const { saveOrTell } = useSave();
+  const { settings, change } = useSettings();
   const confirm = useConfirm();
 
   const saveTracking = (trackingEnabled: boolean) =>
@@ -29,12 +31,15 @@ export function useSwitches() {
   }
 
   return {
+    /** The user's other devices neither track nor turn tracking off. Undefined until it is known. */
+    isTracking: settings && user.trackingEnabled && settings.trackedUser === user.id,
     async setTracking(on: boolean) {
       if (!on) return void (await saveTracking(false));
       const warning = { title: t('warning.title'), message: t('warning.message') };
       if (!(await confirm({ ...warning, confirmLabel: t('warning.confirm') }))) return;
       const access = await locationAccess({ ask: true }).catch(() => 'notStarted' as const);
-      await (access === 'granted' ? saveTracking(true) : explain(access));
+      if (access !== 'granted') return explain(access);
+      if (await saveTracking(true)) await change({ trackedUser: user.id });
     },
     /** For tracking that was on and can no longer run. */
     async giveUpTracking(problem: TrackingProblem) {

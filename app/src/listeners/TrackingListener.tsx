@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useAccount } from '@/context/AccountProvider';
 import { useSwitches, type TrackingProblem } from '@/hooks/useSwitches';
 import { i18n } from '@/i18n';
 import { locationAccess, startLocationUpdates, stopLocationUpdates } from '@/platform/location';
@@ -10,12 +9,12 @@ import { locationAccess, startLocationUpdates, stopLocationUpdates } from '@/pla
  * Unmounting stops nothing: Android unmounts the app's screens while tracking carries on.
  */
 export function TrackingListener() {
-  const { trackingEnabled } = useAccount().user;
-  const { giveUpTracking } = useSwitches();
+  const { isTracking, giveUpTracking } = useSwitches();
   const giveUp = useEffectEvent((problem: TrackingProblem) => giveUpTracking(problem));
 
   useEffect(() => {
-    if (!trackingEnabled) return void stopLocationUpdates();
+    if (isTracking === undefined) return;
+    if (!isTracking) return void stopLocationUpdates();
     let wanted = true;
     async function start() {
       if (AppState.currentState === 'background') return;
@@ -36,6 +35,6 @@ export function TrackingListener() {
       wanted = false;
       subscription.remove();
     };
-  }, [trackingEnabled]);
+  }, [isTracking]);
   return null;
 }

@@ -19,8 +19,8 @@ export function DetailsTab({ detail }: { detail: JobDetail }) {
       )}
       <DraftCards jobId={job.id} />
       <JobHeaderCard detail={detail} />
-      {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
       <JobActionTiles detail={detail} />
+      {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
       <BalanceCard detail={detail} />
     </FormScroll>
   );

@@ -21,7 +21,7 @@ export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const { user, company } = useAccount();
   const { settings, change } = useSettings();
-  const { setTracking, setPayments } = useSwitches();
+  const { isTracking, setTracking, setPayments } = useSwitches();
   const header = <Header leading="menu" title={t('title')} />;
   if (!settings)
     return (
@@ -35,7 +35,7 @@ export function SettingsScreen() {
         <ToggleRow
           label={t('tracking.label')}
           hint={t(openSystemSettings ? 'tracking.hint' : 'tracking.hintInBrowser')}
-          value={user.trackingEnabled}
+          value={isTracking === true}
           onChange={setTracking}
         />
         <Divider />
