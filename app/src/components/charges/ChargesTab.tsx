@@ -85,7 +85,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
             hint={item === 'costs' ? t('tab.costsHint') : undefined}
           />
         ) : (
-          <LineRow line={item} job={job} mark={marks[item.id]} />
+          <LineRow line={item} jobBillTo={job.billTo} mark={marks[item.id]} />
         )
       }
       ListEmptyComponent={

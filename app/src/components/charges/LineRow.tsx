@@ -1,4 +1,4 @@
-import { taxedAmount, type ChargeLine, type Job } from '@field-service/domain';
+import { taxedAmount, type ChargeLine, type BillTo } from '@field-service/domain';
 import type { SyncMark as Mark } from '@field-service/sync';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +14,12 @@ import { CATEGORY_ICONS, taxWords } from './lineWords';
 
 interface Props {
   line: ChargeLine;
-  job: Job;
+  /** Not the whole job, which changes with every line and would draw every row again. */
+  jobBillTo: BillTo;
   mark: Mark | undefined;
 }
 
-export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
+export const LineRow = memo(function LineRow({ line, jobBillTo, mark }: Props) {
   const { t } = useTranslation('money');
   const { company } = useAccount();
   const open = useOpenForm();
@@ -33,10 +34,10 @@ export const LineRow = memo(function LineRow({ line, job, mark }: Props) {
     icon: 'trending-up-outline',
     title: t('tab.chargeOn'),
     subtitle: t('tab.chargeOnHint', { percent: company.markupPercent }),
-    onPress: () => void open(chargeFromCost(line, job, company)),
+    onPress: () => void open(chargeFromCost(line, jobBillTo, company)),
   } as const;
   const correct = (refusedId: string | null) =>
-    void open(lineToCorrect(line, job, company, refusedId !== null), refusedId);
+    void open(lineToCorrect(line, jobBillTo, company, refusedId !== null), refusedId);
   return (
     <LedgerRow
       testID="line-row"

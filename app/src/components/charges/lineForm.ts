@@ -1,5 +1,5 @@
 import { formatPlainAmount, markedUp } from '@field-service/domain';
-import type { BillTo, Category, ChargeLine, Company, Job } from '@field-service/domain';
+import type { BillTo, Category, ChargeLine, Company } from '@field-service/domain';
 import { startForm, type DraftForm } from '@/hooks/useDrafts';
 
 export type LineMode = 'charge' | 'cost' | 'discount';
@@ -20,7 +20,7 @@ export interface LineForm extends DraftForm {
   billTo: BillTo;
 }
 
-export function blankLine(job: Job, company: Company, about?: string): LineForm {
+export function blankLine(jobBillTo: BillTo, company: Company, about?: string): LineForm {
   return {
     ...startForm('line', about),
     mode: 'charge',
@@ -32,7 +32,7 @@ export function blankLine(job: Job, company: Company, about?: string): LineForm 
     taxable: true,
     taxRate: company.taxRate,
     taxIncluded: company.pricesIncludeTax,
-    billTo: job.billTo,
+    billTo: jobBillTo,
   };
 }
 
@@ -63,12 +63,12 @@ export function filledFrom(
 /** A line that the store refused was never there, so it is written again rather than replaced. */
 export function lineToCorrect(
   line: ChargeLine,
-  job: Job,
+  jobBillTo: BillTo,
   company: Company,
   wasRefused: boolean,
 ): LineForm {
   return {
-    ...blankLine(job, company, line.id),
+    ...blankLine(jobBillTo, company, line.id),
     ...filledFrom(line, company.currency),
     quantity: String(line.quantity),
     taxRate: line.taxRate,
@@ -77,10 +77,10 @@ export function lineToCorrect(
   };
 }
 
-export function chargeFromCost(cost: ChargeLine, job: Job, company: Company): LineForm {
+export function chargeFromCost(cost: ChargeLine, jobBillTo: BillTo, company: Company): LineForm {
   const unitPrice = markedUp(cost.unitPrice, company.markupPercent);
   return {
-    ...blankLine(job, company, `from ${cost.id}`),
+    ...blankLine(jobBillTo, company, `from ${cost.id}`),
     ...filledFrom(
       { ...cost, kind: 'charge', unitPrice, taxable: true, taxIncluded: false },
       company.currency,

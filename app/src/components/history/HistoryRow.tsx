@@ -34,6 +34,9 @@ interface Props {
   mark: Mark | undefined;
 }
 
+/** A new entry shifts the rest along the list, which gives each of them a new object. */
+const isSame = (a: Props, b: Props) => JSON.stringify(a) === JSON.stringify(b);
+
 export const HistoryRow = memo(function HistoryRow({ entry, mark }: Props) {
   const { t } = useTranslation('job');
   const { company, colleagues } = useAccount();
@@ -91,4 +94,4 @@ export const HistoryRow = memo(function HistoryRow({ entry, mark }: Props) {
       ) : null}
     </LedgerRow>
   );
-});
+}, isSame);

@@ -37,7 +37,7 @@ export function JobActionBar({ detail, withStatus }: Props) {
             compact
             style={styles.action}
             label={t('addLine')}
-            onPress={() => open(blankLine(job, company))}
+            onPress={() => open(blankLine(job.billTo, company))}
           />
         )}
       </Wrap>
