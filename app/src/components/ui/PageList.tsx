@@ -17,7 +17,7 @@ export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }
     <FlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={spaced ? Gap : undefined}
       ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}

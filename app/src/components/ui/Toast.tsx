@@ -20,7 +20,7 @@ export function Toast({ message, tone = 'success', action, onDone }: Props) {
   const { space } = useTheme();
   const styles = useStyles();
   return (
-    <SlideIn from={-space.md} style={[styles.toast, tone === 'error' && styles.error]}>
+    <SlideIn from={space.md} style={[styles.toast, tone === 'error' && styles.error]}>
       <View style={styles.words}>
         <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />
         <Text color="onPrimary" style={styles.message}>
