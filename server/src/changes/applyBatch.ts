@@ -23,7 +23,12 @@ async function earlierAnswers({ db, company }: Commit, arrivals: readonly Arriva
     .selectFrom('appliedChanges')
     .select(['id', 'hash', 'result'])
     .where('companyId', '=', company.id)
-    .where('id', 'in', db.list(arrivals.map(({ raw }) => raw.id)))
+    .where(
+      db.isIn(
+        'id',
+        arrivals.map(({ raw }) => raw.id),
+      ),
+    )
     .execute();
   return new Map(known.map((each) => [each.id, each]));
 }

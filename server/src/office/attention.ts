@@ -32,7 +32,7 @@ export async function raiseAttention(
     .select(['kind', 'jobId'])
     .where('companyId', '=', company.id)
     .where('resolved', '=', 0)
-    .where('jobId', 'in', db.list(new Set(drafts.map(({ jobId }) => jobId))))
+    .where(db.isIn('jobId', new Set(drafts.map(({ jobId }) => jobId))))
     .execute();
   const taken = new Set(open.map(({ kind, jobId }) => `${kind} ${jobId}`));
   const rows = drafts.flatMap(({ kind, jobId, text }) => {
@@ -65,7 +65,7 @@ export async function recordRefusals(
     .updateTable('attention')
     .set({ resolved: 1 })
     .where('companyId', '=', company.id)
-    .where('id', 'in', db.list(acceptedIds.map(refusalId)))
+    .where(db.isIn('id', acceptedIds.map(refusalId)))
     .execute();
 }
 

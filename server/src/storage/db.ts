@@ -13,12 +13,15 @@ export class Db {
     readonly engine: Engine,
   ) {}
 
-  /** The right side of an `in`: any number of values as one parameter. */
-  list(values: Iterable<string>): RawBuilder<string> {
+  /**
+   * Whether a column has one of any number of values, sent as one parameter. PostgreSQL would treat
+   * a subquery as a join, and for a company too new for its statistics read every row for each value.
+   */
+  isIn(column: string, values: Iterable<string>): RawBuilder<boolean> {
     const all = [...values];
     return this.engine === 'sqlite'
-      ? sql`(select value from json_each(${JSON.stringify(all)}))`
-      : sql`(select unnest(${all}::text[]))`;
+      ? sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(all)}))`
+      : sql`${sql.id(column)} = any(${all}::text[])`;
   }
 
   /**

@@ -28,7 +28,12 @@ export async function recordScopes(
     .updateTable('jobScopes')
     .set({ toVersion: version })
     .where('companyId', '=', companyId)
-    .where('jobId', 'in', db.list(moved.map(({ row }) => row.id)))
+    .where(
+      db.isIn(
+        'jobId',
+        moved.map(({ row }) => row.id),
+      ),
+    )
     .where('toVersion', '=', OPEN)
     .execute();
   await db.upsert(
@@ -54,7 +59,7 @@ export async function everAssigned(
     .selectFrom('jobScopes')
     .select(['jobId', 'assigneeId'])
     .where('companyId', '=', companyId)
-    .where('jobId', 'in', db.list(jobIds))
+    .where(db.isIn('jobId', jobIds))
     .execute();
   return new Set(
     scopes.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId),

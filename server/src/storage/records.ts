@@ -46,7 +46,7 @@ export async function selectValues(
   return db.values(
     columns,
     sql`select * from ${sql.id(table)} where "companyId" = ${companyId}
-      and ${sql.id(filter.by)} in ${db.list(values)} ${after} order by arrival`,
+      and ${db.isIn(filter.by, values)} ${after} order by arrival`,
   );
 }
 

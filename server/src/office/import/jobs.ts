@@ -65,7 +65,7 @@ async function loadJobs(
     .selectFrom('history')
     .select(['jobId', 'subjectId'])
     .where('companyId', '=', company.id)
-    .where('jobId', 'in', db.list(known))
+    .where(db.isIn('jobId', known))
     .where('kind', '=', 'serial')
     .execute();
   return new Set(serials.flatMap(({ subjectId }) => subjectId ?? []));
