@@ -145,4 +145,11 @@ describe('the command', () => {
 
     expect([status, stderr]).toEqual([1, expect.stringContaining('--demo-password')]);
   });
+
+  it('starts no real server on data that has the public demo accounts', async () => {
+    const data = ['--data', scratchFolder()];
+    await (await serve(['--demo', ...data])).stop();
+
+    await expect(serve(data)).rejects.toThrow('demo accounts with the public password');
+  });
 });
