@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { createHash, randomBytes } from 'node:crypto';
+import { hash as digest, randomBytes } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Storage } from './storage/openStorage';
 
@@ -24,5 +24,4 @@ export function systemServices(storage: Storage): Services {
 export const instantOf = (services: Services, offsetMs = 0): string =>
   new Date(services.now() + offsetMs).toISOString();
 
-export const sha256 = (data: string | Buffer): string =>
-  createHash('sha256').update(data).digest('hex');
+export const sha256 = (data: string | Buffer): string => digest('sha256', data);

@@ -13,8 +13,5 @@ export const openDatabase: typeof Phone.openDatabase = async (name) => {
   void navigator.storage.persist();
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, name);
   // There is no shared memory here, and WAL does without it only under an exclusive lock.
-  return connect(
-    digest.slice(0, FILE_NAME_LENGTH),
-    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY',
-  );
+  return connect(digest.slice(0, FILE_NAME_LENGTH), 'PRAGMA locking_mode = EXCLUSIVE');
 };

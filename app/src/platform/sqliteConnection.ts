@@ -1,9 +1,7 @@
-import type { SqlDatabase, SqlValue } from '@field-service/sync';
+import { CONNECTION_PRAGMAS, type SqlDatabase, type SqlValue } from '@field-service/sync';
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 const CACHED_STATEMENTS = 100;
-/** Enough for a large catalogue, so that a search does not read it from storage each time. */
-const PAGE_CACHE_KB = 24_000;
 
 /** Preparing and finalising are each a trip to another thread, so statements are kept for reuse. */
 function statementRunner(db: SQLiteDatabase) {
@@ -33,8 +31,7 @@ function statementRunner(db: SQLiteDatabase) {
 export async function connect(fileName: string, platformPragmas: string): Promise<SqlDatabase> {
   const db = await openDatabaseAsync(fileName, { useNewConnection: true });
   try {
-    await db.execAsync(`${platformPragmas}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-      PRAGMA cache_size = -${PAGE_CACHE_KB}`);
+    await db.execAsync(`${platformPragmas}; ${CONNECTION_PRAGMAS}`);
   } catch (error) {
     await db.closeAsync();
     throw error;

@@ -2,7 +2,7 @@ import type { SyncPorts } from '@field-service/sync';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { Platform } from 'react-native';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 
 import { openDatabase } from './database';
 import { openFiles } from './files';

@@ -18,6 +18,7 @@ export type { SaveExtras } from './queue/save';
 export type { Session } from './session';
 export type { DataChange, Query, Topic } from './store/db';
 export { NewerDataError } from './store/migrations';
+export { CONNECTION_PRAGMAS } from './store/pragmas';
 export { SyncFailure, type FailureKind } from './transport/failure';
 export type { SyncStatus } from './worker/status';
 export { SEARCH_RESULTS } from './queries/jobList';

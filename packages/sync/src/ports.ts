@@ -3,7 +3,7 @@ import type { AxiosAdapter } from 'axios';
 export type SqlValue = string | number | null;
 
 /**
- * One SQLite connection, opened with `synchronous=FULL`. The engine makes one call at a time and
+ * One SQLite connection, set up with `CONNECTION_PRAGMAS`. The engine makes one call at a time and
  * writes its own BEGIN and COMMIT. A throw rolls back the transaction that the call was part of.
  */
 export interface SqlDatabase {
@@ -56,7 +56,7 @@ export interface SyncPorts {
   /** Holds who is signed in, the device's id and the download range. */
   preferences: KeyValueStore;
   clock: Clock;
-  /** A random UUID. */
+  /** A UUID. Version 7 sorts by time, so a batch lands on a few pages of each index, not on all. */
   newId(): string;
   /** Lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;

@@ -63,14 +63,16 @@ async function judge(commit: Commit, caller: UserCaller, arrivals: readonly Arri
     const effect = applyChange(rows, change, context);
     const event = feedEvent(rows, change, effect, { username, receivedAt: now });
     const result = { id, outcome: event.outcome, server: effect.server } as ChangeResult;
-    const stored = { id, hash, result: JSON.stringify(result) };
-    answered.set(id, stored);
-    applied.push({
-      ...stored,
+    const stored = {
+      id,
+      hash,
+      result: JSON.stringify(result),
       companyId: company.id,
       arrival: commit.nextArrival(),
       event: JSON.stringify(event),
-    });
+    };
+    answered.set(id, stored);
+    applied.push(stored);
     attention.push(...effect.attention);
     return result;
   };

@@ -20,10 +20,11 @@ function canonical(value: unknown, depth = 0): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (depth === MAX_DEPTH) return null;
   if (Array.isArray(value)) return value.map((item) => canonical(item, depth + 1));
-  const entries = Object.keys(value)
-    .sort()
-    .map((key) => [key, canonical(value[key as keyof object], depth + 1)]);
-  return Object.fromEntries(entries);
+  const sorted: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort()) {
+    sorted[key] = canonical(value[key as keyof object], depth + 1);
+  }
+  return sorted;
 }
 
 export function receive(raw: RawChange, userId: string): Arrival {

@@ -124,6 +124,32 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
     ]);
   });
 
+  it.each([3, 1100])(
+    'sends just the %i jobs that changed, in pages of the size asked',
+    async (count) => {
+      const shop = await openShop(engine);
+      const all = Array.from({ length: count + 2 }, (_, n) => `J${String(n).padStart(4, '0')}`);
+      await shop.office.import({ jobs: all.map((number) => serviceJob(number, slot(2))) });
+      const engineer = await shop.as('engineer');
+      const first = await engineer.download({ rows: 100 });
+      expect(numbers(first)).toEqual(all);
+      const laterSizes = first.pages.slice(1).map(({ records }) => records.jobs?.id.length ?? 0);
+      expect(Math.max(0, ...laterSizes)).toBeLessThanOrEqual(100);
+
+      const [leaving, ...changed] = all.slice(0, count);
+      await shop.office.import({
+        jobs: [
+          { number: leaving, assignee: 'colleague' },
+          ...changed.map((number) => ({ number, itemDescription: 'Dryer' })),
+        ],
+      });
+      const next = await engineer.download({ cursor: first.cursor });
+
+      expect(numbers(next)).toEqual(changed);
+      expect(next.removed).toEqual([(await shop.office.job(leaving)).job.id]);
+    },
+  );
+
   it("knows no made-up mark or cursor, nor another user's", async () => {
     const shop = await openShop(engine);
     const engineer = await shop.as('engineer');

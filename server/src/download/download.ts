@@ -1,11 +1,11 @@
-import { fromStoredRow, MAX_PAGE_ROWS, type DownloadReply } from '@field-service/domain';
+import { fromStoredRow, type DownloadReply } from '@field-service/domain';
 import { seesAllJobs, type UserCaller } from '../accounts/callers';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
 import { formatMark, newestMark, parseMarks, requireMarks, restored } from '../storage/marks';
 import { decodeCursor, encodeCursor, type Cursor, type Pass, type View } from './cursor';
 import { Page } from './page';
-import { departedJobs, type Move } from './scope';
+import { departedJobs, touchedJobs, type Move } from './scope';
 import { fillPage, measurePass } from './stages';
 import { isSameWindow, midnight, windowOf } from './window';
 
@@ -17,6 +17,7 @@ const FIRST_UPDATE_ROWS = 3000;
 export interface DownloadRequest {
   from: string;
   days: number;
+  rows: number;
   cursor?: string | undefined;
   mark?: string | undefined;
 }
@@ -70,10 +71,11 @@ async function readPage(services: Services, db: Db, caller: UserCaller, request:
   const until = given?.pass ? given : latest;
   const today = midnight(request.from, 0, company.timeZone);
   const pass = given?.pass ?? newPass(given, today, false);
-  const move = { db, companyId, userId, since: pass.since, until };
+  const views = { db, companyId, userId, since: pass.since, until };
+  const move = { ...views, onlyJobIds: await touchedJobs(views) };
   const isOpening = pass.stage === 0 && pass.after === null;
   const page = new Page();
-  const rowLimit = given?.pass ? MAX_PAGE_ROWS : given ? FIRST_UPDATE_ROWS : FIRST_PAGE_ROWS;
+  const rowLimit = given?.pass ? request.rows : given ? FIRST_UPDATE_ROWS : FIRST_PAGE_ROWS;
   const isComplete = await fillPage({ move, pass, page, rowLimit, pause: services.pause });
   const contents = {
     ...(isOpening &&

@@ -10,6 +10,8 @@ export interface Move {
   userId: string;
   since: View | null;
   until: View;
+  /** Set when no other job can differ between the two views. See `touchedJobs`. */
+  onlyJobIds: readonly string[] | null;
 }
 
 export interface JobToSend {
@@ -20,6 +22,9 @@ export interface JobToSend {
   /** 1 when the phone has the job, with this customer, and needs only what is newer. */
   held: number;
 }
+
+/** Past this, going through the whole view once costs less than naming the jobs in every read. */
+const MOST_JOBS_NAMED = 1000;
 
 const instant = (ms: number) => new Date(ms).toISOString();
 
@@ -40,16 +45,30 @@ const hasScope = (condition: RawBuilder<unknown>) => sql`exists (select 1 from "
   where o."companyId" = s."companyId" and o."jobId" = s."jobId" and ${condition})`;
 
 /**
- * The scopes `s` in a view, each with its job's last touch `t`. While the window stands still only
- * touched jobs can differ, and starting from those keeps the cost apart from the company's size.
+ * While the window stands still only touched jobs can differ, and starting from those keeps the cost
+ * apart from the company's size. Null when any job may differ, or too many were touched.
  */
+export async function touchedJobs(move: Omit<Move, 'onlyJobIds'>): Promise<string[] | null> {
+  const { db, companyId, since, until } = move;
+  if (!since || !isSameWindow(since.window, until.window)) return null;
+  const touched = await db.values(
+    ['jobId'],
+    sql`select "jobId" from "jobTouches" where "companyId" = ${companyId}
+      and version > ${since.version} limit ${sql.lit(MOST_JOBS_NAMED + 1)}`,
+  );
+  return touched.length > MOST_JOBS_NAMED ? null : (touched.flat() as string[]);
+}
+
+/** The scopes `s` in a view, each with its job's last touch `t`. */
 function scopesIn(move: Move, view: View): RawBuilder<unknown> {
-  const { companyId, since, until } = move;
-  const joined = sql`s."companyId" = ${companyId} and t."companyId" = ${companyId}
-    and s."jobId" = t."jobId" and ${inView(move, 's', view)}`;
-  return since && isSameWindow(since.window, until.window)
-    ? sql`"jobTouches" t cross join "jobScopes" s where t.version > ${since.version} and ${joined}`
-    : sql`"jobScopes" s cross join "jobTouches" t where ${joined}`;
+  const { db, companyId, onlyJobIds } = move;
+  // The limit keeps the outer conditions out, which would lead the planner to an index by time.
+  const scopes = onlyJobIds
+    ? sql`(select * from "jobScopes" where "companyId" = ${companyId}
+        and ${db.isIn('jobId', onlyJobIds)} limit ${sql.lit(Number.MAX_SAFE_INTEGER)})`
+    : sql`"jobScopes"`;
+  return sql`${scopes} s cross join "jobTouches" t where s."companyId" = ${companyId}
+    and t."companyId" = ${companyId} and s."jobId" = t."jobId" and ${inView(move, 's', view)}`;
 }
 
 function heldBefore(move: Move): RawBuilder<unknown> {
@@ -69,6 +88,7 @@ export async function nextJobs(
   after: readonly [string | number, string],
   limit: number,
 ): Promise<JobToSend[]> {
+  if (move.onlyJobIds?.length === 0) return [];
   const [order, beyond] = [sql.raw(direction), sql.raw(direction === 'asc' ? '>' : '<')];
   const { rows } = await sql<JobToSend>`
     select s."jobId", s."customerId", s."startsAt", s."endsAt",
@@ -87,7 +107,7 @@ export async function countJobs(move: Move): Promise<number> {
 
 export async function departedJobs(move: Move): Promise<{ jobId: string; reassigned: number }[]> {
   const { since, until } = move;
-  if (!since) return [];
+  if (!since || move.onlyJobIds?.length === 0) return [];
   const withAnother = hasScope(
     sql`${holdsAt('o', until.version)} and o."assigneeId" <> s."assigneeId"`,
   );

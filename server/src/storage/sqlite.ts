@@ -82,6 +82,8 @@ export function openSqliteFile(path: string): Database {
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('busy_timeout = 0');
+  // A statement of many rows keeps a journal of its own, which would otherwise be a file.
+  writer.pragma('temp_store = MEMORY');
   writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const readers = Array.from(
     { length: READERS },

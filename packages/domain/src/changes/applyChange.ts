@@ -99,7 +99,7 @@ export function applyChange(rows: RowSet, change: CheckedChange, context: Change
     ...conflictAttention(effect.writes),
     ...(didWork ? lateWork(step) : []),
   ];
-  return { ...effect, attention };
+  return Object.assign(effect, { attention });
 }
 
 /** Whether the rows that a change makes are already among those loaded for a replay. */

@@ -65,7 +65,8 @@ export function checkChange(input: unknown): CheckedChange {
   const [name, kind] = found;
   const payload = parse(kind.payload, change.payload) as { jobId?: string };
   const jobId = kind.onJob ? (payload.jobId ?? change.entityId) : null;
-  return { ...change, name, kind, payload, jobId };
+  const { id, entity, entityId, op, at } = change;
+  return { id, entity, entityId, op, at, name, kind, payload, jobId };
 }
 
 /** The row that a change makes or alters. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEFAULT_DAYS_AHEAD, MAX_DAYS_AHEAD } from '../limits';
+import { DEFAULT_DAYS_AHEAD, MAX_DAYS_AHEAD, MAX_PAGE_ROWS } from '../limits';
 import { fields } from '../records/fields';
 import { apiError, opaqueToken, rowSchema, serverTime } from './common';
 
@@ -28,6 +28,8 @@ export const downloadQuery = z.object({
   from: z.iso.date('must be a date such as 2027-01-31'),
   days: z.coerce.number().int().min(0).max(MAX_DAYS_AHEAD).default(DEFAULT_DAYS_AHEAD),
   cursor: z.string().max(2000).optional(),
+  /** The size of pages after the first. */
+  rows: z.coerce.number().int().min(1).max(MAX_PAGE_ROWS).default(MAX_PAGE_ROWS),
   mark: z.string().max(2000).optional(),
 });
 

@@ -1,3 +1,4 @@
+import { MAX_PAGE_ROWS } from '@field-service/domain';
 import dayjs from 'dayjs';
 import type { Engine } from '../engine';
 import { correctedNowMs } from '../queue/correctedClock';
@@ -6,11 +7,23 @@ import { exchange } from '../worker/exchange';
 import { readPage } from './page';
 import { storePage, type Fetched } from './storePage';
 
-async function fetchPage(engine: Engine, state: DeviceState): Promise<Fetched> {
+const LEAST_PAGE_ROWS = 4000;
+const ROWS_PER_ROUND_TRIP_MS = 100;
+
+/**
+ * Each page costs a round trip. Where that is short, small pages keep the phone and the server both
+ * at work; where it is long, large pages keep the link full.
+ */
+function pageRows({ sentMs, receivedMs }: Fetched): number {
+  const rows = Math.round((receivedMs - sentMs) * ROWS_PER_ROUND_TRIP_MS);
+  return Math.min(MAX_PAGE_ROWS, Math.max(LEAST_PAGE_ROWS, rows));
+}
+
+async function fetchPage(engine: Engine, state: DeviceState, rows?: number): Promise<Fetched> {
   const { api, device, ports } = engine;
   const { cursor, answers } = state;
   const from = dayjs(correctedNowMs(state, ports.clock.now())).format('YYYY-MM-DD');
-  const range = { from, days: device.daysAhead, cursor };
+  const range = { from, days: device.daysAhead, cursor, rows };
   const answered = await exchange(
     engine,
     async (marks) => readPage(await api.download(range, marks)),
@@ -44,9 +57,10 @@ async function storeAfterATurn(engine: Engine, fetched: Fetched): Promise<void> 
  */
 export async function download(engine: Engine, betweenPages: () => Promise<void>): Promise<void> {
   let fetched = await fetchPage(engine, engine.store.state);
+  const rows = pageRows(fetched);
   while (fetched.reply.more) {
     const [next, stored] = await Promise.allSettled([
-      fetchPage(engine, stateAfter(engine, fetched)),
+      fetchPage(engine, stateAfter(engine, fetched), rows),
       storeAfterATurn(engine, fetched),
     ]);
     if (stored.status === 'rejected') throw stored.reason;

@@ -1,13 +1,12 @@
 import Database from 'better-sqlite3';
 import type { SqlDatabase } from '../ports';
+import { CONNECTION_PRAGMAS } from '../store/pragmas';
 
 const CACHED_STATEMENTS = 200;
 
-/** Set up as on a phone: WAL, with every commit synced to disk. */
 export function openNodeDatabase(path: string): SqlDatabase {
   const connection = new Database(path);
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('synchronous = FULL');
+  connection.exec(CONNECTION_PRAGMAS);
   const statements = new Map<string, Database.Statement>();
   const prepared = (sql: string) => {
     let statement = statements.get(sql);

@@ -1,6 +1,7 @@
 import axios from 'axios';
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { join } from 'node:path';
+import { v7 } from 'uuid';
 import type { Clock, SyncPorts } from '../ports';
 import { openNodeDatabase } from './database';
 import { openNodeFiles, openNodeKeyValues } from './files';
@@ -23,7 +24,7 @@ export function nodePorts(folder: string, overrides: Partial<SyncPorts> = {}): S
     secrets: openNodeKeyValues(join(folder, 'secrets')),
     preferences: openNodeKeyValues(join(folder, 'preferences')),
     clock: systemClock,
-    newId: randomUUID,
+    newId: () => v7(),
     sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     adapter: overrides.adapter ?? axios.getAdapter('http'),
     deviceModel: 'Node',

@@ -56,7 +56,10 @@ export class StoreApi {
     return this.call({ method: 'POST', path: '/sync/changes', ...body }, changesReply);
   }
 
-  download(range: { from: string; days: number; cursor: string | null }, marks: readonly string[]) {
+  download(
+    range: { from: string; days: number; cursor: string | null; rows?: number },
+    marks: readonly string[],
+  ) {
     const query = { ...range, cursor: range.cursor ?? undefined, mark: joined(marks) };
     return this.call(
       { method: 'GET', path: '/sync/download', query, patient: true },
