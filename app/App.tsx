@@ -2,7 +2,6 @@ import '@/i18n';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from '@/api/queryClient';
 import { Entrance } from '@/navigation/Entrance';
@@ -13,17 +12,15 @@ const signedOutQueries = createQueryClient();
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider>
-          <QueryClientProvider client={signedOutQueries}>
-            <StatusBar style="dark" />
-            <ScreenBoundary>
-              <Entrance />
-            </ScreenBoundary>
-          </QueryClientProvider>
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <QueryClientProvider client={signedOutQueries}>
+          <StatusBar style="dark" />
+          <ScreenBoundary>
+            <Entrance />
+          </ScreenBoundary>
+        </QueryClientProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

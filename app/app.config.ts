@@ -39,6 +39,8 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  // Memoises every component, so that a save draws only what it changed.
+  experiments: { reactCompiler: true },
   extra: {
     serverAddress: process.env.FIELD_SERVICE_SERVER ?? '',
     hasAndroidMapKey: Boolean(androidMapKey),

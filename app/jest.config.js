@@ -18,6 +18,13 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/jest/afterAll.js'],
+  // As the preset's, but through the React Compiler, like the bundles.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`,

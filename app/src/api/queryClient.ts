@@ -1,5 +1,5 @@
 import type { DataChange, Topic } from '@field-service/sync';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** The commits after which a query is read again. */
 export type Watch = { topics?: readonly Topic[]; jobId?: string };
@@ -9,6 +9,9 @@ declare module '@tanstack/react-query' {
     queryMeta: Watch;
   }
 }
+
+// The default is a timer, which lets other work in between a read and the frame that shows it.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(): QueryClient {
   // By default react-query would pause every query while the browser thinks that it is offline.
@@ -47,4 +50,12 @@ export function rereadOnChange(client: QueryClient): (change: DataChange) => voi
     waiting.push(change);
     if (!isReading) void reread();
   };
+}
+
+/** Reads what the screen in front missed while it was behind another. */
+export function catchUp(client: QueryClient): void {
+  void client.refetchQueries(
+    { type: 'active', predicate: (query) => Boolean(query.meta) && query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
 }

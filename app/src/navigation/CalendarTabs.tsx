@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { DrawerScreenProps } from '@react-navigation/drawer';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, TabBar } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useQueueCounts } from '@/hooks/useQueue';
-import { useToday } from '@/hooks/useToday';
 import { DayScreen } from '@/screens/calendar/DayScreen';
 import { WeekScreen } from '@/screens/calendar/WeekScreen';
 import { dayOf } from '@/utils/dates';
@@ -12,25 +13,30 @@ import { WhileChosen } from './WhileChosen';
 
 const Tabs = createBottomTabNavigator<CalendarParams>();
 
-export function CalendarTabs({ route, navigation }: DrawerScreenProps<MenuParams, 'Calendar'>) {
+function CalendarHeader() {
   const { t } = useTranslation('calendar');
-  const today = useToday();
+  const navigation = useNavigation();
   const { waiting } = useQueueCounts();
-  const asked = route.params?.day;
-  const choice = {
-    today,
-    // An address can hold a day that does not exist.
-    day: asked && dayOf(asked) === asked ? asked : today,
-    onPick: (day: string) => navigation.setParams({ day: day === today ? undefined : day }),
-  };
   const toQueue = {
     icon: 'cloud-upload-outline',
     label: t('openQueue'),
     count: waiting,
-    onPress: () => navigation.navigate('SyncQueue'),
+    onPress: () => navigation.navigate('Menu', { screen: 'SyncQueue' }),
   } as const;
+  return <Header leading="menu" title={t('title')} action={toQueue} />;
+}
+
+export function CalendarTabs({ route, navigation }: DrawerScreenProps<MenuParams, 'Calendar'>) {
+  const { t } = useTranslation('calendar');
+  const { today } = useDates();
+  const asked = route.params?.day;
+  const choice = {
+    // An address can hold a day that does not exist.
+    day: asked && dayOf(asked) === asked ? asked : today,
+    onPick: (day: string) => navigation.setParams({ day: day === today ? undefined : day }),
+  };
   return (
-    <Screen layout="tabs" header={<Header leading="menu" title={t('title')} action={toQueue} />}>
+    <Screen layout="tabs" header={<CalendarHeader />}>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <WhileChosen>{children}</WhileChosen>}

@@ -1,6 +1,6 @@
 import type { JobDetail } from '@field-service/sync';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChargesTab } from '@/components/charges/ChargesTab';
 import { HistoryTab } from '@/components/history/HistoryTab';
@@ -37,32 +37,58 @@ const ICONS = {
   Charges: 'pricetags',
   Photos: 'images',
 } as const;
-const DELIVERY_TABS: TabName[] = ['Details', 'History', 'Photos'];
+const TAB_SETS = {
+  service: ['Details', 'History', 'Parts', 'Charges', 'Photos'],
+  delivery: ['Details', 'History', 'Photos'],
+  /** The office may put a fee on a delivery. */
+  chargedDelivery: ['Details', 'History', 'Charges', 'Photos'],
+} as const;
 
-export function JobTabs({ detail }: { detail: JobDetail }) {
+/** Carries the job past the navigator, which would otherwise be drawn again after every save. */
+const Detail = createContext<JobDetail | null>(null);
+
+function TabPage({ route }: { route: { name: TabName } }) {
+  const detail = useContext(Detail);
+  const Page = PAGES[route.name];
+  return <WhileChosen>{detail && <Page detail={detail} />}</WhileChosen>;
+}
+
+function Bars(bar: BottomTabBarProps) {
+  const detail = useContext(Detail);
+  return (
+    <>
+      {detail && <JobActionBar detail={detail} withStatus={bar.state.index === 0} />}
+      <TabBar {...bar} icons={ICONS} />
+    </>
+  );
+}
+
+function Navigator({ names }: { names: readonly TabName[] }) {
   const { t } = useTranslation('job');
-  const names = detail.job.type === 'delivery' ? DELIVERY_TABS : (Object.keys(PAGES) as TabName[]);
   return (
     <Tabs.Navigator
       // Back leaves the job, from whichever tab.
       backBehavior="none"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <WhileChosen>{children}</WhileChosen>}
-      tabBar={(bar) => (
-        <>
-          <JobActionBar detail={detail} withStatus={bar.state.index === 0} />
-          <TabBar {...bar} icons={ICONS} />
-        </>
-      )}
+      tabBar={(bar) => <Bars {...bar} />}
     >
-      {names.map((name) => {
-        const Page = PAGES[name];
-        return (
-          <Tabs.Screen key={name} name={name} options={{ title: t(`tabs.${name}`) }}>
-            {() => <Page detail={detail} />}
-          </Tabs.Screen>
-        );
-      })}
+      {names.map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={TabPage}
+          options={{ title: t(`tabs.${name}`) }}
+        />
+      ))}
     </Tabs.Navigator>
+  );
+}
+
+export function JobTabs({ detail }: { detail: JobDetail }) {
+  const ofDelivery = detail.chargeLines.length > 0 ? TAB_SETS.chargedDelivery : TAB_SETS.delivery;
+  return (
+    <Detail value={detail}>
+      <Navigator names={detail.job.type === 'delivery' ? ofDelivery : TAB_SETS.service} />
+    </Detail>
   );
 }

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ConfirmProvider, ToastProvider } from '@/components/ui';
 import { AccountProvider } from '@/context/AccountProvider';
+import { DatesProvider } from '@/context/DatesProvider';
 import { SessionProvider } from '@/context/SessionProvider';
 import { ConnectivityListener } from '@/listeners/ConnectivityListener';
 import { ForegroundListener } from '@/listeners/ForegroundListener';
@@ -31,7 +32,9 @@ export function SignedIn({ session }: { session: Session }) {
               theme={{ ...DefaultTheme, colors }}
               documentTitle={{ formatter: () => t('appName') }}
             >
-              <RootStack />
+              <DatesProvider>
+                <RootStack />
+              </DatesProvider>
             </NavigationContainer>
           </ToastProvider>
         </ConfirmProvider>

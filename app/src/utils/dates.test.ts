@@ -1,10 +1,8 @@
 import dayjs from 'dayjs';
-import { formatDay, formatSlot, mondayOf } from './dates';
+import { datesAsOf, mondayOf } from './dates';
 
 const local = (text) => dayjs(text).toISOString();
-
-beforeEach(() => jest.useFakeTimers({ now: dayjs('2027-01-01 12:00').toDate() }));
-afterEach(() => jest.useRealTimers());
+const { formatDay, formatSlot } = datesAsOf('2027-01-01');
 
 test('a week runs from Monday to Sunday', () => {
   expect(['2027-01-03', '2027-01-04'].map(mondayOf)).toEqual(['2026-12-28', '2027-01-04']);

@@ -3,10 +3,10 @@ import type { AttentionItem, AttentionKind, Intent } from '@field-service/domain
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SectionCard, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { useDates } from '@/context/DatesProvider';
 import { useResolveAttention } from '@/hooks/useAttention';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { createStyles } from '@/theme';
-import { formatMoment } from '@/utils/dates';
 import { describeChange } from '@/utils/describeChange';
 
 const ICONS: Record<AttentionKind, IconName> = {
@@ -34,6 +34,7 @@ function describeRefused(change: unknown, currency: string) {
 
 export function AttentionCard({ item }: { item: AttentionItem }) {
   const { t } = useTranslation('attention');
+  const { formatMoment } = useDates();
   const { company, colleagues } = useAccount();
   const resolve = useResolveAttention();
   const openJob = useOpenJob();
@@ -68,12 +69,7 @@ export function AttentionCard({ item }: { item: AttentionItem }) {
       </Text>
       <Wrap style={styles.buttons}>
         {jobId ? (
-          <Button
-            compact
-            variant="text"
-            {...named(t('openJob'))}
-            onPress={() => openJob({ id: jobId })}
-          />
+          <Button compact variant="text" {...named(t('openJob'))} onPress={() => openJob(jobId)} />
         ) : null}
         <Button
           compact

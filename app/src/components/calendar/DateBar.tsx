@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Icon, IconButton, Text, Wrap } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { DayPicker } from '@/platform/DayPicker';
 import { createStyles } from '@/theme';
 import { addDays, mondayOf } from '@/utils/dates';
 
 export interface DayChoice {
   day: string;
-  today: string;
   onPick: (day: string) => void;
 }
 
@@ -17,8 +17,9 @@ interface Props extends DayChoice {
   subtitle: string;
 }
 
-export function DateBar({ span, day, today, title, subtitle, onPick }: Props) {
+export function DateBar({ span, day, title, subtitle, onPick }: Props) {
   const { t } = useTranslation(['calendar', 'common']);
+  const { today } = useDates();
   const styles = useStyles();
   const showsToday = span === 'day' ? day === today : mondayOf(day) === mondayOf(today);
   return (

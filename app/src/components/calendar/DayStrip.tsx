@@ -1,12 +1,10 @@
-import dayjs from 'dayjs';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { DayTile } from '@/components/ui';
 import { useBusyDays } from '@/hooks/useJobs';
 import { createStyles, useTheme } from '@/theme';
-import { addDays, daysFrom, formatDate } from '@/utils/dates';
+import { addDays, daysFrom } from '@/utils/dates';
 import type { DayChoice } from './DateBar';
+import { DayTile } from './DayTile';
 
 const TILE_WIDTH = 60;
 const DAYS_BEFORE = 7;
@@ -15,8 +13,7 @@ const DAYS_AFTER = 14;
 const daysAround = (day: string) =>
   daysFrom(addDays(day, -DAYS_BEFORE), DAYS_BEFORE + 1 + DAYS_AFTER);
 
-export function DayStrip({ day, today, onPick }: DayChoice) {
-  const { t } = useTranslation('calendar');
+export function DayStrip({ day, onPick }: DayChoice) {
   const { space } = useTheme();
   const styles = useStyles();
   const width = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale * 0.75);
@@ -45,24 +42,16 @@ export function DayStrip({ day, today, onPick }: DayChoice) {
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >
-      {days.map((each) => {
-        const date = dayjs(each);
-        const fullDate = formatDate(each);
-        const busy = busyDays.includes(each);
-        return (
-          <DayTile
-            key={each}
-            weekday={date.format('ddd')}
-            dayOfMonth={date.format('D')}
-            label={busy ? t('dayWithJobs', { date: fullDate }) : fullDate}
-            selected={each === day}
-            today={each === today}
-            dot={busy}
-            width={width}
-            onPress={() => onPick(each)}
-          />
-        );
-      })}
+      {days.map((each) => (
+        <DayTile
+          key={each}
+          day={each}
+          selected={each === day}
+          busy={busyDays.includes(each)}
+          width={width}
+          onPick={onPick}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Chip, EmptyState, ListHeading, PageList, SearchField } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useHistory } from '@/hooks/useHistory';
 import { createStyles } from '@/theme';
-import { dayOf, formatDay } from '@/utils/dates';
+import { dayOf } from '@/utils/dates';
 import { HistoryRow } from './HistoryRow';
 
 const PAGE_ENTRIES = 40;
@@ -37,6 +38,7 @@ function withDays(entries: readonly HistoryEntry[]): (HistoryEntry | string)[] {
 
 export function HistoryTab({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('job');
+  const { formatDay } = useDates();
   const styles = useStyles();
   const [filter, setFilter] = useState<Filter>('all');
   const [typed, setTyped] = useState('');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
-import { formatMoment } from '@/utils/dates';
+import { useDates } from '@/context/DatesProvider';
 import { authorName } from '@/utils/wordEntry';
 
 interface Props {
@@ -15,6 +15,7 @@ interface Props {
 /** Who made a row and when, and whether the office has it yet. */
 export function Byline({ authorId, at, mark }: Props) {
   const { t } = useTranslation('job');
+  const { formatMoment } = useDates();
   const { colleagues } = useAccount();
   return (
     <Wrap spread>

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Card, Divider, Icon, Tag, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { useDates } from '@/context/DatesProvider';
 import { useMoney } from '@/hooks/useMoney';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { createStyles } from '@/theme';
 import { addressLine } from '@/utils/addressLine';
-import { formatSlot } from '@/utils/dates';
 import { JobTag } from './JobTag';
 import { StatusPill } from './StatusPill';
 
@@ -21,6 +21,7 @@ interface Props {
 
 export const JobCard = memo(function JobCard({ listing, day }: Props) {
   const { t } = useTranslation(['calendar', 'sync']);
+  const { formatSlot } = useDates();
   const { role } = useAccount().user;
   const money = useMoney();
   const openJob = useOpenJob();
@@ -29,7 +30,7 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
   const address = addressLine(customer);
   const owed = job.status === 'cancelled' ? 0 : job.outstandingBalance;
   return (
-    <Card testID="job-card" onPress={() => void openJob(job)}>
+    <Card testID="job-card" onPress={() => void openJob(job.id)}>
       <Wrap spread>
         <Text variant="subheading" weight="bold" color="primary" style={styles.slot}>
           {formatSlot(job.scheduledStart, job.scheduledEnd, day)}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Callout, Card, DetailRow, Tag, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { useDates } from '@/context/DatesProvider';
 import { addressLine } from '@/utils/addressLine';
-import { formatSlot } from '@/utils/dates';
 import { StatusPill } from './StatusPill';
 
 export function JobHeaderCard({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('job');
+  const { formatSlot } = useDates();
   const { user } = useAccount();
   const { job, customer, assigneeName } = detail;
   const product = job.productId === null ? undefined : detail.products[job.productId];

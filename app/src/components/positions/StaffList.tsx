@@ -2,8 +2,8 @@ import { metresBetween, type Place, type Position } from '@field-service/domain'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { createStyles } from '@/theme';
-import { formatMoment } from '@/utils/dates';
 import { formatDistance } from './formatDistance';
 import { InitialsDisc } from './InitialsDisc';
 
@@ -15,6 +15,7 @@ interface Props {
 
 export function StaffList({ positions, from }: Props) {
   const { t } = useTranslation('engineers');
+  const { formatMoment } = useDates();
   const styles = useStyles();
   return positions
     .map((position) => ({ ...position, metres: from ? metresBetween(from, position) : 0 }))

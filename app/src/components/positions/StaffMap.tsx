@@ -2,9 +2,9 @@ import type { Place, Position } from '@field-service/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { StreetMap, type MapPin, type MapProps } from '@/platform/streetMap';
 import { createStyles } from '@/theme';
-import { formatTimeFrom, today } from '@/utils/dates';
 import { InitialsDisc } from './InitialsDisc';
 import { PinPlot } from './PinPlot';
 
@@ -20,6 +20,7 @@ interface Props {
 
 export function StaffMap({ positions, target, covered }: Props) {
   const styles = useStyles();
+  const { formatWhen } = useDates();
   const pin = (id: string, { lat, lng }: Place, disc: ReactNode, caption: string): MapPin => ({
     id,
     lat,
@@ -44,7 +45,7 @@ export function StaffMap({ positions, target, covered }: Props) {
       position.userId,
       position,
       <InitialsDisc name={position.displayName} />,
-      formatTimeFrom(today(), position.at),
+      formatWhen(position.at),
     ),
   );
   if (target) {

@@ -2,7 +2,7 @@ import { placeOf, type PositionsReply } from '@field-service/domain';
 import type { JobListing } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, FormScroll, ListHeading, Loading } from '@/components/ui';
-import { formatMoment } from '@/utils/dates';
+import { useDates } from '@/context/DatesProvider';
 import { jobTitle } from '@/utils/jobTitle';
 import { StaffList } from './StaffList';
 
@@ -15,6 +15,7 @@ interface Props {
 
 export function StaffPanel({ cached, outOfReach, target, onShowEveryone }: Props) {
   const { t } = useTranslation('engineers');
+  const { formatMoment } = useDates();
   if (!cached) {
     if (!outOfReach) return <Loading />;
     return (

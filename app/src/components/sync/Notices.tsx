@@ -38,9 +38,7 @@ export function Notices({ jobId }: Props) {
             message={t(`notice.${kind}.message`, { customerName })}
             action={
               <>
-                {kind === 'conflict' &&
-                  !jobId &&
-                  button(t('notice.open'), () => openJob({ id: about }))}
+                {kind === 'conflict' && !jobId && button(t('notice.open'), () => openJob(about))}
                 {button(t('notice.dismiss'), () => dismiss(id))}
               </>
             }

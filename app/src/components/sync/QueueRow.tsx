@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, LedgerRow, ProgressBar, Tag, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { useDates } from '@/context/DatesProvider';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { useQueueRemedies } from '@/hooks/useQueueRemedies';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { Tone } from '@/theme';
-import { formatMoment } from '@/utils/dates';
 import { describeChange } from '@/utils/describeChange';
 import { QueueRowTries } from './QueueRowTries';
 
@@ -32,6 +32,7 @@ function stateOf(item: QueueItem, status: SyncStatus): keyof typeof TONES {
 
 export const QueueRow = memo(function QueueRow({ item }: { item: QueueItem }) {
   const { t } = useTranslation('sync');
+  const { formatMoment } = useDates();
   const { currency } = useAccount().company;
   const state = useSyncStatus((status) => stateOf(item, status));
   const uploaded = useSyncStatus((status) => uploadedPart(item, status));
@@ -51,7 +52,7 @@ export const QueueRow = memo(function QueueRow({ item }: { item: QueueItem }) {
       excerpt={words}
       subtitle={[item.customerName, formatMoment(item.at)].filter(Boolean).join(' · ')}
       mark={<Tag tone={TONES[state]} label={t(`queue.state.${state}`)} />}
-      onPress={jobId ? () => openJob({ id: jobId }) : undefined}
+      onPress={jobId ? () => openJob(jobId) : undefined}
     >
       {state === 'conflict' && (
         <Text variant="caption" tone="warning">

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { createStyles } from '@/theme';
-import { formatTimeFrom, today } from '@/utils/dates';
 import { describeProblem } from '@/utils/describeProblem';
 
 interface Props {
@@ -18,6 +18,7 @@ interface Props {
 /** What went wrong with an unsent change, how often it was tried, and what happens next. */
 export function QueueRowTries({ item, underWay, children }: Props) {
   const { t } = useTranslation('sync');
+  const { formatWhen } = useDates();
   const styles = useStyles();
   const needsSignIn = useSyncStatus((status) => status.needsSignIn);
   const workerAtMs = useSyncStatus((status) => status.retryAtMs);
@@ -30,7 +31,7 @@ export function QueueRowTries({ item, underWay, children }: Props) {
     // A change with a wait of its own still cannot go before the worker does.
     const atMs = nextTry === 'worker' ? workerAtMs : Math.max(nextTry, workerAtMs ?? 0);
     if (atMs === null) return t('queue.next.inTurn');
-    return t('queue.next.at', { time: formatTimeFrom(today(), atMs) });
+    return t('queue.next.at', { time: formatWhen(atMs) });
   }
 
   return (

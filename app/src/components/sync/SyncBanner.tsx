@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ProgressBar } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useQueueCounts } from '@/hooks/useQueue';
 import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { formatTimeFrom, today } from '@/utils/dates';
 import { describeProblem } from '@/utils/describeProblem';
 
 /** Where the device stands with the office. A sync that finds nothing new changes only its time. */
 export function SyncBanner() {
   const { t } = useTranslation('sync');
+  const { formatWhen } = useDates();
   const { offline, failure, lastSyncAt, progress } = useSyncStatus((status) => status);
   const { waiting, needAttention } = useQueueCounts();
   const { syncNow } = useSyncNow();
 
   const lastSync = lastSyncAt
-    ? t('banner.lastSync', { time: formatTimeFrom(today(), lastSyncAt) })
+    ? t('banner.lastSync', { time: formatWhen(lastSyncAt) })
     : t('banner.notDownloaded');
   const shared = {
     testID: 'sync-banner',

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
-import { useTheme, type ColorName, type Tone } from '@/theme';
+import { Text } from 'react-native';
+import { createStyles, type ColorName, type Tone } from '@/theme';
+import { useInk } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,9 +12,20 @@ interface Props {
   tone?: Tone;
 }
 
-/** Always decoration: the control or the text beside it carries the name. */
-export const Icon = memo(function Icon({ name, size = 20, color = 'primary', tone }: Props) {
-  const { colors, tones } = useTheme();
-  const ink = tone ? tones[tone].text : colors[color];
-  return <Ionicons aria-hidden name={name} size={size} color={ink} />;
-});
+/**
+ * Always decoration: the control or the text beside it carries the name. The font is loaded at
+ * start, which the library's own component would check again for every icon.
+ */
+export function Icon({ name, size = 20, color = 'primary', tone }: Props) {
+  const styles = useStyles();
+  const ink = useInk(color, tone);
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, ink, { fontSize: size }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+}));

@@ -2,28 +2,28 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import type { KeyboardSafeProps } from './KeyboardSafe';
 
-function subscribe(onChange: () => void) {
-  window.visualViewport?.addEventListener('resize', onChange);
-  window.visualViewport?.addEventListener('scroll', onChange);
-  return () => {
-    window.visualViewport?.removeEventListener('resize', onChange);
-    window.visualViewport?.removeEventListener('scroll', onChange);
-  };
-}
+/** Kept between events, because measuring makes the browser lay out the whole page. */
+let room = { visible: 0, covered: 0 };
 
 /** A phone's browser lays its keyboard over the page, and shrinks only the visual viewport. */
-function coveredHeight(): number {
-  const viewport = window.visualViewport;
-  if (!viewport) return 0;
+function measure(this: VisualViewport) {
   // Multiplying by the scale keeps a pinch zoom from being taken for a keyboard.
-  const visibleBottom = viewport.offsetTop + viewport.height * viewport.scale;
-  return Math.max(0, Math.floor(window.innerHeight - visibleBottom));
+  const visibleBottom = this.offsetTop + this.height * this.scale;
+  const covered = Math.max(0, Math.floor(window.innerHeight - visibleBottom));
+  room = { visible: this.height, covered };
+}
+
+const EVENTS = ['resize', 'scroll'];
+for (const name of EVENTS) window.visualViewport?.addEventListener(name, measure);
+
+function subscribe(onChange: () => void) {
+  for (const name of EVENTS) window.visualViewport?.addEventListener(name, onChange);
+  return () => EVENTS.forEach((name) => window.visualViewport?.removeEventListener(name, onChange));
 }
 
 export function KeyboardSafe({ style, children }: KeyboardSafeProps) {
-  const covered = useSyncExternalStore(subscribe, coveredHeight);
+  const { visible, covered } = useSyncExternalStore(subscribe, () => room);
   // Some browsers shrink the whole page instead, so this follows the height and not the cover.
-  const visible = useSyncExternalStore(subscribe, () => window.visualViewport?.height);
   useEffect(() => {
     const focused = document.activeElement;
     if (focused?.matches('input, textarea')) focused.scrollIntoView({ block: 'nearest' });

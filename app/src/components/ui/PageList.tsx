@@ -18,6 +18,8 @@ export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       windowSize={5}
+      // Android would close a sheet along with its row when the keyboard pushes that out of view.
+      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={spaced ? Gap : undefined}
       ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}

@@ -7,7 +7,6 @@ export { Chip } from './Chip';
 export { chosenState } from './chosenState';
 export { ConfirmProvider, useConfirm } from './ConfirmProvider';
 export { CountBadge } from './CountBadge';
-export { DayTile } from './DayTile';
 export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';

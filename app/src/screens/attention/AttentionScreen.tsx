@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AttentionCard } from '@/components/attention/AttentionCard';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { Banner, Button, EmptyState, Header, Loading, PageList, Screen } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useAttentionItems } from '@/hooks/useAttention';
-import { formatTimeFrom, today } from '@/utils/dates';
 
 export function AttentionScreen() {
   const { t } = useTranslation(['attention', 'common']);
+  const { formatWhen } = useDates();
   const { data: items, dataUpdatedAt, isError, refetch } = useAttentionItems();
   const refresh = useCallback(() => void refetch(), [refetch]);
   useFocusEffect(refresh);
@@ -48,7 +49,7 @@ export function AttentionScreen() {
                 <Banner
                   tone="warning"
                   icon="cloud-offline"
-                  title={t('stale', { time: formatTimeFrom(today(), dataUpdatedAt) })}
+                  title={t('stale', { time: formatWhen(dataUpdatedAt) })}
                   message={t('unavailableHint')}
                 />
               )}

@@ -7,10 +7,10 @@ import { AttentionBanner } from '@/components/sync/AttentionBanner';
 import { Notices } from '@/components/sync/Notices';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { EmptyState, ListHeading, Loading, PageList } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useAgenda } from '@/hooks/useJobs';
 import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { formatDay } from '@/utils/dates';
 
 type Entry = { day: string; listing: JobListing } | { day: string; count: number };
 
@@ -24,6 +24,7 @@ interface Props {
 /** The jobs of a day, or of a week under each day's name. */
 export function AgendaPage({ span, first, children }: Props) {
   const { t } = useTranslation('calendar');
+  const { formatDay } = useDates();
   const agenda = useAgenda(first, span === 'day' ? 1 : 7);
   const isWhole = useSyncStatus((status) => status.lastSyncAt !== null);
   const { syncNow, syncing } = useSyncNow();

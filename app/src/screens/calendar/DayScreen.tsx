@@ -2,11 +2,12 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { DateBar, type DayChoice } from '@/components/calendar/DateBar';
 import { DayStrip } from '@/components/calendar/DayStrip';
-import { formatDay } from '@/utils/dates';
+import { useDates } from '@/context/DatesProvider';
 import { AgendaPage } from './AgendaPage';
 
 export function DayScreen(choice: DayChoice) {
   const { t } = useTranslation();
+  const { formatDay } = useDates();
   const { day } = choice;
   return (
     <AgendaPage span="day" first={day}>

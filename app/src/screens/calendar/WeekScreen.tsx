@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { DateBar, type DayChoice } from '@/components/calendar/DateBar';
-import { addDays, formatDate, mondayOf } from '@/utils/dates';
+import { useDates } from '@/context/DatesProvider';
+import { addDays, mondayOf } from '@/utils/dates';
 import { AgendaPage } from './AgendaPage';
 
 export function WeekScreen(choice: DayChoice) {
   const { t } = useTranslation(['calendar', 'common']);
+  const { today, formatDate } = useDates();
   const monday = mondayOf(choice.day);
-  const thisMonday = mondayOf(choice.today);
+  const thisMonday = mondayOf(today);
   const names = {
     [addDays(thisMonday, -7)]: t('weekName.last'),
     [thisMonday]: t('weekName.this'),

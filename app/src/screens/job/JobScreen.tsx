@@ -1,3 +1,4 @@
+import type { JobDetail } from '@field-service/sync';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { JobForms } from '@/components/drafts/JobForms';
 import { JobGate } from '@/components/job/JobGate';
@@ -10,18 +11,16 @@ import { jobTitle } from '@/utils/jobTitle';
 export function JobScreen({
   route,
 }: NativeStackScreenProps<RootParams, 'ServiceJob' | 'Delivery'>) {
+  return <JobGate jobId={route.params.jobId}>{(detail) => <JobPage detail={detail} />}</JobGate>;
+}
+
+function JobPage({ detail }: { detail: JobDetail }) {
+  const { job, customer } = detail;
   return (
-    <JobGate jobId={route.params.jobId}>
-      {(detail) => (
-        <Screen
-          layout="tabs"
-          header={<Header title={jobTitle(detail.job)} subtitle={detail.customer?.name} />}
-        >
-          <JobForms key={detail.job.id} detail={detail}>
-            <JobTabs detail={detail} />
-          </JobForms>
-        </Screen>
-      )}
-    </JobGate>
+    <Screen layout="tabs" header={<Header title={jobTitle(job)} subtitle={customer?.name} />}>
+      <JobForms key={job.id} detail={detail}>
+        <JobTabs detail={detail} />
+      </JobForms>
+    </Screen>
   );
 }

@@ -5,17 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { JobGate } from '@/components/job/JobGate';
 import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
-import {
-  EmptyState,
-  Header,
-  LedgerRow,
-  PageList,
-  Screen,
-  SearchField,
-  Tag,
-  useToast,
-} from '@/components/ui';
-import { useMoney } from '@/hooks/useMoney';
+import { PartRow } from '@/components/parts/PartRow';
+import { EmptyState, Header, PageList, Screen, SearchField, useToast } from '@/components/ui';
 import { usePartSearch } from '@/hooks/useParts';
 import type { RootParams } from '@/navigation/routes';
 import { jobTitle } from '@/utils/jobTitle';
@@ -27,7 +18,6 @@ export function PartsPickerScreen({
   navigation,
 }: NativeStackScreenProps<RootParams, 'PartsPicker'>) {
   const { t } = useTranslation('fieldwork');
-  const money = useMoney();
   const toast = useToast();
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed, SEARCH_DELAY_MS, { leading: true });
@@ -56,17 +46,7 @@ export function PartsPickerScreen({
               />
             }
             data={parts}
-            renderItem={({ item }) => (
-              <LedgerRow
-                testID="part-choice"
-                icon="cog-outline"
-                title={item.description}
-                subtitle={t('parts.stock', { code: item.code, count: item.stockQty })}
-                amount={money(item.price)}
-                mark={item.stockQty <= 0 && <Tag tone="warning" label={t('parts.outOfStock')} />}
-                onPress={() => setPicked(item)}
-              />
-            )}
+            renderItem={({ item }) => <PartRow part={item} onPick={setPicked} />}
             ListEmptyComponent={
               parts && (
                 <EmptyState

@@ -16,7 +16,7 @@ function note<Table>(wanted: Map<Table, Set<string>>, table: Table, id: string):
   wanted.set(table, (wanted.get(table) ?? new Set<string>()).add(id));
 }
 
-/** Reads all that a run of changes declares, in at most two queries a table. */
+/** Reads all that a run of changes declares, in at most two queries a table, all asked at once. */
 export async function loadRows(
   source: RowSource,
   company: Company,
@@ -40,11 +40,12 @@ export async function loadRows(
 
   const rows = new RowSet();
   rows.hold('company', company);
-  for (const [table, jobIds] of byJob) {
-    for (const row of await source.byJobs(table, [...jobIds])) rows.hold(table, row);
-  }
-  for (const [table, ids] of byId) {
-    for (const row of await source.byIds(table, [...ids])) rows.hold(table, row);
-  }
+  const found = await Promise.all([
+    ...Array.from(byJob, ([table, jobIds]) => source.byJobs(table, [...jobIds])),
+    ...Array.from(byId, ([table, ids]) => source.byIds(table, [...ids])),
+  ]);
+  [...byJob.keys(), ...byId.keys()].forEach((table, index) => {
+    for (const row of found[index] ?? []) rows.hold(table, row);
+  });
   return rows;
 }

@@ -2,7 +2,8 @@ import { jobTotals } from '@field-service/domain';
 import type * as Domain from '@field-service/domain';
 import type { StoredUpload } from '../files/uploads';
 import type { Query } from '../store/db';
-import { rowSource, selectRows } from '../store/rows';
+import { packedRows } from '../store/packed';
+import { selectRows } from '../store/rows';
 import { selectListings, type JobListing } from './jobList';
 import { syncMarks, type SyncMark } from './queue';
 
@@ -23,37 +24,53 @@ export interface JobDetail extends JobListing {
   marks: Record<string, SyncMark>;
 }
 
+type Upload = Pick<StoredUpload, 'attachmentId' | 'state'>;
+
+const UPLOADS = `SELECT attachmentId, state FROM attachments JOIN uploads ON attachmentId = attachments.id
+  WHERE attachments.jobId = ?`;
+const PRODUCT_IDS = `SELECT productId FROM jobs WHERE id = ?
+  UNION SELECT productId FROM orderLines WHERE jobId = ?`;
+
 /** Null when the phone does not hold the job. Read it again when a commit names the job. */
 export function jobDetail(jobId: string): Query<JobDetail | null> {
   return async (db) => {
-    const [listing] = await selectListings(db, 'WHERE id = ?', [jobId]);
-    if (!listing) return null;
     const ofJob = <Table extends Domain.JobTable>(table: Table, time: string) =>
       selectRows(db, table, `WHERE jobId = ? ORDER BY ${time}, rowid`, [jobId]);
-    const money = {
-      orderLines: await ofJob('orderLines', 'jobId'),
-      chargeLines: await ofJob('chargeLines', 'createdAt'),
-      payments: await ofJob('payments', 'takenAt'),
-    };
-    const productIds = [listing.job, ...money.orderLines].flatMap((row) => row.productId ?? []);
-    const products = await rowSource(db).byIds('products', productIds);
-    const attachments = await ofJob('attachments', 'createdAt');
-    const uploads = await db.all<Pick<StoredUpload, 'attachmentId' | 'state'>>(
-      `SELECT attachmentId, state FROM attachments JOIN uploads ON attachmentId = attachments.id
-       WHERE attachments.jobId = ?`,
-      [jobId],
-    );
+    const [
+      [listing],
+      orderLines,
+      chargeLines,
+      payments,
+      attachments,
+      signatures,
+      products,
+      uploads,
+      marks,
+    ] = await Promise.all([
+      selectListings(db, 'WHERE id = ?', [jobId]),
+      ofJob('orderLines', 'jobId'),
+      ofJob('chargeLines', 'createdAt'),
+      ofJob('payments', 'takenAt'),
+      ofJob('attachments', 'createdAt'),
+      ofJob('signatures', 'signedAt'),
+      selectRows(db, 'products', `WHERE id IN (${PRODUCT_IDS})`, [jobId, jobId]),
+      packedRows<Upload>(db, ['attachmentId', 'state'], UPLOADS, [jobId]),
+      syncMarks(db, jobId),
+    ]);
+    if (!listing) return null;
     return {
       ...listing,
-      ...money,
+      orderLines,
+      chargeLines,
+      payments,
       products: Object.fromEntries(products.map((product) => [product.id, product])),
       attachments: attachments.map((attachment) => ({
         ...attachment,
         uploadState: uploads.find((each) => each.attachmentId === attachment.id)?.state ?? null,
       })),
-      signatures: await ofJob('signatures', 'signedAt'),
-      totals: jobTotals(money),
-      marks: await syncMarks(db, jobId),
+      signatures,
+      totals: jobTotals({ orderLines, chargeLines, payments }),
+      marks,
     };
   };
 }

@@ -1,8 +1,9 @@
-import { fromStoredRow, type Customer, type Job } from '@field-service/domain';
+import { fromStoredValues, type Customer, type Job } from '@field-service/domain';
 import type { SqlValue } from '../ports';
 import { toInstant } from '../queue/correctedClock';
 import type { Query, Reader } from '../store/db';
-import { rowSource } from '../store/rows';
+import { packed } from '../store/packed';
+import { valuesOf } from '../store/rows';
 import { matchingWords } from './matching';
 import { NEEDS_ATTENTION, UNSENT } from './queue';
 
@@ -27,26 +28,33 @@ export interface JobListing {
   unsent: 'waiting' | 'failed' | null;
 }
 
+type Packed = [
+  job: SqlValue[],
+  customer: SqlValue[] | null,
+  JobListing['assigneeName'],
+  JobListing['departed'],
+  JobListing['unsent'],
+];
+
 export async function selectListings(db: Reader, clauses: string, params: readonly SqlValue[]) {
-  const stored = await db.all<{ customerId: string } & Omit<JobListing, 'job' | 'customer'>>(
-    `SELECT jobs.*, (SELECT displayName FROM users WHERE id = assigneeId) AS assigneeName,
-       (SELECT iif(reassigned, 'reassigned', 'removed') FROM departures WHERE jobId = jobs.id)
-         AS departed,
+  const found = await packed<Packed>(
+    db,
+    `json_array(${valuesOf('jobs')},
+       json((SELECT ${valuesOf('customers')} FROM customers WHERE id = customerId)),
+       (SELECT displayName FROM users WHERE id = assigneeId),
+       (SELECT iif(reassigned, 'reassigned', 'removed') FROM departures WHERE jobId = listedId),
        (SELECT min(iif(${NEEDS_ATTENTION}, 'failed', 'waiting'))
           FROM changes LEFT JOIN uploads ON changeId = changes.id
-          WHERE scope = jobs.id AND ${UNSENT}) AS unsent
-     FROM jobs ${clauses}`,
+          WHERE scope = listedId AND ${UNSENT}))`,
+    `SELECT jobs.*, jobs.id AS listedId FROM jobs ${clauses}`,
     params,
   );
-  const customerIds = stored.map(({ customerId }) => customerId);
-  const customers = await rowSource(db).byIds('customers', customerIds);
-  const byId = new Map(customers.map((customer) => [customer.id, customer]));
-  return stored.map((row): JobListing => ({
-    job: fromStoredRow('jobs', row),
-    customer: byId.get(row.customerId) ?? null,
-    assigneeName: row.assigneeName,
-    departed: row.departed,
-    unsent: row.unsent,
+  return found.map(([job, customer, assigneeName, departed, unsent]): JobListing => ({
+    job: fromStoredValues('jobs', job),
+    customer: customer && fromStoredValues('customers', customer),
+    assigneeName,
+    departed,
+    unsent,
   }));
 }
 

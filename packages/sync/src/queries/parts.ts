@@ -1,22 +1,25 @@
-import { fromStoredRow } from '@field-service/domain';
+import { fromStoredValues } from '@field-service/domain';
 import type { Order, PartAssignment, SparePart } from '@field-service/domain';
 import type { SqlValue } from '../ports';
 import { LIST, list, type Query, type Reader } from '../store/db';
-import { selectRows } from '../store/rows';
+import { packed } from '../store/packed';
+import { selectRows, valuesOf } from '../store/rows';
 import { matchingWords } from './matching';
 
 const SEARCH_RESULTS = 50;
 
 /** With the stock that this phone's own unconfirmed movements leave. */
 async function selectParts(db: Reader, clauses: string, params: readonly SqlValue[]) {
-  const parts = await db.all<{ stockQty: number; pinned: number | null }>(
-    `SELECT *, (SELECT stockQty FROM stockPins WHERE partId = id) AS pinned
-     FROM spareParts ${clauses}`,
+  const found = await packed<[SqlValue[], number | null]>(
+    db,
+    `json_array(${valuesOf('spareParts')}, (SELECT stockQty FROM stockPins WHERE partId = id))`,
+    `SELECT * FROM spareParts ${clauses}`,
     params,
   );
-  return parts.map((part) =>
-    fromStoredRow('spareParts', { ...part, stockQty: part.pinned ?? part.stockQty }),
-  );
+  return found.map(([values, pinned]) => {
+    const part = fromStoredValues('spareParts', values);
+    return { ...part, stockQty: pinned ?? part.stockQty };
+  });
 }
 
 /** By code or description, an exact code first. Topic: `catalogue`. */
@@ -24,12 +27,10 @@ export function searchParts(typed: string): Query<SparePart[]> {
   const [matches, words] = matchingWords(['code', 'description'], typed);
   const code = typed.trim();
   return async (db) => {
-    const exact = await selectParts(db, 'WHERE id IN (?, ?) AND active', [
-      code,
-      code.toUpperCase(),
+    const [exact, others] = await Promise.all([
+      selectParts(db, 'WHERE id IN (?, ?) AND active', [code, code.toUpperCase()]),
+      selectParts(db, `WHERE active AND ${matches} ORDER BY id LIMIT ${SEARCH_RESULTS}`, words),
     ]);
-    const clauses = `WHERE active AND ${matches} ORDER BY id LIMIT ${SEARCH_RESULTS}`;
-    const others = await selectParts(db, clauses, words);
     return [...exact, ...others.filter((part) => !exact.some(({ id }) => id === part.id))];
   };
 }

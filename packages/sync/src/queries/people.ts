@@ -11,10 +11,14 @@ export interface People {
 
 /** Topic: `people`. */
 export const people: Query<People> = async (db) => {
-  const users = await selectRows(db, 'users');
+  const [company, user, users] = await Promise.all([
+    ownCompany(db),
+    ownRow(db, 'users'),
+    selectRows(db, 'users'),
+  ]);
   return {
-    company: await ownCompany(db),
-    user: await ownRow(db, 'users'),
+    company,
+    user,
     colleagues: Object.fromEntries(users.map((user) => [user.id, user])),
   };
 };

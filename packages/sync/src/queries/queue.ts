@@ -5,6 +5,7 @@ import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../queue/storedChange';
 import type { ChangeSummary, StoredChange } from '../queue/storedChange';
 import { LIST, list, type Query, type Reader } from '../store/db';
 import type { SqlValue } from '../ports';
+import { packedRows } from '../store/packed';
 
 const RECENTLY_SENT = 30;
 
@@ -113,7 +114,11 @@ export interface SyncMark {
 
 /** For each row of a job that an unsent change or file wrote, the job's own row included. */
 export async function syncMarks(db: Reader, jobId: string): Promise<Record<string, SyncMark>> {
-  const changes = await db.all<Pick<Joined, 'id' | 'rowIds' | 'discardable' | 'needsAttention'>>(
+  const changes = await packedRows<
+    Pick<Joined, 'id' | 'rowIds' | 'discardable' | 'needsAttention'>
+  >(
+    db,
+    ['id', 'rowIds', 'discardable', 'needsAttention'],
     `SELECT changes.id, rowIds, discardable, ${NEEDS_ATTENTION} AS needsAttention
      FROM ${WITH_UPLOADS} WHERE scope = ? AND ${UNSENT} ORDER BY needsAttention, seq DESC`,
     [jobId],

@@ -121,7 +121,7 @@ export function save(
     const last = changes[changes.length - 1];
     if (!last) return;
 
-    const [company, actor] = [await ownCompany(tx), await ownRow(tx, 'users')];
+    const [company, actor] = await Promise.all([ownCompany(tx), ownRow(tx, 'users')]);
     const rows = await loadRows(rowSource(tx), company, changes, 'entry');
     const context = { actor, companyId: company.id, purpose: 'entry' } as const;
     const saved = changes.map((change) => ({

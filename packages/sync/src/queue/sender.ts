@@ -1,5 +1,6 @@
 import type { Engine } from '../engine';
-import { LIST, list, packed } from '../store/db';
+import { LIST, list } from '../store/db';
+import { packedRows } from '../store/packed';
 import { SyncFailure } from '../transport/failure';
 import { BatchSize } from '../worker/batchSize';
 import { acceptMark, exchange } from '../worker/exchange';
@@ -7,7 +8,7 @@ import { NOTHING_SENDING } from '../worker/status';
 import { chooseBatch, type Choice } from './chooseBatch';
 import { correctClock } from './correctedClock';
 import { recordAnswers, recordAttempt, recordSetback, touchQueue } from './outcomes';
-import { AS_UNSENT, toWire, type Unsent } from './storedChange';
+import { SENDING_COLUMNS, toWire, type Unsent } from './storedChange';
 
 /** When this many changes in a row fail alone, the fault is the server's and not theirs. */
 const LONE_FAULTS_IN_AN_OUTAGE = 2;
@@ -51,9 +52,9 @@ export class Sender {
   private choose(hurried: boolean, tried: ReadonlySet<string>) {
     const { store, ports } = this.engine;
     return store.write(async (tx) => {
-      const unsent = await packed<Unsent>(
+      const unsent = await packedRows<Unsent>(
         tx,
-        AS_UNSENT,
+        SENDING_COLUMNS,
         "SELECT * FROM changes WHERE state <> 'done' ORDER BY seq",
       );
       const moment = { nowMs: ports.clock.now(), limit: this.size.limit, hurried, tried };

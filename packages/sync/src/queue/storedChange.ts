@@ -63,7 +63,7 @@ export interface StoredChange {
 export type WireColumns = Pick<StoredChange, keyof Change>;
 export const WIRE_COLUMNS = 'id, entity, entityId, op, at, payload';
 
-const SENDING_COLUMNS = [
+export const SENDING_COLUMNS = [
   'seq',
   'id',
   'entity',
@@ -81,7 +81,6 @@ const SENDING_COLUMNS = [
 ] as const;
 /** As much of a change as it takes to send it and to record the answer. */
 export type Unsent = Pick<StoredChange, (typeof SENDING_COLUMNS)[number]>;
-export const AS_UNSENT = `json_object(${SENDING_COLUMNS.map((name) => `'${name}', ${name}`).join()})`;
 
 export function toWire({ id, entity, entityId, op, at, payload }: WireColumns): Change {
   return { id, entity, entityId, op, at, payload: JSON.parse(payload) as object };

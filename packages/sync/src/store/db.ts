@@ -47,20 +47,6 @@ export async function column<Value = string>(
   return rows.map((row) => Object.values(row)[0] as Value);
 }
 
-/**
- * An expression's value for each row of a query, in the query's order. SQLite packs them into one
- * JSON text, which is several times faster than having the driver build each row.
- */
-export async function packed<Value>(
-  db: Reader,
-  expression: string,
-  query: string,
-  params: readonly SqlValue[] = [],
-): Promise<Value[]> {
-  const [json] = await column(db, `SELECT json_group_array(${expression}) FROM (${query})`, params);
-  return JSON.parse(json ?? '[]') as Value[];
-}
-
 export async function readFact<Value>(db: Pick<Reader, 'all'>, key: string): Promise<Value | null> {
   const [fact] = await db.all<{ value: string }>('SELECT value FROM facts WHERE key = ?', [key]);
   return fact ? (JSON.parse(fact.value) as Value) : null;

@@ -1,7 +1,8 @@
 import { columnsOf, fromStoredValues, toStoredValue } from '@field-service/domain';
 import type { Company, Row, RowSource, TableName } from '@field-service/domain';
 import type { SqlValue } from '../ports';
-import { LIST, list, packed, type Reader, type Transaction } from './db';
+import { LIST, list, type Reader, type Transaction } from './db';
+import { packed } from './packed';
 
 /** Far below SQLite's limit of 32,766, and about where larger statements stop being faster. */
 const PARAMS_PER_STATEMENT = 2000;
@@ -53,6 +54,13 @@ export function putRows(
   );
 }
 
+/** The expression for a row's values, as `fromStoredValues` takes them. */
+export function valuesOf(table: TableName): string {
+  return `json_array(${columnsOf(table)
+    .map(({ name }) => `"${name}"`)
+    .join()})`;
+}
+
 /** `clauses` is all that follows the table's name, such as a join, WHERE and ORDER BY. */
 export async function selectRows<Table extends TableName>(
   db: Reader,
@@ -60,9 +68,8 @@ export async function selectRows<Table extends TableName>(
   clauses = '',
   params: readonly SqlValue[] = [],
 ): Promise<Row<Table>[]> {
-  const names = columnsOf(table).map(({ name }) => name);
   const query = `SELECT ${table}.* FROM ${table} ${clauses}`;
-  const found = await packed<SqlValue[]>(db, `json_array("${names.join('","')}")`, query, params);
+  const found = await packed<SqlValue[]>(db, valuesOf(table), query, params);
   return found.map((values) => fromStoredValues(table, values));
 }
 

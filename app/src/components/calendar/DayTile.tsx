@@ -1,49 +1,41 @@
+import dayjs from 'dayjs';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { chosenState, Text, Touchable } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { createStyles } from '@/theme';
-import { chosenState } from './chosenState';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
-  weekday: string;
-  dayOfMonth: string;
-  /** The full date, and whether it has jobs. */
-  label: string;
+  day: string;
   selected: boolean;
-  today: boolean;
-  dot: boolean;
+  /** The day has jobs. */
+  busy: boolean;
   width: number;
-  onPress: () => void;
+  onPick: (day: string) => void;
 }
 
-export function DayTile({
-  weekday,
-  dayOfMonth,
-  label,
-  selected,
-  today,
-  dot,
-  width,
-  onPress,
-}: Props) {
+export const DayTile = memo(function DayTile({ day, selected, busy, width, onPick }: Props) {
+  const { t } = useTranslation('calendar');
+  const { today, formatDate } = useDates();
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={label}
+      aria-label={busy ? t('dayWithJobs', { date: formatDate(day) }) : formatDate(day)}
       {...chosenState(selected)}
-      onPress={onPress}
-      style={[styles.tile, { width }, today && styles.today, selected && styles.selected]}
+      onPress={() => onPick(day)}
+      style={[styles.tile, { width }, day === today && styles.today, selected && styles.selected]}
     >
       <Text variant="caption" color={selected ? 'onPrimary' : 'muted'} numberOfLines={1}>
-        {weekday}
+        {dayjs(day).format('ddd')}
       </Text>
       <Text variant="heading" color={selected ? 'onPrimary' : 'text'}>
-        {dayOfMonth}
+        {dayjs(day).format('D')}
       </Text>
-      <View style={[styles.dot, dot && (selected ? styles.dotOnGreen : styles.dotOnWhite)]} />
+      <View style={[styles.dot, busy && (selected ? styles.dotOnGreen : styles.dotOnWhite)]} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radius, space }) => ({
   tile: {
