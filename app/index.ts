@@ -5,6 +5,9 @@ import '@/tasks/tracking';
 
 import { registerRootComponent } from 'expo';
 
+import { startEngine } from '@/api/engine';
 import App from './App';
 
+// The database opens while the first screen is drawn. That screen asks again, and shows any failure.
+startEngine().catch(() => undefined);
 registerRootComponent(App);
