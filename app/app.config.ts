@@ -73,7 +73,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_REASON,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_REASON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for. The App Store refuses a build without it, as the library holds the code.
+        motionUsagePermission: 'This app does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
       },

@@ -12,8 +12,10 @@ import {
 } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import * as Location from 'expo-location';
-import { printAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { engine } from '@/api/engine';
@@ -127,6 +129,11 @@ test("a refused camera is explained, and an allowed one's picture is shrunk and 
   const thumb = await screen.findByRole('button', { name: 'Pending' });
   const { uri } = (await within(thumb).findByLabelText(/^Photo \d+$/)).props.source;
   expect(atob(uri.split(',')[1])).toContain('2000x1500 jpeg 0.8');
+
+  const huge = { uri: picture.uri, width: 20_000, height: 10_000 };
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [huge] });
+  await press('From gallery');
+  expect(await screen.findByText(/120 megapixels/)).toBeVisible();
 });
 
 test('a signature and its receipt work with no signal, and the background task sends them', async () => {
@@ -142,7 +149,11 @@ test('a signature and its receipt work with no signal, and the background task s
   await press('Print Receipt');
   await press('Print');
   expect(await screen.findByText('No printer was found')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeVisible();
+  const pdf = new File(Paths.cache, 'made.pdf');
+  pdf.write(Buffer.from('%PDF'));
+  printToFileAsync.mockResolvedValueOnce({ uri: pdf.uri });
+  await press('Share PDF');
+  await waitFor(() => expect(shareAsync.mock.lastCall?.[0]).toMatch(/Receipt-.+\.pdf$/));
   expect(printAsync.mock.calls[0][0].html).toMatch(/data:image\/jpeg.*Signed by Ada Signer/s);
 
   screen.unmount();
@@ -171,6 +182,18 @@ test('tracking needs the background permission, and then keeps only the fixes th
   });
   await tasks['field-service-location']({ data: { locations: [53.8, 53.802, 53.8021].map(fix) } });
   expect(await read(lastFix)).toMatchObject({ lat: 53.802 });
+});
+
+test('tracking that has lost its permission turns itself off and says why', async () => {
+  Location.getBackgroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await open('Settings');
+  expect(await screen.findByText(/^Tracking needs location in the background/)).toBeVisible();
+  await press('Cancel');
+  await waitFor(async () => expect(await Location.hasStartedLocationUpdatesAsync()).toBe(false));
+
+  fireEvent.press(screen.getByText('Share my location'));
+  await press('Turn on');
+  await waitFor(async () => expect(await Location.hasStartedLocationUpdatesAsync()).toBe(true));
 });
 
 test('Find Engineers lists field staff, and signing out stops the tracking', async () => {

@@ -82,5 +82,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// Otherwise every icon loads its font, and renders again outside the test's `act`.
+// Otherwise the fonts load, and the app renders again, outside the test's `act`.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

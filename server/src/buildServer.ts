@@ -39,7 +39,7 @@ const CONTENT_POLICY = {
   'frame-ancestors': ["'none'"],
 };
 
-export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+export interface ServerOptions extends Pick<FastifyServerOptions, 'logger'> {
   webDir?: string | undefined;
   demo?: HealthReply['demo'] | undefined;
   standIn?: boolean | undefined;
@@ -74,7 +74,6 @@ export async function buildServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger: options.logger ?? false,
-    trustProxy: options.trustProxy ?? false,
     bodyLimit: DEFAULT_BODY_BYTES,
     routerOptions: { maxParamLength: MAX_PARAM_CHARS },
     frameworkErrors: sendError,

@@ -100,6 +100,8 @@ test('a listed charge takes three taps, and can be undone; a repeat or a huge pr
     'Net£12.50Tax£2.50Gross£15.00New balance£69.00',
   );
   await button(page, 'Save Charge').dblclick();
+  await expect(shown(page, 'balance')).toContainText('£69.00');
+  await page.reload();
 
   const { totals, chargeLines } = await afterSync({ office, device }, 'S-1', 4);
   expect([totals.balance, chargeLines.map(({ voidReason }) => voidReason)]).toEqual([
@@ -209,5 +211,7 @@ test('a save that the device cannot store says "Not saved" and keeps the form, w
   expect(await layoutFaults(page)).toEqual([]);
   await page.evaluate(() => window.mendDisk());
   await button(page, 'Save Charge').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.reload();
   expect((await afterSync({ office, device }, 'S-1', 1)).totals.balance).toBe(3600);
 });

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, serviceJob, test } from './fixtures';
 import {
+  addLine,
   afterSync,
   chooseForRow,
   field,
@@ -104,33 +105,43 @@ test('drafts survive a sync, an expired sign-in and a kill, and are never sent',
   await expect(field(page, 'Note')).toHaveValue('Half a thought');
   await button(page, 'Save Note').click();
   await expect(shown(page, 'draft')).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await openTab(page, 'History');
+  await expect(shown(page, 'history-row').filter({ hasText: 'Voided: Undo' })).toContainText(
+    'Half a thought',
+  );
   expect((await office.job('S-1')).history).toHaveLength(1);
 });
 
-test('correcting a refused note takes it back and reopens its form', async ({
+test('correcting a refused note or line takes it back and reopens its form', async ({
   page,
   office,
   device,
 }) => {
   await openOffline({ page, office, device }, serviceJob());
   await page.route('**/sync/changes', (route) =>
-    route.continue({ postData: route.request().postData().replace('Spoilt', ' ') }),
+    route.continue({ postData: route.request().postData().replaceAll('Spoilt', ' ') }),
   );
   await openTab(page, 'History');
   await button(page, 'Add Note').click();
   await field(page, 'Note').fill('Spoilt');
   await button(page, 'Save Note').click();
+  await addLine(page, 'Charge', 'Spoilt', '10');
   await device.goOnline();
-  await expect(shown(page, 'history-row')).toContainText('Not sent');
+  await expect(shown(page, 'history-row')).toHaveText([/Not sent/, /Not sent/]);
 
   await chooseForRow(page, 'Note', /Takes back the refused change/);
   await expect(field(page, 'Note')).toHaveValue('Spoilt');
   await field(page, 'Note').fill('Mended');
   await button(page, 'Save Note').click();
+  await openTab(page, 'Charges');
+  await chooseForRow(page, 'Spoilt', /Takes back the refused change/);
+  await expect(field(page, 'Price')).toHaveValue('10.00');
+  await field(page, 'Description').fill('Hose');
+  await button(page, 'Save Charge').click();
 
-  expect((await afterSync({ office, device }, 'S-1', 1)).history[0]).toMatchObject({
-    text: 'Mended',
-    replacesId: null,
-  });
-  await expect(shown(page, 'history-row')).toHaveCount(1);
+  const { history, chargeLines } = await afterSync({ office, device }, 'S-1', 2);
+  expect(history[0]).toMatchObject({ text: 'Mended', replacesId: null });
+  expect(chargeLines).toMatchObject([{ description: 'Hose', amount: 1000, replacesId: null }]);
+  await expect(shown(page, 'line-row')).toHaveCount(1);
 });

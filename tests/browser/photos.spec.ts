@@ -1,5 +1,5 @@
 import { expect, expectAccessible, serviceJob, test } from './fixtures';
-import { button, jobCards } from './fixtures/steps';
+import { button, jobCards, syncNow } from './fixtures/steps';
 
 const FAKE_CAMERA = ['--use-fake-device-for-media-stream'];
 test.use({
@@ -88,4 +88,25 @@ test('a refused camera leaves the gallery, which shrinks a large picture and nam
   await expect(image).toHaveJSProperty('naturalWidth', 2000);
   await expect(image).toHaveAttribute('src', /^data:image\/jpeg/);
   await expectAccessible(page);
+});
+
+test("the office's photo of today's job is fetched ahead, and shows with no signal", async ({
+  page,
+  office,
+  device,
+}) => {
+  await office.import({ jobs: [serviceJob()] });
+  const form = new FormData();
+  form.set('file', new Blob([await page.screenshot({ type: 'jpeg' })]), 'door.jpg');
+  form.set('caption', 'Side gate');
+  await office.call('POST', '/office/jobs/S-1/attachments', form);
+  await device.signIn('engineer');
+  await syncNow(page);
+  await device.goOffline();
+  await page.reload();
+
+  await jobCards(page).click();
+  await page.getByRole('tab', { name: 'Photos' }).click();
+  await expect(page.getByTestId('photo')).toContainText('Side gate');
+  await expect(page.getByTestId('photo').locator('img')).toHaveJSProperty('naturalWidth', 390);
 });

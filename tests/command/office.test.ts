@@ -39,11 +39,17 @@ describe('the command', () => {
 
     const charges = await office('export', 'charges');
     expect(
-      rowsOf(charges.stdout).map((row) => [row.jobNumber, row.action, row.description, row.gross]),
+      rowsOf(charges.stdout).map((row) => [
+        row.jobNumber,
+        row.action,
+        row.description,
+        row.quantity,
+        row.gross,
+      ]),
     ).toEqual([
-      ['1041', 'add', `'=HYPERLINK("x")`, '48.00'],
-      ['1041', 'void', `'=HYPERLINK("x")`, '-48.00'],
-      ['1041', 'add', 'Seal;=1+1', '15.00'],
+      ['1041', 'add', `'=HYPERLINK("x")`, '1', '48.00'],
+      ['1041', 'void', `'=HYPERLINK("x")`, '-1', '-48.00'],
+      ['1041', 'add', 'Seal;=1+1', '1', '15.00'],
     ]);
     expect(charges.stdout).toContain('"Seal;=1+1"');
     const cursor = charges.stderr.trim();
@@ -66,6 +72,35 @@ describe('the command', () => {
     )) {
       expect(statSync(path).mode & 0o077, path).toBe(0);
     }
+  });
+
+  it('bills only the new product when a delivery changes, and drops no cancellation', async () => {
+    const { data, office } = await openExampleShop();
+    const file = join(scratchFolder(), 'jobs.csv');
+    const load = (csv) => (
+      writeFileSync(file, csv),
+      run(['import', 'jobs', file, '--company', 'shop', '--data', data])
+    );
+    const server = await serve(['--data', data]);
+    const api = apiWith(server.url, (await office('key', 'create')).stdout.trim());
+    const { orderLines } = await api.job('1042');
+    const swap = 'number,product,qty,unitPrice\n1042,SPARE,1,99\n';
+    await api.import({ products: [{ code: 'SPARE', description: 'Other model', price: 1 }] });
+
+    expect((await load(swap)).stderr).toContain(`${orderLines[0].productCode} is left out`);
+    expect((await load('number,status\n1042,cancelled\n')).stderr).toContain('needs a statusAt');
+    await load(swap + orderLines.map(({ productCode }) => `1042,${productCode},0,\n`).join(''));
+
+    expect((await api.job('1042')).totals.orderLines).toBe(9900);
+    await server.stop();
+  });
+
+  it('keeps the demo out of real data that the environment names', async () => {
+    const { data } = await openExampleShop();
+    const { status, stderr } = await run(['serve', '--demo', '--port', '0'], {
+      env: { FIELD_SERVICE_DATA: data },
+    });
+    expect([status, stderr]).toEqual([1, expect.stringContaining('names real data')]);
   });
 
   it('exports notes, serials, parts and statuses, and lets the office act with a key', async () => {

@@ -68,6 +68,7 @@ test('iOS explains each permission in the words of the job, and has no others', 
   const reasons = infoPlist().matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g);
   expect(Object.fromEntries([...reasons].map(([, key, reason]) => [key, reason]))).toEqual({
     Camera: expect.stringContaining('photos of your work'),
+    Motion: expect.stringContaining('does not read'),
     PhotoLibrary: expect.stringContaining('attached to the job'),
     LocationWhenInUse: expect.stringContaining('shared with your dispatcher'),
     LocationAlwaysAndWhenInUse: expect.stringContaining('also when the app is closed'),

@@ -1,5 +1,5 @@
 import { jobHistory, type JobDetail } from '@field-service/sync';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '@/context/AccountProvider';
 import { i18n } from '@/i18n';
 import type { Printout } from '@/platform/printer';
@@ -9,6 +9,9 @@ import { PAPERS, type PaperSize } from '@/printing/paper';
 import { receipt } from '@/printing/receipt';
 import { useAttachmentImage } from './useAttachmentImage';
 import { useLocalQuery } from './useLocalQuery';
+
+/** A signature that has to come over a weak signal must not hold up the receipt. */
+const SIGNATURE_WAIT_MS = 1500;
 
 export type PrintedDocument = 'receipt' | 'history';
 
@@ -21,10 +24,18 @@ export function usePrintout(
   const account = useAccount();
   const jobId = detail.job.id;
   const entries = useLocalQuery(['printedHistory', jobId], jobHistory(jobId), { jobId });
-  const signature = detail.signatures[detail.signatures.length - 1];
-  const imageUri = useAttachmentImage(
+  const signature =
+    document === 'receipt' ? detail.signatures[detail.signatures.length - 1] : undefined;
+  const image = useAttachmentImage(
     detail.attachments.find(({ id }) => id === signature?.attachmentId),
   );
+
+  const [hasWaited, setWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), SIGNATURE_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const imageUri = hasWaited ? (image ?? null) : image;
 
   return useMemo(() => {
     if (!entries || imageUri === undefined) return undefined;

@@ -33,6 +33,5 @@ export function useSave() {
       return failed === null;
     },
     failure,
-    clearFailure: () => setFailure(null),
   };
 }

@@ -13,7 +13,7 @@ import { useUndo } from './useUndo';
 export function useSaveLines({ job, chargeLines }: JobDetail) {
   const { t } = useTranslation('money');
   const { save, failure } = useSave();
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const dearest = usePriceGuide()?.dearest ?? 0;
   const confirm = useConfirm();
   const money = useMoney();

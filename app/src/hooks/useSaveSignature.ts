@@ -7,7 +7,7 @@ import { useSave } from './useSave';
 /** Saves the image, the signature and the steps to Delivered together; without serials, to on site. */
 export function useSaveSignature({ job, orderLines }: JobDetail) {
   const session = useSession();
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { save, failure } = useSave();
 
   async function saveSignature(signerName: string, image: Uint8Array) {

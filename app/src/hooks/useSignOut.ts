@@ -1,4 +1,4 @@
-import { queueCounts, UnsentWork } from '@field-service/sync';
+import { draftCount, queueCounts, UnsentWork } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { engine } from '@/api/engine';
@@ -24,7 +24,8 @@ export function useSignOut() {
   async function askAndSignOut() {
     const { waiting } = await session.read(queueCounts);
     if (waiting > 0) return leadToQueue(waiting);
-    const question = { title: t('signOut.title'), message: t('signOut.message') };
+    const count = await session.read(draftCount);
+    const question = { title: t('signOut.title'), message: t('signOut.message', { count }) };
     if (!(await confirm({ ...question, confirmLabel: t('signOut.action') }))) return;
     // A browser keeps the address, and the next user should not start on this one's screen.
     navigation.navigate('Menu', { screen: 'Calendar' });

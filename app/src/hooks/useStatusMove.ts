@@ -13,7 +13,7 @@ export function useStatusMove(detail: JobDetail) {
   const session = useSession();
   const confirm = useConfirm();
   const money = useMoney();
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { saveOrTell } = useSave();
   const { job, totals, chargeLines } = detail;
 

@@ -5,7 +5,13 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
  * `isInternetReachable` is left out, since it can be false while the server answers.
  */
 export function watchNetwork(onChange: (connected: boolean) => void): () => void {
-  const report = ({ isConnected }: NetworkState) => onChange(isConnected !== false);
+  let last = '';
+  const report = ({ isConnected, type }: NetworkState) => {
+    // Android also reports each change of signal strength, which must not cut a retry's wait short.
+    const state = `${isConnected} ${type}`;
+    if (state !== last) onChange(isConnected !== false);
+    last = state;
+  };
   void getNetworkStateAsync().then(report);
   const subscription = addNetworkStateListener(report);
   return () => subscription.remove();

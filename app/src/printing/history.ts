@@ -1,4 +1,4 @@
-import { isLive, type HistoryEntry } from '@field-service/domain';
+import { isLive, isShownToCustomer, type HistoryEntry } from '@field-service/domain';
 import type { JobDetail, People } from '@field-service/sync';
 import { authorName, wordEntry } from '@/utils/wordEntry';
 import { paragraphs, printedMoment, t } from './jobPage';
@@ -6,13 +6,14 @@ import { markup, type Markup } from './markup';
 
 type Records = Pick<JobDetail, 'job' | 'chargeLines' | 'payments'>;
 
-const NEVER_PRINTED: readonly HistoryEntry['kind'][] = ['cost', 'conflict', 'void'];
+/** Reasons and captions are written for the office, with no Show to customer switch. */
+const WITHOUT_BODY: readonly HistoryEntry['kind'][] = ['charge', 'status', 'photo'];
 
 function entryMarkup(entry: HistoryEntry, { company, colleagues }: People): Markup {
   const words = wordEntry(entry, company.currency, colleagues);
-  // Why a line was corrected is the shop's own business, and so is the value of a covered one.
+  // The value of a covered line is the shop's own business.
   const billTo = entry.kind === 'charge' ? entry.detail.billTo : null;
-  const body = billTo ? null : words.body;
+  const body = WITHOUT_BODY.includes(entry.kind) ? null : words.body;
   const amount = billTo && billTo !== 'customer' ? t(`covered.${billTo}`) : words.amount;
   return markup`<div class="entry">
     <small>${printedMoment(entry.createdAt)} · ${authorName(entry.authorId, colleagues)}</small>
@@ -31,9 +32,8 @@ export function history(
   const voidedIds = new Set<string | null>(rows.filter((row) => !isLive(row)).map(({ id }) => id));
   const entries = newestFirst
     .filter((entry) => isLive(entry) && !voidedIds.has(entry.subjectId))
-    .filter(({ kind, customerVisible }) =>
-      kind === 'note' ? customerVisible : !NEVER_PRINTED.includes(kind),
-    )
+    .filter(({ customerVisible }) => customerVisible)
+    .filter(({ kind, detail }) => kind !== 'charge' || isShownToCustomer(detail))
     .reverse();
   const fault = records.job.faultDescription;
   return markup`

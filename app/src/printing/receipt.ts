@@ -1,6 +1,7 @@
 import {
   formatMoney,
   isLive,
+  isShownToCustomer,
   jobTotals,
   orderLineTotal,
   taxByRate,
@@ -70,7 +71,9 @@ export function receipt(
 ): Markup {
   const money: Money = (minor) => formatMoney(minor, currency);
   const totals = jobTotals(records);
-  const charges = records.chargeLines.filter((line) => line.kind === 'charge' && isLive(line));
+  const charges = records.chargeLines.filter(
+    (line) => line.kind === 'charge' && isLive(line) && isShownToCustomer(line),
+  );
   const lines = [
     ...records.orderLines.map((line) => goodsRow(line, money)),
     ...charges.map((line) => chargeRow(line, money)),

@@ -17,6 +17,8 @@ defineLocationTask(async (fixes) => {
     await session.recordPing({ ...place, deviceMs });
     last = { ...fix, deviceMs };
   }
+  // Android ends an app that it started for this task soon after the task returns.
+  await session.pingsSettled();
 });
 
 engine.onSession((session) => {

@@ -6,8 +6,6 @@ export interface SaveFailure {
   message: string;
   /** What is missing, when it is a list. */
   items: string[];
-  /** Set when a rule refused the entry, so that a form can put the message beside its field. */
-  problem: EntryProblem | null;
 }
 
 const t = i18n.getFixedT(null, 'saving');
@@ -50,9 +48,8 @@ export function describeFailure(error: unknown, currency: string): SaveFailure {
       title,
       message: problemMessage(problem, currency),
       items: missingItems(problem),
-      problem,
     };
   }
   const message = error instanceof Refusal ? t('refused', { reason: error.message }) : t('storage');
-  return { title, message, items: [], problem: null };
+  return { title, message, items: [] };
 }

@@ -12,7 +12,7 @@ export { people, type People } from './queries/people';
 export { lineChoices, priceGuide } from './queries/prices';
 export { discardPreview, queueCounts, recentlySent, unsentItems } from './queries/queue';
 export type { QueueItem, SyncMark } from './queries/queue';
-export { jobDrafts, type Draft, type DraftKey } from './queue/drafts';
+export { draftCount, jobDrafts, type Draft, type DraftKey } from './queue/drafts';
 export { NotDiscardable } from './queue/remedies';
 export type { SaveExtras } from './queue/save';
 export type { Session } from './session';

@@ -131,6 +131,11 @@ export class Session {
     this.worker.pings.nudge();
   }
 
+  /** Resolves when the pings on their way have gone, or have failed to. */
+  pingsSettled(): Promise<void> {
+    return this.worker.pings.rest();
+  }
+
   /** For dispatchers, online. It updates `cachedPositions`, or rejects with a `SyncFailure`. */
   refreshPositions(): Promise<void> {
     return refreshPositions(this.engine);

@@ -36,7 +36,7 @@ function backUp(target: string, options: StorageOptions): void {
     });
   }
   renameSync(partial, join(target, DATABASE_FILE));
-  console.log(`Backed up to ${target}. To restore, serve with --data ${target}.`);
+  console.log(`Backed up to ${target}. To restore, copy it and serve the copy with --data.`);
 }
 
 export function addBackup(program: Command): void {

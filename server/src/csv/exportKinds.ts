@@ -21,13 +21,13 @@ const figure = (value: number) => new Figure(String(value));
 const yesNo = (value: boolean) => (value ? 'yes' : 'no');
 
 /**
- * A void is a row of its own with the amounts reversed, so that a column's sum is always right.
+ * A void is a row of its own with the quantity and amounts reversed, so that a column's sum is always right.
  * A correction is a void and an addition. A row that was never live, or is void already, gives none.
  */
 function voidable<Row extends ChargeLine | Payment | HistoryEntry>(
   entity: string,
   columns: string[],
-  cells: (row: Row, money: Money) => Cell[],
+  cells: (row: Row, money: Money, sign: 1 | -1) => Cell[],
 ): ExportKind {
   return {
     columns: ['action', 'recordId', ...columns, 'reason'],
@@ -37,16 +37,10 @@ function voidable<Row extends ChargeLine | Payment | HistoryEntry>(
       const rows: ReturnType<ExportKind['rows']> = [];
       if (voided) {
         const id = event.op === 'delete' ? event.id : `${event.id}:void`;
-        rows.push([
-          id,
-          'void',
-          voided.id,
-          ...cells(voided, (minor) => money(-minor)),
-          voided.voidReason,
-        ]);
+        rows.push([id, 'void', voided.id, ...cells(voided, money, -1), voided.voidReason]);
       }
       if (event.op === 'create' && event.outcome === 'accepted') {
-        rows.push([event.id, 'add', record.id, ...cells(record, money), null]);
+        rows.push([event.id, 'add', record.id, ...cells(record, money, 1), null]);
       }
       return rows;
     },
@@ -68,10 +62,10 @@ export const EXPORT_KINDS = {
       'tax',
       'gross',
     ],
-    (line, money) => {
+    (line, money, sign) => {
       const { net, tax, gross } = taxedAmount(line);
       const terms = [
-        figure(line.quantity),
+        figure(sign * line.quantity),
         money(line.unitPrice),
         figure(line.taxable ? line.taxRate : 0),
       ];
@@ -81,17 +75,17 @@ export const EXPORT_KINDS = {
         line.billTo,
         line.description,
         ...terms,
-        money(net),
-        money(tax),
-        money(gross),
+        money(sign * net),
+        money(sign * tax),
+        money(sign * gross),
       ];
     },
   ),
-  payments: voidable<Payment>('payment', ['method', 'reference', 'amount'], (payment, money) => [
-    payment.method,
-    payment.reference,
-    money(payment.amount),
-  ]),
+  payments: voidable<Payment>(
+    'payment',
+    ['method', 'reference', 'amount'],
+    (payment, money, sign) => [payment.method, payment.reference, money(sign * payment.amount)],
+  ),
   notes: voidable<HistoryEntry>('historyEntry', ['text', 'customerVisible'], (note) => [
     note.text,
     yesNo(note.customerVisible),

@@ -50,7 +50,7 @@ export async function importFile(
       services,
       company.id,
       { [kind.list]: rows.map(({ values }) => values) },
-      file,
+      { ...file, isFromFile: true },
     );
   } catch (error) {
     if (!(error instanceof ImportRefusal)) throw error;

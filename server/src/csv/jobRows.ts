@@ -26,9 +26,10 @@ function defaultRef({ productCounts }: Draft, product: unknown): unknown {
 function addRow(draft: Draft, { line, values }: SheetRow): string[] {
   const job = draft.job.values;
   const { product } = values;
-  const isDelivery = (values.type ?? job.type) === 'delivery';
+  const type = values.type ?? job.type;
+  const maySell = type === 'delivery' || (type === undefined && values.qty === 0);
   // Otherwise its product is the appliance to be repaired, which the customer is not buying.
-  const isOrderLine = Boolean(values.qty || values.unitPrice || (isDelivery && product));
+  const isOrderLine = Boolean(values.qty || values.unitPrice || (maySell && product));
   const entries = Object.entries(values);
   const ofLine = ([field]: [string, unknown]) =>
     LINE_FIELDS.includes(field) || (isOrderLine && field === 'product');

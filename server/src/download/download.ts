@@ -83,7 +83,7 @@ async function readPage(services: Services, db: Db, caller: UserCaller, request:
         company: fromStoredRow('company', company),
       }),
     ...(isOpening && (await departures(move))),
-    records: page.records(),
+    records: await page.records(services.pause),
   };
   if (!isComplete) {
     const total = (pass.total = Math.max(pass.total ?? (await measurePass(move)), pass.done + 1));

@@ -20,9 +20,13 @@ export class Page {
     this.size += 1;
   }
 
-  records(): Record<string, ColumnTable> {
-    return Object.fromEntries(
-      Array.from(this.tables, ([table, rows]) => [table, toColumnTable(table, rows)]),
-    );
+  /** Other requests get their turn after each table. */
+  async records(pause: () => Promise<void>): Promise<Record<string, ColumnTable>> {
+    const records: Record<string, ColumnTable> = {};
+    for (const [table, rows] of this.tables) {
+      records[table] = toColumnTable(table, rows);
+      await pause();
+    }
+    return records;
   }
 }

@@ -9,7 +9,7 @@ import { countJobs, nextJobs, type Move } from './scope';
 /** For the progress bar and for sizing reads, before a job's rows are known. */
 const USUAL_ROWS_PER_JOB = 15;
 /** No read is larger, so that other requests get their turn between reads. */
-const ROWS_PER_READ = 2000;
+const ROWS_PER_READ = 1000;
 const MIN_JOBS_PER_READ = 20;
 /** A small first page grows up to this to hold all of today. */
 const TODAY_ROWS = 5000;

@@ -52,27 +52,33 @@ async function beginWhenFree(run: (statement: string) => Promise<unknown>): Prom
 }
 
 function database(connections: Sqlite.Database[]): Database {
-  const all = connections.map((connection) => ({ kysely: kyselyOver(connection), users: 0 }));
-  const [writer, ...readers] = all;
+  const [writer, ...others] = connections.map(kyselyOver);
   if (!writer) throw new Error('A database needs a connection');
-  return {
+  const readers = others.length > 0 ? others : [writer];
+  const free = [...readers];
+  const waiting: ((reader: Kysely<Schema>) => void)[] = [];
+  const opened: Database = {
+    // A read takes the first reader to come free, so none is left queueing behind a large page.
     async read(work) {
-      const idlest = readers.reduce((a, b) => (b.users < a.users ? b : a), readers[0] ?? writer);
-      idlest.users += 1;
+      const reader =
+        free.pop() ?? (await new Promise<Kysely<Schema>>((take) => waiting.push(take)));
       try {
-        return await transact(idlest.kysely, 'sqlite', (run) => run('begin'), work);
+        return await transact(reader, 'sqlite', (run) => run('begin'), work);
       } finally {
-        idlest.users -= 1;
+        const next = waiting.shift();
+        if (next) next(reader);
+        else free.push(reader);
       }
     },
-    write: (work) => transact(writer.kysely, 'sqlite', beginWhenFree, work),
+    write: (work) => transact(writer, 'sqlite', beginWhenFree, work),
     async close() {
       // Each waits for the work ahead of it. The writer goes last, and folds in the log.
-      for (const { kysely } of [...readers, writer])
-        await kysely.connection().execute(async () => {});
+      await opened.read(async () => {});
+      for (const kysely of [...others, writer]) await kysely.connection().execute(async () => {});
       for (const connection of connections.toReversed()) connection.close();
     },
   };
+  return opened;
 }
 
 export function openSqliteFile(path: string): Database {

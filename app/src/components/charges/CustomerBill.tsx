@@ -1,4 +1,4 @@
-import { isLive, orderLineTotal, taxedAmount } from '@field-service/domain';
+import { isLive, isShownToCustomer, orderLineTotal, taxedAmount } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,12 +22,7 @@ export function CustomerBill({ detail }: { detail: JobDetail }) {
       price: money(orderLineTotal(line)),
     })),
     ...detail.chargeLines
-      .filter(
-        (line) =>
-          isLive(line) &&
-          line.kind === 'charge' &&
-          (line.billTo === 'customer' || line.amount >= 0),
-      )
+      .filter((line) => isLive(line) && line.kind === 'charge' && isShownToCustomer(line))
       .map((line) => ({
         ...line,
         price: line.billTo === 'customer' ? money(taxedAmount(line).gross) : t('tab.noCharge'),

@@ -1,4 +1,4 @@
-import { formatPlainAmount, markedUp } from '@field-service/domain';
+import { formatPlainAmount, markedUp, usualTax } from '@field-service/domain';
 import type { BillTo, Category, ChargeLine, Company } from '@field-service/domain';
 import { startForm, type DraftForm } from '@/hooks/useDrafts';
 
@@ -29,9 +29,7 @@ export function blankLine(jobBillTo: BillTo, company: Company, about?: string): 
     isPercent: false,
     quantity: '1',
     category: 'other',
-    taxable: true,
-    taxRate: company.taxRate,
-    taxIncluded: company.pricesIncludeTax,
+    ...usualTax(company),
     billTo: jobBillTo,
   };
 }

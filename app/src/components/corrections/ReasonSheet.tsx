@@ -17,7 +17,7 @@ interface Props {
 
 /** Confirms a change that cannot be taken back, and that needs a reason. */
 export function ReasonSheet({ title, message, action, choices, toIntent, onClose }: Props) {
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { save, failure } = useSave();
   const [reason, setReason] = useState('');
   const [checked, setChecked] = useState(false);

@@ -29,7 +29,7 @@ export function AssignPartSheet({ job, part, onClose, onSaved }: Props) {
   const { t } = useTranslation('fieldwork');
   const { company } = useAccount();
   const money = useMoney();
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { save, failure } = useSave();
   const orders = useJobParts(job.id)?.orders ?? [];
   const [choice, setChoice] = useState<PartChoice>({

@@ -1,9 +1,10 @@
-import type {
-  ChargeLineTerms,
-  Company,
-  Intent,
-  PartTarget,
-  SparePart,
+import {
+  usualTax,
+  type ChargeLineTerms,
+  type Company,
+  type Intent,
+  type PartTarget,
+  type SparePart,
 } from '@field-service/domain';
 
 export interface PartChoice {
@@ -21,9 +22,7 @@ export function partCharge({ part, qty }: PartChoice, company: Company): ChargeL
     description: part.description,
     unitPrice: part.price,
     quantity: qty,
-    taxable: true,
-    taxRate: company.taxRate,
-    taxIncluded: company.pricesIncludeTax,
+    ...usualTax(company),
     billTo: 'customer',
   };
 }

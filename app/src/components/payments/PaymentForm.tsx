@@ -23,7 +23,7 @@ export function PaymentForm({ detail: { job, totals }, header, onSaved }: Props)
   const { t } = useTranslation('money');
   const { currency } = useAccount().company;
   const money = useMoney();
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { save, failure } = useSave();
   const [typed, setTyped] = useState('');
   const [method, setMethod] = useState<PaymentMethod | null>(null);

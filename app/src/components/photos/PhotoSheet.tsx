@@ -17,7 +17,7 @@ export function PhotoSheet({ photo, name, onClose }: Props) {
   const { t } = useTranslation('photos');
   const confirm = useConfirm();
   const toast = useToast();
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { save, failure } = useSave();
   const [typed, setTyped] = useState<string | null>(null);
   const caption = typed ?? photo.caption ?? '';

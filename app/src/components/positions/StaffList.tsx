@@ -2,6 +2,7 @@ import { metresBetween, type Place, type Position } from '@field-service/domain'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { createStyles } from '@/theme';
 import { formatDistance } from './formatDistance';
@@ -14,9 +15,14 @@ interface Props {
 }
 
 export function StaffList({ positions, from }: Props) {
-  const { t } = useTranslation('engineers');
+  const { t } = useTranslation(['engineers', 'common']);
   const { formatMoment } = useDates();
+  const { colleagues } = useAccount();
   const styles = useStyles();
+  const roleOf = (userId: string) => {
+    const role = colleagues[userId]?.role;
+    return role && t(`common:role.${role}`);
+  };
   return positions
     .map((position) => ({ ...position, metres: from ? metresBetween(from, position) : 0 }))
     .sort((a, b) => a.metres - b.metres || a.displayName.localeCompare(b.displayName))
@@ -26,7 +32,9 @@ export function StaffList({ positions, from }: Props) {
         <View style={styles.words}>
           <Text variant="label">{displayName}</Text>
           <Text variant="caption" color="muted">
-            {t('lastSeen', { moment: formatMoment(at) })}
+            {[roleOf(userId), t('lastSeen', { moment: formatMoment(at) })]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
         {from && <Text weight="bold">{formatDistance(metres)}</Text>}

@@ -11,12 +11,10 @@ interface Props {
   subtitle?: string;
   /** `menu` on the drawer's own screens. */
   leading?: 'back' | 'menu';
-  /** In place of going back one screen. */
-  onBack?: () => void;
   action?: ComponentProps<typeof IconButton>;
 }
 
-export function Header({ title, subtitle, leading = 'back', onBack, action }: Props) {
+export function Header({ title, subtitle, leading = 'back', action }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tightFontScale } = useTheme();
@@ -35,11 +33,7 @@ export function Header({ title, subtitle, leading = 'back', onBack, action }: Pr
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         />
       ) : (
-        <IconButton
-          icon="chevron-back"
-          label={t('back')}
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
+        <IconButton icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />
       )}
       <View style={styles.titles}>
         <Text role="heading" variant="heading" {...line}>

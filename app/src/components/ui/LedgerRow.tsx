@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createStyles, type ColorName, type Tone } from '@/theme';
+import { createStyles, type Tone } from '@/theme';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -17,7 +17,6 @@ interface Props {
   excerpt?: string | null;
   subtitle?: string;
   amount?: string;
-  amountColor?: ColorName;
   /** A small tag under the amount. */
   mark?: ReactNode;
   /** Voided: the title and amount are struck through. */
@@ -31,7 +30,7 @@ interface Props {
 }
 
 export function LedgerRow(props: Props) {
-  const { icon, tone, title, subtitle, amount, amountColor, mark, struck, onPress } = props;
+  const { icon, tone, title, subtitle, amount, mark, struck, onPress } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const Main = onPress ? Touchable : View;
@@ -54,7 +53,7 @@ export function LedgerRow(props: Props) {
             </View>
             <View style={styles.figures}>
               {amount ? (
-                <Text weight="bold" struck={struck} color={struck ? 'muted' : amountColor}>
+                <Text weight="bold" struck={struck} color={struck ? 'muted' : 'text'}>
                   {amount}
                 </Text>
               ) : null}

@@ -19,7 +19,7 @@ export function SerialEntryScreen({ route }: NativeStackScreenProps<RootParams, 
 
 function SerialForm({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('fieldwork');
-  const { idOf } = useFormIds();
+  const idOf = useFormIds();
   const { save, failure } = useSave();
   const toast = useToast();
   const inputs = useRef<(TextInput | null)[]>([]);

@@ -2,6 +2,9 @@ import { fields, serialKey, type Intent, type OrderLine } from '@field-service/d
 import type { JobDetail } from '@field-service/sync';
 import { i18n } from '@/i18n';
 
+/** A line of 500 bricks must not bury the form in fields. */
+const OPTIONAL_UNITS_OFFERED = 20;
+
 /** One unit of an order line, or with no line the job's own product. */
 export interface SerialSlot {
   key: string;
@@ -16,9 +19,13 @@ export type Typed = Record<string, string>;
 export function slotsOf({ job, orderLines }: JobDetail): SerialSlot[] {
   const own =
     job.type === 'delivery' ? [] : [{ key: job.id, line: null, unit: 0, saved: job.serial ?? '' }];
-  const required = orderLines.filter((line) => line.serialRequired);
-  const units = (required.length > 0 ? required : orderLines).flatMap((line) =>
-    line.serials.map((saved, unit) => ({ key: `${line.id} ${unit}`, line, unit, saved })),
+  const requiredFirst = [...orderLines].sort(
+    (a, b) => Number(b.serialRequired) - Number(a.serialRequired),
+  );
+  const units = requiredFirst.flatMap((line) =>
+    line.serials
+      .slice(0, line.serialRequired ? line.qty : OPTIONAL_UNITS_OFFERED)
+      .map((saved, unit) => ({ key: `${line.id} ${unit}`, line, unit, saved })),
   );
   return [...own, ...units];
 }

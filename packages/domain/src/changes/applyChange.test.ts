@@ -70,6 +70,40 @@ describe('applying changes', () => {
     fc.assert(agrees, SEEDED);
   });
 
+  it('agrees on voids, corrections and discounts too, whichever phone gets through first', () => {
+    const remedy = (line, how) =>
+      ({
+        void: () => intent('voidChargeLine', { reason: 'Slip' }, line.entityId),
+        correct: () =>
+          intent('addChargeLine', {
+            ...line.payload,
+            unitPrice: 7,
+            replacesId: line.entityId,
+            reason: 'Slip',
+          }),
+        discount: () =>
+          intent('addChargeLine', {
+            ...line.payload,
+            kind: 'charge',
+            category: 'discount',
+            unitPrice: -9,
+          }),
+      })[how]();
+    const stories = fc
+      .array(fc.tuple(lines, fc.constantFrom('void', 'correct', 'discount')), { maxLength: 6 })
+      .map((pairs) => pairs.map(([line, how]) => [line, remedy(line, how)]))
+      .chain((saved) =>
+        fc.tuple(fc.constant(saved), fc.shuffledSubarray(saved, { minLength: saved.length })),
+      );
+    const agrees = fc.property(stories, ([saved, arrived]) => {
+      const [firsts, seconds] = [0, 1].map((place) => arrived.map((story) => story[place]));
+      expect(openJob().apply('store', ...firsts, ...seconds)).toEqual(
+        openJob().apply('replay', ...saved.flat()),
+      );
+    });
+    fc.assert(agrees, SEEDED);
+  });
+
   it('restores the earlier totals exactly with a void', () => {
     const restores = fc.property(
       fc.array(lines, { maxLength: 6 }),
@@ -94,6 +128,30 @@ describe('applying changes', () => {
     taxRate: 0,
     taxIncluded: false,
   };
+  it('lets no void or correction leave a discount with nothing to come off', () => {
+    const { apply } = openJob();
+    const charge = intent('addChargeLine', { ...discount, category: 'other', unitPrice: 100 });
+    const off = intent('addChargeLine', { ...discount, unitPrice: -10 });
+    const voidOf = ({ entityId }) => intent('voidChargeLine', { reason: 'Slip' }, entityId);
+    const corrected = (terms) =>
+      intent('addChargeLine', {
+        ...charge.payload,
+        ...terms,
+        replacesId: charge.entityId,
+        reason: 'Slip',
+      });
+    apply('entry', charge, off);
+
+    for (const change of [
+      voidOf(charge),
+      corrected({ billTo: 'warranty' }),
+      corrected({ unitPrice: 9 }),
+    ]) {
+      expect(() => apply('entry', change)).toThrow('discountLeftOver');
+    }
+    expect(apply('entry', voidOf(off), voidOf(charge)).balance).toBe(0);
+  });
+
   it.each([
     ['overBalance', intent('addPayment', { amount: 12_001, method: 'cash' })],
     ['discountTooLarge', intent('addChargeLine', discount)],

@@ -5,6 +5,7 @@ export type EntryProblem =
   | { kind: 'paymentsDisabled' }
   | { kind: 'overBalance'; balance: number }
   | { kind: 'discountTooLarge'; charges: number }
+  | { kind: 'discountLeftOver' }
   | { kind: 'duplicateSerial'; serial: string }
   | { kind: 'deliveryIncomplete'; gaps: DeliveryGaps }
   | { kind: 'statusChanged'; status: JobStatus }

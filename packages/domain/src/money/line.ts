@@ -1,4 +1,4 @@
-import type { ChargeLine } from '../records/tables';
+import type { ChargeLine, Company } from '../records/tables';
 import { percentOf, scale, thousandths, WHOLE_PERCENT_THOUSANDTHS } from './arithmetic';
 
 export interface TaxedAmount {
@@ -11,6 +11,13 @@ export type PricedLine = Pick<
   ChargeLine,
   'kind' | 'amount' | 'taxable' | 'taxRate' | 'taxIncluded'
 >;
+
+/** How a new price stands to tax unless it says otherwise. */
+export const usualTax = ({ taxRate, pricesIncludeTax }: Company) => ({
+  taxable: true,
+  taxRate,
+  taxIncluded: pricesIncludeTax,
+});
 
 export function lineAmount(quantity: number, unitPrice: number): number {
   return scale(unitPrice, thousandths(quantity), 1000);

@@ -48,7 +48,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       marks,
     ] = await Promise.all([
       selectListings(db, 'WHERE id = ?', [jobId]),
-      ofJob('orderLines', 'jobId'),
+      selectRows(db, 'orderLines', 'WHERE jobId = ? AND qty > 0 ORDER BY rowid', [jobId]),
       ofJob('chargeLines', 'createdAt'),
       ofJob('payments', 'takenAt'),
       ofJob('attachments', 'createdAt'),

@@ -34,3 +34,6 @@ export function jobDrafts(jobId: string): Query<Draft[]> {
     return drafts.map((draft) => ({ ...draft, body: JSON.parse(draft.body) as unknown }));
   };
 }
+
+export const draftCount: Query<number> = async (db) =>
+  (await column<number>(db, 'SELECT count(*) FROM drafts'))[0] ?? 0;

@@ -24,6 +24,8 @@ const outline = z.strictObject({
 export type ImportCounts = Record<Tally, number>;
 export interface ImportOptions {
   dryRun?: boolean | undefined;
+  /** A spreadsheet is a person's work, so what may be a slip in it is refused. */
+  isFromFile?: boolean;
   onProgress?: ((done: number, total: number) => void) | undefined;
 }
 
@@ -49,12 +51,13 @@ interface Run {
   commit: Commit;
   issues: Issues;
   counts: ImportCounts;
+  isFromFile: boolean;
   newPasswords: NewPasswords;
   afterChunk(records: number): Promise<void>;
 }
 
 async function importAll<Key extends ImportKey>(run: Run, key: Key, records: readonly unknown[]) {
-  const { commit, issues, counts } = run;
+  const { commit, issues, counts, isFromFile } = run;
   const step = STEPS[key];
   const isFirst = issues.onceEach();
   const size = key === 'jobs' ? JOBS_PER_CHUNK : RECORDS_PER_CHUNK;
@@ -71,7 +74,7 @@ async function importAll<Key extends ImportKey>(run: Run, key: Key, records: rea
     });
     const rows = new RowSet();
     await step.run(
-      { entries, commit, issues, rows, count: (tally) => void counts[tally]++ },
+      { entries, commit, issues, isFromFile, rows, count: (tally) => void counts[tally]++ },
       run.newPasswords,
     );
     await commit.save(rows);
@@ -84,7 +87,7 @@ export async function importRecords(
   services: Services,
   companyId: string,
   input: unknown,
-  { dryRun, onProgress }: ImportOptions = {},
+  { dryRun, isFromFile = false, onProgress }: ImportOptions = {},
 ): Promise<ImportCounts> {
   const issues = new Issues();
   const body = issues.parse(outline, input, []) ?? {};
@@ -106,7 +109,11 @@ export async function importRecords(
     }
     // In this order, each kind is stored before the kinds that name it.
     for (const key of KEYS)
-      await importAll({ commit, issues, counts, newPasswords, afterChunk }, key, body[key] ?? []);
+      await importAll(
+        { commit, issues, counts, isFromFile, newPasswords, afterChunk },
+        key,
+        body[key] ?? [],
+      );
     issues.throwIfAny();
     if (dryRun) throw new DryRunOver();
   }).catch((error: unknown) => {

@@ -1,12 +1,12 @@
 import {
   chargeLineEntry,
-  fields,
   MAX_AMOUNT_MINOR,
   orderLineTotal,
   paymentEntry,
 } from '@field-service/domain';
-import { Refusal, taxedAmount, toChargeLine } from '@field-service/domain';
+import { Refusal, taxedAmount, toChargeLine, usualTax } from '@field-service/domain';
 import type { Company, Job, Row, RowSet } from '@field-service/domain';
+import { z } from 'zod';
 import { officeIds } from '../../storage/records';
 import type { Issues, Path } from './issues';
 import type { ImportRecord } from './schemas';
@@ -38,9 +38,7 @@ type Builder<Key extends PartKey> = (
 ) => PartRow<Key> | null;
 
 export function partId(company: Company, key: PartKey, jobNumber: string, ref: string): string {
-  return fields.uuid.safeParse(ref).success
-    ? ref
-    : officeIds.record(company, JOB_PARTS[key], jobNumber, ref);
+  return z.regexes.guid.test(ref) ? ref : officeIds.record(company, JOB_PARTS[key], jobNumber, ref);
 }
 
 const voidOf = (known?: { voidedAt: string | null; voidReason: string | null }) => ({
@@ -60,6 +58,7 @@ const buildLine: Builder<'lines'> = ({ id, path, job, company, rows, issues }, r
     qty: record.qty ?? known?.qty,
   });
   if (!needed) return null;
+  if (needed.qty === 0 && !known) issues.add([...path, 'qty'], 'must be 1 or more for a new line');
   const product = rows.get('products', needed.product);
   if (!product) {
     issues.add([...path, 'product'], `there is no product ${needed.product}`);
@@ -68,9 +67,7 @@ const buildLine: Builder<'lines'> = ({ id, path, job, company, rows, issues }, r
   const same = known?.productId === product.id ? known : undefined;
   const terms = {
     kind: 'charge',
-    taxable: true,
-    taxRate: company.taxRate,
-    taxIncluded: company.pricesIncludeTax,
+    ...usualTax(company),
   } as const;
   const line = {
     id,
@@ -94,12 +91,7 @@ const buildCharge: Builder<'charges'> = (
   record,
   known,
 ) => {
-  const defaults = {
-    taxable: true,
-    taxRate: company.taxRate,
-    taxIncluded: company.pricesIncludeTax,
-  };
-  const merged = { ...defaults, ...known, ...record };
+  const merged = { ...usualTax(company), ...known, ...record };
   const { kind, description, unitPrice } = merged;
   const needed = issues.complete(path, { kind, description, unitPrice });
   if (!needed) return null;

@@ -8,6 +8,7 @@ import {
 import type { AttentionDraft, Job } from '@field-service/domain';
 import { officeIds } from '../../storage/records';
 import { raiseAttention } from '../attention';
+import { refuseDoubtfulJob } from './jobDoubts';
 import { importParts, JOB_PARTS, partId, type PartKey } from './jobParts';
 import { compare, given, load, type Chunk, type Entry } from './step';
 
@@ -134,6 +135,7 @@ export async function importJobs(chunk: Chunk<'jobs'>): Promise<void> {
     const known = rows.get('jobs', id);
     let job = buildJob(chunk, entry, known, fieldSerials.has(id));
     if (!job) continue;
+    if (known && chunk.isFromFile) refuseDoubtfulJob(chunk, entry, known);
     const context = { job, company, now, rows, issues };
     const changedParts = PART_KEYS.filter((key) =>
       importParts(context, key, record[key] ?? [], path),

@@ -1,5 +1,5 @@
 import { BILL_TO, CATEGORIES, chargeLineTerms, fields, JOB_STATUSES } from '@field-service/domain';
-import { JOB_TYPES, PAYMENT_METHODS, ROLES } from '@field-service/domain';
+import { JOB_TYPES, MAX_QUANTITY, PAYMENT_METHODS, ROLES } from '@field-service/domain';
 import { z } from 'zod';
 
 const MAX_LIST_ITEMS = 100;
@@ -29,7 +29,8 @@ const stocked = { description: label, price, stockQty, active: z.boolean() };
 
 const jobLine = keyed('ref', {
   product: officeKey,
-  qty: fields.wholeQuantity,
+  /** Zero takes the line off the job. */
+  qty: z.int().min(0).max(MAX_QUANTITY),
   unitPrice: price,
   description: label,
   serialRequired: z.boolean(),

@@ -17,6 +17,7 @@ export interface Chunk<Key extends ImportKey> {
   entries: Entry<Key>[];
   commit: Commit;
   issues: Issues;
+  isFromFile: boolean;
   /** What is put here is stored when the step returns. */
   rows: RowSet;
   count(tally: Tally): void;

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { Refusal } from '../../errors';
 import { chargeLineEntry } from '../../history/entries';
 import { MAX_AMOUNT_MINOR } from '../../limits';
-import { lineAmount, taxedAmount } from '../../money/line';
-import { isLive } from '../../money/totals';
+import { lineAmount } from '../../money/line';
 import { BILL_TO, CATEGORIES, LINE_KINDS } from '../../records/choices';
 import { fields } from '../../records/fields';
 import type { ChargeLine, Job } from '../../records/tables';
 import { MONEY_TABLES } from '../balances';
-import type { EntryProblem } from '../entryProblem';
+import { checkDiscounts } from '../discounts';
 import { jobChange, type JobStep } from '../kind';
 import { addVoidable, checkNotVoid, voidReads } from '../voiding';
 
@@ -82,17 +81,6 @@ function lineOf({ payload, job, entityId, actor, at }: LineStep): ChargeLine {
   });
 }
 
-function checkDiscount(step: LineStep): EntryProblem | null {
-  const discount = lineOf(step);
-  if (discount.category !== 'discount') return null;
-  const charges = step.rows
-    .ofJob('chargeLines', step.job.id)
-    .filter((line) => isLive(line) && line.kind === 'charge' && line.billTo === discount.billTo)
-    .filter((line) => line.id !== discount.replacesId)
-    .reduce((sum, line) => sum + taxedAmount(line).gross, 0);
-  return charges + taxedAmount(discount).gross < 0 ? { kind: 'discountTooLarge', charges } : null;
-}
-
 export const addChargeLine = jobChange({
   entity: 'chargeLine',
   op: 'create',
@@ -100,8 +88,13 @@ export const addChargeLine = jobChange({
   payload,
   reads: ({ replacesId }) => voidReads('chargeLines', replacesId),
   jobTables: MONEY_TABLES,
-  checkEntry: (step) =>
-    checkNotVoid(step, 'chargeLines', step.payload.replacesId) ?? checkDiscount(step),
+  checkEntry(step) {
+    const added = lineOf(step);
+    const removedId = added.replacesId;
+    return (
+      checkNotVoid(step, 'chargeLines', removedId) ?? checkDiscounts(step, { added, removedId })
+    );
+  },
   apply(step) {
     const reason = step.payload.replacesId ? step.payload.reason : null;
     return addVoidable(step, 'chargeLines', lineOf(step), step.payload, (line) =>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { entryIds, historyEntry, subjectFacts } from '../../history/entries';
 import { fields } from '../../records/fields';
 import { MONEY_TABLES } from '../balances';
+import { checkDiscounts } from '../discounts';
 import { jobChange, type AttentionDraft } from '../kind';
 import { write } from '../rowSet';
 import { checkNotVoid, voidReads, voidTarget, voidWrites, type VoidableTable } from '../voiding';
@@ -14,7 +15,9 @@ function voidOf<Entity extends string>(entity: Entity, table: VoidableTable) {
     payload: z.object({ jobId: fields.label, reason: fields.label }),
     reads: (_, entityId) => voidReads(table, entityId),
     jobTables: table === 'history' ? [] : MONEY_TABLES,
-    checkEntry: (step) => checkNotVoid(step, table, step.entityId),
+    checkEntry: (step) =>
+      checkNotVoid(step, table, step.entityId) ??
+      (table === 'chargeLines' ? checkDiscounts(step, { removedId: step.entityId }) : null),
     apply(step) {
       const row = voidTarget(step, table, step.entityId);
       if (row.voidedAt !== null) return { writes: [] };
