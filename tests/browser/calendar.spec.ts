@@ -76,3 +76,39 @@ test("a dispatcher sees everyone's jobs and the office's screens; an engineer se
   await expect(button(otherDevice.page, 'Sync Queue')).toBeVisible();
   await expect(button(otherDevice.page, 'Needs attention')).toHaveCount(0);
 });
+
+test('coming back from a job finds a long day scrolled to where it was, with its Undo gone', async ({
+  page,
+  office,
+  device,
+}) => {
+  const jobs = Array.from({ length: 30 }, (_, n) => serviceJob({ number: `S-${100 + n}` }));
+  await office.import({ jobs });
+  await device.signIn('engineer');
+  await device.goOffline();
+  const card = jobCards(page).filter({ hasText: 'S-120' });
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(card).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await card.click({ trial: true });
+  const before = await card.boundingBox();
+
+  // As a tap that stops a flick does, while the list's last scroll event is still to come.
+  await card.evaluate((element) => {
+    for (let node = element; node; node = node.parentElement)
+      node.dispatchEvent(new Event('scroll'));
+    element.click();
+  });
+  await button(page, 'Add Note').click();
+  await page.getByLabel('Note', { exact: true }).fill('Done');
+  await button(page, 'Save Note').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await expect(card).toContainText('Waiting to send');
+  await page.waitForTimeout(500);
+  expect((await card.boundingBox({ timeout: 1000 })).y).toBe(before.y);
+  await expect(button(page, 'Undo')).toHaveCount(0, { timeout: 2000 });
+});

@@ -69,8 +69,10 @@ test('acceptance check 10: a dispatcher searches a job and gets engineers by dis
 
   await page.getByRole('searchbox').fill('alder road');
   await page.getByRole('button', { name: 'Service job S-1' }).click();
+  await expect(page).toHaveURL(/jobId=/);
+  await page.reload();
   await expect(staff).toHaveText([
-    /Eli EngineerLast seen Today, \d\d:\d\d1\.1 km/,
+    /Eli EngineerEngineer · Last seen Today, \d\d:\d\d1\.1 km/,
     /Dana Driver.*11 km/,
   ]);
   await expectAccessible(page);

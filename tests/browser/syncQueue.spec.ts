@@ -147,8 +147,9 @@ test('the engineer and the dispatcher both hear of a reassignment, a cancellatio
   await addNotes(page, 'S-2', 'Done before it was cancelled');
   await jobCards(page).filter({ hasText: 'S-3' }).click();
   await page.getByRole('button', { name: /en route/i }).click();
+  await button(page, 'Mark On Site').click();
   await button(page, 'Back').click();
-  await expect(syncBanner(page)).toContainText('Offline – 3 changes waiting');
+  await expect(syncBanner(page)).toContainText('Offline – 4 changes waiting');
 
   await office.import({ jobs: [{ number: 'S-1', assignee: 'driver' }] });
   await office.command('job', 'status', 'S-2', 'cancelled');
@@ -173,6 +174,7 @@ test('the engineer and the dispatcher both hear of a reassignment, a cancellatio
   await expect(button(desk, 'Resolve: Work after reassignment, Job S-1')).toBeVisible();
   await expect(button(desk, 'Resolve: Work after cancellation, Job S-2')).toBeVisible();
   await expectAccessible(desk);
+  await expect(desk.getByText('the field set on site')).toBeVisible();
   await button(desk, 'Resolve: Conflict, Job S-3').click();
   await expect(desk.getByTestId('attention-item')).toHaveCount(2);
   const { items } = await office.call('GET', '/office/attention');

@@ -28,7 +28,7 @@ export function useSignOut() {
     const question = { title: t('signOut.title'), message: t('signOut.message', { count }) };
     if (!(await confirm({ ...question, confirmLabel: t('signOut.action') }))) return;
     // A browser keeps the address, and the next user should not start on this one's screen.
-    navigation.navigate('Menu', { screen: 'Calendar' });
+    navigation.reset({ routes: [{ name: 'Menu' }] });
     await engine.signOut();
   }
 

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ToastScope } from '@/components/ui';
 import { CustomerBillScreen } from '@/screens/job/CustomerBillScreen';
 import { JobScreen } from '@/screens/job/JobScreen';
 import { PartsPickerScreen } from '@/screens/parts/PartsPickerScreen';
@@ -18,6 +19,7 @@ export function RootStack() {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children, navigation }) => (
         <ScreenBoundary onGoHome={() => navigation.reset({ routes: [{ name: 'Menu' }] })}>
+          <ToastScope />
           {children}
         </ScreenBoundary>
       )}

@@ -8,7 +8,8 @@ export type MenuParams = {
   /** `day` is YYYY-MM-DD; without it the Calendar follows today. */
   Calendar: { day?: string } | undefined;
   JobSearch: { q?: string } | undefined;
-  FindEngineers: undefined;
+  /** `jobId` is the job that distances are measured from. */
+  FindEngineers: { jobId?: string } | undefined;
   Attention: undefined;
   SyncQueue: undefined;
   Settings: undefined;

@@ -73,7 +73,7 @@ export function wordEntry(
     case 'cost': {
       const { description, reason, amount } = detail;
       return words(
-        t(`entry.${kind}`, { description }),
+        t(`entry.${amount < 0 ? 'discount' : kind}`, { description }),
         reason && t('entry.corrected', { reason }),
         amount,
       );

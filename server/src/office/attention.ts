@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import type { Commit } from '../storage/commit';
 
 const KEY = ['companyId', 'id'];
+const OF_LATEST_CASE = ['text', 'username', 'createdAt'];
 const refusalId = (changeId: string) => `refused-${changeId}`;
 
 export interface RefusedChange {
@@ -19,7 +20,7 @@ function item(commit: Commit, username: string | null) {
   return { companyId, username, createdAt: commit.now, resolved: 0, arrival: commit.nextArrival() };
 }
 
-/** One item per kind and job is open at a time. */
+/** One item per kind and job is open at a time, and it tells of the latest case. */
 export async function raiseAttention(
   commit: Commit,
   drafts: readonly AttentionDraft[],
@@ -29,20 +30,22 @@ export async function raiseAttention(
   const { db, company, mark } = commit;
   const open = await db.query
     .selectFrom('attention')
-    .select(['kind', 'jobId'])
+    .select(['id', 'kind', 'jobId'])
     .where('companyId', '=', company.id)
     .where('resolved', '=', 0)
     .where(db.isIn('jobId', new Set(drafts.map(({ jobId }) => jobId))))
     .execute();
-  const taken = new Set(open.map(({ kind, jobId }) => `${kind} ${jobId}`));
-  const rows = drafts.flatMap(({ kind, jobId, text }) => {
-    if (taken.has(`${kind} ${jobId}`)) return [];
-    taken.add(`${kind} ${jobId}`);
-    return [
-      { id: derivedId(mark.token, kind, jobId), kind, jobId, text, ...item(commit, username) },
-    ];
-  });
-  await db.upsert('attention', rows, { key: KEY, update: () => false });
+  const keyOf = ({ kind, jobId }: Pick<AttentionItem, 'kind' | 'jobId'>) => `${kind} ${jobId}`;
+  const openIds = new Map(open.map((each) => [keyOf(each), each.id]));
+  const latest = new Map(drafts.map((draft) => [keyOf(draft), draft]));
+  const rows = Array.from(latest, ([key, { kind, jobId, text }]) => ({
+    id: openIds.get(key) ?? derivedId(mark.token, kind, jobId),
+    kind,
+    jobId,
+    text,
+    ...item(commit, username),
+  }));
+  await db.upsert('attention', rows, { key: KEY, update: (name) => OF_LATEST_CASE.includes(name) });
 }
 
 /** Keeps a copy of each refused change, once, and closes the items of those now accepted. */

@@ -42,7 +42,7 @@ export function DraftCards({ jobId }: { jobId: string }) {
       message={excerptOf(form)}
       action={
         <Wrap>
-          <Button compact variant="outline" label={t('drafts.resume')} onPress={() => open(form)} />
+          <Button compact variant="text" label={t('drafts.resume')} onPress={() => open(form)} />
           <IconButton
             icon="trash-outline"
             label={t('drafts.discard')}

@@ -6,7 +6,7 @@ import { Icon, Text } from '@/components/ui';
 import type { MapProps } from '@/platform/streetMap';
 import { createStyles, useTheme } from '@/theme';
 import { formatDistance } from './formatDistance';
-import { plotLayout } from './plotLayout';
+import { plotLayout, spreadOut } from './plotLayout';
 
 const PIN_BOX = 128;
 const EDGE = 56;
@@ -44,17 +44,11 @@ export function PinPlot({ pins, covered }: MapProps) {
         <Path d={grid.join('')} stroke={colors.line} strokeWidth={0.5} />
       </Svg>
       {width > 0 &&
-        pins.map((pin) => {
-          const { x, y } = pointOf(pin);
-          return (
-            <View
-              key={pin.id}
-              style={[styles.pin, { left: x - PIN_BOX / 2, top: y - PIN_BOX / 2 }]}
-            >
-              {pin.view}
-            </View>
-          );
-        })}
+        spreadOut(pins.map((pin) => ({ ...pin, ...pointOf(pin) }))).map(({ id, x, y, view }) => (
+          <View key={id} style={[styles.pin, { left: x - PIN_BOX / 2, top: y - PIN_BOX / 2 }]}>
+            {view}
+          </View>
+        ))}
       {pins.length > 0 && (
         <View style={[styles.legend, { bottom: covered.bottom + space.sm }]}>
           <View>

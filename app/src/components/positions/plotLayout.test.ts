@@ -1,5 +1,5 @@
 import { metresBetween } from '@field-service/domain';
-import { plotLayout } from './plotLayout';
+import { plotLayout, spreadOut } from './plotLayout';
 
 const area = { left: 20, top: 60, width: 300, height: 400 };
 
@@ -21,4 +21,10 @@ test('a lone pin sits in the middle, at street scale', () => {
   const { pointOf, scale } = plotLayout([place], area);
   expect(pointOf(place)).toEqual({ x: 170, y: 260 });
   expect(scale.metres).toBe(200);
+});
+
+test('people at one depot stand side by side, and nobody else is moved', () => {
+  const depot = { x: 100, y: 100 };
+  const spread = spreadOut([depot, depot, depot, { x: 100, y: 200 }]);
+  expect(spread.map(({ x }) => x)).toEqual([100, 148, 52, 100]);
 });

@@ -42,3 +42,20 @@ export function plotLayout(places: readonly Place[], area: Area) {
     }),
   };
 }
+
+const PIN_WIDTH_DP = 48;
+
+/** Moves a pin sideways, to either side in turn, until it hides none of those before it. */
+export function spreadOut<Point extends { x: number; y: number }>(
+  points: readonly Point[],
+): Point[] {
+  const placed: Point[] = [];
+  for (const point of points) {
+    const isTaken = (x: number) =>
+      placed.some((other) => Math.hypot(other.x - x, other.y - point.y) < PIN_WIDTH_DP);
+    let shift = 0;
+    while (isTaken(point.x + shift)) shift = shift > 0 ? -shift : PIN_WIDTH_DP / 2 - shift;
+    placed.push({ ...point, x: point.x + shift });
+  }
+  return placed;
+}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { FlatList, RefreshControl, View, type FlatListProps } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { FlatList, Platform, RefreshControl, View, type FlatListProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 
 interface Props<Item> extends FlatListProps<Item> {
@@ -13,8 +13,17 @@ interface Props<Item> extends FlatListProps<Item> {
 export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }: Props<Item>) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const scroller = useRef<FlatList<Item>>(null);
+  // A browser reads a hidden list's place as the top, and restores the true one without a word.
+  // The list would come back with no rows where the user left it.
+  function reportPlace() {
+    const node: EventTarget | undefined = scroller.current?.getScrollableNode();
+    node?.dispatchEvent(new Event('scroll'));
+  }
   return (
     <FlatList
+      ref={scroller}
+      onLayout={Platform.OS === 'web' ? reportPlace : undefined}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       windowSize={5}

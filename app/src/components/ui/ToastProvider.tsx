@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
@@ -7,7 +15,7 @@ import { Toast, type ToastContent } from './Toast';
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
 
-const Show = createContext<((toast: ToastContent) => void) | null>(null);
+const Show = createContext<Dispatch<SetStateAction<ToastContent | null>> | null>(null);
 
 /** Toasts float just above a screen's own buttons, so that a thumb can reach Undo. */
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -38,6 +46,19 @@ export function useToast() {
   const show = useContext(Show);
   if (!show) throw new Error('useToast needs a ToastProvider above it');
   return show;
+}
+
+/**
+ * Goes inside each screen. No toast follows the user into a new screen, which may be another job's
+ * or be turned to the customer. One may report on a screen that has closed, but not offer to undo.
+ */
+export function ToastScope() {
+  const show = useToast();
+  useEffect(() => {
+    show(null);
+    return () => show((toast) => (toast?.action ? null : toast));
+  }, [show]);
+  return null;
 }
 
 const useStyles = createStyles(({ size, space }) => ({

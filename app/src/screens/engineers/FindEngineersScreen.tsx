@@ -1,5 +1,6 @@
 import { placeOf } from '@field-service/domain';
 import type { JobListing } from '@field-service/sync';
+import type { DrawerScreenProps } from '@react-navigation/drawer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -7,23 +8,28 @@ import { JobMatches } from '@/components/positions/JobMatches';
 import { StaffMap } from '@/components/positions/StaffMap';
 import { StaffPanel } from '@/components/positions/StaffPanel';
 import { Header, Screen, SearchField } from '@/components/ui';
+import { useJob } from '@/hooks/useJob';
 import { usePositions } from '@/hooks/usePositions';
+import type { MenuParams } from '@/navigation/routes';
 import { createStyles, useTheme } from '@/theme';
 
-export function FindEngineersScreen() {
+export function FindEngineersScreen({
+  route,
+  navigation,
+}: DrawerScreenProps<MenuParams, 'FindEngineers'>) {
   const { t } = useTranslation('engineers');
   const { size, space } = useTheme();
   const styles = useStyles();
   const { cached, outOfReach, refresh } = usePositions();
   const [typed, setTyped] = useState('');
-  const [target, setTarget] = useState<JobListing | null>(null);
+  const target = useJob(route.params?.jobId ?? '') ?? null;
   const [panelHeight, setPanelHeight] = useState(0);
   const searching = typed.trim() !== '';
   const place = target?.customer && placeOf(target.customer);
 
   function pick(listing: JobListing) {
     Keyboard.dismiss();
-    setTarget(listing);
+    navigation.setParams({ jobId: listing.job.id });
     setTyped('');
   }
 
@@ -52,7 +58,7 @@ export function FindEngineersScreen() {
               cached={cached}
               outOfReach={outOfReach}
               target={target}
-              onShowEveryone={() => setTarget(null)}
+              onShowEveryone={() => navigation.setParams({ jobId: undefined })}
             />
           )}
         </View>

@@ -64,13 +64,17 @@ export async function noticeNews(
 }
 
 export async function dismissNotice(tx: Transaction, id: string): Promise<void> {
-  await tx.run('UPDATE notices SET dismissed = 1 WHERE id = ?', [id]);
+  await tx.run(
+    `UPDATE notices SET dismissed = 1
+       WHERE (jobId, kind) = (SELECT jobId, kind FROM notices WHERE id = ?)`,
+    [id],
+  );
   tx.touch('notices');
 }
 
-/** Newest first. The job may have left the phone. Topic: `notices`. */
+/** Newest first, and one for each kind on a job. The job may have left the phone. Topic: `notices`. */
 export const openNotices: Query<Notice[]> = (db) =>
   db.all<Notice>(
-    `SELECT id, kind, jobId, jobNumber, customerName, at FROM notices WHERE dismissed = 0
-     ORDER BY at DESC, rowid DESC`,
+    `SELECT id, kind, jobId, jobNumber, customerName, max(at) AS at FROM notices
+       WHERE dismissed = 0 GROUP BY jobId, kind ORDER BY at DESC, rowid DESC`,
   );
