@@ -1,5 +1,5 @@
 import type { JobListing } from '@field-service/sync';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobCard } from '@/components/job/JobCard';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
@@ -11,6 +11,9 @@ import { useDates } from '@/context/DatesProvider';
 import { useAgenda } from '@/hooks/useJobs';
 import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/** As many as a phone shows. A new day draws these first, and the rest after its first frame. */
+const FIRST_ENTRIES = 3;
 
 type Entry = { day: string; listing: JobListing } | { day: string; count: number };
 
@@ -34,6 +37,8 @@ export function AgendaPage({ span, first, children }: Props) {
     ...(span === 'week' ? [{ day, count: listings.length }] : []),
     ...listings.map((listing) => ({ day, listing })),
   ]);
+  const shownDay = agenda?.[0]?.day;
+  const isSettled = useDeferredValue(shownDay) === shownDay;
   const empty = isWhole ? (
     <EmptyState icon="calendar-clear-outline" title={t(`empty.${span}`)} hint={t('empty.hint')} />
   ) : (
@@ -43,7 +48,7 @@ export function AgendaPage({ span, first, children }: Props) {
   return (
     <PageList
       spaced
-      data={entries}
+      data={isSettled ? entries : entries.slice(0, FIRST_ENTRIES)}
       keyExtractor={(entry) => `${entry.day} ${'listing' in entry ? entry.listing.job.id : ''}`}
       renderItem={({ item }) =>
         'listing' in item ? (
