@@ -59,7 +59,7 @@ async function judge(commit: Commit, caller: UserCaller, arrivals: readonly Arri
     if (earlier?.hash === hash) return JSON.parse(earlier.result) as ChangeResult;
     if (earlier) throw new Refusal('id_reused', 'Another change was already sent under this id.');
     if (checked instanceof Refusal) throw checked;
-    const change = checked.at > now ? { ...checked, at: now } : checked;
+    const change = checked.at > now ? Object.assign(checked, { at: now }) : checked;
     const effect = applyChange(rows, change, context);
     const event = feedEvent(rows, change, effect, { username, receivedAt: now });
     const result = { id, outcome: event.outcome, server: effect.server } as ChangeResult;

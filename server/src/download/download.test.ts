@@ -1,3 +1,4 @@
+import { brotliDecompressSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { inCommit } from '../storage/commit';
 import { delivery, serviceJob, slot } from '../testing';
@@ -149,6 +150,23 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
       expect(next.removed).toEqual([(await shop.office.job(leaving)).job.id]);
     },
   );
+
+  it('squeezes a page harder for a phone that asks for larger ones, and says the same', async () => {
+    const shop = await openShop(engine);
+    await shop.office.import({ jobs: Array.from({ length: 50 }, (_, n) => noted(`J${n}`)) });
+    const engineer = await shop.as('engineer');
+    const ask = (rows) =>
+      engineer.call('GET', `/sync/download?from=2027-01-12&rows=${rows}`, undefined, {
+        'accept-encoding': 'gzip, br',
+      });
+
+    const [quick, small] = [await ask(4000), await ask(20_000)];
+
+    expect(small.size).toBeLessThan(quick.size);
+    for (const { body } of [quick, small]) {
+      expect(JSON.parse(brotliDecompressSync(body))).toEqual((await engineer.page()).body);
+    }
+  });
 
   it("knows no made-up mark or cursor, nor another user's", async () => {
     const shop = await openShop(engine);

@@ -1,4 +1,4 @@
-import { fromStoredRow, type DownloadReply } from '@field-service/domain';
+import { fromStoredRow, MAX_PAGE_ROWS, type DownloadReply } from '@field-service/domain';
 import { seesAllJobs, type UserCaller } from '../accounts/callers';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
@@ -17,7 +17,7 @@ const FIRST_UPDATE_ROWS = 3000;
 export interface DownloadRequest {
   from: string;
   days: number;
-  rows: number;
+  rows?: number | undefined;
   cursor?: string | undefined;
   mark?: string | undefined;
 }
@@ -75,7 +75,11 @@ async function readPage(services: Services, db: Db, caller: UserCaller, request:
   const move = { ...views, onlyJobIds: await touchedJobs(views) };
   const isOpening = pass.stage === 0 && pass.after === null;
   const page = new Page();
-  const rowLimit = given?.pass ? request.rows : given ? FIRST_UPDATE_ROWS : FIRST_PAGE_ROWS;
+  const rowLimit = given?.pass
+    ? (request.rows ?? MAX_PAGE_ROWS)
+    : given
+      ? FIRST_UPDATE_ROWS
+      : FIRST_PAGE_ROWS;
   const isComplete = await fillPage({ move, pass, page, rowLimit, pause: services.pause });
   const contents = {
     ...(isOpening &&

@@ -1,5 +1,5 @@
 import { JOB_TABLES } from '@field-service/domain';
-import { selectRecords, type RowFilter } from '../storage/records';
+import { columnNames, selectValues, type RowFilter } from '../storage/records';
 import type { RecordTable } from '../storage/schema';
 import type { TableRow } from './page';
 import type { JobToSend, Move } from './scope';
@@ -26,12 +26,11 @@ export async function rowsOfJobs(
     const after = held ? (move.since?.version ?? 0) : 0;
     for (const [table, by, jobKey] of SOURCES) {
       const values = new Set(group.map((job) => job[jobKey]));
-      for (const row of await selectRecords(move.db, move.companyId, table, {
-        by,
-        values,
-        after,
-      })) {
-        const key = `${held}${row[by as 'id']}`;
+      const names = columnNames(table);
+      const filter = { by, values, after };
+      const place = names.indexOf(by);
+      for (const row of await selectValues(move.db, move.companyId, table, filter, names)) {
+        const key = `${held}${row[place]}`;
         const rows = found.get(key);
         if (rows) rows.push([table, row]);
         else found.set(key, [[table, row]]);

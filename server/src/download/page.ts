@@ -1,18 +1,19 @@
-import { toColumnTable, type ColumnTable, type Row } from '@field-service/domain';
+import { toColumnTable, type ColumnTable, type StoredValue } from '@field-service/domain';
 import type { RecordTable } from '../storage/schema';
 
-export type TableRow = readonly [RecordTable, Row<RecordTable>];
+/** A row as its stored values, of which the first is its id. */
+export type TableRow = readonly [RecordTable, StoredValue[]];
 
 /** The rows of one reply. A customer or order that several jobs share is in it once. */
 export class Page {
   size = 0;
-  private readonly tables = new Map<RecordTable, Row<RecordTable>[]>();
+  private readonly tables = new Map<RecordTable, StoredValue[][]>();
   private readonly shared = new Set<string>();
 
-  add(table: RecordTable, row: Row<RecordTable>): void {
+  add(table: RecordTable, row: StoredValue[]): void {
     if (table === 'customers' || table === 'orders') {
-      if (this.shared.has(table + row.id)) return;
-      this.shared.add(table + row.id);
+      if (this.shared.has(table + row[0])) return;
+      this.shared.add(table + row[0]);
     }
     const rows = this.tables.get(table);
     if (rows) rows.push(row);

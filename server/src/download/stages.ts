@@ -1,4 +1,4 @@
-import { fromStoredValues, MAX_PAGE_ROWS } from '@field-service/domain';
+import { MAX_PAGE_ROWS } from '@field-service/domain';
 import { sql } from 'kysely';
 import { columnNames } from '../storage/records';
 import type { Pass } from './cursor';
@@ -44,11 +44,11 @@ function sharedStage(table: SharedTable): Stage {
         and (version, id) > (${Number(version) || 0}, ${id})
         order by version, id limit ${limit}`,
       );
-      for (const row of rows) page.add(table, fromStoredValues(table, row));
+      for (const row of rows) page.add(table, row);
       pass.done += rows.length;
       const last = rows.at(-1);
       if (!last || rows.length < limit) return true;
-      pass.after = [Number(last.at(-1)), fromStoredValues(table, last).id];
+      pass.after = [Number(last.at(-1)), String(last[0])];
       await pause();
     }
     return false;

@@ -1,6 +1,7 @@
 import { changesReply, changesRequest, downloadQuery, downloadReply } from '@field-service/domain';
 import { applyBatch } from '../changes/applyBatch';
 import { download } from '../download/download';
+import { sendPage } from '../download/sendPage';
 import { userOf } from '../http/access';
 import type { Api } from '../http/api';
 import { batchOf } from '../http/bodies';
@@ -30,6 +31,9 @@ export function syncRoutes(api: Api, services: Services): void {
         response: { 200: downloadReply },
       },
     },
-    (request) => download(services, userOf(request), request.query),
+    async (request, reply) => {
+      const page = await download(services, userOf(request), request.query);
+      return sendPage(reply, page, request.query.rows);
+    },
   );
 }

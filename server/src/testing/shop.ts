@@ -35,7 +35,8 @@ function callerWith(server, token) {
       payload,
       headers: { ...authorization, ...headers },
     });
-    const isJson = reply.headers['content-type']?.includes('json') && reply.body !== '';
+    const isPlain = reply.body !== '' && !reply.headers['content-encoding'];
+    const isJson = isPlain && reply.headers['content-type']?.includes('json');
     const body = isJson ? reply.json() : reply.rawPayload;
     return {
       status: reply.statusCode,

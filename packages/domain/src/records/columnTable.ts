@@ -1,5 +1,4 @@
-import type { Column } from './column';
-import { columnsOf } from './stored';
+import { columnsOf, fromStoredValue, type StoredValue } from './stored';
 import type { Row, TableName } from './tables';
 
 /** Rows as one array per field, which compresses better than an object per row. */
@@ -13,16 +12,13 @@ const JS_TYPE = {
   json: 'object',
 } as const;
 
-function fits(column: Column, value: unknown): boolean {
-  return value === null ? column.nullable : typeof value === JS_TYPE[column.type];
-}
-
-export function toColumnTable<Table extends TableName>(
-  table: Table,
-  rows: readonly Row<Table>[],
-): ColumnTable {
+/** From each row's stored values, in the order of `columnsOf`. Any that follow those are left out. */
+export function toColumnTable(table: TableName, rows: readonly StoredValue[][]): ColumnTable {
   return Object.fromEntries(
-    columnsOf(table).map(({ name }) => [name, rows.map((row) => row[name as keyof typeof row])]),
+    columnsOf(table).map((column, index) => [
+      column.name,
+      rows.map((values) => fromStoredValue(column, values[index])),
+    ]),
   );
 }
 
@@ -36,8 +32,14 @@ export function fromColumnTable<Table extends TableName>(
   for (const column of columnsOf(table)) {
     const values = columnTable[column.name];
     if (!Array.isArray(values) || values.length !== rows.length) return null;
-    if (!values.every((value) => fits(column, value))) return null;
-    rows.forEach((row, index) => (row[column.name] = values[index]));
+    const { name, nullable } = column;
+    const type = JS_TYPE[column.type];
+    let index = 0;
+    for (const row of rows) {
+      const value: unknown = values[index++];
+      if (value === null ? !nullable : typeof value !== type) return null;
+      row[name] = value;
+    }
   }
   return rows as Row<Table>[];
 }

@@ -23,7 +23,7 @@ export function toStoredValue({ type }: Column, value: unknown): StoredValue {
   return type === 'json' ? JSON.stringify(value) : (value as StoredValue);
 }
 
-function fromStoredValue({ type }: Column, value: unknown): unknown {
+export function fromStoredValue({ type }: Column, value: unknown): unknown {
   if (value === null) return null;
   if (type === 'boolean') return value === 1;
   return type === 'json' ? JSON.parse(value as string) : value;

@@ -28,8 +28,8 @@ export const downloadQuery = z.object({
   from: z.iso.date('must be a date such as 2027-01-31'),
   days: z.coerce.number().int().min(0).max(MAX_DAYS_AHEAD).default(DEFAULT_DAYS_AHEAD),
   cursor: z.string().max(2000).optional(),
-  /** The size of pages after the first. */
-  rows: z.coerce.number().int().min(1).max(MAX_PAGE_ROWS).default(MAX_PAGE_ROWS),
+  /** The size of pages after the first. A phone asks for more the slower its link is. */
+  rows: z.coerce.number().int().min(1).max(MAX_PAGE_ROWS).optional(),
   mark: z.string().max(2000).optional(),
 });
 

@@ -1,9 +1,9 @@
-import { fromColumnTable, JOB_TABLES, TABLE_NAMES } from '@field-service/domain';
+import { columnsOf, fromColumnTable, JOB_TABLES, TABLE_NAMES } from '@field-service/domain';
 import type { DownloadReply, Row, TableName } from '@field-service/domain';
 import { notOurApi } from '../transport/failure';
 
 /** A save or a screen waits for at most one slice, so this bounds how long a download blocks it. */
-const SLICE_ROWS = 2000;
+const SLICE_VALUES = 28_000;
 const WITH_JOBS: readonly TableName[] = ['jobs', ...JOB_TABLES];
 const BEFORE_JOBS: readonly TableName[] = ['company', 'users', 'customers', 'orders'];
 const AFTER_JOBS = TABLE_NAMES.filter((table) => ![...WITH_JOBS, ...BEFORE_JOBS].includes(table));
@@ -34,13 +34,13 @@ export function slicesOf(records: Records): Records[] {
   const slices = [slice];
   let size = 0;
   const makeRoom = () => {
-    if (size < SLICE_ROWS) return;
+    if (size < SLICE_VALUES) return;
     slices.push((slice = {}));
     size = 0;
   };
   const add = (table: TableName, row: Row) => {
     (slice[table] ??= []).push(row);
-    size += 1;
+    size += columnsOf(table).length;
   };
   const addSingly = (table: TableName) => {
     for (const row of records[table] ?? []) {

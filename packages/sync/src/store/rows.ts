@@ -4,8 +4,15 @@ import type { SqlValue } from '../ports';
 import { LIST, list, type Reader, type Transaction } from './db';
 import { packed } from './packed';
 
-/** Far below SQLite's limit of 32,766, and about where larger statements stop being faster. */
-const PARAMS_PER_STATEMENT = 2000;
+/** About where larger statements stop being faster. */
+const ROWS_PER_STATEMENT = 200;
+
+/** Binding is most of an insert's cost, so a null, 0 or 1 that a whole column holds is written in. */
+function literalOf(rows: readonly SqlValue[][], column: number): string | null {
+  const value = rows[0]?.[column];
+  const isPlain = value === null || value === 0 || value === 1;
+  return isPlain && rows.every((row) => row[column] === value) ? String(value) : null;
+}
 
 /** Writes many rows with few statements: one at a time is fifty times slower on expo-sqlite. */
 export async function insertMany<Item>(
@@ -14,16 +21,18 @@ export async function insertMany<Item>(
   items: readonly Item[],
   toValues: (item: Item) => SqlValue[],
 ): Promise<void> {
-  const [first] = items;
-  if (first === undefined) return;
-  const width = toValues(first).length;
-  const tuple = `(${Array<string>(width).fill('?').join(',')})`;
-  const rowsPerStatement = Math.floor(PARAMS_PER_STATEMENT / width);
-  for (let start = 0; start < items.length; start += rowsPerStatement) {
-    const chunk = items.slice(start, start + rowsPerStatement);
+  const rows = items.map(toValues);
+  // A few rows keep to the one statement that is prepared already.
+  const literals = (rows[0] ?? []).map((_, column) =>
+    rows.length > ROWS_PER_STATEMENT ? literalOf(rows, column) : null,
+  );
+  const tuple = `(${literals.map((literal) => literal ?? '?').join()})`;
+  const bound = literals.flatMap((literal, column) => (literal === null ? column : []));
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
     const params: SqlValue[] = [];
-    for (const item of chunk) params.push(...toValues(item));
-    await tx.run(statement(Array<string>(chunk.length).fill(tuple).join(',')), params);
+    for (const row of chunk) for (const column of bound) params.push(row[column] ?? null);
+    await tx.run(statement(Array<string>(chunk.length).fill(tuple).join()), params);
   }
 }
 
