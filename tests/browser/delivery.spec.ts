@@ -178,14 +178,24 @@ test('acceptance check 12: a serial is refused twice in one job, but not in anot
   office,
   device,
 }) => {
-  const lines = [{ ref: '1', product: 'WM-8', qty: 2, serialRequired: true }];
-  await office.import({ jobs: [delivery({ lines }), serviceJob({ assignee: 'driver' })] });
+  const lines = [
+    { ref: '0', product: 'WM-8', qty: 1 },
+    { ref: '1', product: 'WM-8', qty: 2, serialRequired: true },
+  ];
+  const charges = [{ ref: 'fee', kind: 'charge', description: 'Stairs', unitPrice: 1000 }];
+  await office.import({ jobs: [delivery({ lines, charges }), serviceJob({ assignee: 'driver' })] });
   await device.signIn('driver');
   await jobCards(page).filter({ hasText: 'D-1' }).click();
   await button(page, 'Enter Serials').click();
 
   await serial(page, 1, 2).click();
-  await page.keyboard.type('AB-123\nab-123\n');
+  // A scanner types faster than the page's timers run.
+  await page.evaluate(() => {
+    const after = setTimeout;
+    window.setTimeout = (run, ms, ...rest) => after(run, ms || 40, ...rest);
+  });
+  await page.keyboard.type('AB-123\nab-123\n', { delay: 10 });
+  await expect(serial(page, 1, 1)).toBeFocused();
   await button(page, 'Save Serials').click();
   await expect(page.getByText(/already/i)).toHaveCount(2);
   await expectAccessible(page);
@@ -193,7 +203,9 @@ test('acceptance check 12: a serial is refused twice in one job, but not in anot
   await button(page, 'Stay').click();
   await serial(page, 2, 2).fill('AB-124');
   await button(page, 'Save Serials').click();
-  await expect(shown(page, 'order-line')).toContainText('AB-123, AB-124');
+  await expect(shown(page, 'order-line').last()).toContainText('AB-123, AB-124');
+  await openTab(page, 'Charges');
+  await expect(shown(page, 'line-row')).toContainText('Stairs');
 
   await button(page, 'Back').click();
   await jobCards(page).filter({ hasText: 'S-1' }).click();

@@ -117,11 +117,10 @@ test('correcting a refused note or line takes it back and reopens its form', asy
   page,
   office,
   device,
+  link,
 }) => {
   await openOffline({ page, office, device }, serviceJob());
-  await page.route('**/sync/changes', (route) =>
-    route.continue({ postData: route.request().postData().replaceAll('Spoilt', ' ') }),
-  );
+  link.blankOut('Spoilt');
   await openTab(page, 'History');
   await button(page, 'Add Note').click();
   await field(page, 'Note').fill('Spoilt');

@@ -78,6 +78,12 @@ test('signing out is blocked until the work is sent, and leaves nothing for the 
   await device.signIn('engineer');
   await device.goOffline();
   await addNotes(page, 'S-1', 'Pump is blocked');
+  await jobCards(page).click();
+  await button(page, 'Add Note').click();
+  await page.getByLabel('Note', { exact: true }).fill('Half a thought');
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Week' }).click();
 
   await chooseFromMenu(page, 'Sign out');
   await expect(page.getByRole('dialog')).toContainText('1 change has not reached the office');
@@ -88,11 +94,13 @@ test('signing out is blocked until the work is sent, and leaves nothing for the 
   await device.goOnline();
   await expect(page.getByText('Everything has reached the office')).toBeVisible();
   await chooseFromMenu(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('still a draft');
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('Company code')).toHaveValue(office.companyCode);
 
   await device.signIn('driver');
   await expect(jobCards(page)).toHaveText([/Delivery D-1/]);
+  await expect(page.getByRole('tab', { name: 'Day', selected: true })).toBeVisible();
   expect(await notesAtOffice(office, 'S-1')).toEqual(['Pump is blocked']);
 });
 

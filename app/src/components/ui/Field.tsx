@@ -1,5 +1,12 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
@@ -38,10 +45,15 @@ export function Field({ label, error, hint, prefix, trailing, style, ...input }:
           accessibilityHint={note}
           {...described}
           {...input}
+          // react-native-web selects on a timer, which can come after a scanner's first character.
+          selectTextOnFocus={input.selectTextOnFocus && Platform.OS !== 'web'}
           placeholder={raised ? input.placeholder : undefined}
           placeholderTextColor={colors.muted}
           onFocus={(event) => {
             setFocused(true);
+            if (input.selectTextOnFocus && Platform.OS === 'web') {
+              (event.target as unknown as { select(): void }).select();
+            }
             input.onFocus?.(event);
           }}
           onBlur={(event) => {
