@@ -15,7 +15,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 
 export function SearchField({ label, ...input }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, tightFontScale } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -29,6 +29,7 @@ export function SearchField({ label, ...input }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={tightFontScale}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

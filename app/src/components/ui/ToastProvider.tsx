@@ -7,9 +7,9 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles } from '@/theme';
+import { createStyles, useTheme } from '@/theme';
 import { Toast, type ToastContent } from './Toast';
 
 const SHOWN_MS = 4000;
@@ -19,7 +19,10 @@ const Show = createContext<Dispatch<SetStateAction<ToastContent | null>> | null>
 
 /** Toasts float just above a screen's own buttons, so that a thumb can reach Undo. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const { bottom } = useSafeAreaInsets();
+  const { size, space } = useTheme();
+  // Larger text makes the buttons taller, and stacks them.
+  const buttons = (2 * size.touch + space.xxl) * Math.max(1, useWindowDimensions().fontScale);
+  const bottom = useSafeAreaInsets().bottom + size.tabBar + buttons;
   const styles = useStyles();
   const [toast, setToast] = useState<ToastContent | null>(null);
 
@@ -61,12 +64,11 @@ export function ToastScope() {
   return null;
 }
 
-const useStyles = createStyles(({ size, space }) => ({
+const useStyles = createStyles(({ space }) => ({
   area: {
     position: 'absolute',
     left: space.gutter,
     right: space.gutter,
-    marginBottom: size.tabBar + 2 * size.touch + space.xxl,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
