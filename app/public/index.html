@@ -18,13 +18,18 @@
       #root {
         display: flex;
       }
-      #root:empty {
+      #starting {
+        flex: 1;
+        display: grid;
+        place-content: center;
         background: #02492b;
+        color: #fff;
+        font-family: system-ui, sans-serif;
       }
     </style>
   </head>
   <body>
     <noscript>Field Service needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="starting" role="status">Loading Field Service…</div></div>
   </body>
 </html>

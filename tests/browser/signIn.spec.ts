@@ -16,6 +16,14 @@ async function submit(page, companyCode, password) {
   await button(page, 'Sign in').click();
 }
 
+/** Keeps these requests waiting until the returned function is called. */
+async function holdBack(page, pattern) {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(pattern, (route) => held.then(() => route.continue()));
+  return release;
+}
+
 test('acceptance check 1: a fresh install signs in, downloads, and lists the assigned jobs with their items', async ({
   page,
   office,
@@ -23,9 +31,7 @@ test('acceptance check 1: a fresh install signs in, downloads, and lists the ass
   const fieldCall = { number: 'F-2', type: 'fieldCall', itemDescription: 'Built-in oven' };
   const later = { scheduledStart: at('13:00'), scheduledEnd: at('14:30') };
   await office.import({ jobs: [serviceJob({ ...fieldCall, ...later }), serviceJob(), delivery()] });
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  await page.route('**/sync/download*', (route) => held.then(() => route.continue()));
+  const release = await holdBack(page, '**/sync/download*');
 
   await page.goto('/');
   await expect(page.getByLabel('Company code')).toBeVisible();
@@ -42,6 +48,28 @@ test('acceptance check 1: a fresh install signs in, downloads, and lists the ass
   await expect(syncBanner(page)).toContainText(/Last synced \d\d:\d\d/);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test('a slow first start says that it is loading, and a search does not blame the words', async ({
+  page,
+  office,
+}) => {
+  await office.import({ jobs: [serviceJob()] });
+  const releaseScripts = await holdBack(page, '**/_expo/**/*.js');
+  const releaseDownload = await holdBack(page, '**/sync/download*');
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByRole('status')).toHaveText('Loading Field Service…');
+  releaseScripts();
+  await submit(page, office.companyCode, PASSWORD);
+  await expect(page.getByText('Loading Field Service…')).toHaveCount(0);
+
+  await chooseFromMenu(page, 'Jobs search');
+  await page.getByRole('searchbox').fill('okafor');
+  await expect(page.getByText('The first download has not finished')).toBeVisible();
+  releaseDownload();
+  await expect(jobCards(page)).toHaveText([/S-1/]);
+  await page.getByRole('searchbox').fill('nobody');
+  await expect(page.getByText('No jobs match “nobody”')).toBeVisible();
 });
 
 test('blank fields, a wrong password and an unreachable server each say so, and keep what was typed', async ({

@@ -7,3 +7,6 @@ export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Val
   const session = useSession();
   return useSyncExternalStore(session.onStatus, () => select(session.getStatus()));
 }
+
+/** False until the first download has ended, so that what is missing may still be on its way. */
+export const useHasDownloaded = () => useSyncStatus(({ lastSyncAt }) => lastSyncAt !== null);

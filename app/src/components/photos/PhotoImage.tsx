@@ -40,6 +40,8 @@ const useStyles = createStyles(({ colors, radius }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.panel,
   },
 }));

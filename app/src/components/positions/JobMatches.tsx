@@ -1,7 +1,8 @@
 import type { JobListing } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { EmptyState, LedgerRow, PageList } from '@/components/ui';
+import { NoMatch } from '@/components/sync/NoMatch';
+import { LedgerRow, PageList } from '@/components/ui';
 import { useJobSearch } from '@/hooks/useJobs';
 import { addressLine } from '@/utils/addressLine';
 import { jobTitle } from '@/utils/jobTitle';
@@ -21,9 +22,7 @@ export function JobMatches({ typed, onPick }: Props) {
     <PageList
       data={found?.listings}
       keyExtractor={({ job }) => job.id}
-      ListEmptyComponent={
-        found && <EmptyState icon="search" title={t('noMatch')} hint={t('noMatchHint')} />
-      }
+      ListEmptyComponent={found && <NoMatch title={t('noMatch')} hint={t('noMatchHint')} />}
       renderItem={({ item }) => (
         <LedgerRow
           icon="location-outline"

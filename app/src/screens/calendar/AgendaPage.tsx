@@ -10,7 +10,7 @@ import { EmptyState, ListHeading, Loading, PageList } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useAgenda } from '@/hooks/useJobs';
 import { useSyncNow } from '@/hooks/useSyncNow';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasDownloaded } from '@/hooks/useSyncStatus';
 
 /** As many as a phone shows. A new day draws these first, and the rest after its first frame. */
 const FIRST_ENTRIES = 3;
@@ -29,7 +29,7 @@ export function AgendaPage({ span, first, children }: Props) {
   const { t } = useTranslation('calendar');
   const { formatDay } = useDates();
   const agenda = useAgenda(first, span === 'day' ? 1 : 7);
-  const isWhole = useSyncStatus((status) => status.lastSyncAt !== null);
+  const isWhole = useHasDownloaded();
   const { syncNow, syncing } = useSyncNow();
 
   const hasJobs = agenda?.some(({ listings }) => listings.length > 0);

@@ -6,7 +6,8 @@ import { useDebounce } from 'use-debounce';
 import { JobGate } from '@/components/job/JobGate';
 import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
 import { PartRow } from '@/components/parts/PartRow';
-import { EmptyState, Header, PageList, Screen, SearchField, useToast } from '@/components/ui';
+import { NoMatch } from '@/components/sync/NoMatch';
+import { Header, PageList, Screen, SearchField, useToast } from '@/components/ui';
 import { usePartSearch } from '@/hooks/useParts';
 import type { RootParams } from '@/navigation/routes';
 import { jobTitle } from '@/utils/jobTitle';
@@ -48,13 +49,7 @@ export function PartsPickerScreen({
             data={parts}
             renderItem={({ item }) => <PartRow part={item} onPick={setPicked} />}
             ListEmptyComponent={
-              parts && (
-                <EmptyState
-                  icon="search"
-                  title={t('parts.noMatch')}
-                  hint={t('parts.noMatchHint')}
-                />
-              )
+              parts && <NoMatch title={t('parts.noMatch')} hint={t('parts.noMatchHint')} />
             }
           />
           {picked && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { JobCard } from '@/components/job/JobCard';
+import { NoMatch } from '@/components/sync/NoMatch';
 import { EmptyState, Header, PageList, Screen, SearchField, Text } from '@/components/ui';
 import { useJobSearch } from '@/hooks/useJobs';
 import type { MenuParams } from '@/navigation/routes';
@@ -44,11 +45,7 @@ export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuPar
         renderItem={({ item }) => <JobCard listing={item} />}
         ListEmptyComponent={
           found ? (
-            <EmptyState
-              icon="search"
-              title={t('none', { text: found.text })}
-              hint={t('noneHint')}
-            />
+            <NoMatch title={t('none', { text: found.text })} hint={t('noneHint')} />
           ) : (
             <EmptyState icon="search" title={t('prompt')} hint={t('promptHint')} />
           )
