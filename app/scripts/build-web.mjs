@@ -1,6 +1,15 @@
 // Usage: npm run build:web -w app -- <folder>. Replaces an earlier build in that folder.
-import { chmodSync, cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
+import {
+  chmodSync,
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join, resolve } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
@@ -14,6 +23,14 @@ const target = resolve(process.env.INIT_CWD ?? '.', process.argv[2] ?? 'dist/web
 if (existsSync(target) && readdirSync(target).length > 0 && !existsSync(join(target, '_expo'))) {
   console.error(`${target} holds something other than a web build. Choose another folder.`);
   process.exit(1);
+}
+
+/** The server sends these copies, which are a fifth smaller than what it has time to make. */
+function compressScripts(folder) {
+  const scripts = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.js'));
+  for (const path of scripts.map((name) => join(folder, name))) {
+    writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path)));
+  }
 }
 
 await withExport(['--platform', 'web'], async (exported) => {
@@ -35,6 +52,7 @@ await withExport(['--platform', 'web'], async (exported) => {
   });
   // A warning means that a file was left out, and the app would not open offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  compressScripts(join(exported, '_expo'));
   rmSync(target, { recursive: true, force: true });
   cpSync(exported, target, { recursive: true });
   chmodSync(target, 0o755);

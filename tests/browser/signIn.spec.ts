@@ -59,7 +59,14 @@ test('a slow first start says that it is loading, and a search does not blame th
   const releaseDownload = await holdBack(page, '**/sync/download*');
   await page.goto('/', { waitUntil: 'commit' });
   await expect(page.getByRole('status')).toHaveText('Loading Field Service…');
+  const script = page.waitForResponse('**/_expo/**/*.js');
   releaseScripts();
+  // Only a copy that the build compressed has a length before it is sent.
+  expect(await (await script).allHeaders()).toMatchObject({
+    'content-encoding': 'br',
+    'content-length': expect.any(String),
+    vary: 'accept-encoding',
+  });
   await submit(page, office.companyCode, PASSWORD);
   await expect(page.getByText('Loading Field Service…')).toHaveCount(0);
 

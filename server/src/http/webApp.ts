@@ -14,11 +14,12 @@ export async function serveWebApp(app: FastifyInstance, webDir: string | undefin
       root: resolve(webDir),
       preCompressed: true,
       cacheControl: false,
-      setHeaders: (response, path) =>
-        response.setHeader(
-          'Cache-Control',
-          HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
-        ),
+      setHeaders(response, path) {
+        const lifetime = HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache';
+        response.setHeader('Cache-Control', lifetime);
+        // The plugin leaves this out when it picks a compressed copy.
+        response.setHeader('Vary', 'accept-encoding');
+      },
     });
   }
   app.setNotFoundHandler((request, reply) => {
