@@ -11,6 +11,8 @@ export default defineConfig({
     // Generous, because `npm test` shares the machine's cores among several tools.
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Files share loaded modules, except the system's tests, which set the process's time zone.
+    isolate: false,
     projects: [
       project('packages', { include: ['packages/*/src/**/*.test.ts'] }),
       project('server', { include: ['server/**/*.test.ts'], globalSetup: [POSTGRES] }),
@@ -19,6 +21,7 @@ export default defineConfig({
         globalSetup: [POSTGRES, COMMAND],
       }),
       project('system', {
+        isolate: true,
         include: ['tests/**/*.test.ts'],
         exclude: [...configDefaults.exclude, 'tests/command/**'],
       }),
