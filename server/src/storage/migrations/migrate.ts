@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
 import { Refusal } from '@field-service/domain';
-import type { Database, Engine } from '../db';
+import type { Database } from '../db';
 import { firstRelease } from './firstRelease';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
-const MIGRATIONS = [firstRelease];
+const MIGRATIONS = [
+  // 0.1.0
+  firstRelease,
+  // 0.2.0
+];
 const MIGRATION_LOCK = 4_271_903;
-
-function forEngine(statement: string, engine: Engine): string {
-  const quoted = statement.replace(/\b[a-z]+[A-Z]\w*/g, '"$&"');
-  return engine === 'postgres' ? quoted.replace(/ text\b/g, ' text collate "C"') : quoted;
-}
 
 /** One transaction under one lock: instances may start together, and a failure changes nothing. */
 export async function migrate(database: Database): Promise<void> {
@@ -21,7 +20,8 @@ export async function migrate(database: Database): Promise<void> {
     .catch(() => null);
   if (current?.rows.length === MIGRATIONS.length) return;
 
-  await database.write(async ({ query, engine }) => {
+  await database.write(async (db) => {
+    const { query, engine } = db;
     if (engine === 'postgres')
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(query);
     await sql`create table if not exists migrations (number integer primary key)`.execute(query);
@@ -29,9 +29,8 @@ export async function migrate(database: Database): Promise<void> {
     if (done > MIGRATIONS.length) {
       throw new Refusal('invalid', 'This data was written by a newer release. Upgrade to open it.');
     }
-    for (const [index, statements] of [...MIGRATIONS.entries()].slice(done)) {
-      for (const statement of statements)
-        await sql.raw(forEngine(statement, engine)).execute(query);
+    for (const [index, migration] of [...MIGRATIONS.entries()].slice(done)) {
+      await migration(db);
       await sql`insert into migrations values (${index + 1})`.execute(query);
     }
   });
