@@ -31,6 +31,28 @@ const forbid = (files, patterns, ignores = []) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, TEST_HELPERS] }] },
 });
 
+/** The folders of `packages/sync`, lowest first. Each may import only from those before it. */
+const SYNC_LAYERS = [
+  'pacing',
+  'db',
+  'transport',
+  'engine',
+  'notices',
+  'overlay',
+  'files',
+  'queue',
+  'download',
+  'pings',
+  'queries',
+  'worker',
+  'account',
+].map((folder) => `packages/sync/src/${folder}`);
+const UPWARD_IMPORTS = SYNC_LAYERS.slice(0, -1).map((target, index) => ({
+  target,
+  from: SYNC_LAYERS.slice(index + 1),
+  message: 'The folders of sync depend one way: see docs/architecture.md.',
+}));
+
 const AMBIENT = 'Time and randomness are handed in, so that a simulation can repeat a run.';
 
 export default defineConfig(
@@ -89,6 +111,16 @@ export default defineConfig(
     },
   },
 
+  {
+    files: ['packages/sync/src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: UPWARD_IMPORTS },
+      ],
+    },
+  },
   forbid(['packages/domain/src/**'], [NODE, UI, SERVER, SYNC]),
   forbid(['packages/sync/src/**'], [NODE, UI, SERVER]),
   forbid(['packages/sync/src/node/**'], [UI, SERVER]),

@@ -81,7 +81,7 @@ test.each([
     await phone.sync();
     expect(await jobNumbers(phone)).toContain('F');
     expect(await phone.history(A)).toMatchObject([{ id: bad.entityId }]);
-    expect((await phone.job(A)).marks[bad.entityId].state).toBe('failed');
+    expect((await phone.job(A)).badges[bad.entityId].state).toBe('failed');
   },
 );
 

@@ -2,7 +2,7 @@ import { jpeg } from '@field-service/server/testing';
 import { NewerDataError } from '@field-service/sync';
 import { expect, onTestFinished, test } from 'vitest';
 import { kinds } from '../../packages/domain/src/changes/kinds';
-import { MIGRATIONS } from '../../packages/sync/src/store/migrations';
+import { MIGRATIONS } from '../../packages/sync/src/db/migrations';
 import { OFFLINE } from '../harness';
 import { A, appliedIds, D, deliver, dump, idsOf, setUp } from './setUp';
 

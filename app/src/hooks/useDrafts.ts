@@ -25,12 +25,12 @@ export function useJobDrafts<Form extends DraftForm>(jobId: string): Form[] {
   return (drafts ?? []).map(({ body }) => body as Form);
 }
 
-export function useDraftStore(jobId: string) {
+export function useDraftKeeper(jobId: string) {
   const session = useSession();
-  return useMemo(() => draftStore(session, jobId), [session, jobId]);
+  return useMemo(() => draftKeeper(session, jobId), [session, jobId]);
 }
 
-function draftStore(session: Session, jobId: string) {
+function draftKeeper(session: Session, jobId: string) {
   const toDraft = (form: DraftForm): Draft => ({ jobId, key: form.key, body: form });
   return {
     /** The stored draft under the form's key, or else the form itself. */
@@ -52,7 +52,7 @@ export function useDraftForm<Form extends DraftForm>(
   initial: Form,
   isBlank: (form: Form) => boolean,
 ) {
-  const store = useDraftStore(jobId);
+  const keeper = useDraftKeeper(jobId);
   const [form, setForm] = useState(initial);
   const [isKept, setKept] = useState(true);
   const latest = useRef({ form: initial, stored: initial, writing: false });
@@ -64,7 +64,7 @@ export function useDraftForm<Form extends DraftForm>(
     state.writing = true;
     while (state.stored !== state.form) {
       const next = (state.stored = state.form);
-      const written = isBlank(next) ? store.drop(next) : store.keep(next);
+      const written = isBlank(next) ? keeper.drop(next) : keeper.keep(next);
       setKept(
         await written.then(
           () => true,

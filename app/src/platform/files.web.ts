@@ -3,17 +3,17 @@ import { createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
 import type * as Phone from './files';
 
 export const openFiles: typeof Phone.openFiles = async (folderName) => {
-  const store = createStore(`files-${folderName}`, 'files');
+  const folder = createStore(`files-${folderName}`, 'files');
   return {
     write: (name, bytes) =>
-      store('readonly', ({ transaction: { db } }) => {
+      folder('readonly', ({ transaction: { db } }) => {
         // By default a browser reports a commit before it has reached the disk.
         const write = db.transaction('files', 'readwrite', { durability: 'strict' });
         write.objectStore('files').put(bytes, name);
         return promisifyRequest<undefined>(write);
       }),
-    read: async (name) => (await get<Uint8Array>(name, store)) ?? null,
-    remove: (name) => del(name, store),
-    list: () => keys<string>(store),
+    read: async (name) => (await get<Uint8Array>(name, folder)) ?? null,
+    remove: (name) => del(name, folder),
+    list: () => keys<string>(folder),
   };
 };

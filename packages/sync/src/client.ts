@@ -5,7 +5,7 @@ import { openAccount, storeSignIn, type OpenAccount } from './account/openAccoun
 import { wipeDownloads } from './account/signOut';
 import { Emitter } from './emitter';
 import type { SyncPorts } from './ports';
-import type { Session } from './session';
+import type { Session } from './account/session';
 import { Http, jsonBody } from './transport/http';
 import { expectJson } from './transport/replies';
 import { Turns } from './turns';

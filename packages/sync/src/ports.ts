@@ -18,7 +18,7 @@ export interface SqlDatabase {
  * A folder that survives a cleared cache and a moved app, so names are relative to it.
  * A throw from `write` fails the save; a throw from `read` is retried on the schedule.
  */
-export interface FileStore {
+export interface FileFolder {
   /** All or nothing: a reader never sees part of a file. */
   write(name: string, bytes: Uint8Array): Promise<void>;
   /** Null when there is no such file. */
@@ -30,9 +30,9 @@ export interface FileStore {
 
 /**
  * Keys hold letters, digits, dots and dashes. Null means that nothing is stored. A throw means
- * that the store cannot be read just now (a locked phone), and never signs anybody out.
+ * that it cannot be read just now (a locked phone), and never signs anybody out.
  */
-export interface KeyValueStore {
+export interface KeyValues {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
@@ -50,11 +50,11 @@ export interface SyncPorts {
   /** Opens, creating it if need be, the database of this name. There is one per account. */
   openDatabase(name: string): Promise<SqlDatabase>;
   /** Opens, creating it if need be, the folder of this name. There is one per account. */
-  openFiles(name: string): Promise<FileStore>;
+  openFiles(name: string): Promise<FileFolder>;
   /** Holds tokens. */
-  secrets: KeyValueStore;
+  secrets: KeyValues;
   /** Holds who is signed in, the device's id and the download range. */
-  preferences: KeyValueStore;
+  preferences: KeyValues;
   clock: Clock;
   /** A UUID. Version 7 sorts by time, so a batch lands on a few pages of each index, not on all. */
   newId(): string;

@@ -40,14 +40,14 @@ async function judge(commit: Commit, caller: UserCaller, arrivals: readonly Arri
   const fresh = arrivals.flatMap(({ raw, checked }) =>
     answered.has(raw.id) || checked instanceof Refusal ? [] : checked,
   );
-  const rows = await loadRows(rowSource(db, company.id), company, fresh, 'store');
+  const rows = await loadRows(rowSource(db, company.id), company, fresh, 'server');
   const jobIds = new Set(fresh.flatMap(({ jobId }) => jobId ?? []));
   const ownJobs = seesAllJobs(caller) ? jobIds : await everAssigned(db, caller, jobIds);
   const context: ChangeContext = {
     actor: { id: caller.userId, role: caller.role },
     companyId: company.id,
     now,
-    purpose: 'store',
+    purpose: 'server',
     mayTouch: (job) => ownJobs.has(job.id),
   };
   const applied: Applied[] = [];

@@ -94,7 +94,7 @@ async function readPage(services: Services, db: Db, caller: UserCaller, request:
     return { ...reply({ ...until, pass }), progress: { done: pass.done, total }, ...contents };
   }
 
-  // What was written meanwhile follows at once, but only once, or a busy store would never let go.
+  // What was written meanwhile follows at once, but only once, or a busy server would never let go.
   const goesOn = !isSameWindow(until.window, latest.window) || (!isCurrent(until) && !pass.chained);
   const total = Math.max(pass.total ?? 0, pass.done);
   const next = goesOn

@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from './db';
-import { folderFiles, memoryFiles, type FileStore } from './fileStore';
+import { folderFiles, memoryFiles, type FileFolder } from './fileFolder';
 import { migrate } from './migrations/migrate';
 import { openPostgres } from './postgres';
 import { openSqliteFile, openSqliteMemory } from './sqlite';
@@ -13,7 +13,7 @@ export const FILES_FOLDER = 'files';
 export type StorageLocation = { data: string; database?: string | undefined } | 'memory';
 
 export interface Storage extends Database {
-  files: FileStore;
+  files: FileFolder;
 }
 
 function connect(location: StorageLocation): Storage {

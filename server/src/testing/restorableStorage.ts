@@ -1,4 +1,4 @@
-import { memoryFiles } from '../storage/fileStore';
+import { memoryFiles } from '../storage/fileFolder';
 import { migrate } from '../storage/migrations/migrate';
 import { openSqliteMemory } from '../storage/sqlite';
 

@@ -38,7 +38,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
   const navigation = useNavigation();
   const money = useMoney();
   const styles = useStyles();
-  const { job, totals, marks } = detail;
+  const { job, totals, badges } = detail;
   const above = (
     <Wrap spread>
       <View accessible>
@@ -85,7 +85,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
             hint={item === 'costs' ? t('tab.costsHint') : undefined}
           />
         ) : (
-          <LineRow line={item} jobBillTo={job.billTo} mark={marks[item.id]} />
+          <LineRow line={item} jobBillTo={job.billTo} badge={badges[item.id]} />
         )
       }
       ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { taxedAmount, type ChargeLine, type BillTo } from '@field-service/domain';
-import type { SyncMark as Mark } from '@field-service/sync';
+import type { SyncBadge as Badge } from '@field-service/sync';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
@@ -16,10 +16,10 @@ interface Props {
   line: ChargeLine;
   /** Not the whole job, which changes with every line and would draw every row again. */
   jobBillTo: BillTo;
-  mark: Mark | undefined;
+  badge: Badge | undefined;
 }
 
-export const LineRow = memo(function LineRow({ line, jobBillTo, mark }: Props) {
+export const LineRow = memo(function LineRow({ line, jobBillTo, badge }: Props) {
   const { t } = useTranslation('money');
   const { company } = useAccount();
   const open = useOpenForm();
@@ -52,13 +52,13 @@ export const LineRow = memo(function LineRow({ line, jobBillTo, mark }: Props) {
           of="line"
           row={line}
           title={line.description}
-          mark={mark}
+          badge={badge}
           onCorrect={correct}
           extra={isCost ? chargeOn : undefined}
         />
       }
     >
-      <Byline authorId={line.authorId} at={line.createdAt} mark={mark} />
+      <Byline authorId={line.authorId} at={line.createdAt} badge={badge} />
       {line.voidReason ? <VoidReason reason={line.voidReason} /> : null}
     </LedgerRow>
   );

@@ -1,5 +1,5 @@
 import { mayVoid, type ChargeLine, type HistoryEntry, type Payment } from '@field-service/domain';
-import type { SyncMark } from '@field-service/sync';
+import type { SyncBadge } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, LedgerRow, Sheet, type IconName } from '@/components/ui';
@@ -19,7 +19,7 @@ interface Props {
   of: keyof typeof VOID_KINDS;
   row: HistoryEntry | ChargeLine | Payment;
   title: string;
-  mark: SyncMark | undefined;
+  badge: SyncBadge | undefined;
   /** `refusedId` is set when the row's own change was refused, and so is taken back instead. */
   onCorrect?: (refusedId: string | null) => void;
   /** Offered to anyone, whoever made the row. */
@@ -27,14 +27,14 @@ interface Props {
 }
 
 /** The button on a note, line or payment that leads to Correct and Void. */
-export function RowMenu({ of, row, title, mark, onCorrect, extra }: Props) {
+export function RowMenu({ of, row, title, badge, onCorrect, extra }: Props) {
   const { t } = useTranslation('job');
   const { user } = useAccount();
   const [open, setOpen] = useState<'menu' | 'void' | null>(null);
   if (row.voidedAt !== null) return null;
 
   const close = () => setOpen(null);
-  const refusedId = mark?.canDiscard ? mark.changeId : null;
+  const refusedId = badge?.canDiscard ? badge.changeId : null;
   const actions: RowAction[] = extra ? [extra] : [];
   if (mayVoid(user, row) && onCorrect) {
     const subtitle = t(refusedId ? 'corrections.refusedHint' : 'corrections.correctHint');

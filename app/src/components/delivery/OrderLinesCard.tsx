@@ -1,11 +1,15 @@
 import { missingSerials, orderLineTotal } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { LedgerRow, SectionCard, Tag, Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 
-export function OrderLinesCard({ detail: { orderLines, products, marks } }: { detail: JobDetail }) {
+export function OrderLinesCard({
+  detail: { orderLines, products, badges },
+}: {
+  detail: JobDetail;
+}) {
   const { t } = useTranslation('fieldwork');
   const money = useMoney();
   return (
@@ -27,7 +31,7 @@ export function OrderLinesCard({ detail: { orderLines, products, marks } }: { de
             title={line.description}
             subtitle={facts.filter(Boolean).join(' · ')}
             amount={money(orderLineTotal(line))}
-            mark={<SyncMark state={marks[line.id]?.state} />}
+            badge={<SyncBadge state={badges[line.id]?.state} />}
           >
             {line.serialRequired || serials ? (
               <Wrap>

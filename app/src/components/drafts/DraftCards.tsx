@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconButton, useConfirm, Wrap } from '@/components/ui';
 import { useOpenForm, type JobForm } from '@/context/OpenForm';
-import { useDraftStore, useJobDrafts } from '@/hooks/useDrafts';
+import { useDraftKeeper, useJobDrafts } from '@/hooks/useDrafts';
 
 const EXCERPT_CHARS = 60;
 
@@ -13,7 +13,7 @@ function excerptOf(form: JobForm): string {
 export function DraftCards({ jobId }: { jobId: string }) {
   const { t } = useTranslation('job');
   const drafts = useJobDrafts<JobForm>(jobId);
-  const { drop } = useDraftStore(jobId);
+  const { drop } = useDraftKeeper(jobId);
   const open = useOpenForm();
   const confirm = useConfirm();
 

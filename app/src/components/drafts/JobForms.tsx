@@ -5,7 +5,7 @@ import { LineSheet } from '@/components/charges/LineSheet';
 import { NoteSheet } from '@/components/notes/NoteSheet';
 import { useToast } from '@/components/ui';
 import { OpenForm, type JobForm } from '@/context/OpenForm';
-import { useDraftStore } from '@/hooks/useDrafts';
+import { useDraftKeeper } from '@/hooks/useDrafts';
 
 interface Props {
   detail: JobDetail;
@@ -16,7 +16,7 @@ interface Props {
 export function JobForms({ detail, children }: Props) {
   const { t } = useTranslation('job');
   const jobId = detail.job.id;
-  const store = useDraftStore(jobId);
+  const keeper = useDraftKeeper(jobId);
   const toast = useToast();
   const [form, setForm] = useState<JobForm | null>(null);
   const close = () => setForm(null);
@@ -24,13 +24,13 @@ export function JobForms({ detail, children }: Props) {
   const open = useCallback(
     async (fresh: JobForm, refusedId: string | null = null) => {
       try {
-        if (refusedId) await store.reopen(refusedId, fresh);
+        if (refusedId) await keeper.reopen(refusedId, fresh);
       } catch {
         return toast({ tone: 'error', message: t('corrections.tooLate') });
       }
-      setForm(await store.resume(fresh));
+      setForm(await keeper.resume(fresh));
     },
-    [store, t, toast],
+    [keeper, t, toast],
   );
   return (
     <OpenForm value={open}>

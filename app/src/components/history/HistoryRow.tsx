@@ -1,11 +1,11 @@
 import type { HistoryEntry, HistoryKind } from '@field-service/domain';
-import type { SyncMark as Mark } from '@field-service/sync';
+import type { SyncBadge as Badge } from '@field-service/sync';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { noteToCorrect } from '@/components/notes/noteForm';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LedgerRow, Tag, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
@@ -31,13 +31,13 @@ const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
 
 interface Props {
   entry: HistoryEntry;
-  mark: Mark | undefined;
+  badge: Badge | undefined;
 }
 
 /** A new entry shifts the rest along the list, which gives each of them a new object. */
 const isSame = (a: Props, b: Props) => JSON.stringify(a) === JSON.stringify(b);
 
-export const HistoryRow = memo(function HistoryRow({ entry, mark }: Props) {
+export const HistoryRow = memo(function HistoryRow({ entry, badge }: Props) {
   const { t } = useTranslation('job');
   const { company, colleagues } = useAccount();
   const open = useOpenForm();
@@ -59,9 +59,9 @@ export const HistoryRow = memo(function HistoryRow({ entry, mark }: Props) {
       })}
       amount={amount ?? undefined}
       struck={struck}
-      mark={<SyncMark state={mark?.state} />}
+      badge={<SyncBadge state={badge?.state} />}
       trailing={
-        isNote && <RowMenu of="note" row={entry} title={title} mark={mark} onCorrect={correct} />
+        isNote && <RowMenu of="note" row={entry} title={title} badge={badge} onCorrect={correct} />
       }
     >
       {body || struck ? (

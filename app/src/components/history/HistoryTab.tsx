@@ -77,7 +77,7 @@ export function HistoryTab({ detail }: { detail: JobDetail }) {
         typeof item === 'string' ? (
           <ListHeading title={formatDay(item)} />
         ) : (
-          <HistoryRow entry={item} mark={detail.marks[item.id]} />
+          <HistoryRow entry={item} badge={detail.badges[item.id]} />
         )
       }
       maintainVisibleContentPosition={KEEP_PLACE}

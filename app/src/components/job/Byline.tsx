@@ -1,6 +1,6 @@
-import type { SyncMark as Mark } from '@field-service/sync';
+import type { SyncBadge as Badge } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
@@ -9,11 +9,11 @@ import { authorName } from '@/utils/wordEntry';
 interface Props {
   authorId: string | null;
   at: string;
-  mark: Mark | undefined;
+  badge: Badge | undefined;
 }
 
 /** Who made a row and when, and whether the office has it yet. */
-export function Byline({ authorId, at, mark }: Props) {
+export function Byline({ authorId, at, badge }: Props) {
   const { t } = useTranslation('job');
   const { formatMoment } = useDates();
   const { colleagues } = useAccount();
@@ -22,7 +22,7 @@ export function Byline({ authorId, at, mark }: Props) {
       <Text variant="caption" color="muted">
         {t('byAt', { author: authorName(authorId, colleagues), time: formatMoment(at) })}
       </Text>
-      <SyncMark state={mark?.state} />
+      <SyncBadge state={badge?.state} />
     </Wrap>
   );
 }

@@ -2,7 +2,7 @@ import type { JobListing } from '@field-service/sync';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Card, Divider, Icon, Tag, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
@@ -52,7 +52,7 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
         <Wrap style={styles.slot}>
           <StatusPill status={job.status} />
           {departed && <Tag tone="warning" label={t(`sync:departed.${departed}`)} />}
-          <SyncMark state={unsent} />
+          <SyncBadge state={unsent} />
         </Wrap>
         {owed > 0 && (
           <Text weight="bold" color="owed">

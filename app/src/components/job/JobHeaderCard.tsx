@@ -1,6 +1,6 @@
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Callout, Card, DetailRow, Tag, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
@@ -20,7 +20,7 @@ export function JobHeaderCard({ detail }: { detail: JobDetail }) {
           {formatSlot(job.scheduledStart, job.scheduledEnd)}
         </Text>
         <Wrap>
-          <SyncMark state={detail.marks[job.id]?.state} />
+          <SyncBadge state={detail.badges[job.id]?.state} />
           <StatusPill status={job.status} />
         </Wrap>
       </Wrap>

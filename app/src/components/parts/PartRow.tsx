@@ -19,7 +19,7 @@ export const PartRow = memo(function PartRow({ part, onPick }: Props) {
       title={part.description}
       subtitle={t('parts.stock', { code: part.code, count: part.stockQty })}
       amount={money(part.price)}
-      mark={part.stockQty <= 0 && <Tag tone="warning" label={t('parts.outOfStock')} />}
+      badge={part.stockQty <= 0 && <Tag tone="warning" label={t('parts.outOfStock')} />}
       onPress={() => onPick(part)}
     />
   );

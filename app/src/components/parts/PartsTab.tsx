@@ -1,12 +1,12 @@
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SyncMark } from '@/components/sync/SyncMark';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, EmptyState, LedgerRow, PageList } from '@/components/ui';
 import { useJobParts } from '@/hooks/useParts';
 import { orderName } from './orderName';
 
-export function PartsTab({ detail: { job, marks } }: { detail: JobDetail }) {
+export function PartsTab({ detail: { job, badges } }: { detail: JobDetail }) {
   const { t } = useTranslation('fieldwork');
   const navigation = useNavigation();
   const assigned = useJobParts(job.id)?.assigned;
@@ -32,7 +32,7 @@ export function PartsTab({ detail: { job, marks } }: { detail: JobDetail }) {
           })}
           excerpt={assignment.target === 'job' ? t('parts.onJob') : orderName(order)}
           subtitle={part ? t('parts.stock', { code: part.code, count: part.stockQty }) : undefined}
-          mark={<SyncMark state={marks[assignment.id]?.state} />}
+          badge={<SyncBadge state={badges[assignment.id]?.state} />}
         />
       )}
       ListEmptyComponent={

@@ -20,7 +20,7 @@ export function BalanceCard({ detail }: { detail: JobDetail }) {
       <MoneyRows detail={detail} />
       {detail.payments.map((payment) => {
         const title = t('entry.payment', { method: methodName(payment.method) });
-        const mark = detail.marks[payment.id];
+        const badge = detail.badges[payment.id];
         return (
           <LedgerRow
             key={payment.id}
@@ -31,9 +31,9 @@ export function BalanceCard({ detail }: { detail: JobDetail }) {
             excerpt={payment.reference}
             amount={money(payment.amount)}
             struck={payment.voidedAt !== null}
-            trailing={<RowMenu of="payment" row={payment} title={title} mark={mark} />}
+            trailing={<RowMenu of="payment" row={payment} title={title} badge={badge} />}
           >
-            <Byline authorId={payment.takenBy} at={payment.takenAt} mark={mark} />
+            <Byline authorId={payment.takenBy} at={payment.takenAt} badge={badge} />
             {payment.voidReason ? <VoidReason reason={payment.voidReason} /> : null}
           </LedgerRow>
         );

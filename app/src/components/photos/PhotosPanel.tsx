@@ -67,7 +67,7 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
             key={photo.id}
             photo={photo}
             name={name}
-            refused={detail.marks[photo.id]?.state === 'failed'}
+            refused={detail.badges[photo.id]?.state === 'failed'}
             onPress={() => setViewedId(photo.id)}
           />
         ))}

@@ -51,7 +51,7 @@ export const QueueRow = memo(function QueueRow({ item }: { item: QueueItem }) {
       title={title}
       excerpt={words}
       subtitle={[item.customerName, formatMoment(item.at)].filter(Boolean).join(' · ')}
-      mark={<Tag tone={TONES[state]} label={t(`queue.state.${state}`)} />}
+      badge={<Tag tone={TONES[state]} label={t(`queue.state.${state}`)} />}
       onPress={jobId ? () => openJob(jobId) : undefined}
     >
       {state === 'conflict' && (

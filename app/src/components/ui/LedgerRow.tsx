@@ -18,7 +18,7 @@ interface Props {
   subtitle?: string;
   amount?: string;
   /** A small tag under the amount. */
-  mark?: ReactNode;
+  badge?: ReactNode;
   /** Voided: the title and amount are struck through. */
   struck?: boolean;
   onPress?: () => void;
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function LedgerRow(props: Props) {
-  const { icon, tone, title, subtitle, amount, mark, struck, onPress } = props;
+  const { icon, tone, title, subtitle, amount, badge, struck, onPress } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const Main = onPress ? Touchable : View;
@@ -57,7 +57,7 @@ export function LedgerRow(props: Props) {
                   {amount}
                 </Text>
               ) : null}
-              {mark}
+              {badge}
             </View>
           </View>
         </Main>

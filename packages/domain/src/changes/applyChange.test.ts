@@ -64,7 +64,7 @@ describe('applying changes', () => {
     const agrees = fc.property(orders, ([saved, arrived]) => {
       const phone = openJob();
       const onPhone = saved.reduce((_, each) => phone.apply('replay', each), phone.apply('replay'));
-      expect(openJob().apply('store', ...arrived)).toEqual(onPhone);
+      expect(openJob().apply('server', ...arrived)).toEqual(onPhone);
       expect(onPhone.onJob).toBe(onPhone.balance);
     });
     fc.assert(agrees, SEEDED);
@@ -97,7 +97,7 @@ describe('applying changes', () => {
       );
     const agrees = fc.property(stories, ([saved, arrived]) => {
       const [firsts, seconds] = [0, 1].map((place) => arrived.map((story) => story[place]));
-      expect(openJob().apply('store', ...firsts, ...seconds)).toEqual(
+      expect(openJob().apply('server', ...firsts, ...seconds)).toEqual(
         openJob().apply('replay', ...saved.flat()),
       );
     });
@@ -110,10 +110,10 @@ describe('applying changes', () => {
       fc.oneof(lines, payments),
       (earlier, last) => {
         const { apply } = openJob();
-        const before = apply('store', ...earlier);
+        const before = apply('server', ...earlier);
         const kind = last.kind === 'addPayment' ? 'voidPayment' : 'voidChargeLine';
-        apply('store', last);
-        expect(apply('store', intent(kind, { reason: 'Undo' }, last.entityId))).toEqual(before);
+        apply('server', last);
+        expect(apply('server', intent(kind, { reason: 'Undo' }, last.entityId))).toEqual(before);
       },
     );
     fc.assert(restores, SEEDED);
@@ -177,7 +177,7 @@ describe('applying changes', () => {
 
     expect(() => apply('entry', saved)).toThrow(problem);
     expect(rows.writtenTables()).toEqual([]);
-    apply('store', saved);
+    apply('server', saved);
     expect(rows.writtenTables()).toContain('history');
   });
 });

@@ -58,7 +58,7 @@ function stepOf(rows: RowSet, change: CheckedChange, context: ChangeContext): St
     company,
     rows,
     now,
-    atStore: purpose === 'store',
+    onServer: purpose === 'server',
   };
   if (jobId === null) return step;
 
@@ -88,9 +88,9 @@ export function applyChange(rows: RowSet, change: CheckedChange, context: Change
 
   const effect = kind.apply(step);
   for (const each of effect.writes) rows.put(each);
-  // A phone keeps the store's figure and shows its own movements beside it.
+  // A phone keeps the server's figure and shows its own movements beside it.
   const { stockMove } = effect;
-  const part = step.atStore && stockMove && rows.get('spareParts', stockMove.partId);
+  const part = step.onServer && stockMove && rows.get('spareParts', stockMove.partId);
   if (part) rows.put(write('spareParts', { ...part, stockQty: part.stockQty - stockMove.qty }));
 
   const didWork = jobId !== null && effect.writes.length > 0;

@@ -31,7 +31,7 @@ export interface Step<Payload> {
   company: Company;
   rows: Pick<RowSet, 'get' | 'ofJob'>;
   /** True on the server; false while a phone shows a change that is not confirmed yet. */
-  atStore: boolean;
+  onServer: boolean;
   now: string;
 }
 

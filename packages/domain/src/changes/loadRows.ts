@@ -9,8 +9,8 @@ export interface RowSource {
   byJobs<Table extends JobTable>(table: Table, jobIds: string[]): Promise<Row<Table>[]>;
 }
 
-/** What the rows are for: the store's verdict, a user's save, or a replay over a download. */
-export type Purpose = 'store' | 'entry' | 'replay';
+/** What the rows are for: the server's verdict, a user's save, or a replay over a download. */
+export type Purpose = 'server' | 'entry' | 'replay';
 
 function note<Table>(wanted: Map<Table, Set<string>>, table: Table, id: string): void {
   wanted.set(table, (wanted.get(table) ?? new Set<string>()).add(id));

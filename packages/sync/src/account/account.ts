@@ -1,6 +1,6 @@
 import { derivedId } from '@field-service/domain';
-import type { KeyValueStore } from '../ports';
-import type { Owner } from '../store/db';
+import type { KeyValues } from '../ports';
+import type { Owner } from '../db/db';
 
 const ACCOUNT_KEY = 'account';
 
@@ -16,12 +16,12 @@ export function accountKey({ serverUrl, companyId, userId }: Account): string {
   return derivedId(serverUrl, companyId, userId);
 }
 
-export async function readAccount(preferences: KeyValueStore): Promise<Account | null> {
+export async function readAccount(preferences: KeyValues): Promise<Account | null> {
   const stored = await preferences.get(ACCOUNT_KEY);
   return stored === null ? null : (JSON.parse(stored) as Account);
 }
 
-export function writeAccount(preferences: KeyValueStore, account: Account | null): Promise<void> {
+export function writeAccount(preferences: KeyValues, account: Account | null): Promise<void> {
   return account
     ? preferences.set(ACCOUNT_KEY, JSON.stringify(account))
     : preferences.remove(ACCOUNT_KEY);

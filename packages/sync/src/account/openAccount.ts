@@ -1,17 +1,17 @@
 import { MAX_LABEL_CHARS, type LoginReply } from '@field-service/domain';
 import { storeRecords } from '../download/storeRecords';
-import type { Engine } from '../engine';
+import type { Engine } from '../engine/engine';
 import type { SyncPorts } from '../ports';
-import { correctClock, type TimeReading } from '../queue/correctedClock';
-import { Session } from '../session';
-import { Store } from '../store/store';
+import { correctClock, type TimeReading } from '../db/correctedClock';
+import { Session } from './session';
+import { DeviceDatabase } from '../db/deviceDatabase';
 import { Http } from '../transport/http';
-import { StoreApi } from '../transport/storeApi';
-import { StatusBoard } from '../worker/status';
+import { ServerApi } from '../transport/serverApi';
+import { StatusBoard } from '../engine/status';
 import { Worker } from '../worker/worker';
 import { accountKey, type Account } from './account';
-import { Credentials } from './credentials';
-import { DevicePreferences } from './preferences';
+import { Credentials } from '../transport/credentials';
+import { DevicePreferences } from '../engine/preferences';
 
 /** One account's database, files, tokens and worker, put together. */
 export interface OpenAccount {
@@ -26,15 +26,15 @@ export async function openAccount(ports: SyncPorts, account: Account): Promise<O
   const key = accountKey(account);
   const device = await DevicePreferences.load(ports);
   const files = await ports.openFiles(key);
-  const store = await Store.open(await ports.openDatabase(key), account);
+  const database = await DeviceDatabase.open(await ports.openDatabase(key), account);
   const http = new Http(account.serverUrl, ports);
   const credentials = new Credentials(http, ports.secrets, key);
   const deviceModel = ports.deviceModel.slice(0, MAX_LABEL_CHARS);
-  const api = new StoreApi(credentials, { deviceId: device.deviceId, deviceModel });
+  const api = new ServerApi(credentials, { deviceId: device.deviceId, deviceModel });
   const engine = {
     ports,
     device,
-    store,
+    database,
     files,
     api,
     status: new StatusBoard(),
@@ -49,7 +49,7 @@ export async function openAccount(ports: SyncPorts, account: Account): Promise<O
     close() {
       worker.stop();
       http.abortAll();
-      return store.close();
+      return database.close();
     },
   };
 }
@@ -59,7 +59,7 @@ export async function storeSignIn(
   { accessToken, refreshToken, user, company, serverTime }: LoginReply,
   timing: Pick<TimeReading, 'sentMs' | 'receivedMs'>,
 ): Promise<void> {
-  await engine.store.write(async (tx) => {
+  await engine.database.write(async (tx) => {
     await correctClock(tx, { ...timing, serverTime, lastChangeMs: tx.state.lastChangeMs });
     // With a cursor, downloads keep these two rows current, and may already hold newer ones.
     if (tx.state.cursor === null) await storeRecords(tx, { company: [company], users: [user] });

@@ -1,7 +1,7 @@
 import { TABLE_NAMES } from '@field-service/domain';
-import type { Engine } from '../engine';
+import type { Engine } from '../engine/engine';
 import { queueCounts } from '../queries/queue';
-import { NOTHING_DOWNLOADED } from '../store/state';
+import { NOTHING_DOWNLOADED } from '../db/state';
 import { removeUnusedFiles } from '../worker/housekeeping';
 
 /** Signing out now would strand work on the device. */
@@ -19,8 +19,8 @@ const DERIVED_FROM_DOWNLOADS = ['shadows', 'stockPins', 'departures', 'notices']
  * Removes the downloaded records and closes the database to further work. The user's own kept
  * changes, files, drafts and marks stay, so that their next sign-in can still heal a restore.
  */
-export function wipeDownloads({ store, files }: Engine): Promise<void> {
-  return store.write(async (tx) => {
+export function wipeDownloads({ database, files }: Engine): Promise<void> {
+  return database.write(async (tx) => {
     const { waiting } = await queueCounts(tx);
     if (waiting > 0) throw new UnsentWork(waiting);
     const downloaded = TABLE_NAMES.filter((table) => table !== 'company' && table !== 'users');

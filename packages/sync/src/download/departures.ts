@@ -1,6 +1,6 @@
 import { JOB_TABLES } from '@field-service/domain';
 import { rebase, touchScopes } from '../overlay/overlay';
-import { column, LIST, list, type Reader, type Transaction } from '../store/db';
+import { column, LIST, list, type Reader, type Transaction } from '../db/db';
 import type { Page } from './page';
 
 /** Marks the jobs that the server says have left this user's scope. */

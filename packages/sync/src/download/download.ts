@@ -1,9 +1,9 @@
 import { MAX_PAGE_ROWS } from '@field-service/domain';
 import dayjs from 'dayjs';
-import type { Engine } from '../engine';
-import { correctedNowMs } from '../queue/correctedClock';
-import type { DeviceState } from '../store/state';
-import { exchange } from '../worker/exchange';
+import type { Engine } from '../engine/engine';
+import { correctedNowMs } from '../db/correctedClock';
+import type { DeviceState } from '../db/state';
+import { exchange } from '../engine/exchange';
 import { readPage } from './page';
 import { storePage, type Fetched } from './storePage';
 
@@ -34,13 +34,13 @@ async function fetchPage(engine: Engine, state: DeviceState, rows?: number): Pro
 }
 
 /** The state as it will be once a page is stored, for asking for the next one meanwhile. */
-function stateAfter({ store }: Engine, { reply, pass, restores }: Fetched): DeviceState {
-  const marks = [...new Set([...store.state.marks, reply.mark])];
-  return { ...store.state, cursor: reply.cursor, pass, marks, restores };
+function stateAfter({ database }: Engine, { reply, pass, restores }: Fetched): DeviceState {
+  const marks = [...new Set([...database.state.marks, reply.mark])];
+  return { ...database.state, cursor: reply.cursor, pass, marks, restores };
 }
 
-export function showDownloadState({ store, status }: Engine): void {
-  const { lastSyncAt, holdsRecords, pass } = store.state;
+export function showDownloadState({ database, status }: Engine): void {
+  const { lastSyncAt, holdsRecords, pass } = database.state;
   status.update({ lastSyncAt, hasJobs: holdsRecords, progress: pass?.progress ?? null });
 }
 
@@ -56,7 +56,7 @@ async function storeAfterATurn(engine: Engine, fetched: Fetched): Promise<void> 
  * is stored, and `betweenPages` runs while no page is on its way.
  */
 export async function download(engine: Engine, betweenPages: () => Promise<void>): Promise<void> {
-  let fetched = await fetchPage(engine, engine.store.state);
+  let fetched = await fetchPage(engine, engine.database.state);
   const rows = pageRows(fetched);
   while (fetched.reply.more) {
     const [next, stored] = await Promise.allSettled([

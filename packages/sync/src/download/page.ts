@@ -1,5 +1,6 @@
 import { columnsOf, fromColumnTable, JOB_TABLES, TABLE_NAMES } from '@field-service/domain';
 import type { DownloadReply, Row, TableName } from '@field-service/domain';
+import type { Records } from '../db/rows';
 import { notOurApi } from '../transport/failure';
 
 /** A save or a screen waits for at most one slice, so this bounds how long a download blocks it. */
@@ -8,7 +9,6 @@ const WITH_JOBS: readonly TableName[] = ['jobs', ...JOB_TABLES];
 const BEFORE_JOBS: readonly TableName[] = ['company', 'users', 'customers', 'orders'];
 const AFTER_JOBS = TABLE_NAMES.filter((table) => ![...WITH_JOBS, ...BEFORE_JOBS].includes(table));
 
-export type Records = { [Table in TableName]?: Row<Table>[] };
 export type Page = Omit<DownloadReply, 'records' | 'company'> & { records: Records };
 
 export function entriesOf(records: Records): [TableName, Row[]][] {

@@ -1,13 +1,14 @@
-import type { Engine } from '../engine';
+import type { Engine } from '../engine/engine';
 import { dropStaleSharedRows, releaseHeldRows } from '../overlay/staleRows';
-import { correctClock, measure } from '../queue/correctedClock';
-import type { StoredChange } from '../queue/storedChange';
-import { column, type Reader, type Transaction } from '../store/db';
-import type { Pass } from '../store/state';
-import { acceptMark, type Exchange } from '../worker/exchange';
+import { correctClock, measure } from '../db/correctedClock';
+import type { StoredChange } from '../db/storedChange';
+import { column, type Reader, type Transaction } from '../db/db';
+import type { Pass } from '../db/state';
+import { acceptMark, type Exchange } from '../engine/exchange';
 import { freeToLeave, markDepartures, markUnsentJobs, removeDeparted } from './departures';
-import { noticeNews } from './notices';
-import { slicesOf, type Page, type Records } from './page';
+import { noticeNews } from '../notices/notices';
+import { slicesOf, type Page } from './page';
+import type { Records } from '../db/rows';
 import { storeRecords } from './storeRecords';
 
 /** How stale the time of the last sync, and the clock's offset, may be after a restart. */
@@ -29,11 +30,11 @@ function confirmable(db: Reader, pass: Pass) {
 }
 
 /** The usual answer every 30 seconds. It is not worth a sync to disk. */
-async function isNothingNew({ store, openJobs }: Engine, fetched: Fetched): Promise<boolean> {
+async function isNothingNew({ database, openJobs }: Engine, fetched: Fetched): Promise<boolean> {
   const { reply: page, pass, isFirst } = fetched;
   const isEmpty = Object.keys(page.records).length === 0 && !page.removedJobIds?.length;
   if (!isFirst || !isEmpty || page.more || pass.fresh) return false;
-  return store.read(async (db) => {
+  return database.read(async (db) => {
     const { state } = db;
     const { lastServerMs, clockOffsetMs } = measure({ ...fetched, serverTime: page.serverTime });
     const period = (ms: number) => Math.floor(ms / LAST_SYNC_SLACK_MS);
@@ -90,15 +91,15 @@ async function finishPass(engine: Engine, tx: Transaction, records: Records, fet
  * it again brings the same jobs. A first page cannot: asked for again, it may tell another story.
  */
 export async function storePage(engine: Engine, fetched: Fetched): Promise<void> {
-  const { store } = engine;
+  const { database } = engine;
   const { reply: page, pass } = fetched;
   if (await isNothingNew(engine, fetched)) {
     const reading = { ...fetched, serverTime: page.serverTime };
-    return store.remember({ ...measure(reading), lastSyncAt: page.serverTime });
+    return database.remember({ ...measure(reading), lastSyncAt: page.serverTime });
   }
   const slices = fetched.isFirst ? [page.records] : slicesOf(page.records);
   for (const [index, records] of slices.entries()) {
-    await store.write(async (tx) => {
+    await database.write(async (tx) => {
       acceptMark(tx, fetched);
       if (index === 0) await openPage(tx, fetched);
       if (!pass.fresh) await noticeNews(tx, records, [], page.serverTime);

@@ -1,9 +1,9 @@
 import type { TableName } from '@field-service/domain';
 import { rebase, scopeOf } from '../overlay/overlay';
 import { dropStaleJobRows } from '../overlay/staleRows';
-import { LIST, list, type Topic, type Transaction } from '../store/db';
-import { putRows } from '../store/rows';
-import { entriesOf, type Records } from './page';
+import { LIST, list, type Topic, type Transaction } from '../db/db';
+import { putRows, type Records } from '../db/rows';
+import { entriesOf } from './page';
 
 const TOPICS: Partial<Record<TableName, Topic>> = {
   customers: 'jobs',

@@ -1,13 +1,13 @@
 import type { Attachment } from '@field-service/domain';
 import dayjs from 'dayjs';
-import type { Engine } from '../engine';
-import { overlapping } from '../queries/jobList';
-import { correctedNowMs } from '../queue/correctedClock';
-import { selectRows } from '../store/rows';
+import type { Engine } from '../engine/engine';
+import { overlapping } from '../db/overlapping';
+import { correctedNowMs } from '../db/correctedClock';
+import { selectRows } from '../db/rows';
 import { notOurApi, toFailure, type SyncFailure } from '../transport/failure';
 import { fileName } from './fileName';
 
-/** The file from the device, or else from the store. Null while it has reached neither. */
+/** The file from the device, or else from the server. Null while it has reached neither. */
 export async function readFile(
   { api, files, ports }: Engine,
   { id, remoteKey, sha256 }: Attachment,
@@ -22,9 +22,9 @@ export async function readFile(
 
 /** Fetches the files of the user's own jobs for today and tomorrow while there is a signal. */
 export async function fetchAhead(engine: Engine): Promise<null> {
-  const { store, files, ports } = engine;
-  const today = dayjs(correctedNowMs(store.state, ports.clock.now())).startOf('day');
-  const wanted = await store.read((db) => {
+  const { database, files, ports } = engine;
+  const today = dayjs(correctedNowMs(database.state, ports.clock.now())).startOf('day');
+  const wanted = await database.read((db) => {
     const [where, params] = overlapping(db, today.toISOString(), today.add(2, 'day').toISOString());
     return selectRows(
       db,
@@ -40,7 +40,7 @@ export async function fetchAhead(engine: Engine): Promise<null> {
     try {
       await readFile(engine, attachment);
     } catch (error) {
-      // One file that the store cannot serve is no reason to go without the others.
+      // One file that the server cannot serve is no reason to go without the others.
       lastFailure = toFailure(error);
       if (lastFailure.kind !== 'refused' && lastFailure.kind !== 'fault') break;
     }

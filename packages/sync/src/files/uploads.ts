@@ -1,8 +1,8 @@
-import type { Engine } from '../engine';
-import type { Transaction } from '../store/db';
+import type { Engine } from '../engine/engine';
+import type { Transaction } from '../db/db';
 import { SyncFailure, toFailure } from '../transport/failure';
-import { acceptMark, exchange } from '../worker/exchange';
-import { msUntil, soonest, waitAfterMs } from '../worker/schedule';
+import { acceptMark, exchange } from '../engine/exchange';
+import { msUntil, soonest, waitAfterMs } from '../pacing/schedule';
 import { fileName } from './fileName';
 
 export interface StoredUpload {
@@ -30,7 +30,7 @@ function touchUpload(tx: Transaction, { jobId }: StoredUpload): void {
 }
 
 async function sendFile(engine: Engine, upload: StoredUpload, state: Transaction['state']) {
-  const { api, files, status, store } = engine;
+  const { api, files, status, database } = engine;
   const { attachmentId } = upload;
   const bytes = await files.read(fileName(attachmentId));
   if (!bytes) {
@@ -45,7 +45,7 @@ async function sendFile(engine: Engine, upload: StoredUpload, state: Transaction
   try {
     const send = (marks: readonly string[]) => api.upload(attachmentId, bytes, marks, showProgress);
     const answered = await exchange(engine, send, state);
-    await store.write((tx) => {
+    await database.write((tx) => {
       acceptMark(tx, answered);
       touchUpload(tx, upload);
       return tx.run(
@@ -60,12 +60,16 @@ async function sendFile(engine: Engine, upload: StoredUpload, state: Transaction
 }
 
 /** A failure that is down to the file gives it a wait of its own; any other stops the lane. */
-async function recordFailure({ store, ports }: Engine, upload: StoredUpload, failure: SyncFailure) {
+async function recordFailure(
+  { database, ports }: Engine,
+  upload: StoredUpload,
+  failure: SyncFailure,
+) {
   if (failure.kind === 'restored') throw failure;
   const isStuck = failure.kind === 'refused' || failure.kind === 'tooLarge';
   const isOwn = isStuck || failure.kind === 'fault';
   const nextTryMs = isOwn ? ports.clock.now() + waitAfterMs(upload.attempts + 1) : null;
-  await store.write((tx) => {
+  await database.write((tx) => {
     touchUpload(tx, upload);
     return tx.run(
       `UPDATE uploads SET state = 'failed', attempts = attempts + 1, nextTryMs = ?, errorCode = ?,
@@ -76,7 +80,7 @@ async function recordFailure({ store, ports }: Engine, upload: StoredUpload, fai
   if (!isOwn) throw failure;
 }
 
-/** Uploads each file whose record is at the store. Returns how long until one is due again. */
+/** Uploads each file whose record is at the server. Returns how long until one is due again. */
 export async function uploadFiles(
   engine: Engine,
   hurried: boolean,
@@ -84,7 +88,7 @@ export async function uploadFiles(
 ): Promise<number | null> {
   const tried = new Set<string>();
   for (;;) {
-    const [ready, state] = await engine.store.read(
+    const [ready, state] = await engine.database.read(
       async (db) => [await db.all<StoredUpload>(READY), db.state] as const,
     );
     const waitOf = ({ nextTryMs }: StoredUpload) => msUntil(nextTryMs, engine.ports.clock.now());

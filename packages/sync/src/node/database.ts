@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import type { SqlDatabase } from '../ports';
-import { CONNECTION_PRAGMAS } from '../store/pragmas';
+import { CONNECTION_PRAGMAS } from '../db/pragmas';
 
 const CACHED_STATEMENTS = 200;
 

@@ -1,11 +1,11 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { FileStore, KeyValueStore } from '../ports';
+import type { FileFolder, KeyValues } from '../ports';
 
 /* Every call does its work at once, so that a run on virtual time is the same each time. */
 
-export function openNodeFiles(folder: string): FileStore {
+export function openNodeFiles(folder: string): FileFolder {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const pathOf = (name: string) => join(folder, name);
   return {
@@ -20,7 +20,7 @@ export function openNodeFiles(folder: string): FileStore {
   };
 }
 
-export function openNodeKeyValues(folder: string): KeyValueStore {
+export function openNodeKeyValues(folder: string): KeyValues {
   const files = openNodeFiles(folder);
   return {
     get: (key) => files.read(key).then((bytes) => bytes && Buffer.from(bytes).toString()),

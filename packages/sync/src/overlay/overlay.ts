@@ -1,9 +1,9 @@
 import { applyChange, checkChange, hasArrived, loadRows, Refusal } from '@field-service/domain';
 import { settleBalances } from '@field-service/domain';
 import type { Row, RowSet, TableName } from '@field-service/domain';
-import { ACCOUNT_SCOPE, toWire, WIRE_COLUMNS, type WireColumns } from '../queue/storedChange';
-import { LIST, list, type Transaction } from '../store/db';
-import { insertMany, ownCompany, putRows, rowSource } from '../store/rows';
+import { ACCOUNT_SCOPE, toWire, WIRE_COLUMNS, type WireColumns } from '../db/storedChange';
+import { LIST, list, type Transaction } from '../db/db';
+import { insertMany, ownCompany, putRows, rowSource } from '../db/rows';
 
 /*
  * The record tables hold what the screen shows: the server's rows with unconfirmed changes on top.

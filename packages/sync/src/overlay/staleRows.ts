@@ -1,6 +1,6 @@
 import { JOB_TABLES, TABLE_NAMES, type TableName } from '@field-service/domain';
-import { needsKeys, rowKey, type StoredChange } from '../queue/storedChange';
-import { LIST, list, type Transaction } from '../store/db';
+import { needsKeys, rowKey, type StoredChange } from '../db/storedChange';
+import { LIST, list, type Transaction } from '../db/db';
 import { unpinSettledStock } from './stockPins';
 
 /*

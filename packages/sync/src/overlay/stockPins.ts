@@ -1,4 +1,4 @@
-import type { Transaction } from '../store/db';
+import type { Transaction } from '../db/db';
 
 /*
  * A downloaded total may or may not include a movement that is still unconfirmed. So while a part

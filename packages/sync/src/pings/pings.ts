@@ -1,9 +1,9 @@
 import type { Ping, PositionsReply } from '@field-service/domain';
-import type { Engine } from '../engine';
-import { correctedNowMs, toInstant } from '../queue/correctedClock';
-import { LIST, list, readFact, writeFact, type Query } from '../store/db';
+import type { Engine } from '../engine/engine';
+import { correctedNowMs, toInstant } from '../db/correctedClock';
+import { LIST, list, readFact, writeFact, type Query } from '../db/db';
 import { toFailure } from '../transport/failure';
-import type { BatchSize } from '../worker/batchSize';
+import type { BatchSize } from '../pacing/batchSize';
 
 const LAST_FIX_KEY = 'lastFix';
 const POSITIONS_KEY = 'positions';
@@ -16,8 +16,8 @@ export interface Fix {
   deviceMs: number;
 }
 
-export function recordPing({ store, ports }: Engine, fix: Fix): Promise<void> {
-  return store.write(async (tx) => {
+export function recordPing({ database, ports }: Engine, fix: Fix): Promise<void> {
+  return database.write(async (tx) => {
     const at = toInstant(correctedNowMs(tx.state, fix.deviceMs));
     const ping = [ports.newId(), fix.lat, fix.lng, fix.accuracyM, at];
     await tx.run('INSERT INTO pings (id, lat, lng, accuracyM, at) VALUES (?, ?, ?, ?, ?)', ping);
@@ -25,10 +25,10 @@ export function recordPing({ store, ports }: Engine, fix: Fix): Promise<void> {
   });
 }
 
-export async function sendPings({ store, api }: Engine, size: BatchSize): Promise<null> {
+export async function sendPings({ database, api }: Engine, size: BatchSize): Promise<null> {
   for (;;) {
     // Newest first: where someone is now matters more than the trail behind them.
-    const pings = await store.read((db) =>
+    const pings = await database.read((db) =>
       db.all<Ping>('SELECT * FROM pings ORDER BY rowid DESC LIMIT ?', [size.limit]),
     );
     if (pings.length === 0) return null;
@@ -42,13 +42,13 @@ export async function sendPings({ store, api }: Engine, size: BatchSize): Promis
     }
     size.grow();
     const ids = list(pings.map(({ id }) => id));
-    await store.write((tx) => tx.run(`DELETE FROM pings WHERE id IN ${LIST}`, [ids]));
+    await database.write((tx) => tx.run(`DELETE FROM pings WHERE id IN ${LIST}`, [ids]));
   }
 }
 
-export async function refreshPositions({ store, api }: Engine): Promise<void> {
+export async function refreshPositions({ database, api }: Engine): Promise<void> {
   const positions = await api.latestPositions();
-  await store.write((tx) => {
+  await database.write((tx) => {
     tx.touch('positions');
     return writeFact(tx, POSITIONS_KEY, positions);
   });

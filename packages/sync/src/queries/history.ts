@@ -1,6 +1,6 @@
 import type { HistoryEntry, HistoryKind } from '@field-service/domain';
-import { LIST, list, type Query } from '../store/db';
-import { selectRows } from '../store/rows';
+import { LIST, list, type Query } from '../db/db';
+import { selectRows } from '../db/rows';
 import { matchingWords } from './matching';
 
 export interface HistoryFilter {

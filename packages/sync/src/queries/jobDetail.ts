@@ -1,11 +1,11 @@
 import { jobTotals } from '@field-service/domain';
 import type * as Domain from '@field-service/domain';
 import type { StoredUpload } from '../files/uploads';
-import type { Query } from '../store/db';
-import { packedRows } from '../store/packed';
-import { selectRows } from '../store/rows';
+import type { Query } from '../db/db';
+import { packedRows } from '../db/packed';
+import { selectRows } from '../db/rows';
 import { selectListings, type JobListing } from './jobList';
-import { syncMarks, type SyncMark } from './queue';
+import { syncBadges, type SyncBadge } from './queue';
 
 /** `uploading` is in the status. Null for a file that came from elsewhere. */
 export type DeviceAttachment = Domain.Attachment & { uploadState: StoredUpload['state'] | null };
@@ -20,8 +20,8 @@ export interface JobDetail extends JobListing {
   attachments: DeviceAttachment[];
   signatures: Domain.Signature[];
   totals: Domain.Totals;
-  /** By row id, for history entries too. A row without one is at the store. */
-  marks: Record<string, SyncMark>;
+  /** By row id, for history entries too. A row without one is at the server. */
+  badges: Record<string, SyncBadge>;
 }
 
 type Upload = Pick<StoredUpload, 'attachmentId' | 'state'>;
@@ -45,7 +45,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       signatures,
       products,
       uploads,
-      marks,
+      badges,
     ] = await Promise.all([
       selectListings(db, 'WHERE id = ?', [jobId]),
       selectRows(db, 'orderLines', 'WHERE jobId = ? AND qty > 0 ORDER BY rowid', [jobId]),
@@ -55,7 +55,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       ofJob('signatures', 'signedAt'),
       selectRows(db, 'products', `WHERE id IN (${PRODUCT_IDS})`, [jobId, jobId]),
       packedRows<Upload>(db, ['attachmentId', 'state'], UPLOADS, [jobId]),
-      syncMarks(db, jobId),
+      syncBadges(db, jobId),
     ]);
     if (!listing) return null;
     return {
@@ -70,7 +70,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       })),
       signatures,
       totals: jobTotals({ orderLines, chargeLines, payments }),
-      marks,
+      badges,
     };
   };
 }

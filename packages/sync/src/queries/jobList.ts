@@ -1,9 +1,9 @@
 import { fromStoredValues, type Customer, type Job } from '@field-service/domain';
 import type { SqlValue } from '../ports';
-import { toInstant } from '../queue/correctedClock';
-import type { Query, Reader } from '../store/db';
-import { packed } from '../store/packed';
-import { valuesOf } from '../store/rows';
+import { overlapping } from '../db/overlapping';
+import type { Query, Reader } from '../db/db';
+import { packed } from '../db/packed';
+import { valuesOf } from '../db/rows';
 import { matchingWords } from './matching';
 import { NEEDS_ATTENTION, UNSENT } from './queue';
 
@@ -56,15 +56,6 @@ export async function selectListings(db: Reader, clauses: string, params: readon
     departed,
     unsent,
   }));
-}
-
-/** Holds for jobs with any part in `[from, to)`. It reads one short stretch of the start index. */
-export function overlapping(db: Reader, from: string, to: string): [string, string[]] {
-  const earliestStart = toInstant(Date.parse(from) - db.state.longestJobMs);
-  return [
-    'scheduledStart >= ? AND scheduledStart < ? AND (scheduledEnd > ? OR scheduledStart >= ?)',
-    [earliestStart, to, from, from],
-  ];
 }
 
 /** By start. A job that crosses midnight is in both days. Topics: `jobs`, `queue`, `people`. */

@@ -1,9 +1,9 @@
 import { fromStoredValues } from '@field-service/domain';
 import type { Order, PartAssignment, SparePart } from '@field-service/domain';
 import type { SqlValue } from '../ports';
-import { LIST, list, type Query, type Reader } from '../store/db';
-import { packed } from '../store/packed';
-import { selectRows, valuesOf } from '../store/rows';
+import { LIST, list, type Query, type Reader } from '../db/db';
+import { packed } from '../db/packed';
+import { selectRows, valuesOf } from '../db/rows';
 import { matchingWords } from './matching';
 
 const SEARCH_RESULTS = 50;
@@ -38,7 +38,7 @@ export function searchParts(typed: string): Query<SparePart[]> {
 export interface JobParts {
   /** Oldest first. */
   assigned: { assignment: PartAssignment; part: SparePart | null; order: Order | null }[];
-  /** The customer's orders, newest first. One has no number until the store confirms it. */
+  /** The customer's orders, newest first. One has no number until the server confirms it. */
   orders: Order[];
 }
 

@@ -1,6 +1,6 @@
 import type { Company, User } from '@field-service/domain';
-import type { Query } from '../store/db';
-import { ownCompany, ownRow, selectRows } from '../store/rows';
+import type { Query } from '../db/db';
+import { ownCompany, ownRow, selectRows } from '../db/rows';
 
 export interface People {
   company: Company;

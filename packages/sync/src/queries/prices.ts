@@ -1,6 +1,6 @@
 import type { ChargeLine, LineKind, PriceListItem } from '@field-service/domain';
-import { column, type Query } from '../store/db';
-import { selectRows } from '../store/rows';
+import { column, type Query } from '../db/db';
+import { selectRows } from '../db/rows';
 import { matchingWords } from './matching';
 
 const LISTED_SHOWN = 30;

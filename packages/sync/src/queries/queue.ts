@@ -1,11 +1,11 @@
 import type { Intent } from '@field-service/domain';
 import type { StoredUpload } from '../files/uploads';
 import { withDependents } from '../queue/remedies';
-import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../queue/storedChange';
-import type { ChangeSummary, StoredChange } from '../queue/storedChange';
-import { LIST, list, type Query, type Reader } from '../store/db';
+import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../db/storedChange';
+import type { ChangeSummary, StoredChange } from '../db/storedChange';
+import { LIST, list, type Query, type Reader } from '../db/db';
 import type { SqlValue } from '../ports';
-import { packedRows } from '../store/packed';
+import { packedRows } from '../db/packed';
 
 const RECENTLY_SENT = 30;
 
@@ -22,7 +22,7 @@ export interface QueueItem extends Omit<ChangeSummary, 'kind'> {
   intent: Intent;
   jobId: string | null;
   at: string;
-  /** `file` once the record is at the store and only its image is still to go. */
+  /** `file` once the record is at the server and only its image is still to go. */
   stage: 'record' | 'file';
   /** Whether it is on its way just now is in the status: `sendingIds` and `upload`. */
   state: 'queued' | 'failed' | 'done';
@@ -105,7 +105,7 @@ export function discardPreview(changeId: string): Query<QueueItem[]> {
   };
 }
 
-export interface SyncMark {
+export interface SyncBadge {
   state: 'waiting' | 'failed';
   changeId: string;
   /** The change was refused, so correcting its row means discarding it and reopening its form. */
@@ -113,7 +113,7 @@ export interface SyncMark {
 }
 
 /** For each row of a job that an unsent change or file wrote, the job's own row included. */
-export async function syncMarks(db: Reader, jobId: string): Promise<Record<string, SyncMark>> {
+export async function syncBadges(db: Reader, jobId: string): Promise<Record<string, SyncBadge>> {
   const changes = await packedRows<
     Pick<Joined, 'id' | 'rowIds' | 'discardable' | 'needsAttention'>
   >(
@@ -123,12 +123,12 @@ export async function syncMarks(db: Reader, jobId: string): Promise<Record<strin
      FROM ${WITH_UPLOADS} WHERE scope = ? AND ${UNSENT} ORDER BY needsAttention, seq DESC`,
     [jobId],
   );
-  const marks: Record<string, SyncMark> = {};
+  const badges: Record<string, SyncBadge> = {};
   for (const { id, rowIds, discardable, needsAttention } of changes) {
     const state = needsAttention ? 'failed' : 'waiting';
     for (const rowId of JSON.parse(rowIds) as string[]) {
-      marks[rowId] = { state, changeId: id, canDiscard: discardable === 1 };
+      badges[rowId] = { state, changeId: id, canDiscard: discardable === 1 };
     }
   }
-  return marks;
+  return badges;
 }

@@ -1,6 +1,6 @@
 import { MAX_BATCH_BYTES } from '@field-service/domain';
-import { msUntil, soonest } from '../worker/schedule';
-import { needsKeys, type Unsent } from './storedChange';
+import { msUntil, soonest } from '../pacing/schedule';
+import { needsKeys, type Unsent } from '../db/storedChange';
 
 /** A character is at most three bytes of UTF-8; the fourth quarter is left for the envelopes. */
 const MAX_BATCH_PAYLOAD_CHARS = MAX_BATCH_BYTES / 4;

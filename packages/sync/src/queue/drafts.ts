@@ -1,4 +1,4 @@
-import { column, type Query, type Transaction } from '../store/db';
+import { column, type Query, type Transaction } from '../db/db';
 
 /** A job has at most one draft under each key, such as `note` or `line`. */
 export interface DraftKey {

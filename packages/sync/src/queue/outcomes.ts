@@ -1,11 +1,11 @@
 import { entryIds, type ChangesReply } from '@field-service/domain';
-import { addNotices } from '../download/notices';
-import { jobLabels } from '../queries/jobLabels';
-import { LIST, list, type Transaction } from '../store/db';
+import { addNotices } from '../notices/notices';
+import { jobLabels } from '../db/jobLabels';
+import { LIST, list, type Transaction } from '../db/db';
 import type { SyncFailure } from '../transport/failure';
-import { waitAfterMs } from '../worker/schedule';
-import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from './storedChange';
-import type { Hold, Unsent } from './storedChange';
+import { waitAfterMs } from '../pacing/schedule';
+import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../db/storedChange';
+import type { Hold, Unsent } from '../db/storedChange';
 
 /** What these refusals lack may be on its way from this phone, another phone or the office. */
 const MAY_YET_ARRIVE = ['missing_dependency', 'not_found'];

@@ -1,11 +1,11 @@
 import { rebase } from '../overlay/overlay';
 import { releaseHeldRows } from '../overlay/staleRows';
 import { returnStock } from '../overlay/stockPins';
-import { column, LIST, list, type Reader, type Transaction } from '../store/db';
+import { column, LIST, list, type Reader, type Transaction } from '../db/db';
 import { touchQueue } from './outcomes';
-import { needsKeys, type StoredChange } from './storedChange';
+import { needsKeys, type StoredChange } from '../db/storedChange';
 
-/** The change may have reached the store, so taking it back on the phone alone would be a lie. */
+/** The change may have reached the server, so taking it back on the phone alone would be a lie. */
 export class NotDiscardable extends Error {
   override readonly name = 'NotDiscardable';
 }
@@ -39,7 +39,7 @@ export async function withDependents(db: Reader, changeId: string): Promise<Stor
 export async function discard(tx: Transaction, changeId: string): Promise<void> {
   const stuck = 'SELECT changeId FROM uploads WHERE changeId = ? AND stuck = 1';
   if ((await column(tx, stuck, [changeId])).length > 0) {
-    // The record is at the store. All that can be given up is a file that will never get there.
+    // The record is at the server. All that can be given up is a file that will never get there.
     touchQueue(tx, await tx.all('SELECT scope FROM changes WHERE id = ?', [changeId]));
     return tx.run('DELETE FROM uploads WHERE changeId = ?', [changeId]);
   }

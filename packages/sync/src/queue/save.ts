@@ -1,16 +1,16 @@
 import { applyChange, checkChange, loadRows, needsOf, Refusal } from '@field-service/domain';
 import { settleBalances, targetOf, toChange } from '@field-service/domain';
 import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
-import type { Engine } from '../engine';
+import type { Engine } from '../engine/engine';
 import { fileName } from '../files/fileName';
 import { touchScopes, writeOverlay } from '../overlay/overlay';
 import { takeStock } from '../overlay/stockPins';
-import { jobLabels } from '../queries/jobLabels';
-import { LIST, list, type Transaction } from '../store/db';
-import { insertMany, ownCompany, ownRow, rowSource } from '../store/rows';
-import { nextChangeTime } from './correctedClock';
+import { jobLabels } from '../db/jobLabels';
+import { LIST, list, type Transaction } from '../db/db';
+import { insertMany, ownCompany, ownRow, rowSource } from '../db/rows';
+import { nextChangeTime } from '../db/correctedClock';
 import { dropDraft, type DraftKey } from './drafts';
-import { ACCOUNT_SCOPE, rowKey, type ChangeSummary, type StoredChange } from './storedChange';
+import { ACCOUNT_SCOPE, rowKey, type ChangeSummary, type StoredChange } from '../db/storedChange';
 
 export interface SaveExtras {
   /** The JPEG of each new attachment, by the attachment's id. */
@@ -115,7 +115,7 @@ export function save(
   intents: readonly Intent[],
   extras: SaveExtras,
 ): Promise<void> {
-  return engine.store.write(async (tx) => {
+  return engine.database.write(async (tx) => {
     if (extras.clearDraft) await dropDraft(tx, extras.clearDraft);
     const changes = await newChanges(tx, intents, engine.ports.clock.now());
     const last = changes[changes.length - 1];

@@ -1,14 +1,14 @@
-import type { Engine } from '../engine';
-import { LIST, list } from '../store/db';
-import { packedRows } from '../store/packed';
+import type { Engine } from '../engine/engine';
+import { LIST, list } from '../db/db';
+import { packedRows } from '../db/packed';
 import { SyncFailure } from '../transport/failure';
-import { BatchSize } from '../worker/batchSize';
-import { acceptMark, exchange } from '../worker/exchange';
-import { NOTHING_SENDING } from '../worker/status';
+import { BatchSize } from '../pacing/batchSize';
+import { acceptMark, exchange } from '../engine/exchange';
+import { NOTHING_SENDING } from '../engine/status';
 import { chooseBatch, type Choice } from './chooseBatch';
-import { correctClock } from './correctedClock';
+import { correctClock } from '../db/correctedClock';
 import { recordAnswers, recordAttempt, recordSetback, touchQueue } from './outcomes';
-import { SENDING_COLUMNS, toWire, type Unsent } from './storedChange';
+import { SENDING_COLUMNS, toWire, type Unsent } from '../db/storedChange';
 
 /** When this many changes in a row fail alone, the fault is the server's and not theirs. */
 const LONE_FAULTS_IN_AN_OUTAGE = 2;
@@ -36,12 +36,12 @@ export class Sender {
       } catch (error) {
         if (!(error instanceof SyncFailure) || error.kind === 'restored') throw error;
         if (!this.isDownToContent(error, batch)) {
-          await this.engine.store.write((tx) => recordAttempt(tx, batch, error));
+          await this.engine.database.write((tx) => recordAttempt(tx, batch, error));
           if (this.shrinkAfter(error, batch)) continue;
           throw error;
         }
         const nowMs = this.engine.ports.clock.now();
-        await this.engine.store.write((tx) => recordSetback(tx, batch, error, nowMs));
+        await this.engine.database.write((tx) => recordSetback(tx, batch, error, nowMs));
         const isNewFault = error.kind !== 'refused' && first.hold !== 'fault';
         if (isNewFault && ++loneFaults === LONE_FAULTS_IN_AN_OUTAGE) throw error;
       }
@@ -50,8 +50,8 @@ export class Sender {
   }
 
   private choose(hurried: boolean, tried: ReadonlySet<string>) {
-    const { store, ports } = this.engine;
-    return store.write(async (tx) => {
+    const { database, ports } = this.engine;
+    return database.write(async (tx) => {
       const unsent = await packedRows<Unsent>(
         tx,
         SENDING_COLUMNS,
@@ -71,8 +71,8 @@ export class Sender {
     });
   }
 
-  private async send(batch: Unsent[], state: Engine['store']['state']): Promise<void> {
-    const { api, store, status } = this.engine;
+  private async send(batch: Unsent[], state: Engine['database']['state']): Promise<void> {
+    const { api, database, status } = this.engine;
     status.update({ sendingIds: new Set(batch.map(({ id }) => id)) });
     try {
       const changes = batch.map(toWire);
@@ -81,7 +81,7 @@ export class Sender {
         (marks) => api.sendChanges(changes, marks),
         state,
       );
-      await store.write(async (tx) => {
+      await database.write(async (tx) => {
         acceptMark(tx, answered);
         await correctClock(tx, { ...answered, serverTime: answered.reply.serverTime });
         await recordAnswers(tx, batch, answered.reply, answered.receivedMs);

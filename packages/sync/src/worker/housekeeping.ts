@@ -1,14 +1,14 @@
-import type { Engine } from '../engine';
+import type { Engine } from '../engine/engine';
 import { fileName } from '../files/fileName';
-import { toInstant } from '../queue/correctedClock';
-import { column, type Reader } from '../store/db';
-import type { FileStore } from '../ports';
+import { toInstant } from '../db/correctedClock';
+import { column, type Reader } from '../db/db';
+import type { FileFolder } from '../ports';
 
 /** How far back a restore can be healed. */
 const KEPT_MS = 30 * 24 * 3_600_000;
 
 /** Call it while holding the database's lock: a save writes its file just before it commits. */
-export async function removeUnusedFiles(db: Reader, files: FileStore): Promise<void> {
+export async function removeUnusedFiles(db: Reader, files: FileFolder): Promise<void> {
   const names = await files.list();
   if (names.length === 0) return;
   const ids = await column(db, 'SELECT attachmentId FROM uploads UNION SELECT id FROM attachments');
@@ -17,8 +17,8 @@ export async function removeUnusedFiles(db: Reader, files: FileStore): Promise<v
 }
 
 /** Ages are judged by the server's clock, so a wrong one on the phone throws nothing away. */
-export async function forgetOldWork({ store, files }: Engine): Promise<void> {
-  await store.write(async (tx) => {
+export async function forgetOldWork({ database, files }: Engine): Promise<void> {
+  await database.write(async (tx) => {
     const cutoff = [toInstant(tx.state.lastServerMs - KEPT_MS)];
     await tx.run(
       `DELETE FROM changes WHERE confirmed = 1 AND doneAt < ?
@@ -29,5 +29,5 @@ export async function forgetOldWork({ store, files }: Engine): Promise<void> {
     await tx.run('DELETE FROM uploads WHERE changeId NOT IN (SELECT id FROM changes)');
     await tx.run('DELETE FROM notices WHERE dismissed = 1 AND at < ?', cutoff);
   });
-  await store.read((db) => removeUnusedFiles(db, files));
+  await database.read((db) => removeUnusedFiles(db, files));
 }

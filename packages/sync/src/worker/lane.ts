@@ -1,6 +1,6 @@
 import type { Clock } from '../ports';
 import { toFailure, type SyncFailure } from '../transport/failure';
-import { waitAfterMs } from './schedule';
+import { waitAfterMs } from '../pacing/schedule';
 
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
 

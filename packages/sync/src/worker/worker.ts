@@ -1,14 +1,14 @@
 import { download, showDownloadState } from '../download/download';
-import type { Engine } from '../engine';
+import type { Engine } from '../engine/engine';
 import { fetchAhead } from '../files/fetchFiles';
 import { uploadFiles } from '../files/uploads';
 import { sendPings } from '../pings/pings';
 import { Sender } from '../queue/sender';
 import { toFailure, type SyncFailure } from '../transport/failure';
-import { BatchSize } from './batchSize';
+import { BatchSize } from '../pacing/batchSize';
 import { forgetOldWork } from './housekeeping';
 import { Lane, type LaneWork } from './lane';
-import { soonest } from './schedule';
+import { soonest } from '../pacing/schedule';
 
 const POLL_MS = 30_000;
 const HOUSEKEEPING_EVERY_MS = 24 * 3_600_000;
@@ -99,7 +99,7 @@ export class Worker {
   }
 
   private async keepHouse(): Promise<void> {
-    const { lastServerMs } = this.engine.store.state;
+    const { lastServerMs } = this.engine.database.state;
     if (lastServerMs - this.tidiedAtMs < HOUSEKEEPING_EVERY_MS) return;
     this.tidiedAtMs = lastServerMs;
     await forgetOldWork(this.engine);

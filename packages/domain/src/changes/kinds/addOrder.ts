@@ -10,13 +10,13 @@ export const addOrder = jobChange({
   op: 'create',
   table: 'orders',
   payload: z.object({ jobId: fields.label }),
-  apply({ entityId, job, at, atStore }) {
+  apply({ entityId, job, at, onServer }) {
     const order: Order = {
       id: entityId,
-      number: atStore ? orderNumber(entityId) : null,
+      number: onServer ? orderNumber(entityId) : null,
       customerId: job.customerId,
       jobId: job.id,
-      status: atStore ? 'open' : 'pendingSync',
+      status: onServer ? 'open' : 'pendingSync',
       createdAt: at,
     };
     return { writes: [write('orders', order)], server: order };

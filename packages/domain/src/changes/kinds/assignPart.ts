@@ -45,7 +45,7 @@ export const assignPart = jobChange({
     const part = step.rows.get('spareParts', partId);
     if (!part) throw new Refusal('not_found', `There is no spare part ${partId}.`);
     // A replay goes on showing the part when its order has since left the phone or the customer.
-    if (orderId && step.atStore) checkOrder(step, orderId);
+    if (orderId && step.onServer) checkOrder(step, orderId);
 
     const entry = historyEntry(entryIds.ofRow('partAssignments', id), id, step.occasion, {
       kind: 'part',

@@ -1,15 +1,4 @@
-import type { SqlDatabase } from '../ports';
-
-/** The data was written by a newer release. It is left untouched, for that release to open. */
-export class NewerDataError extends Error {
-  override readonly name = 'NewerDataError';
-
-  constructor() {
-    super('This data was saved by a newer version of the app. Update the app to open it.');
-  }
-}
-
-const FIRST_RELEASE = `
+export const FIRST_RELEASE = `
 CREATE TABLE company (id TEXT PRIMARY KEY, code TEXT, name TEXT, paymentsEnabled INTEGER,
   currency TEXT, taxRate REAL, timeZone TEXT, pricesIncludeTax INTEGER, markupPercent REAL,
   addressLines TEXT, taxNumber TEXT, notePhrases TEXT, generation INTEGER);
@@ -87,16 +76,3 @@ CREATE TABLE notices (id TEXT PRIMARY KEY, kind TEXT NOT NULL, jobId TEXT NOT NU
   dismissed INTEGER NOT NULL DEFAULT 0);
 CREATE TABLE facts (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
 `;
-
-/** Released entries never change: an upgrade is a new entry at the end. */
-export const MIGRATIONS: readonly string[] = [FIRST_RELEASE];
-
-/** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
-export async function migrate(sql: SqlDatabase, migrations: readonly string[]): Promise<void> {
-  const [found] = await sql.all<{ user_version: number }>('PRAGMA user_version', []);
-  const version = found?.user_version ?? 0;
-  if (version > migrations.length) throw new NewerDataError();
-  if (version === migrations.length) return;
-  for (const migration of migrations.slice(version)) await sql.exec(migration);
-  await sql.exec(`PRAGMA user_version = ${migrations.length}`);
-}

@@ -4,6 +4,8 @@ import type { SqlValue } from '../ports';
 import { LIST, list, type Reader, type Transaction } from './db';
 import { packed } from './packed';
 
+export type Records = { [Table in TableName]?: Row<Table>[] };
+
 /** About where larger statements stop being faster. */
 const ROWS_PER_STATEMENT = 200;
 

@@ -10,7 +10,7 @@ import {
 import type { Change, Ping } from '@field-service/domain';
 import { gzipSync, strToU8 } from 'fflate';
 import type { z } from 'zod';
-import type { Credentials } from '../account/credentials';
+import type { Credentials } from './credentials';
 import { jsonBody, type Request } from './http';
 import { expectJson, failureOf } from './replies';
 
@@ -45,7 +45,7 @@ function jpegForm(bytes: Uint8Array, boundary: string): Pick<Request, 'body' | '
 const joined = (marks: readonly string[]) => marks.join(MARK_SEPARATOR) || undefined;
 
 /** The calls of a signed-in account. Each returns a valid reply or throws a `SyncFailure`. */
-export class StoreApi {
+export class ServerApi {
   constructor(
     private readonly credentials: Credentials,
     private readonly device: { deviceId: string; deviceModel: string },

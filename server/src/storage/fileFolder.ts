@@ -3,13 +3,13 @@ import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /** Names are made by the server from ids and hashes, never from a user's text. */
-export interface FileStore {
+export interface FileFolder {
   /** Resolves once the whole file is on disk. No reader ever sees part of one. */
   write(name: string, bytes: Buffer): Promise<void>;
   read(name: string): Promise<Buffer | null>;
 }
 
-export function folderFiles(folder: string): FileStore {
+export function folderFiles(folder: string): FileFolder {
   return {
     async write(name, bytes) {
       const path = join(folder, name);
@@ -34,7 +34,7 @@ export function folderFiles(folder: string): FileStore {
   };
 }
 
-export function memoryFiles(files = new Map<string, Buffer>()): FileStore {
+export function memoryFiles(files = new Map<string, Buffer>()): FileFolder {
   return {
     write: async (name, bytes) => void files.set(name, bytes),
     read: async (name) => files.get(name) ?? null,

@@ -1,8 +1,8 @@
 import { refreshReply } from '@field-service/domain';
-import type { KeyValueStore } from '../ports';
-import { SyncFailure } from '../transport/failure';
-import { jsonBody, type Http, type Request } from '../transport/http';
-import { expectJson, failureOf, type Reply } from '../transport/replies';
+import type { KeyValues } from '../ports';
+import { SyncFailure } from './failure';
+import { jsonBody, type Http, type Request } from './http';
+import { expectJson, failureOf, type Reply } from './replies';
 
 export interface Tokens {
   accessToken: string;
@@ -21,7 +21,7 @@ export class Credentials {
 
   constructor(
     private readonly http: Http,
-    private readonly secrets: KeyValueStore,
+    private readonly secrets: KeyValues,
     accountKey: string,
   ) {
     this.key = `tokens.${accountKey}`;

@@ -1,7 +1,7 @@
-import { jobLabels } from '../queries/jobLabels';
-import type { Query, Transaction } from '../store/db';
-import { insertMany } from '../store/rows';
-import type { Records } from './page';
+import { jobLabels } from '../db/jobLabels';
+import type { Query, Transaction } from '../db/db';
+import { insertMany } from '../db/rows';
+import type { Records } from '../db/rows';
 
 /** Something that happened to one of the user's jobs, which they must not miss. */
 export interface Notice {

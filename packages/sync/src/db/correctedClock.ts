@@ -1,5 +1,5 @@
-import type { Transaction } from '../store/db';
-import type { DeviceState } from '../store/state';
+import type { Transaction } from './db';
+import type { DeviceState } from './state';
 
 /** A `serverTime`, with what the phone knew before and after the request that brought it. */
 export interface TimeReading {

@@ -1,6 +1,6 @@
-import type { Engine } from '../engine';
-import type { TimeReading } from '../queue/correctedClock';
-import type { Transaction } from '../store/db';
+import type { Engine } from './engine';
+import type { TimeReading } from '../db/correctedClock';
+import type { Transaction } from '../db/db';
 import { SyncFailure } from '../transport/failure';
 
 /** A reply that names a point in the server's history, and the request that it answers. */
@@ -31,10 +31,10 @@ async function requeueAll(tx: Transaction): Promise<void> {
  * from a backup: the phone's work is queued again before the failure is passed on.
  */
 export async function exchange<Reply extends { mark: string }>(
-  { store, ports, status }: Engine,
+  { database, ports, status }: Engine,
   call: (marks: readonly string[]) => Promise<Reply>,
   /** The state that the request was put together from. */
-  { marks, restores, lastChangeMs } = store.state,
+  { marks, restores, lastChangeMs } = database.state,
 ): Promise<Exchange<Reply>> {
   const sentMs = ports.clock.now();
   try {
@@ -44,7 +44,7 @@ export async function exchange<Reply extends { mark: string }>(
     return { reply, carriedMarks: marks, restores, lastChangeMs, sentMs, receivedMs };
   } catch (error) {
     if (error instanceof SyncFailure && error.kind === 'restored') {
-      await store.write(async (tx) => {
+      await database.write(async (tx) => {
         if (tx.state.restores === restores) await requeueAll(tx);
       });
     }

@@ -1,16 +1,16 @@
 import type { Attachment, AttentionItem, Intent } from '@field-service/domain';
-import type { Account } from './account/account';
-import { dismissNotice } from './download/notices';
-import type { Engine } from './engine';
-import { readFile } from './files/fetchFiles';
-import { recordPing, refreshPositions, type Fix } from './pings/pings';
-import { correctedNowMs } from './queue/correctedClock';
-import { dropDraft, putDraft, type Draft, type DraftKey } from './queue/drafts';
-import { discard, retry } from './queue/remedies';
-import { save, type SaveExtras } from './queue/save';
-import type { DataChange, Query } from './store/db';
-import type { SyncStatus } from './worker/status';
-import type { Worker } from './worker/worker';
+import type { Account } from './account';
+import { dismissNotice } from '../notices/notices';
+import type { Engine } from '../engine/engine';
+import { readFile } from '../files/fetchFiles';
+import { recordPing, refreshPositions, type Fix } from '../pings/pings';
+import { correctedNowMs } from '../db/correctedClock';
+import { dropDraft, putDraft, type Draft, type DraftKey } from '../queue/drafts';
+import { discard, retry } from '../queue/remedies';
+import { save, type SaveExtras } from '../queue/save';
+import type { DataChange, Query } from '../db/db';
+import type { SyncStatus } from '../engine/status';
+import type { Worker } from '../worker/worker';
 
 /** All that the app can do as the signed-in user. */
 export class Session {
@@ -22,12 +22,12 @@ export class Session {
 
   /** Runs one of this package's queries. Screens read nothing but the device's database. */
   read<Result>(query: Query<Result>): Promise<Result> {
-    return this.engine.store.read(query);
+    return this.engine.database.read(query);
   }
 
   /** Called after each commit, with what to read again. Returns the function that unsubscribes. */
   readonly onData = (listener: (change: DataChange) => void) =>
-    this.engine.store.changes.subscribe(listener);
+    this.engine.database.changes.subscribe(listener);
 
   readonly getStatus = (): SyncStatus => this.engine.status.current;
 
@@ -36,7 +36,7 @@ export class Session {
 
   /** The time in ms, corrected to the server's clock. */
   now(): number {
-    return correctedNowMs(this.engine.store.state, this.engine.ports.clock.now());
+    return correctedNowMs(this.engine.database.state, this.engine.ports.clock.now());
   }
 
   /**
@@ -61,11 +61,11 @@ export class Session {
 
   /** `changeId` is the id under which the draft's form will save. */
   saveDraft(draft: Draft, changeId: string): Promise<void> {
-    return this.engine.store.write((tx) => putDraft(tx, draft, changeId));
+    return this.engine.database.write((tx) => putDraft(tx, draft, changeId));
   }
 
   deleteDraft(key: DraftKey): Promise<void> {
-    return this.engine.store.write((tx) => dropDraft(tx, key));
+    return this.engine.database.write((tx) => dropDraft(tx, key));
   }
 
   /** Cuts every wait short. It never rejects: the outcome is in the status and the queue. */
@@ -75,7 +75,7 @@ export class Session {
 
   /** Sends a refused change again, or with no id all of them, along with whatever else waits. */
   async retry(changeId: string | null = null): Promise<void> {
-    await this.engine.store.write((tx) => retry(tx, changeId));
+    await this.engine.database.write((tx) => retry(tx, changeId));
     await this.syncNow();
   }
 
@@ -84,7 +84,7 @@ export class Session {
    * To correct it instead, pass its form as a draft: both happen in one commit.
    */
   async discard(changeId: string, reopen?: { draft: Draft; changeId: string }): Promise<void> {
-    await this.engine.store.write(async (tx) => {
+    await this.engine.database.write(async (tx) => {
       await discard(tx, changeId);
       if (reopen) await putDraft(tx, reopen.draft, reopen.changeId);
     });
@@ -92,7 +92,7 @@ export class Session {
   }
 
   dismissNotice(id: string): Promise<void> {
-    return this.engine.store.write((tx) => dismissNotice(tx, id));
+    return this.engine.database.write((tx) => dismissNotice(tx, id));
   }
 
   /** Keeps a job on the phone, whatever the office does, until the returned function is called. */

@@ -1,5 +1,5 @@
 import { Emitter } from '../emitter';
-import type { Progress } from '../store/state';
+import type { Progress } from '../db/state';
 import type { FailureKind } from '../transport/failure';
 
 /** What the engine is doing. What is waiting to go is in the `queueCounts` query. */

@@ -22,7 +22,7 @@ async function atomically<Result>(sql: SqlDatabase, work: () => Promise<Result>)
 }
 
 /** One account's database: one connection behind one lock. */
-export class Store {
+export class DeviceDatabase {
   readonly changes = new Emitter<DataChange>();
   private readonly turns = new Turns();
   private sealed = false;
@@ -33,11 +33,15 @@ export class Store {
     private current: DeviceState,
   ) {}
 
-  static async open(sql: SqlDatabase, owner: Owner, migrations = MIGRATIONS): Promise<Store> {
+  static async open(
+    sql: SqlDatabase,
+    owner: Owner,
+    migrations = MIGRATIONS,
+  ): Promise<DeviceDatabase> {
     try {
       await atomically(sql, () => migrate(sql, migrations));
       const stored = await readFact<DeviceState>(sql, STATE_KEY);
-      return new Store(sql, owner, { ...INITIAL_STATE, ...stored });
+      return new DeviceDatabase(sql, owner, { ...INITIAL_STATE, ...stored });
     } catch (error) {
       await sql.close();
       throw error;

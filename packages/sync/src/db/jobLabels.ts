@@ -1,5 +1,5 @@
 import type { JobStatus } from '@field-service/domain';
-import { LIST, list, type Reader } from '../store/db';
+import { LIST, list, type Reader } from './db';
 
 export interface JobLabel {
   jobId: string;

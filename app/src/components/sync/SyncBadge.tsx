@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Tag } from '@/components/ui';
+
+interface Props {
+  /** A row's `badges[id]?.state`, or a job's `unsent`. Nothing shows for what is at the office. */
+  state: 'waiting' | 'failed' | null | undefined;
+}
+
+export function SyncBadge({ state }: Props) {
+  const { t } = useTranslation('sync');
+  if (!state) return null;
+  return state === 'failed' ? (
+    <Tag tone="error" icon="alert-circle" label={t('badge.failed')} />
+  ) : (
+    <Tag tone="pending" icon="cloud-upload-outline" label={t('badge.waiting')} />
+  );
+}

@@ -1,0 +1,28 @@
+import type { SqlDatabase } from '../../ports';
+import { FIRST_RELEASE } from './firstRelease';
+
+/** The data was written by a newer release. It is left untouched, for that release to open. */
+export class NewerDataError extends Error {
+  override readonly name = 'NewerDataError';
+
+  constructor() {
+    super('This data was saved by a newer version of the app. Update the app to open it.');
+  }
+}
+
+/** Released entries never change: an upgrade is a new entry at the end. */
+export const MIGRATIONS: readonly string[] = [
+  // 0.1.0
+  FIRST_RELEASE,
+  // 0.2.0
+];
+
+/** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
+export async function migrate(sql: SqlDatabase, migrations: readonly string[]): Promise<void> {
+  const [found] = await sql.all<{ user_version: number }>('PRAGMA user_version', []);
+  const version = found?.user_version ?? 0;
+  if (version > migrations.length) throw new NewerDataError();
+  if (version === migrations.length) return;
+  for (const migration of migrations.slice(version)) await sql.exec(migration);
+  await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+}
