@@ -49,14 +49,14 @@ export class BackOffice {
   }
 
   addJob = () => this.#tell(this.#newJob(this.#anyone()));
-  reassign = () => this.#amend(() => ({ assignee: this.#anyone() }));
-  reschedule = () => this.#amend(() => this.#slot());
-  cancel = () => this.#amend(() => ({ status: 'cancelled', statusAt: this.#now() }));
-  reopen = () => this.#amend(() => ({ status: 'scheduled', statusAt: this.#now() }));
-  addNote = () => this.#amend(({ notes }) => ({ notes: [...notes, this.#note()] }));
-  addCharge = () => this.#amend(({ charges }) => ({ charges: [...charges, this.#charge()] }));
+  reassign = () => this.amend(() => ({ assignee: this.#anyone() }));
+  reschedule = () => this.amend(() => this.#slot());
+  cancel = () => this.amend(() => ({ status: 'cancelled', statusAt: this.#now() }));
+  reopen = () => this.amend(() => ({ status: 'scheduled', statusAt: this.#now() }));
+  addNote = () => this.amend(({ notes }) => ({ notes: [...notes, this.#note()] }));
+  addCharge = () => this.amend(({ charges }) => ({ charges: [...charges, this.#charge()] }));
   takeDeposit = () =>
-    this.#amend(({ payments }) => {
+    this.amend(({ payments }) => {
       const deposit = { ref: this.#ref(), amount: this.random.between(1, 900), method: 'card' };
       return { payments: [...payments, deposit] };
     });
@@ -68,12 +68,12 @@ export class BackOffice {
 
   changeCustomer() {
     this.gaveCauseToRefuse = true;
-    return this.#amend(() => ({ customer: this.random.pick(CUSTOMERS) }));
+    return this.amend(() => ({ customer: this.random.pick(CUSTOMERS) }));
   }
 
   changeQuantity() {
     this.gaveCauseToRefuse = true;
-    return this.#amend(({ lines }) => ({
+    return this.amend(({ lines }) => ({
       lines: lines.map((line) => ({ ...line, qty: this.random.between(1, 3) })),
     }));
   }
@@ -170,7 +170,7 @@ export class BackOffice {
     };
   }
 
-  #amend(edit) {
+  amend(edit) {
     const job = this.random.pick([...this.#books.values()]);
     return this.#tell({ ...job, ...edit(job) });
   }

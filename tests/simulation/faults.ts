@@ -1,5 +1,6 @@
 import { DAY_MS } from '@field-service/server/testing';
 import { apiError, HOUR_MS, IMPOSTORS, MINUTE_MS, OFFLINE, withResults } from '../harness';
+import { ofTopics } from './topics';
 
 /** What can befall one request. */
 export const REQUEST_FAULTS = {
@@ -86,6 +87,7 @@ export const MISHAPS = {
       return world.timeline.pass(random.between(8 * HOUR_MS, 3 * DAY_MS));
     },
   },
+  ...ofTopics('mishaps'),
 };
 
 /** Decides the fate of each of one person's requests. */

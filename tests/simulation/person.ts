@@ -9,6 +9,10 @@ import {
 import assert from 'node:assert/strict';
 import { DEEDS } from './deeds';
 import { checkScreen } from './screenCheck';
+import { ofTopics, weightsOf } from './topics';
+
+const ALL_DEEDS = Object.values({ ...DEEDS, ...ofTopics('deeds') });
+const TOPIC_HABITS = ofTopics('habits');
 
 /** How often a person does each thing. */
 const HABITS = {
@@ -22,6 +26,7 @@ const HABITS = {
   retry: 1,
   discard: 2,
   signOut: 1,
+  ...weightsOf(TOPIC_HABITS),
 };
 /** The ways in which the engine says no. Anything else that it throws is a defect. */
 const TOLD = [EntryRefusal, Refusal, SyncFailure, UnsentWork, NotDiscardable];
@@ -47,13 +52,17 @@ export class Person {
     this.#isBusy = true;
     const { session } = this.phone;
     const isLockedOut = !session || (session.getStatus().needsSignIn && this.random.chance(0.3));
-    const doing = isLockedOut ? this.getIn() : this[habit](session);
+    const doing = isLockedOut ? this.getIn() : this.#begin(habit, session);
     const done = doing.catch((error) => {
       if (!TOLD.some((kind) => error instanceof kind) && !DEVICE_TROUBLE.test(error.message)) {
         throw error;
       }
     });
     this.run.watch(done.finally(() => (this.#isBusy = false)));
+  }
+
+  #begin(habit, session) {
+    return habit in TOPIC_HABITS ? TOPIC_HABITS[habit].act(this, session) : this[habit](session);
   }
 
   get isBusy() {
@@ -73,7 +82,7 @@ export class Person {
   async work(session) {
     const { random, run, phone } = this;
     const scene = await this.#lookAround(session);
-    const intents = scene && random.pick(Object.values(DEEDS))(scene);
+    const intents = scene && random.pick(ALL_DEEDS)(scene);
     if (!intents?.length) return;
     const entries = run.ledger.open(intents, phone);
     const taps = Array.from({ length: random.chance(0.1) ? 2 : 1 }, () => phone.save(...intents));

@@ -2,8 +2,10 @@ import { TABLE_NAMES } from '@field-service/domain';
 import dayjs from 'dayjs';
 import assert from 'node:assert/strict';
 import { MINUTE_MS, SECOND_MS } from '../harness';
+import { checkAgainstModel } from './modelCheck';
 import { checkPhone } from './phoneChecks';
-import { checkAgainstModel, checkOrder, checkOutcomes, sortQueue } from './serverChecks';
+import { checkOrder, checkOutcomes, sortQueue } from './serverChecks';
+import { TOPICS } from './topics';
 
 /** The longest wait of the schedule, after a request that may have only just begun to time out. */
 const BACK_OFF_PERIOD_MS = 10 * MINUTE_MS + 60 * SECOND_MS;
@@ -80,7 +82,9 @@ async function checkEverything(run) {
   for (const table of TABLE_NAMES) server[table] = await office.rows(table);
   const refused = await checkOutcomes(run, feed);
   checkOrder(run, feed);
-  await checkAgainstModel(run, feed, server);
+  const applied = feed.map(({ id, at }) => ({ ...run.ledger.entries.get(id), at }));
+  await checkAgainstModel(run, applied, server);
+  for (const topic of TOPICS) await topic.check?.(run, { applied, server });
   for (const { phone } of run.people) await checkPhone(phone, server);
   return { applied: feed, refused };
 }

@@ -5,6 +5,7 @@ import { MISHAPS, REQUEST_FAULTS, weatherFor } from './faults';
 import { Ledger } from './ledger';
 import { Person } from './person';
 import { recover } from './recovery';
+import { ofTopics, weightsOf } from './topics';
 
 const STEPS = 130;
 const STEP_KINDS = { field: 72, office: 16, mishap: 12 };
@@ -12,10 +13,15 @@ const MAX_STEP_GAP_MS = 4000;
 const SIZES = { small: 88, large: 10, huge: 2 };
 /** Office work that is a fault from where the field stands. */
 const UPSETS = { reassign: 'reassignment', cancel: 'cancellation' };
+const TOPIC_WORK = ofTopics('officeWork');
 
-async function setUp(seed) {
+async function setUp(seed, storage) {
   const random = randomStream(seed, 'run');
-  const world = await createWorld({ seed, startMs: START_MS + random.between(0, 365 * DAY_MS) });
+  const world = await createWorld({
+    seed,
+    storage,
+    startMs: START_MS + random.between(0, 365 * DAY_MS),
+  });
   const staff = Array.from({ length: random.between(5, 10) }, (_, index) => ({
     username: `user${index}`,
     role: index === 0 ? 'dispatcher' : random.pick(['engineer', 'driver']),
@@ -61,9 +67,9 @@ async function storm(run) {
     const kind = random.weighted(STEP_KINDS);
     if (kind === 'field') random.pick(people).act();
     else if (kind === 'office') {
-      const work = random.weighted(OFFICE_WORK);
+      const work = random.weighted({ ...OFFICE_WORK, ...weightsOf(TOPIC_WORK) });
       if (UPSETS[work]) run.count(UPSETS[work]);
-      await backOffice[work]();
+      await (work in TOPIC_WORK ? TOPIC_WORK[work].act(backOffice) : backOffice[work]());
     } else {
       const mishap = random.weighted({ kill: MISHAPS.kill.weight, ...mishaps });
       run.count(mishap);
@@ -74,8 +80,8 @@ async function storm(run) {
 }
 
 /** One run, which the seed decides entirely. Rejects with the first promise that it saw broken. */
-export async function simulate(seed) {
-  const run = await setUp(seed);
+export async function simulate(seed, storage = undefined) {
+  const run = await setUp(seed, storage);
   const { people, ledger, faults, defects } = run;
   try {
     await storm(run);

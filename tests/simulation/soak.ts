@@ -1,4 +1,6 @@
 import { Command, InvalidArgumentError } from 'commander';
+import { restorablePostgres } from '../harness/postgresStorage';
+import { startPostgres } from '../setup/postgres.js';
 import { simulate } from './simulate';
 
 const PROGRESS_EVERY_RUNS = 100;
@@ -8,13 +10,19 @@ const wholeNumber = (least) => (text) => {
   throw new InvalidArgumentError(`It must be a whole number from ${least}.`);
 };
 
-const { firstSeed, runs, keepGoing } = new Command('npm run soak --')
+const { firstSeed, runs, keepGoing, postgres } = new Command('npm run soak --')
   .description('Runs the sync simulation, once for each seed.')
   .option('--first-seed <n>', 'the seed of the first run', wholeNumber(0), 1)
   .option('--runs <n>', 'how many runs', wholeNumber(1), 200)
   .option('--keep-going', 'go on after a failed run')
+  .option('--postgres', 'run the server on a throwaway PostgreSQL cluster')
   .parse()
   .opts();
+
+if (postgres) {
+  process.env.TEST_POSTGRES = 'required';
+  await startPostgres({ fsync: 'off' });
+}
 
 const totals = { runs: 0, saved: 0, applied: 0, refused: 0, requests: 0 };
 const faults = {};
@@ -31,7 +39,8 @@ function fail(error) {
 
 process.on('unhandledRejection', fail);
 for (; seed < firstSeed + runs && (keepGoing || failedSeeds.length === 0); seed++) {
-  await simulate(seed).then((result) => {
+  const storage = postgres ? await restorablePostgres() : undefined;
+  await simulate(seed, storage).then((result) => {
     totals.applied += result.applied.length;
     for (const name of ['saved', 'refused', 'requests']) totals[name] += result[name];
     for (const [kind, count] of Object.entries(result.faults)) {
