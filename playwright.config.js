@@ -12,6 +12,8 @@ export default defineConfig({
   globalSetup: './tests/setup/browser.js',
   outputDir: process.env.TEST_OUTPUT ?? 'test-results',
   forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  // `npm test` asks for more, by the cores that it finds.
   workers: 1,
   reporter: 'list',
   // Generous, because `npm test` shares the machine's cores among several tools.

@@ -10,7 +10,7 @@ const inApp = (name, ...args) => script(name, '--workspace', 'app', ...args);
 
 // Longest first, so that the lanes end together. Each step keeps to about one core.
 const STEPS = [
-  { name: 'web build and browser tests', command: script('test:browser') },
+  { name: 'web build and browser tests', command: script('test:browser', '--', '--workers=75%') },
   { name: 'unit, server and command tests', command: script('test:unit', '--', '--maxWorkers=2') },
   { name: 'app tests, Android and iOS presets', command: inApp('test', '--', '--maxWorkers=1') },
   { name: 'Android and iOS bundles', command: inApp('bundle:phones') },

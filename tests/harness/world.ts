@@ -48,9 +48,10 @@ async function openOffice({ services, addCompany }) {
 }
 
 /** The real server, its office and any number of phones, in one process and on virtual time. */
-export async function createWorld({ seed = 0, startMs = START_MS } = {}) {
+export async function createWorld({ seed = 0, startMs = START_MS, storage = undefined } = {}) {
   const timeline = new Timeline(startMs);
   const server = await testServer({
+    storage,
     now: () => timeline.nowMs,
     randomBytes: randomStream(seed, 'server').bytes,
   });
