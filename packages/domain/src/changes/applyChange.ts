@@ -1,11 +1,13 @@
 import { Refusal } from '../errors';
 import { entryIds } from '../history/entries';
-import type { Job } from '../records/tables';
-import type { CheckedChange } from './change';
+import type { Job, TableName } from '../records/tables';
+import { needsOf, targetOf, type CheckedChange } from './change';
+import { declaredRows } from './declaredRows';
 import { EntryRefusal } from './entryProblem';
+import { followUp } from './followUp';
 import type { Actor, AttentionDraft, Effect, JobStep, Step } from './kind';
-import type { Purpose } from './loadRows';
-import { write, type RowSet, type Write } from './rowSet';
+import { tablesRead, tablesWritten, type Purpose } from './loadRows';
+import { write, type Edit, type RowSet, type Write } from './rowSet';
 import { isBookedByOffice } from './voiding';
 
 export interface ChangeContext {
@@ -19,6 +21,8 @@ export interface ChangeContext {
 
 export interface Applied extends Effect {
   attention: AttentionDraft[];
+  /** All that it wrote, and then all that the follow-up rules wrote. `writes` has the same rows. */
+  edits: Edit[];
 }
 
 /** Every conflict that is written into a job's history is also put before the office. */
@@ -44,6 +48,22 @@ function lateWork({ job, actor }: JobStep<unknown>): AttentionDraft[] {
   return attention;
 }
 
+function readerOf(rows: RowSet, change: CheckedChange, more: readonly TableName[] = []) {
+  return declaredRows(rows, {
+    by: change.name,
+    jobId: change.jobId,
+    tables: [...tablesRead(change.kind), ...more],
+    refs: [targetOf(change), ...needsOf(change)],
+  });
+}
+
+/** What follows a write is loaded by what the kind declares, so an undeclared one is a bug. */
+function requireDeclared({ name, kind }: CheckedChange, writes: readonly Write[]): void {
+  const declared = tablesWritten(kind);
+  const stray = writes.find(({ table }) => !declared.includes(table));
+  if (stray) throw new Error(`${name} writes ${stray.table} without listing it in "writes"`);
+}
+
 function stepOf(rows: RowSet, change: CheckedChange, context: ChangeContext): Step<unknown> {
   const { id, entityId, at, payload, jobId } = change;
   const { actor, now, purpose } = context;
@@ -56,7 +76,7 @@ function stepOf(rows: RowSet, change: CheckedChange, context: ChangeContext): St
     payload,
     actor,
     company,
-    rows,
+    rows: readerOf(rows, change),
     now,
     onServer: purpose === 'server',
   };
@@ -83,11 +103,16 @@ export function applyChange(rows: RowSet, change: CheckedChange, context: Change
   if (existing && !isBookedByOffice(kind.table, existing, jobId)) {
     throw new Refusal('id_reused', 'A record with this id already exists.');
   }
-  const problem = context.purpose === 'entry' && kind.checkEntry?.(step);
+  const problem =
+    context.purpose === 'entry' &&
+    kind.checkEntry?.({ ...step, rows: readerOf(rows, change, kind.entryTables) });
   if (problem) throw new EntryRefusal(problem);
 
   const effect = kind.apply(step);
-  for (const each of effect.writes) rows.put(each);
+  requireDeclared(change, effect.writes);
+  const own = effect.writes.map((each) => rows.put(each));
+  const followed = jobId === null ? { edits: [], attention: [] } : followUp(rows, step, own);
+  const edits = [...own, ...followed.edits];
   // A phone keeps the server's figure and shows its own movements beside it.
   const { stockMove } = effect;
   const part = step.onServer && stockMove && rows.get('spareParts', stockMove.partId);
@@ -96,10 +121,11 @@ export function applyChange(rows: RowSet, change: CheckedChange, context: Change
   const didWork = jobId !== null && effect.writes.length > 0;
   const attention = [
     ...(effect.attention ?? []),
-    ...conflictAttention(effect.writes),
+    ...followed.attention,
+    ...conflictAttention(edits),
     ...(didWork ? lateWork(step) : []),
   ];
-  return Object.assign(effect, { attention });
+  return Object.assign(effect, { writes: edits, edits, attention });
 }
 
 /** Whether the rows that a change makes are already among those loaded for a replay. */

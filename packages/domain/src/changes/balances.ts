@@ -19,7 +19,7 @@ export function totalsOf(rows: Pick<RowSet, 'ofJob'>, jobId: string): Totals {
  * however many changes touched it, and reports the jobs that the run left further in credit.
  */
 export function settleBalances(rows: RowSet, currency: string, now: string): AttentionDraft[] {
-  const written = [...rows.written('chargeLines'), ...rows.written('payments')];
+  const written = MONEY_TABLES.flatMap((table) => rows.written(table));
   const attention: AttentionDraft[] = [];
   for (const jobId of new Set(written.map(({ row }) => row.jobId))) {
     const job = rows.get('jobs', jobId);

@@ -4,7 +4,7 @@ import type { Occasion } from '../history/entries';
 import type { AttentionKind } from '../records/choices';
 import type { Company, Job, JobTable, Row, TableName, User } from '../records/tables';
 import type { EntryProblem } from './entryProblem';
-import type { RowSet, Write } from './rowSet';
+import type { RowReader, Write } from './rowSet';
 
 export const CHANGE_OPS = ['create', 'update', 'delete'] as const;
 export type ChangeOp = (typeof CHANGE_OPS)[number];
@@ -29,7 +29,8 @@ export interface Step<Payload> {
   payload: Payload;
   actor: Actor;
   company: Company;
-  rows: Pick<RowSet, 'get' | 'ofJob'>;
+  /** Reading a row that the kind has not declared throws. */
+  rows: RowReader;
   /** True on the server; false while a phone shows a change that is not confirmed yet. */
   onServer: boolean;
   now: string;
@@ -61,6 +62,8 @@ interface KindBase<Entity, Op, Schema extends z.ZodType, KindStep> {
   matches?(payload: object): boolean;
   /** Rows that it reads, beyond its job and the row that `entityId` names. */
   reads?(payload: z.output<Schema>, entityId: string): RowRef[];
+  /** Tables that it writes, beyond `table` and the history. Writing any other throws. */
+  writes?: readonly TableName[];
   /** Tables from which it reads all of its job's rows. */
   jobTables?: readonly JobTable[];
   /** More such tables, which only `checkEntry` reads. */

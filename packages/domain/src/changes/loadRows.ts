@@ -1,6 +1,8 @@
 import { entryIds } from '../history/entries';
 import type { Company, JobTable, Row, TableName } from '../records/tables';
 import { needsOf, targetOf, type CheckedChange } from './change';
+import { followUpTables, isFollowed } from './followUp';
+import type { ChangeKind } from './kind';
 import { RowSet } from './rowSet';
 
 /** One company's stored rows. Each call may name any number of ids. */
@@ -14,6 +16,18 @@ export type Purpose = 'server' | 'entry' | 'replay';
 
 function note<Table>(wanted: Map<Table, Set<string>>, table: Table, id: string): void {
   wanted.set(table, (wanted.get(table) ?? new Set<string>()).add(id));
+}
+
+export const tablesWritten = (kind: ChangeKind): TableName[] => [
+  kind.table,
+  'history',
+  ...(kind.writes ?? []),
+];
+
+/** The tables from which a kind needs all of its job's rows: for itself, and for what follows it. */
+export function tablesRead(kind: ChangeKind): JobTable[] {
+  const following = tablesWritten(kind).some(isFollowed) ? followUpTables() : [];
+  return [...(kind.jobTables ?? []), ...following];
 }
 
 /** Reads all that a run of changes declares, in at most two queries a table, all asked at once. */
@@ -32,7 +46,7 @@ export async function loadRows(
     note(byId, 'jobs', jobId);
     if (purpose === 'replay') note(byId, 'history', entryIds.ofChange(change.id));
     const entryTables = purpose === 'entry' ? kind.entryTables : undefined;
-    for (const table of [...(kind.jobTables ?? []), ...(entryTables ?? [])]) {
+    for (const table of [...tablesRead(kind), ...(entryTables ?? [])]) {
       note(byJob, table, jobId);
     }
   }

@@ -6,7 +6,14 @@ export function write<Table extends TableName>(table: Table, row: Row<Table>): W
   return { table, row } as Write;
 }
 
-const isJobTable = (table: TableName): table is JobTable =>
+/** A write, with the row that it replaced: null when the row is new. */
+export type Edit = {
+  [Table in TableName]: { table: Table; row: Row<Table>; before: Row<Table> | null };
+}[TableName];
+
+export type RowReader = Pick<RowSet, 'get' | 'ofJob'>;
+
+export const isJobTable = (table: TableName): table is JobTable =>
   (JOB_TABLES as readonly TableName[]).includes(table);
 
 function inner<Key, Value>(maps: Map<Key, Map<string, Value>>, key: Key): Map<string, Value> {
@@ -26,7 +33,7 @@ export class RowSet {
     return this.byId.get(table)?.get(id) as Row<Table> | undefined;
   }
 
-  /** Complete only for tables that a kind of change has declared that it reads by job. */
+  /** Complete only for tables that were loaded by job. */
   ofJob<Table extends JobTable>(table: Table, jobId: string): Row<Table>[] {
     return [...(this.byJob.get(`${table} ${jobId}`)?.values() ?? [])] as Row<Table>[];
   }
@@ -39,10 +46,12 @@ export class RowSet {
     }
   }
 
-  put({ table, row }: Write): void {
+  put({ table, row }: Write): Edit {
+    const before = this.get(table, row.id) ?? null;
     const originals = inner(this.originals, table);
-    if (!originals.has(row.id)) originals.set(row.id, this.get(table, row.id) ?? null);
+    if (!originals.has(row.id)) originals.set(row.id, before);
     this.hold(table, row);
+    return { table, row, before } as Edit;
   }
 
   writtenTables(): TableName[] {
@@ -56,4 +65,16 @@ export class RowSet {
       before: before as Row<Table> | null,
     }));
   }
+}
+
+/** The rows as they were before these edits, which must be the latest that were put. */
+export function rowsBefore(rows: RowReader, edits: readonly Edit[]): RowReader {
+  function get<Table extends TableName>(table: Table, id: string) {
+    const first = edits.find((edit) => edit.table === table && edit.row.id === id);
+    return first ? ((first.before ?? undefined) as Row<Table> | undefined) : rows.get(table, id);
+  }
+  return {
+    get,
+    ofJob: (table, jobId) => rows.ofJob(table, jobId).flatMap(({ id }) => get(table, id) ?? []),
+  };
 }
