@@ -26,3 +26,33 @@ export function orderNumber(orderId: string): string {
   ).join('');
   return `${code.slice(0, 5)}-${code.slice(5)}`;
 }
+
+const SERIES_CHARS = 30;
+const SERIES_FLAG = '00';
+const IDS_PER_SERIES = 0x10000;
+
+/**
+ * Makes UUIDs that share one random prefix and end in a counter, so that a batch of them zips well.
+ * `draw` gives a random UUID. Nothing is stored, so a phone restored from a backup repeats no id.
+ */
+export function idSeries(draw: () => string): () => string {
+  let series = '';
+  let count = IDS_PER_SERIES;
+  return () => {
+    if (count === IDS_PER_SERIES) {
+      const drawn = draw();
+      series = `${drawn.slice(0, VERSION_INDEX)}7${drawn.slice(VERSION_INDEX + 1, SERIES_CHARS)}`;
+      count = 0;
+    }
+    return series + SERIES_FLAG + (count++).toString(16).padStart(4, '0');
+  };
+}
+
+/**
+ * The prefix of an id from `idSeries`; null for any other id. The next id of a series can be
+ * guessed, so the server keeps each series for the user who first used it.
+ */
+export function seriesOf(id: string): string | null {
+  const isOfSeries = id[VERSION_INDEX] === '7' && id.startsWith(SERIES_FLAG, SERIES_CHARS);
+  return isOfSeries ? id.slice(0, SERIES_CHARS).toLowerCase() : null;
+}

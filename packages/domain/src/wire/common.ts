@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { columnsOf } from '../records/stored';
 import type { Row, TableName } from '../records/tables';
 
+export * from './speech';
+
 const VALUE_SCHEMAS = {
   text: z.string(),
   integer: z.int(),
