@@ -37,6 +37,7 @@ export async function openAccount(ports: SyncPorts, account: Account): Promise<O
     database,
     files,
     api,
+    pacer: http.pacer,
     status: new StatusBoard(),
     openJobs: new Map(),
   };
