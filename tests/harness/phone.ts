@@ -24,6 +24,7 @@ export class Phone {
     this.timeline = timeline;
     this.random = random;
     this.link = new Link(timeline, app);
+    this.link.onSignal = (isConnected) => this.session?.hintNetwork(isConnected);
   }
 
   get session() {

@@ -18,13 +18,14 @@ export function columnsOf(table: TableName): readonly NamedColumn[] {
 }
 
 export function toStoredValue({ type }: Column, value: unknown): StoredValue {
-  if (value === null) return null;
+  // A row from before a column was added lacks it.
+  if (value === null || value === undefined) return null;
   if (type === 'boolean') return value ? 1 : 0;
   return type === 'json' ? JSON.stringify(value) : (value as StoredValue);
 }
 
 export function fromStoredValue({ type }: Column, value: unknown): unknown {
-  if (value === null) return null;
+  if (value === null || value === undefined) return null;
   if (type === 'boolean') return value === 1;
   return type === 'json' ? JSON.parse(value as string) : value;
 }

@@ -1,4 +1,5 @@
 import type { DevicePreferences } from './preferences';
+import type { Pacer } from '../pacing/pacer';
 import type { FileFolder, SyncPorts } from '../ports';
 import type { DeviceDatabase } from '../db/deviceDatabase';
 import type { ServerApi } from '../transport/serverApi';
@@ -11,6 +12,7 @@ export interface Engine {
   database: DeviceDatabase;
   files: FileFolder;
   api: ServerApi;
+  pacer: Pacer;
   status: StatusBoard;
   /** The jobs that are open on screen, each with how many screens show it. */
   openJobs: Map<string, number>;
