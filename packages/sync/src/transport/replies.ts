@@ -5,6 +5,8 @@ import { notOurApi, SyncFailure, type FailureKind } from './failure';
 
 export interface Reply {
   status: number;
+  /** Names are in lower case. */
+  headers: Record<string, string | undefined>;
   retryAfterMs: number;
   body: string | Uint8Array;
 }
