@@ -22,7 +22,10 @@ export function toColumnTable(table: TableName, rows: readonly StoredValue[][]):
   );
 }
 
-/** Null unless every field is there, whole and of its type. Unknown fields are left out. */
+/**
+ * Null unless every field is whole and of its type. Unknown fields are left out, and a nullable
+ * field that was not sent, as by a server that has no such column, is null.
+ */
 export function fromColumnTable<Table extends TableName>(
   table: Table,
   columnTable: Record<string, unknown>,
@@ -30,7 +33,7 @@ export function fromColumnTable<Table extends TableName>(
   if (!Array.isArray(columnTable.id)) return null;
   const rows = columnTable.id.map((): Record<string, unknown> => ({}));
   for (const column of columnsOf(table)) {
-    const values = columnTable[column.name];
+    const values = columnTable[column.name] ?? rows.map(() => null);
     if (!Array.isArray(values) || values.length !== rows.length) return null;
     const { name, nullable } = column;
     const type = JS_TYPE[column.type];

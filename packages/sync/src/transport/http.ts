@@ -1,19 +1,25 @@
 import axios, { type AxiosInstance, type AxiosProgressEvent } from 'axios';
+import { Pacer } from '../pacing/pacer';
 import type { Clock, SyncPorts } from '../ports';
 import { SyncFailure } from './failure';
 import type { Reply } from './replies';
 
 const DEADLINE_MS = 20_000;
+/** 32 kbit/s. A body that cannot go in pieces is given the time that it would take at this pace. */
+const SLOWEST_BYTES_PER_MS = 4;
+/** How much smaller JSON travels, for a reply whose own length the platform has taken away. */
+const USUAL_COMPRESSION = 6;
 
 export interface Request {
-  method: 'GET' | 'POST';
+  method: 'GET' | 'HEAD' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string | number | undefined>;
   headers?: Record<string, string>;
   body?: string | Uint8Array;
   wantsBytes?: boolean;
-  /** Counts the deadline from the last byte moved, so that a slow link still finishes. */
+  /** For a body or reply that may outlast the deadline on a slow link, and must still finish. */
   patient?: boolean;
+  /** How much the platform has taken. It may still lie in a buffer, so it proves nothing. */
   onSent?(fraction: number): void;
 }
 
@@ -27,14 +33,26 @@ function retryAfterMs(header: unknown, now: number): number {
   return waitMs > 0 ? waitMs : 0;
 }
 
+function travelledBytes({ headers, body }: Reply): number {
+  if (typeof body !== 'string' || body === '') return body.length;
+  return Number(headers['content-length'] ?? body.length / USUAL_COMPRESSION);
+}
+
+/** A socket takes a body long before the server has it, and nothing is heard while it drains. */
+function deadlineMs({ patient, body = '' }: Request): number {
+  return DEADLINE_MS + (patient ? Math.round(body.length / SLOWEST_BYTES_PER_MS) : 0);
+}
+
 /** Moves bytes to and from one server. Any status is a reply; only silence is a failure. */
 export class Http {
+  readonly pacer: Pacer;
   private readonly client: AxiosInstance;
   private readonly clock: Clock;
   private readonly underWay = new Set<(failure: SyncFailure) => void>();
 
   constructor(baseURL: string, { adapter, clock }: Pick<SyncPorts, 'adapter' | 'clock'>) {
     this.clock = clock;
+    this.pacer = new Pacer(() => clock.now());
     this.client = axios.create({
       baseURL,
       adapter,
@@ -45,15 +63,30 @@ export class Http {
     });
   }
 
+  /** Every request tells the gauge what the link can carry. */
+  async send(request: Request): Promise<Reply> {
+    const { gauge } = this.pacer;
+    const sentMs = this.clock.now();
+    const tookMs = () => Math.max(0, this.clock.now() - sentMs);
+    try {
+      const reply = await this.sendInTime(request);
+      gauge.carried({ up: request.body?.length ?? 0, down: travelledBytes(reply) }, tookMs());
+      return reply;
+    } catch (error) {
+      gauge.lost(tookMs());
+      throw error;
+    }
+  }
+
   /** The deadline runs on our own clock, since axios's `timeout` misses a body that drips. */
-  send(request: Request): Promise<Reply> {
+  private sendInTime(request: Request): Promise<Reply> {
     const controller = new AbortController();
     let cancelDeadline = () => {};
     let giveUp: (failure: SyncFailure) => void = () => {};
     const restartDeadline = () => {
       cancelDeadline();
       if (!this.underWay.has(giveUp)) return;
-      cancelDeadline = this.clock.after(DEADLINE_MS, () =>
+      cancelDeadline = this.clock.after(deadlineMs(request), () =>
         giveUp(new SyncFailure('timeout', 'The store did not answer in time.')),
       );
     };
@@ -98,6 +131,9 @@ export class Http {
     const { data, status, headers } = response;
     return {
       status,
+      headers: Object.fromEntries(
+        Object.entries(headers).map(([name, value]) => [name.toLowerCase(), String(value)]),
+      ),
       retryAfterMs: retryAfterMs(headers['retry-after'], this.clock.now()),
       body: typeof data === 'string' ? data : new Uint8Array(data),
     };

@@ -29,9 +29,12 @@ export class Worker {
 
   constructor(private readonly engine: Engine) {
     const { clock } = engine.ports;
+    const { pacer } = engine;
     const pingBatch = new BatchSize();
     this.sender = new Sender(engine);
-    const syncRecords = this.healing((hurried) => this.syncRecords(hurried));
+    const syncRecords = this.healing((hurried) =>
+      pacer.carrying('jobs', () => this.syncRecords(hurried)),
+    );
     this.records = new Lane(clock, syncRecords, () => this.showState());
     const upload = (hurried: boolean) => uploadFiles(engine, hurried, () => this.records.nudge());
     this.uploads = new Lane(clock, this.healing(upload), () => {

@@ -1,0 +1,76 @@
+export type Direction = 'up' | 'down';
+
+const KB = 1024;
+/** What a link of which nothing is known is given. It fits in 3 s at 100 kbit/s. */
+const FIRST_PIECE_BYTES = 28 * KB;
+const LEAST_PIECE_BYTES = 4 * KB;
+const MOST_PIECE_BYTES = 4096 * KB;
+/** The time of a smaller exchange is all round trip, and says nothing about bandwidth. */
+const TELLING_BYTES = 2 * KB;
+
+const SHORTEST_PIECE_MS = 800;
+/** Well within the time-out, so that a link can slow down under a piece and still deliver it. */
+const LONGEST_PIECE_MS = 5000;
+/** A cut loses the piece under way, so a piece risks only this share of the spell so far. */
+const SHARE_OF_SPELL = 1 / 8;
+/** A van moves on, so older measurements are of another place. */
+const FORGOTTEN_AFTER_MS = 120_000;
+
+const within = (least: number, value: number, most: number) =>
+  Math.min(most, Math.max(least, value));
+
+/** Sizes batches, pages and pieces of files from what the link has lately carried. */
+export class Gauge {
+  private readonly bytes = { up: FIRST_PIECE_BYTES, down: FIRST_PIECE_BYTES };
+  private roundTripMs: number | null = null;
+  /** When the link came back. Null while it is away; long ago until it is first lost. */
+  private spellBeganMs: number | null = -Infinity;
+  private measuredMs = -Infinity;
+
+  constructor(private readonly now: () => number) {}
+
+  /** How many bytes, as they travel, the next request or its reply should hold. */
+  pieceBytes(direction: Direction): number {
+    if (Math.abs(this.now() - this.measuredMs) > FORGOTTEN_AFTER_MS) this.startSmall();
+    return this.bytes[direction];
+  }
+
+  /** Only a request that has been answered counts: bytes in a socket's buffer may never leave. */
+  carried(sizes: Record<Direction, number>, tookMs: number): void {
+    this.spellBeganMs ??= this.now() - tookMs;
+    const direction = sizes.up > sizes.down ? 'up' : 'down';
+    if (sizes[direction] < TELLING_BYTES) {
+      this.roundTripMs = Math.min(this.roundTripMs ?? tookMs, tookMs);
+      return;
+    }
+    // Round trips vary, so at least a third of the time is put down to the bytes.
+    const movingMs = Math.max(tookMs - (this.roundTripMs ?? 0), tookMs / 3, 1);
+    const fits = (sizes[direction] / movingMs) * this.pieceMs(this.now() - this.spellBeganMs);
+    this.bytes[direction] = Math.round(within(LEAST_PIECE_BYTES, fits, MOST_PIECE_BYTES));
+    this.measuredMs = this.now();
+  }
+
+  /** The link has gone, under a request that had been on its way for `tookMs`. */
+  lost(tookMs = 0): void {
+    this.spellBeganMs = null;
+    this.roundTripMs = null;
+    this.startSmall();
+    // One that failed at once met a dead link. One that had its time may have been too large.
+    if (tookMs < 2 * SHORTEST_PIECE_MS) return;
+    this.resize((bytes) => Math.max(LEAST_PIECE_BYTES, Math.round(bytes / 2)));
+  }
+
+  private pieceMs(spellMs: number): number {
+    const worthATripMs = Math.max(SHORTEST_PIECE_MS, this.roundTripMs ?? 0);
+    return within(worthATripMs, spellMs * SHARE_OF_SPELL, LONGEST_PIECE_MS);
+  }
+
+  private startSmall(): void {
+    this.resize((bytes) => Math.min(bytes, FIRST_PIECE_BYTES));
+  }
+
+  private resize(change: (bytes: number) => number): void {
+    this.bytes.up = change(this.bytes.up);
+    this.bytes.down = change(this.bytes.down);
+  }
+}
