@@ -34,6 +34,7 @@ export * from './records/tables';
 export * from './status/deliveryGaps';
 export * from './status/moves';
 export { setStatusFromOffice } from './status/statusWrites';
+export * from './text';
 export * from './wire/accounts';
 export * from './wire/attention';
 export * from './wire/common';

@@ -14,3 +14,5 @@ export { default as sync } from './sync.json';
 export { default as job } from './job.json';
 export { default as money } from './money.json';
 export { default as fieldwork } from './fieldwork.json';
+export { default as typing } from './typing.json';
+export { default as notes } from './notes.json';
