@@ -41,8 +41,8 @@ test('acceptance check 9: tracking warns about the battery, and goes back off wi
   await button(page, 'Decrease Download range').click();
   await expectAccessible(page);
   await page.reload();
-  await expect(page.getByText('3 min')).toBeVisible();
-  await expect(page.getByText('13 days')).toBeVisible();
+  await expect(page.getByLabel('Tracking interval', { exact: true })).toHaveValue('3');
+  await expect(page.getByLabel('Download range', { exact: true })).toHaveValue('13');
   await expect(tracking).toBeChecked();
 });
 

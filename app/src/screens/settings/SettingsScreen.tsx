@@ -42,7 +42,7 @@ export function SettingsScreen() {
         <StepperSetting
           label={t('tracking.interval')}
           hint={t('tracking.intervalHint')}
-          shown={t('tracking.minutes', { count: settings.pingMinutes })}
+          unit={t('tracking.minutes')}
           value={settings.pingMinutes}
           min={PING_MINUTES.least}
           max={PING_MINUTES.most}
@@ -67,7 +67,7 @@ export function SettingsScreen() {
         <StepperSetting
           label={t('download.range')}
           hint={t('download.hint', { days: HISTORY_DAYS })}
-          shown={t('download.days', { count: settings.daysAhead })}
+          unit={t('download.days', { count: settings.daysAhead })}
           value={settings.daysAhead}
           min={0}
           max={MAX_DAYS_AHEAD}
