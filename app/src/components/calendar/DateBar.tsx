@@ -46,12 +46,14 @@ export function DateBar({ span, day, title, subtitle, onPick }: Props) {
             <IconButton
               filled
               icon="chevron-back"
+              repeats
               label={t('previousWeek')}
               onPress={() => onPick(addDays(day, -7))}
             />
             <IconButton
               filled
               icon="chevron-forward"
+              repeats
               label={t('nextWeek')}
               onPress={() => onPick(addDays(day, 7))}
             />

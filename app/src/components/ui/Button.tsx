@@ -1,5 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyles, type ColorName } from '@/theme';
+import { announceSubmitted } from './formErrors';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -21,7 +22,7 @@ interface Props {
   onPress: () => unknown;
   variant?: keyof typeof INK;
   icon?: IconName;
-  /** The wide, round button that ends a form. */
+  /** The wide, round button that ends a form. A press brings the form's first error into view. */
   pill?: boolean;
   /** Smaller text and padding, for rows and banners. The target stays the same. */
   compact?: boolean;
@@ -35,7 +36,10 @@ interface Props {
 export function Button(props: Props) {
   const { label, variant = 'primary', icon, pill, compact, disabled, style } = props;
   const styles = useStyles();
-  const { press, pending } = useSinglePress(props.onPress);
+  const { press, pending } = useSinglePress(() => {
+    if (pill) announceSubmitted();
+    return props.onPress();
+  });
   const busy = pending || props.busy === true;
   const ink = INK[variant];
   return (

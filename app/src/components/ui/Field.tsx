@@ -1,14 +1,15 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import {
-  Platform,
-  TextInput,
   View,
   type StyleProp,
+  type TextInput,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 import { FieldLabel } from './FieldLabel';
+import { FormError } from './FormError';
+import { Input } from './Input';
 import { Text } from './Text';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -25,7 +26,6 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function Field({ label, error, hint, prefix, trailing, style, ...input }: FieldProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
@@ -40,20 +40,14 @@ export function Field({ label, error, hint, prefix, trailing, style, ...input }:
             {prefix}
           </Text>
         ) : null}
-        <TextInput
+        <Input
           aria-label={label}
           accessibilityHint={note}
           {...described}
           {...input}
-          // react-native-web selects on a timer, which can come after a scanner's first character.
-          selectTextOnFocus={input.selectTextOnFocus && Platform.OS !== 'web'}
           placeholder={raised ? input.placeholder : undefined}
-          placeholderTextColor={colors.muted}
           onFocus={(event) => {
             setFocused(true);
-            if (input.selectTextOnFocus && Platform.OS === 'web') {
-              (event.target as unknown as { select(): void }).select();
-            }
             input.onFocus?.(event);
           }}
           onBlur={(event) => {
@@ -73,23 +67,21 @@ export function Field({ label, error, hint, prefix, trailing, style, ...input }:
           color={error ? 'danger' : focused ? 'primary' : 'muted'}
         />
       </View>
-      {note ? (
-        <Text
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'muted'}
-          style={styles.note}
-        >
-          {note}
+      {error ? (
+        <FormError id={noteId} style={styles.note}>
+          {error}
+        </FormError>
+      ) : null}
+      {hint && !error ? (
+        <Text id={noteId} variant="caption" color="muted" style={styles.note}>
+          {hint}
         </Text>
       ) : null}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, size, space, type }) => ({
+const useStyles = createStyles(({ colors, radius, size, space }) => ({
   field: { gap: space.xs, paddingTop: space.xs },
   box: {
     flexDirection: 'row',
@@ -107,9 +99,6 @@ const useStyles = createStyles(({ colors, radius, size, space, type }) => ({
     minHeight: size.field - 2,
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
-    fontFamily: type.large.fontFamily,
-    fontSize: type.large.fontSize,
-    color: colors.text,
     // The box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

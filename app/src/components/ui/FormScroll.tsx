@@ -1,25 +1,53 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
+import { onSubmitted, ShownErrors } from './formErrors';
 
-/** A padded, scrolling column that keeps the focused field in view when the keyboard shrinks it. */
+/** In dp from the top of the content. */
+interface Span {
+  top: number;
+  bottom: number;
+}
+
+function measure(node: Pick<View, 'measureLayout'>, within: View): Promise<Span> {
+  return new Promise((resolve) =>
+    node.measureLayout(within, (_x, top, _w, height) => resolve({ top, bottom: top + height })),
+  );
+}
+
+/**
+ * A padded, scrolling column. It keeps the focused field in view when the keyboard shrinks it, and
+ * brings the first error into view when its form is submitted.
+ */
 export function FormScroll({ children }: { children: ReactNode }) {
-  const { space } = useTheme();
+  const { size, space } = useTheme();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const offset = useRef(0);
+  const inView = useRef({ top: 0, height: 0 });
+  const [errors] = useState(() => new Set<Pick<View, 'measureLayout'>>());
 
-  // Android's scroll view and browsers do this by themselves.
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (Platform.OS !== 'ios' || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      content.current,
-      (_x, top, _w, height) => {
-        const y = top + height + space.xl - layout.height;
-        if (y > offset.current) scroller.current?.scrollTo({ y });
-      },
-    );
+  function reveal({ top, bottom }: Span) {
+    const least = bottom + space.xl - inView.current.height;
+    const y = Math.max(0, least, Math.min(top, inView.current.top));
+    if (y !== inView.current.top) scroller.current?.scrollTo({ y });
+  }
+
+  const revealFirstError = useEffectEvent(async () => {
+    const within = content.current;
+    if (!within) return;
+    const spans = await Promise.all([...errors].map((error) => measure(error, within)));
+    const [first] = spans.sort((a, b) => a.top - b.top);
+    // The field that it is about sits just above it.
+    if (first) reveal({ ...first, top: first.top - size.textArea });
+  });
+  useEffect(() => onSubmitted(() => void revealFirstError()), []);
+
+  function fitTo({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    inView.current.height = layout.height;
+    // Android's scroll view and browsers follow the focus by themselves.
+    const focused = Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput();
+    if (focused && content.current) void measure(focused, content.current).then(reveal);
   }
 
   return (
@@ -30,11 +58,11 @@ export function FormScroll({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
       scrollEventThrottle={100}
-      onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={revealFocusedField}
+      onScroll={(event) => (inView.current.top = event.nativeEvent.contentOffset.y)}
+      onLayout={fitTo}
     >
       <View ref={content} collapsable={false} style={styles.content}>
-        {children}
+        <ShownErrors value={errors}>{children}</ShownErrors>
       </View>
     </ScrollView>
   );

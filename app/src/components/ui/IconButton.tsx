@@ -14,6 +14,8 @@ interface Props {
   filled?: boolean;
   count?: number;
   disabled?: boolean;
+  /** See `Touchable`. */
+  repeats?: boolean;
 }
 
 export function IconButton({ icon, label, color = 'text', filled, count = 0, ...rest }: Props) {

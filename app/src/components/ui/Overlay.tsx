@@ -3,6 +3,7 @@ import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { createStyles } from '@/theme';
 import { KeyboardSafe } from './KeyboardSafe';
+import { withoutSecondTap } from './secondTap';
 
 interface Props {
   label: string;
@@ -23,7 +24,12 @@ export function Overlay({ label, onClose, children }: Props) {
         {children}
       </View>
       {/* Last, so that the browser's focus lands in the content first. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={withoutSecondTap(onClose)}
+        style={StyleSheet.absoluteFill}
+      />
     </KeyboardSafe>
   );
   if (Platform.OS === 'ios') {

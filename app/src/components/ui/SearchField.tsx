@@ -1,9 +1,10 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The accessible name, and the placeholder unless one is given. */
@@ -15,17 +16,16 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 
 export function SearchField({ label, ...input }: Props) {
   const { t } = useTranslation();
-  const { colors, tightFontScale } = useTheme();
+  const { tightFontScale } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused]}>
       <Icon name="search" color="muted" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -47,7 +47,7 @@ export function SearchField({ label, ...input }: Props) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, shadow, size, space, type }) => ({
+const useStyles = createStyles(({ colors, radius, shadow, size, space }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,9 +64,6 @@ const useStyles = createStyles(({ colors, radius, shadow, size, space, type }) =
     minWidth: 0,
     minHeight: size.touch,
     paddingHorizontal: space.sm,
-    fontFamily: type.large.fontFamily,
-    fontSize: type.large.fontSize,
-    color: colors.text,
     // The box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

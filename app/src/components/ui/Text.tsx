@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { createStyles, type ColorName, type Theme, type Tone } from '@/theme';
 
@@ -9,6 +10,7 @@ interface Props extends TextProps {
   tone?: Tone;
   align?: 'center' | 'right';
   struck?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text(props: Props) {

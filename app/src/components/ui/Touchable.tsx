@@ -1,17 +1,21 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme';
+import { withoutSecondTap } from './secondTap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** For a control that people tap several times in a row. Any other takes a double tap as one. */
+  repeats?: boolean;
 }
 
 /** The base of every control: a thumb-sized target that shows when it is pressed or disabled. */
-export function Touchable({ style, role = 'button', ...rest }: Props) {
+export function Touchable({ style, role = 'button', repeats, onPress, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Pressable
       {...rest}
       role={role}
+      onPress={onPress && withoutSecondTap(onPress, { repeats })}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -37,3 +37,4 @@ export { Touchable } from './Touchable';
 export { Wrap } from './Wrap';
 export { ListHeading } from './ListHeading';
 export { PageList } from './PageList';
+export { FormError } from './FormError';

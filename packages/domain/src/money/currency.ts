@@ -1,7 +1,12 @@
 import { code as findCurrency } from 'currency-codes';
 
+/** The digits of codes that joined ISO 4217 after the list in `currency-codes` was published. */
+const NEWER_CODES: Record<string, number> = { XAD: 2, XCG: 2 };
+
+const isoDigits = (code: string) => findCurrency(code)?.digits ?? NEWER_CODES[code];
+
 export function isCurrency(code: string): boolean {
-  return /^[A-Z]{3}$/.test(code) && findCurrency(code) !== undefined;
+  return /^[A-Z]{3}$/.test(code) && isoDigits(code) !== undefined;
 }
 
 interface CurrencyStyle {
@@ -15,7 +20,7 @@ function styleOf(currency: string): CurrencyStyle {
   let style = styles.get(currency);
   if (!style) {
     // The digits come from ISO 4217 because Intl's differ for HUF, IDR, ALL and IQD.
-    const digits = findCurrency(currency)?.digits;
+    const digits = isoDigits(currency);
     if (digits === undefined) throw new Error(`${currency} is not an ISO 4217 currency`);
     const format = new Intl.NumberFormat('en', {
       style: 'currency',

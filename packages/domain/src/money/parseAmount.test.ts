@@ -19,6 +19,11 @@ describe('a typed amount', () => {
     ['1,250,000', 125_000_000],
     ['-£5', -500],
     ['(5.00)', -500],
+    ['١٢٫٥٠', 1250],
+    ['\u200f۱٬۲۵۰', 125_000],
+    ['１２.５０', 1250],
+    ['￡１２．５０', 1250],
+    ['१२.५', 1250],
   ])('reads %j', (typed, minor) => {
     expect(parseAmount(typed, 'GBP')).toEqual({ ok: true, minor });
   });
@@ -38,6 +43,15 @@ describe('a typed amount', () => {
     ['1000000000.01', 'tooLarge'],
   ])('refuses %j as %s', (typed, problem) => {
     expect(parseAmount(typed, 'GBP')).toEqual({ ok: false, problem });
+  });
+
+  it.each([
+    ['$5', 'CAD'],
+    ['5 ZŁ', 'PLN'],
+    ['kr. 5', 'DKK'],
+    ['Cg 5', 'XCG'],
+  ])('reads %j in %s, where that is the local sign', (typed, currency) => {
+    expect(parseAmount(typed, currency)).toEqual({ ok: true, minor: 500 });
   });
 
   it("takes a currency's digits from ISO 4217", () => {

@@ -1,5 +1,7 @@
 import { MAX_AMOUNT_MINOR } from '../limits';
+import { plainDigits } from '../text/digits';
 import { currencyDigits, currencySymbol } from './currency';
+import { isLocalSign } from './localSigns';
 
 export type AmountProblem =
   'empty' | 'notAnAmount' | 'ambiguous' | 'tooManyDecimals' | 'otherCurrency' | 'tooLarge';
@@ -16,28 +18,10 @@ const CURRENCY_SIGN = /[$¢£¥₠-₿]|^[A-Z]{3}$/;
 
 const refuse = (problem: AmountProblem): ParsedAmount => ({ ok: false, problem });
 
-function checkMark(mark: string, currency: string): AmountProblem | null {
-  const narrow = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-  });
-  const marks = [currency, currencySymbol(currency), narrow.format(0).replace(/[\d.\s]/g, '')];
-  if (marks.some((known) => known.toUpperCase() === mark.toUpperCase())) return null;
-  return CURRENCY_SIGN.test(mark) ? 'otherCurrency' : 'notAnAmount';
-}
-
-const checkedMarks = new Map<string, AmountProblem | null>();
-
-/** Remembers the last answer: a file repeats one sign on every row, and Intl is slow to set up. */
-function markProblem(mark: string, currency: string): AmountProblem | null {
-  if (mark === '') return null;
-  const key = `${currency} ${mark}`;
-  if (!checkedMarks.has(key)) {
-    checkedMarks.clear();
-    checkedMarks.set(key, checkMark(mark, currency));
-  }
-  return checkedMarks.get(key) ?? null;
+function signProblem(sign: string, currency: string): AmountProblem | null {
+  if (sign === '' || isLocalSign(sign, currency) || sign.toUpperCase() === currency) return null;
+  if (sign.toUpperCase() === currencySymbol(currency).toUpperCase()) return null;
+  return CURRENCY_SIGN.test(sign) ? 'otherCurrency' : 'notAnAmount';
 }
 
 /** Splits at the decimal mark, or names why that cannot be done without guessing. */
@@ -59,7 +43,7 @@ function splitNumber(number: string, digits: number): [string, string] | AmountP
 
 /** Reads an amount in major units as people type it: `12,50`, `£1,250.00`, `1 250,00`, `-5`. */
 export function parseAmount(typed: string, currency: string): ParsedAmount {
-  const text = typed.trim();
+  const text = plainDigits(typed).trim();
   if (text === '') return refuse('empty');
   const inBrackets = /^\((.*)\)$/.exec(text)?.[1];
   const parts = text.length > MAX_TYPED_CHARS ? null : PARTS.exec(inBrackets ?? text);
@@ -70,7 +54,7 @@ export function parseAmount(typed: string, currency: string): ParsedAmount {
   const minuses = (around.match(MINUS)?.length ?? 0) + (inBrackets === undefined ? 0 : 1);
   // "12,-" is a whole amount in much of Europe, so a dash after the decimal mark is no minus.
   if (minuses > 1 || /[.,]\s*[-−–]/.test(text)) return refuse('notAnAmount');
-  const problem = markProblem(around.replace(MINUS, '').replace(/[\s.]/g, ''), currency);
+  const problem = signProblem(around.replace(MINUS, '').replace(/[\s.]/g, ''), currency);
   if (problem) return refuse(problem);
 
   const digits = currencyDigits(currency);
