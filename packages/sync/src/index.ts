@@ -1,4 +1,5 @@
 export type { Account } from './account/account';
+export type { AttentionAction } from './transport/officeApi';
 export { UnsentWork } from './account/signOut';
 export { SyncClient } from './client';
 export { openNotices, type Notice } from './notices/notices';

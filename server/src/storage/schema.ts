@@ -58,10 +58,39 @@ export type Schema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned }
     createdAt: string;
     change: string | null;
     resolved: number;
+    resolvedAt: string | null;
+    resolvedBy: string | null;
     arrival: number;
   };
   passwords: { companyId: string; userId: string; hash: string };
-  signIns: { refreshHash: string; companyId: string; userId: string; expiresAt: string };
+  /** One that has ended stays, expired, so that the rescue files made under it can be verified. */
+  signIns: {
+    refreshHash: string;
+    companyId: string;
+    userId: string;
+    expiresAt: string;
+    deviceId: string | null;
+    /** 1 once its phone has been signed out as lost. */
+    lost: number | null;
+  };
+  /** One user's use of one phone, as of `lastHeardAt`. */
+  devices: {
+    companyId: string;
+    id: string;
+    userId: string;
+    model: string | null;
+    appVersion: string | null;
+    lastHeardAt: string;
+    /** Null when the phone has never said. */
+    waiting: number | null;
+    oldestWaitingAt: string | null;
+    /** When its user signed out. */
+    leftAt: string | null;
+    /** When the office signed it out. */
+    lostAt: string | null;
+    /** The time of a restore, until the phone has synced after it. */
+    awaitedSince: string | null;
+  };
   accessTokens: { hash: string; refreshHash: string; expiresAt: string };
   signInFailures: { account: string; at: string };
   apiKeys: { hash: string; companyId: string; createdAt: string };

@@ -1,4 +1,4 @@
-import type { Attachment, AttentionItem, Intent } from '@field-service/domain';
+import type { Attachment, Intent } from '@field-service/domain';
 import type { Account } from './account';
 import { dismissNotice } from '../notices/notices';
 import type { Engine } from '../engine/engine';
@@ -10,6 +10,7 @@ import { discard, retry } from '../queue/remedies';
 import { save, type SaveExtras } from '../queue/save';
 import type { DataChange, Query } from '../db/db';
 import type { SyncStatus } from '../engine/status';
+import type { OfficeApi } from '../transport/officeApi';
 import type { Worker } from '../worker/worker';
 
 /** All that the app can do as the signed-in user. */
@@ -18,6 +19,7 @@ export class Session {
     readonly account: Account,
     private readonly engine: Engine,
     private readonly worker: Worker,
+    readonly office: OfficeApi,
   ) {}
 
   /** Runs one of this package's queries. Screens read nothing but the device's database. */
@@ -139,14 +141,5 @@ export class Session {
   /** For dispatchers, online. It updates `cachedPositions`, or rejects with a `SyncFailure`. */
   refreshPositions(): Promise<void> {
     return refreshPositions(this.engine);
-  }
-
-  /** For dispatchers, online. */
-  attentionItems(): Promise<AttentionItem[]> {
-    return this.engine.api.attentionItems();
-  }
-
-  resolveAttention(id: string): Promise<void> {
-    return this.engine.api.resolveAttention(id);
   }
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { Refusal } from '@field-service/domain';
 import type { Database } from '../db';
+import { devices } from './devices';
 import { firstRelease } from './firstRelease';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
@@ -8,6 +9,7 @@ const MIGRATIONS = [
   // 0.1.0
   firstRelease,
   // 0.2.0
+  devices,
 ];
 const MIGRATION_LOCK = 4_271_903;
 
