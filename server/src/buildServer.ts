@@ -12,6 +12,7 @@ import { sendError } from './http/errors';
 import { serveWebApp } from './http/webApp';
 import { accountRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
+import { attentionRoutes } from './routes/attention';
 import { locationRoutes } from './routes/locations';
 import { officeRoutes } from './routes/office';
 import { standInRoutes } from './routes/standIn';
@@ -39,6 +40,15 @@ const CONTENT_POLICY = {
   'frame-ancestors': ["'none'"],
 };
 
+const ROUTE_GROUPS = [
+  accountRoutes,
+  syncRoutes,
+  attachmentRoutes,
+  locationRoutes,
+  officeRoutes,
+  attentionRoutes,
+];
+
 export interface ServerOptions extends Pick<FastifyServerOptions, 'logger'> {
   webDir?: string | undefined;
   demo?: HealthReply['demo'] | undefined;
@@ -48,8 +58,7 @@ export interface ServerOptions extends Pick<FastifyServerOptions, 'logger'> {
 function routes(api: Api, services: Services, { demo = null, standIn }: ServerOptions): void {
   requireAccess(api, services);
   if (standIn) standInRoutes(api);
-  for (const add of [accountRoutes, syncRoutes, attachmentRoutes, locationRoutes, officeRoutes])
-    add(api, services);
+  for (const add of ROUTE_GROUPS) add(api, services);
   api.get(
     '/health',
     {

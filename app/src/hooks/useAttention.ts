@@ -1,4 +1,5 @@
 import type { AttentionItem } from '@field-service/domain';
+import { SyncFailure, type AttentionAction } from '@field-service/sync';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
@@ -8,34 +9,39 @@ import { useSession } from '@/context/SessionProvider';
 const queryKey = ['attention'];
 const REFRESH_EVERY_MS = 30_000;
 
-/** The office's open items. They are kept at the server, so this needs a connection. */
-export function useAttentionItems() {
-  const session = useSession();
+export type AttentionList = 'open' | 'resolved';
+
+/** The office's items. They are kept at the server, so this needs a connection. */
+export function useAttentionItems(list: AttentionList = 'open') {
+  const { office } = useSession();
   const { role } = useAccount().user;
   return useQuery({
-    queryKey,
-    queryFn: () => session.attentionItems(),
+    queryKey: [...queryKey, list],
+    queryFn: () => office.attention(list),
     enabled: role === 'dispatcher',
     refetchInterval: REFRESH_EVERY_MS,
   });
 }
 
-export function useResolveAttention() {
+/** Each action takes the item off the list that shows it. */
+export function useAttentionAction() {
   const { t } = useTranslation('attention');
-  const session = useSession();
+  const { office } = useSession();
   const client = useQueryClient();
   const toast = useToast();
-  return async (id: string) => {
+  return async (id: string, action: AttentionAction) => {
     try {
-      await session.resolveAttention(id);
-    } catch {
-      return toast({ tone: 'error', message: t('notResolved') });
+      await office.actOnItem(id, action);
+    } catch (error) {
+      const isRefused = error instanceof SyncFailure && error.kind === 'refused';
+      return toast({ tone: 'error', message: isRefused ? error.message : t(`${action}.failed`) });
     }
     // A refresh that began earlier would bring the item back.
     await client.cancelQueries({ queryKey });
-    client.setQueryData<AttentionItem[]>(queryKey, (items) =>
+    client.setQueriesData<AttentionItem[]>({ queryKey }, (items) =>
       items?.filter((item) => item.id !== id),
     );
-    toast({ message: t('resolved') });
+    void client.invalidateQueries({ queryKey });
+    toast({ message: t(`${action}.done`) });
   };
 }

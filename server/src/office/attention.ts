@@ -1,8 +1,11 @@
 import { derivedId, Refusal } from '@field-service/domain';
 import type { AttentionDraft, AttentionItem } from '@field-service/domain';
-import type { Services } from '../services';
+import { instantOf, type Services } from '../services';
 import type { Commit } from '../storage/commit';
+import type { Db } from '../storage/db';
+import type { Schema } from '../storage/schema';
 
+const RESOLVED_LISTED = 200;
 const KEY = ['companyId', 'id'];
 const OF_LATEST_CASE = ['text', 'username', 'createdAt'];
 const refusalId = (changeId: string) => `refused-${changeId}`;
@@ -72,49 +75,71 @@ export async function recordRefusals(
     .execute();
 }
 
+function selectItems({ query }: Db, companyId: string) {
+  return query
+    .selectFrom('attention as item')
+    .leftJoin('jobs', (join) =>
+      join.onRef('jobs.companyId', '=', 'item.companyId').onRef('jobs.id', '=', 'item.jobId'),
+    )
+    .select(['item.id', 'kind', 'username', 'text', 'createdAt', 'change'])
+    .select(['jobs.id as jobId', 'number as jobNumber'])
+    .where('item.companyId', '=', companyId);
+}
+
+function withChange<Item extends { change: string | null }>(item: Item) {
+  return { ...item, change: JSON.parse(item.change ?? 'null') as AttentionItem['change'] };
+}
+
 export async function openAttention(
   { storage }: Services,
   companyId: string,
 ): Promise<AttentionItem[]> {
-  const items = await storage.read(({ query }) =>
-    query
-      .selectFrom('attention as item')
-      .leftJoin('jobs', (join) =>
-        join.onRef('jobs.companyId', '=', 'item.companyId').onRef('jobs.id', '=', 'item.jobId'),
-      )
-      .select([
-        'item.id',
-        'kind',
-        'jobs.id as jobId',
-        'number as jobNumber',
-        'username',
-        'text',
-        'createdAt',
-        'change',
-      ])
-      .where('item.companyId', '=', companyId)
-      .where('resolved', '=', 0)
-      .orderBy('item.arrival')
-      .execute(),
+  const items = await storage.read((db) =>
+    selectItems(db, companyId).where('resolved', '=', 0).orderBy('item.arrival').execute(),
   );
-  return items.map((each) => ({
-    ...each,
-    change: each.change === null ? null : (JSON.parse(each.change) as Record<string, unknown>),
-  }));
+  return items.map(withChange);
 }
 
-export async function resolveAttention(
+/** The last to be resolved come first. */
+export async function resolvedAttention(
+  { storage }: Services,
+  companyId: string,
+): Promise<AttentionItem[]> {
+  const items = await storage.read((db) =>
+    selectItems(db, companyId)
+      .select(['resolvedAt', 'resolvedBy'])
+      .where('resolved', '=', 1)
+      .orderBy(({ fn }) => fn.coalesce('resolvedAt', 'createdAt'), 'desc')
+      .limit(RESOLVED_LISTED)
+      .execute(),
+  );
+  return items.map(withChange);
+}
+
+async function updateItem(
   { storage }: Services,
   companyId: string,
   id: string,
+  patch: Partial<Schema['attention']>,
 ): Promise<void> {
   const { numUpdatedRows } = await storage.write(({ query }) =>
     query
       .updateTable('attention')
-      .set({ resolved: 1 })
+      .set(patch)
       .where('companyId', '=', companyId)
       .where('id', '=', id)
       .executeTakeFirst(),
   );
   if (numUpdatedRows === 0n) throw new Refusal('not_found', 'There is no such item.');
 }
+
+export const resolveAttention = (
+  services: Services,
+  companyId: string,
+  id: string,
+  resolvedBy: string | null = null,
+) =>
+  updateItem(services, companyId, id, { resolved: 1, resolvedAt: instantOf(services), resolvedBy });
+
+export const reopenAttention = (services: Services, companyId: string, id: string) =>
+  updateItem(services, companyId, id, { resolved: 0, resolvedAt: null, resolvedBy: null });

@@ -1,15 +1,8 @@
-import {
-  attentionReply,
-  fields,
-  MAX_IMPORT_BYTES,
-  Refusal,
-  rowSchema,
-} from '@field-service/domain';
+import { fields, MAX_IMPORT_BYTES, Refusal, rowSchema } from '@field-service/domain';
 import { z } from 'zod';
 import { addOfficePhoto } from '../files/attachments';
 import type { Api } from '../http/api';
 import { readForm } from '../http/bodies';
-import { openAttention, resolveAttention } from '../office/attention';
 import { readFeed } from '../office/feed';
 import { importRecords } from '../office/import/importRecords';
 import { importBody } from '../office/import/schemas';
@@ -75,18 +68,5 @@ export function officeRoutes(api: Api, services: Services): void {
       },
     },
     ({ caller, query }) => readFeed(services, caller.companyId, query.cursor),
-  );
-  api.get(
-    '/office/attention',
-    { schema: { summary: 'The open needs-attention items', response: { 200: attentionReply } } },
-    async ({ caller }) => ({ items: await openAttention(services, caller.companyId) }),
-  );
-  api.post(
-    '/office/attention/:id/resolve',
-    { schema: { summary: 'Close a needs-attention item', params: z.object({ id: fields.label }) } },
-    async ({ caller, params }, reply) => {
-      await resolveAttention(services, caller.companyId, params.id);
-      return reply.code(204).send();
-    },
   );
 }

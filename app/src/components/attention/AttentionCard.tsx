@@ -1,15 +1,15 @@
-import { checkChange, Refusal } from '@field-service/domain';
+import { checkChange, knownAttentionKind, Refusal } from '@field-service/domain';
 import type { AttentionItem, AttentionKind, Intent } from '@field-service/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SectionCard, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
-import { useResolveAttention } from '@/hooks/useAttention';
+import { useAttentionAction } from '@/hooks/useAttention';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { createStyles } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
 
-const ICONS: Record<AttentionKind, IconName> = {
+const ICONS: Partial<Record<AttentionKind, IconName>> = {
   refused_change: 'close-circle-outline',
   conflict: 'git-compare-outline',
   overpaid: 'cash-outline',
@@ -32,29 +32,32 @@ function describeRefused(change: unknown, currency: string) {
   }
 }
 
-export function AttentionCard({ item }: { item: AttentionItem }) {
+export function AttentionCard({ item, resolved }: { item: AttentionItem; resolved: boolean }) {
   const { t } = useTranslation('attention');
   const { formatMoment } = useDates();
   const { company, colleagues } = useAccount();
-  const resolve = useResolveAttention();
+  const act = useAttentionAction();
   const openJob = useOpenJob();
   const styles = useStyles();
-  const { id, kind, jobId, jobNumber, username } = item;
+  const { id, jobId, jobNumber, username, resolvedAt, resolvedBy } = item;
+  const kind = knownAttentionKind(item.kind);
+  const action = resolved ? 'reopen' : 'resolve';
 
-  const author = Object.values(colleagues).find((user) => user.username === username);
+  const nameOf = (name?: string | null) =>
+    Object.values(colleagues).find((user) => user.username === name)?.displayName ?? name;
   const job = jobNumber && t('job', { number: jobNumber });
-  const facts = [job, author?.displayName ?? username ?? t('office'), formatMoment(item.createdAt)];
+  const facts = [job, nameOf(username) ?? t('office'), formatMoment(item.createdAt)];
   const refused = item.change && describeRefused(item.change, company.currency);
-  const title = t(`kind.${kind}`);
-  const named = (action: string) => ({
-    label: action,
-    'aria-label': t('named', { action, title: [title, job].filter(Boolean).join(', ') }),
+  const title = kind ? t(`kind.${kind}`) : t('title');
+  const named = (label: string) => ({
+    label,
+    'aria-label': t('named', { action: label, title: [title, job].filter(Boolean).join(', ') }),
   });
   return (
     <SectionCard
       testID="attention-item"
       title={title}
-      icon={ICONS[kind]}
+      icon={(kind && ICONS[kind]) ?? 'alert-circle-outline'}
       tone={kind === 'refused_change' ? 'failed' : 'pending'}
     >
       <Text>{item.text}</Text>
@@ -67,6 +70,14 @@ export function AttentionCard({ item }: { item: AttentionItem }) {
       <Text variant="caption" color="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
+      {resolvedAt && (
+        <Text variant="caption" color="muted">
+          {t(resolvedBy ? 'resolved.by' : 'resolved.at', {
+            name: nameOf(resolvedBy),
+            time: formatMoment(resolvedAt),
+          })}
+        </Text>
+      )}
       <Wrap style={styles.buttons}>
         {jobId ? (
           <Button compact variant="text" {...named(t('openJob'))} onPress={() => openJob(jobId)} />
@@ -74,9 +85,9 @@ export function AttentionCard({ item }: { item: AttentionItem }) {
         <Button
           compact
           variant="outline"
-          icon="checkmark"
-          {...named(t('resolve'))}
-          onPress={() => resolve(id)}
+          icon={resolved ? 'arrow-undo' : 'checkmark'}
+          {...named(t(`${action}.label`))}
+          onPress={() => act(id, action)}
         />
       </Wrap>
     </SectionCard>

@@ -1,62 +1,31 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttentionCard } from '@/components/attention/AttentionCard';
-import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
-import { Banner, Button, EmptyState, Header, Loading, PageList, Screen } from '@/components/ui';
-import { useDates } from '@/context/DatesProvider';
-import { useAttentionItems } from '@/hooks/useAttention';
+import { OfficeList } from '@/components/attention/OfficeList';
+import { EmptyState, Segments } from '@/components/ui';
+import { useAttentionItems, type AttentionList } from '@/hooks/useAttention';
+
+const LISTS: AttentionList[] = ['open', 'resolved'];
 
 export function AttentionScreen() {
-  const { t } = useTranslation(['attention', 'common']);
-  const { formatWhen } = useDates();
-  const { data: items, dataUpdatedAt, isError, refetch } = useAttentionItems();
-  const refresh = useCallback(() => void refetch(), [refetch]);
-  useFocusEffect(refresh);
-
-  function renderEmpty() {
-    if (items)
-      return (
+  const { t } = useTranslation('attention');
+  const [list, setList] = useState<AttentionList>('open');
+  const query = useAttentionItems(list);
+  const options = LISTS.map((value) => ({ value, label: t(`${value}.name`) }));
+  return (
+    <OfficeList
+      title={t('title')}
+      query={query}
+      above={<Segments label={t('lists')} options={options} value={list} onChange={setList} />}
+      empty={
         <EmptyState
           tone="completed"
           icon="checkmark-done"
-          title={t('empty')}
-          hint={t('emptyHint')}
+          title={t(`${list}.empty`)}
+          hint={t(`${list}.emptyHint`)}
         />
-      );
-    if (!isError) return <Loading />;
-    return (
-      <EmptyState icon="cloud-offline-outline" title={t('unavailable')} hint={t('unavailableHint')}>
-        <Button label={t('common:tryAgain')} onPress={() => refetch()} />
-      </EmptyState>
-    );
-  }
-
-  const action = { icon: 'refresh', label: t('refresh'), onPress: refresh } as const;
-  return (
-    <Screen layout="fill" header={<Header leading="menu" title={t('title')} action={action} />}>
-      <PageList
-        spaced
-        data={items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <AttentionCard item={item} />}
-        ListEmptyComponent={renderEmpty()}
-        above={
-          isError && (
-            <>
-              <ExpiredBanner />
-              {items && (
-                <Banner
-                  tone="warning"
-                  icon="cloud-offline"
-                  title={t('stale', { time: formatWhen(dataUpdatedAt) })}
-                  message={t('unavailableHint')}
-                />
-              )}
-            </>
-          )
-        }
-      />
-    </Screen>
+      }
+      renderItem={(item) => <AttentionCard item={item} resolved={list === 'resolved'} />}
+    />
   );
 }

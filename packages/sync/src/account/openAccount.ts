@@ -6,6 +6,7 @@ import { correctClock, type TimeReading } from '../db/correctedClock';
 import { Session } from './session';
 import { DeviceDatabase } from '../db/deviceDatabase';
 import { Http } from '../transport/http';
+import { OfficeApi } from '../transport/officeApi';
 import { ServerApi } from '../transport/serverApi';
 import { StatusBoard } from '../engine/status';
 import { Worker } from '../worker/worker';
@@ -44,7 +45,7 @@ export async function openAccount(ports: SyncPorts, account: Account): Promise<O
   const worker = new Worker(engine);
   return {
     key,
-    session: new Session(account, engine, worker),
+    session: new Session(account, engine, worker, new OfficeApi(credentials)),
     engine,
     credentials,
     close() {

@@ -1,0 +1,36 @@
+import { attentionReply, type AttentionItem } from '@field-service/domain';
+import type { z } from 'zod';
+import type { Credentials } from './credentials';
+import type { Request } from './http';
+import { expectJson, failureOf } from './replies';
+
+export type AttentionAction = 'resolve' | 'reopen';
+
+/** A dispatcher's calls. They need a connection, and reject with a `SyncFailure`. */
+export class OfficeApi {
+  constructor(private readonly credentials: Credentials) {}
+
+  async attention(list: 'open' | 'resolved' = 'open'): Promise<AttentionItem[]> {
+    if (list === 'open') return (await this.get('/office/attention', attentionReply)).items;
+    const { items } = await this.get('/office/attention', attentionReply, { resolved: 'true' });
+    // A server that keeps no such list ignores the question, and answers with its open items.
+    return items.filter(({ resolvedAt }) => resolvedAt !== undefined);
+  }
+
+  actOnItem(id: string, action: AttentionAction): Promise<void> {
+    return this.post(`/office/attention/${encodeURIComponent(id)}/${action}`);
+  }
+
+  private async get<Schema extends z.ZodType>(
+    path: string,
+    schema: Schema,
+    query?: Request['query'],
+  ) {
+    return expectJson(await this.credentials.send({ method: 'GET', path, query }), schema);
+  }
+
+  private async post(path: string): Promise<void> {
+    const reply = await this.credentials.send({ method: 'POST', path });
+    if (reply.status !== 204) throw failureOf(reply);
+  }
+}
