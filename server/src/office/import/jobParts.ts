@@ -113,7 +113,16 @@ const buildPayment: Builder<'payments'> = ({ id, path, job, now, issues }, recor
   const reference = given(record.reference, known?.reference) || null;
   const takenAt = record.takenAt ?? known?.takenAt ?? now;
   return (
-    needed && { id, jobId: job.id, ...needed, reference, takenAt, takenBy: null, ...voidOf(known) }
+    needed && {
+      id,
+      jobId: job.id,
+      ...needed,
+      reference,
+      takenAt,
+      takenBy: null,
+      settledTotal: null,
+      ...voidOf(known),
+    }
   );
 };
 
