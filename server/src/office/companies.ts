@@ -41,6 +41,7 @@ export async function createCompany(services: Services, input: NewCompany): Prom
     paymentsEnabled: true,
     pricesIncludeTax: false,
     markupPercent: 0,
+    discountLimitPercent: null,
     addressLines: [],
     taxNumber: null,
     notePhrases: [],

@@ -91,7 +91,17 @@ export async function importPriceList(chunk: Chunk<'priceList'>): Promise<void> 
     const taxable = record.taxable ?? known?.taxable ?? true;
     const active = record.active ?? known?.active ?? true;
     chunk.count(
-      putIfChanged(rows, 'priceList', { id: code, code, ...needed, category, taxable, active }),
+      putIfChanged(rows, 'priceList', {
+        id: code,
+        code,
+        ...needed,
+        category,
+        taxable,
+        active,
+        unit: given(record.unit, known?.unit ?? null),
+        minimumQuantity: given(record.minimumQuantity, known?.minimumQuantity ?? null),
+        cost: given(record.cost, known?.cost ?? null),
+      }),
     );
   }
 }

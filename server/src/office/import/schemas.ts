@@ -1,5 +1,5 @@
 import { BILL_TO, CATEGORIES, chargeLineTerms, fields, JOB_STATUSES } from '@field-service/domain';
-import { JOB_TYPES, MAX_QUANTITY, PAYMENT_METHODS, ROLES } from '@field-service/domain';
+import { JOB_TYPES, MAX_QUANTITY, PAYMENT_METHODS, ROLES, UNITS } from '@field-service/domain';
 import { z } from 'zod';
 
 const MAX_LIST_ITEMS = 100;
@@ -56,6 +56,7 @@ export const companyRecord = z
     timeZone: label.refine(isTimeZone, 'must be a time zone such as Europe/London'),
     pricesIncludeTax: z.boolean(),
     markupPercent: z.number().min(0).max(10_000),
+    discountLimitPercent: z.number().min(0).max(100).nullable(),
     addressLines: lines,
     taxNumber: blankableLabel.nullable(),
     notePhrases: z.array(label).max(MAX_LIST_ITEMS),
@@ -83,6 +84,9 @@ export const recordSchemas = {
     description: label,
     unitPrice: fields.signedAmount,
     category: z.enum(CATEGORIES),
+    unit: z.enum(UNITS).nullable(),
+    minimumQuantity: fields.quantity.nullable(),
+    cost: price.nullable(),
     taxable: z.boolean(),
     active: z.boolean(),
   }),
