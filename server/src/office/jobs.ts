@@ -1,4 +1,4 @@
-import { jobTotals, Refusal, type Job, type JobTable } from '@field-service/domain';
+import { jobBill, Refusal, type Job, type JobTable } from '@field-service/domain';
 import type { Services } from '../services';
 import type { Db } from '../storage/db';
 import { officeIds, requireCompany, selectRecord, selectRecords } from '../storage/records';
@@ -34,8 +34,10 @@ export function officeJob({ storage }: Services, companyId: string, number: stri
     const money = {
       orderLines: await ofJob('orderLines'),
       chargeLines: await ofJob('chargeLines'),
+      discounts: await ofJob('discounts'),
       payments: await ofJob('payments'),
     };
+    const bill = jobBill(money);
     return {
       job,
       customer: await selectRecord(db, companyId, 'customers', job.customerId),
@@ -48,7 +50,9 @@ export function officeJob({ storage }: Services, companyId: string, number: stri
       orders: await ofJob('orders'),
       attachments: await ofJob('attachments'),
       signatures: await ofJob('signatures'),
-      totals: jobTotals(money),
+      visitTimes: await ofJob('visitTimes'),
+      bill: bill.customer,
+      totals: bill.totals,
     };
   });
 }

@@ -2,6 +2,7 @@ import type * as Choice from './choices';
 import { boolean, choice, instant, integer, json, money, nullable, real, text } from './column';
 import type { Column, RowOf } from './column';
 import type { HistoryFacts, HistoryKind } from './historyFacts';
+import type { Purchase } from './purchase';
 
 /** A user's id, or null when the office's own system made the row. */
 const author = nullable(text);
@@ -27,6 +28,8 @@ export const tables = {
     timeZone: text,
     pricesIncludeTax: boolean,
     markupPercent: real,
+    /** Null stands for `DEFAULT_DISCOUNT_LIMIT_PERCENT`. */
+    discountLimitPercent: nullable(real),
     addressLines: json<string[]>(),
     taxNumber: nullable(text),
     notePhrases: json<string[]>(),
@@ -97,6 +100,41 @@ export const tables = {
     createdAt: instant,
     replacesId: nullable(text),
     ...voidable,
+    unit: nullable(choice<Choice.Unit>()),
+    /** The spare part that it is for. */
+    partId: nullable(text),
+    /** The cost that a charge passes on, or the charge that a cost came with. */
+    sourceId: nullable(text),
+    /** Set on the lines that hold a discount's present worth, which nobody enters. */
+    discountId: nullable(text),
+    purchase: nullable(json<Purchase>()),
+  },
+  discounts: {
+    id: text,
+    jobId: text,
+    billTo: choice<Choice.BillTo>(),
+    /** One of `percent` and `amount` is set. An amount includes tax. */
+    percent: nullable(real),
+    amount: nullable(money),
+    reason: text,
+    authorId: author,
+    createdAt: instant,
+    replacesId: nullable(text),
+    ...voidable,
+  },
+  /** What people have said of a visit's times. The clock's own visits follow from the history. */
+  visitTimes: {
+    id: text,
+    jobId: text,
+    visitId: text,
+    userId: text,
+    startedAt: instant,
+    /** Null leaves the end to the clock. */
+    endedAt: nullable(instant),
+    removed: boolean,
+    authorId: author,
+    createdAt: instant,
+    replacesId: nullable(text),
   },
   payments: {
     id: text,
@@ -107,6 +145,8 @@ export const tables = {
     takenAt: instant,
     takenBy: author,
     ...voidable,
+    /** The job's total as its taker saw it, when this payment left nothing to pay. */
+    settledTotal: nullable(money),
   },
   history: {
     id: text,
@@ -141,6 +181,12 @@ export const tables = {
     target: choice<Choice.PartTarget>(),
     orderId: nullable(text),
     createdAt: instant,
+    /** When it was billed as fitted. Until then no line is linked to it. */
+    fittedAt: nullable(instant),
+    fittedBy: nullable(text),
+    /** The charge that bills it, which may since have been corrected. */
+    chargeId: nullable(text),
+    ...voidable,
   },
   orders: {
     id: text,
@@ -161,6 +207,9 @@ export const tables = {
     unitPrice: money,
     taxable: boolean,
     active: boolean,
+    unit: nullable(choice<Choice.Unit>()),
+    minimumQuantity: nullable(real),
+    cost: nullable(money),
   },
 } satisfies Record<string, Record<string, Column>>;
 
@@ -171,6 +220,8 @@ export const TABLE_NAMES = Object.keys(tables) as TableName[];
 export const JOB_TABLES = [
   'orderLines',
   'chargeLines',
+  'discounts',
+  'visitTimes',
   'payments',
   'history',
   'attachments',
@@ -191,6 +242,8 @@ export type Customer = Row<'customers'>;
 export type Job = Row<'jobs'>;
 export type OrderLine = Row<'orderLines'>;
 export type ChargeLine = Row<'chargeLines'>;
+export type Discount = Row<'discounts'>;
+export type VisitTime = Row<'visitTimes'>;
 export type Payment = Row<'payments'>;
 export type Attachment = Row<'attachments'>;
 export type Signature = Row<'signatures'>;

@@ -1,4 +1,4 @@
-import { jobTotals } from '@field-service/domain';
+import { jobBill } from '@field-service/domain';
 import type * as Domain from '@field-service/domain';
 import type { StoredUpload } from '../files/uploads';
 import type { Query } from '../db/db';
@@ -16,9 +16,12 @@ export interface JobDetail extends JobListing {
   products: Record<string, Domain.Product>;
   orderLines: Domain.OrderLine[];
   chargeLines: Domain.ChargeLine[];
+  discounts: Domain.Discount[];
   payments: Domain.Payment[];
+  partAssignments: Domain.PartAssignment[];
   attachments: DeviceAttachment[];
   signatures: Domain.Signature[];
+  bill: Domain.Bill;
   totals: Domain.Totals;
   /** By row id, for history entries too. A row without one is at the server. */
   badges: Record<string, SyncBadge>;
@@ -40,7 +43,9 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       [listing],
       orderLines,
       chargeLines,
+      discounts,
       payments,
+      partAssignments,
       attachments,
       signatures,
       products,
@@ -50,7 +55,9 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       selectListings(db, 'WHERE id = ?', [jobId]),
       selectRows(db, 'orderLines', 'WHERE jobId = ? AND qty > 0 ORDER BY rowid', [jobId]),
       ofJob('chargeLines', 'createdAt'),
+      ofJob('discounts', 'createdAt'),
       ofJob('payments', 'takenAt'),
+      ofJob('partAssignments', 'createdAt'),
       ofJob('attachments', 'createdAt'),
       ofJob('signatures', 'signedAt'),
       selectRows(db, 'products', `WHERE id IN (${PRODUCT_IDS})`, [jobId, jobId]),
@@ -58,18 +65,22 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       syncBadges(db, jobId),
     ]);
     if (!listing) return null;
+    const bill = jobBill({ orderLines, chargeLines, discounts, payments });
     return {
       ...listing,
       orderLines,
       chargeLines,
+      discounts,
       payments,
+      partAssignments,
       products: Object.fromEntries(products.map((product) => [product.id, product])),
       attachments: attachments.map((attachment) => ({
         ...attachment,
         uploadState: uploads.find((each) => each.attachmentId === attachment.id)?.state ?? null,
       })),
       signatures,
-      totals: jobTotals({ orderLines, chargeLines, payments }),
+      bill,
+      totals: bill.totals,
       badges,
     };
   };

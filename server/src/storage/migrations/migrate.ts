@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '@field-service/domain';
 import type { Database } from '../db';
 import { devices } from './devices';
+import { bill } from './bill';
 import { firstRelease } from './firstRelease';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
@@ -10,6 +11,7 @@ const MIGRATIONS = [
   firstRelease,
   // 0.2.0
   devices,
+  bill,
 ];
 const MIGRATION_LOCK = 4_271_903;
 

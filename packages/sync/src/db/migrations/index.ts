@@ -1,4 +1,5 @@
 import type { SqlDatabase } from '../../ports';
+import { BILL } from './bill';
 import { FIRST_RELEASE } from './firstRelease';
 
 /** The data was written by a newer release. It is left untouched, for that release to open. */
@@ -15,6 +16,7 @@ export const MIGRATIONS: readonly string[] = [
   // 0.1.0
   FIRST_RELEASE,
   // 0.2.0
+  BILL,
 ];
 
 /** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
