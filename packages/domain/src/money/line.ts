@@ -10,7 +10,8 @@ export interface TaxedAmount {
 export type PricedLine = Pick<
   ChargeLine,
   'kind' | 'amount' | 'taxable' | 'taxRate' | 'taxIncluded'
->;
+> &
+  Partial<Pick<ChargeLine, 'purchase'>>;
 
 /** How a new price stands to tax unless it says otherwise. */
 export const usualTax = ({ taxRate, pricesIncludeTax }: Company) => ({
@@ -23,15 +24,20 @@ export function lineAmount(quantity: number, unitPrice: number): number {
   return scale(unitPrice, thousandths(quantity), 1000);
 }
 
+export function taxWithin(gross: number, taxRate: number): number {
+  const rate = thousandths(taxRate);
+  return scale(gross, rate, WHOLE_PERCENT_THOUSANDTHS + rate);
+}
+
+const taxOnTop = (net: number, tax: number): TaxedAmount => ({ net, tax, gross: net + tax });
+
 /** Tax is rounded line by line, so that voiding a line takes back exactly what it added. */
 export function taxedAmount(line: PricedLine): TaxedAmount {
   const { amount } = line;
-  if (line.kind === 'cost' || !line.taxable) return { net: amount, tax: 0, gross: amount };
-  if (line.taxIncluded) {
-    const rate = thousandths(line.taxRate);
-    const tax = scale(amount, rate, WHOLE_PERCENT_THOUSANDTHS + rate);
-    return { net: amount - tax, tax, gross: amount };
-  }
-  const tax = percentOf(amount, line.taxRate);
-  return { net: amount, tax, gross: amount + tax };
+  // A cost's amount is always its net, so an app that knows nothing of purchases gets the margin.
+  if (line.kind === 'cost') return taxOnTop(amount, line.purchase?.tax ?? 0);
+  if (!line.taxable) return taxOnTop(amount, 0);
+  if (!line.taxIncluded) return taxOnTop(amount, percentOf(amount, line.taxRate));
+  const tax = taxWithin(amount, line.taxRate);
+  return taxOnTop(amount - tax, tax);
 }

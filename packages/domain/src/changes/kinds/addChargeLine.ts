@@ -3,7 +3,7 @@ import { Refusal } from '../../errors';
 import { chargeLineEntry } from '../../history/entries';
 import { MAX_AMOUNT_MINOR } from '../../limits';
 import { lineAmount } from '../../money/line';
-import { BILL_TO, CATEGORIES, LINE_KINDS } from '../../records/choices';
+import { BILL_TO, CATEGORIES, LINE_KINDS, UNITS } from '../../records/choices';
 import { fields } from '../../records/fields';
 import type { ChargeLine, Job } from '../../records/tables';
 import { MONEY_TABLES } from '../balances';
@@ -21,6 +21,8 @@ export const chargeLineTerms = z.object({
   taxIncluded: z.boolean(),
   category: z.enum(CATEGORIES).nullish(),
   billTo: z.enum(BILL_TO).nullish(),
+  unit: z.enum(UNITS).nullish(),
+  partId: fields.label.nullish(),
 });
 export type ChargeLineTerms = z.output<typeof chargeLineTerms>;
 
@@ -68,6 +70,11 @@ export function toChargeLine(
     replacesId: origin.replacesId,
     voidedAt: null,
     voidReason: null,
+    unit: terms.unit ?? null,
+    partId: terms.partId ?? null,
+    sourceId: null,
+    discountId: null,
+    purchase: null,
   };
 }
 

@@ -35,6 +35,7 @@ export const addPayment = jobChange({
       takenBy: step.actor.id,
       voidedAt: null,
       voidReason: null,
+      settledTotal: null,
     };
     const effect = addVoidable(step, 'payments', payment, {}, (row) =>
       paymentEntry(row, company.currency),

@@ -51,7 +51,20 @@ export const assignPart = jobChange({
       kind: 'part',
       detail: { code: part.code, description: part.description, qty, target, orderId },
     });
-    const assignment = { id, jobId: job.id, partId, qty, target, orderId, createdAt: step.at };
+    const assignment = {
+      id,
+      jobId: job.id,
+      partId,
+      qty,
+      target,
+      orderId,
+      createdAt: step.at,
+      fittedAt: null,
+      fittedBy: null,
+      chargeId: null,
+      voidedAt: null,
+      voidReason: null,
+    };
     const left = part.stockQty - qty;
     const text = `Stock of ${part.code} ${part.description} is now ${left}.`;
     return {

@@ -1,0 +1,2 @@
+export { chargeLineTerms, toChargeLine, type ChargeLineTerms } from '../kinds/addChargeLine';
+export * from './billRecords';

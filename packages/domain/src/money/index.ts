@@ -1,0 +1,5 @@
+export * from './arithmetic';
+export * from './bill';
+export * from './line';
+export * from './shareOut';
+export * from './totals';

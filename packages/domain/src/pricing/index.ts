@@ -1,0 +1,6 @@
+export * from './discount';
+export * from './discountLines';
+export * from './discountShares';
+export * from './doubts';
+export * from './labour';
+export * from './markup';
