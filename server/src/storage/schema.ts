@@ -19,7 +19,7 @@ interface Versioned {
 export type RecordTable = Exclude<TableName, 'company'>;
 
 /** What decided who downloads a job, from one version up to but not including another. */
-export interface JobScope {
+export interface JobPlacement {
   companyId: string;
   jobId: string;
   fromVersion: number;
@@ -37,7 +37,7 @@ export type Schema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned }
   /** The company's newest version. Advancing it is also the lock on the company's data. */
   counters: { companyId: string; version: number };
   commits: { companyId: string; version: number; token: string };
-  jobScopes: JobScope;
+  jobPlacements: JobPlacement;
   /** The last version at which anything that travels with a job was written. */
   jobTouches: { companyId: string; jobId: string; version: number };
   appliedChanges: {

@@ -4,6 +4,7 @@ import type { Database } from '../db';
 import { devices } from './devices';
 import { bill } from './bill';
 import { firstRelease } from './firstRelease';
+import { placements } from './placements';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
 const MIGRATIONS = [
@@ -12,6 +13,7 @@ const MIGRATIONS = [
   // 0.2.0
   devices,
   bill,
+  placements,
 ];
 const MIGRATION_LOCK = 4_271_903;
 
