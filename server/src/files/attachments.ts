@@ -4,7 +4,7 @@ import { requireJob } from '../office/jobs';
 import { sha256, type Services } from '../services';
 import { inCommit } from '../storage/commit';
 import type { Db } from '../storage/db';
-import { everAssigned } from '../storage/jobScopes';
+import { everAssigned } from '../storage/jobPlacements';
 import { formatMark, parseMarks, requireMarks } from '../storage/marks';
 import { officeIds, selectRecord } from '../storage/records';
 
