@@ -9,7 +9,7 @@ import { seesAllJobs, type UserCaller } from '../accounts/callers';
 import { raiseAttention, recordRefusals, type RefusedChange } from '../office/attention';
 import type { Services } from '../services';
 import { inCommit, type Commit } from '../storage/commit';
-import { everAssigned } from '../storage/jobScopes';
+import { everAssigned } from '../storage/jobPlacements';
 import { formatMark, parseMarks, requireMarks } from '../storage/marks';
 import { rowSource } from '../storage/records';
 import type { Schema } from '../storage/schema';

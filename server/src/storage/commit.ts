@@ -2,9 +2,10 @@ import { toStoredRow } from '@field-service/domain';
 import type { Company, Row, RowSet, StoredRow } from '@field-service/domain';
 import { instantOf, type Services } from '../services';
 import type { Db } from './db';
-import { recordScopes } from './jobScopes';
+import { recordPlacements } from './jobPlacements';
 import type { Mark } from './marks';
 import { requireCompany, selectValues } from './records';
+import { laterJobsOnSameItems } from './repeatJobs';
 import type { RecordTable } from './schema';
 
 const TOKEN_BYTES = 9;
@@ -62,11 +63,12 @@ export class Commit {
         if ('jobId' in row && row.jobId !== null) jobIds.add(row.jobId);
       }
     }
+    for (const id of await laterJobsOnSameItems(db, companyId, rows, jobIds)) jobIds.add(id);
     const ofCustomers = { by: 'customerId', values: customerIds } as const;
     for (const [id] of await selectValues(db, companyId, 'jobs', ofCustomers, ['id'])) {
       jobIds.add(id as string);
     }
-    await recordScopes(db, companyId, mark.version, rows.written('jobs'));
+    await recordPlacements(db, companyId, mark.version, rows.written('jobs'));
     await db.upsert(
       'jobTouches',
       Array.from(jobIds, (jobId) => ({ companyId, jobId, version: mark.version })),
