@@ -41,7 +41,7 @@ function inView({ userId }: Move, alias: string, { version, window }: View): Raw
 }
 
 /** Whether the job of scope `s` has another scope `o` that meets a condition. */
-const hasScope = (condition: RawBuilder<unknown>) => sql`exists (select 1 from "jobScopes" o
+const hasScope = (condition: RawBuilder<unknown>) => sql`exists (select 1 from "jobPlacements" o
   where o."companyId" = s."companyId" and o."jobId" = s."jobId" and ${condition})`;
 
 /**
@@ -64,9 +64,9 @@ function scopesIn(move: Move, view: View): RawBuilder<unknown> {
   const { db, companyId, onlyJobIds } = move;
   // The limit keeps the outer conditions out, which would lead the planner to an index by time.
   const scopes = onlyJobIds
-    ? sql`(select * from "jobScopes" where "companyId" = ${companyId}
+    ? sql`(select * from "jobPlacements" where "companyId" = ${companyId}
         and ${db.isIn('jobId', onlyJobIds)} limit ${sql.lit(Number.MAX_SAFE_INTEGER)})`
-    : sql`"jobScopes"`;
+    : sql`"jobPlacements"`;
   return sql`${scopes} s cross join "jobTouches" t where s."companyId" = ${companyId}
     and t."companyId" = ${companyId} and s."jobId" = t."jobId" and ${inView(move, 's', view)}`;
 }

@@ -1,10 +1,10 @@
 import { isFinished, type Job } from '@field-service/domain';
 import type { Db } from './db';
 
-/** The `toVersion` of a scope that still holds. */
+/** The `toVersion` of a placement that still holds. */
 const OPEN = Number.MAX_SAFE_INTEGER;
 
-const scopeOf = (job: Job) => ({
+const placementOf = (job: Job) => ({
   assigneeId: job.assigneeId,
   customerId: job.customerId,
   startsAt: job.scheduledStart,
@@ -13,7 +13,7 @@ const scopeOf = (job: Job) => ({
 });
 
 /** Keeps the past as well, so that a download can tell exactly which jobs a phone already has. */
-export async function recordScopes(
+export async function recordPlacements(
   db: Db,
   companyId: string,
   version: number,
@@ -21,11 +21,11 @@ export async function recordScopes(
 ): Promise<void> {
   const moved = jobs.filter(
     ({ row, before }) =>
-      !before || JSON.stringify(scopeOf(row)) !== JSON.stringify(scopeOf(before)),
+      !before || JSON.stringify(placementOf(row)) !== JSON.stringify(placementOf(before)),
   );
   if (moved.length === 0) return;
   await db.query
-    .updateTable('jobScopes')
+    .updateTable('jobPlacements')
     .set({ toVersion: version })
     .where('companyId', '=', companyId)
     .where(
@@ -37,13 +37,13 @@ export async function recordScopes(
     .where('toVersion', '=', OPEN)
     .execute();
   await db.upsert(
-    'jobScopes',
+    'jobPlacements',
     moved.map(({ row }) => ({
       companyId,
       jobId: row.id,
       fromVersion: version,
       toVersion: OPEN,
-      ...scopeOf(row),
+      ...placementOf(row),
     })),
     { key: ['companyId', 'jobId', 'fromVersion'], update: () => true },
   );
@@ -55,13 +55,13 @@ export async function everAssigned(
   { companyId, userId }: { companyId: string; userId: string },
   jobIds: Iterable<string>,
 ): Promise<Set<string>> {
-  const scopes = await db.query
-    .selectFrom('jobScopes')
+  const placements = await db.query
+    .selectFrom('jobPlacements')
     .select(['jobId', 'assigneeId'])
     .where('companyId', '=', companyId)
     .where(db.isIn('jobId', jobIds))
     .execute();
   return new Set(
-    scopes.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId),
+    placements.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId),
   );
 }
