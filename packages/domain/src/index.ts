@@ -1,12 +1,15 @@
 export * from './changes/applyChange';
 export * from './changes/balances';
 export * from './changes/change';
+export * from './changes/earlierAnswer';
 export * from './changes/entryProblem';
+export * from './changes/followUp';
 export type { Actor, AttentionDraft, ChangeOp, RowRef } from './changes/kind';
 export * from './changes/billing';
 export { serialKey } from './changes/kinds/setSerials';
 export * from './changes/loadRows';
 export * from './changes/rowSet';
+export type { ChangeContext } from './changes/steps';
 export { mayVoid } from './changes/voiding';
 export * from './errors';
 export * from './history/entries';

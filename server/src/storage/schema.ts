@@ -1,4 +1,5 @@
 import type { AttentionKind, Rows, TableName } from '@field-service/domain';
+import type { ChangeSchema } from './changeSchema';
 
 type Stored<Row> = {
   [Name in keyof Row]: Row[Name] extends boolean
@@ -31,23 +32,15 @@ export interface JobPlacement {
   finished: number;
 }
 
-export type Schema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned } & {
+type RecordSchema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned } & ChangeSchema;
+
+export type Schema = RecordSchema & {
   company: Stored<Rows['company']> & { version: number };
   spareParts: { importedQty: number | null };
-  /** The company's newest version. Advancing it is also the lock on the company's data. */
-  counters: { companyId: string; version: number };
   commits: { companyId: string; version: number; token: string };
   jobPlacements: JobPlacement;
   /** The last version at which anything that travels with a job was written. */
   jobTouches: { companyId: string; jobId: string; version: number };
-  appliedChanges: {
-    companyId: string;
-    id: string;
-    hash: string;
-    result: string;
-    arrival: number;
-    event: string;
-  };
   attention: {
     companyId: string;
     id: string;

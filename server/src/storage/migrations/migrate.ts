@@ -3,6 +3,7 @@ import { Refusal } from '@field-service/domain';
 import type { Database } from '../db';
 import { devices } from './devices';
 import { bill } from './bill';
+import { changeRecords } from './changeRecords';
 import { firstRelease } from './firstRelease';
 import { placements } from './placements';
 
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   devices,
   bill,
   placements,
+  changeRecords,
 ];
 const MIGRATION_LOCK = 4_271_903;
 
