@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import { healthReply, MAX_FILE_BYTES, type HealthReply } from '@field-service/domain';
+import { MAX_FILE_BYTES, type HealthReply } from '@field-service/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { constants } from 'node:zlib';
@@ -13,6 +13,7 @@ import { serveWebApp } from './http/webApp';
 import { accountRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
 import { attentionRoutes } from './routes/attention';
+import { healthRoutes } from './routes/health';
 import { locationRoutes } from './routes/locations';
 import { officeRoutes } from './routes/office';
 import { standInRoutes } from './routes/standIn';
@@ -57,20 +58,9 @@ export interface ServerOptions extends Pick<FastifyServerOptions, 'logger'> {
 
 function routes(api: Api, services: Services, { demo = null, standIn }: ServerOptions): void {
   requireAccess(api, services);
+  healthRoutes(api, services, demo);
   if (standIn) standInRoutes(api);
   for (const add of ROUTE_GROUPS) add(api, services);
-  api.get(
-    '/health',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Whether the server can reach its database',
-        security: [],
-        response: { 200: healthReply },
-      },
-    },
-    () => services.storage.read(async () => ({ status: 'ok' as const, demo })),
-  );
   api.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () =>
     api.swagger(),
   );
