@@ -1,7 +1,7 @@
 import { RowSet } from '@field-service/domain';
 import { z } from 'zod';
 import type { Services } from '../../services';
-import { inCommit, type Commit } from '../../storage/commit';
+import { inBulkCommit, type Commit } from '../../storage/commit';
 import { plainName } from '../../storage/records';
 import { importPriceList, importProducts, importSpareParts } from './catalogues';
 import { importCustomers, importOrders } from './customers';
@@ -100,7 +100,7 @@ export async function importRecords(
     onProgress?.((done += records), total);
     return services.pause();
   };
-  await inCommit(services, companyId, async (commit) => {
+  await inBulkCommit(services, companyId, async (commit) => {
     if (body.company) {
       const company = { ...commit.company, ...body.company };
       const tally = compare('company', commit.company, company);
