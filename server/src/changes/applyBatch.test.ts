@@ -51,7 +51,7 @@ describe.each(ENGINES)('sending changes on %s', (engine) => {
       note('x'.repeat(10_001)),
       shop.change('chargeLine', 'create', charge(jobId, { unitPrice: -1 })),
       shop.change('chargeLine', 'create', charge(jobId, { unitPrice: 1e11, quantity: 2 })),
-      shop.change('spaceship', 'create', {}),
+      shop.change('payment', 'create', { jobId }),
     ];
 
     const results = await engineer.send(

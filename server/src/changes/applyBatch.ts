@@ -61,6 +61,10 @@ async function judge(commit: Commit, caller: UserCaller, arrivals: readonly Arri
     if (checked instanceof Refusal) throw checked;
     const change = checked.at > now ? Object.assign(checked, { at: now }) : checked;
     const effect = applyChange(rows, change, context);
+    const { stockMove } = effect;
+    const part = stockMove && rows.get('spareParts', stockMove.partId);
+    if (part)
+      rows.put({ table: 'spareParts', row: { ...part, stockQty: part.stockQty - stockMove.qty } });
     const event = feedEvent(rows, change, effect, { username, receivedAt: now });
     const result = { id, outcome: event.outcome, server: effect.server } as ChangeResult;
     const stored = {
@@ -81,7 +85,7 @@ async function judge(commit: Commit, caller: UserCaller, arrivals: readonly Arri
       return apply(arrival);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      refused.push(refusedCopy(arrival, error));
+      if (error.code !== 'not_understood') refused.push(refusedCopy(arrival, error));
       return {
         id: arrival.raw.id,
         outcome: 'refused',

@@ -1,8 +1,8 @@
 import { toStoredRow } from '@field-service/domain';
 import type { Company, Row, RowSet, StoredRow } from '@field-service/domain';
 import { instantOf, type Services } from '../services';
-import type { Db } from './db';
 import { recordPlacements } from './jobPlacements';
+import type { Db, WriteOptions } from './db';
 import type { Mark } from './marks';
 import { requireCompany, selectValues } from './records';
 import { laterJobsOnSameItems } from './repeatJobs';
@@ -106,6 +106,14 @@ export function inCommit<Result>(
   services: Services,
   companyId: string,
   work: (commit: Commit) => Promise<Result>,
+  kind: WriteOptions['kind'] = 'send',
 ): Promise<Result> {
-  return services.storage.write(async (db) => work(await beginCommit(services, db, companyId)));
+  return services.storage.write(async (db) => work(await beginCommit(services, db, companyId)), {
+    kind,
+    companyId,
+  });
 }
+
+/** For work that may hold the company's lock for long, such as an import. */
+export const inBulkCommit: typeof inCommit = (services, companyId, work) =>
+  inCommit(services, companyId, work, 'bulk');

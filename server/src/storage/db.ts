@@ -1,5 +1,6 @@
-import type { StoredRow, StoredValue } from '@field-service/domain';
+import { Refusal, type StoredRow, type StoredValue } from '@field-service/domain';
 import { CompiledQuery, sql, type Kysely, type RawBuilder } from 'kysely';
+import { isOutage, Outage } from './outages';
 import type { Schema } from './schema';
 
 const PARAMS_PER_STATEMENT = 4000;
@@ -78,31 +79,46 @@ export class Db {
 
 export type Work<Result> = (db: Db) => Promise<Result>;
 
+export interface WriteOptions {
+  /** A `send` throws `Busy` sooner than wait behind `bulk` work, which waits as long as it must. */
+  kind?: 'send' | 'bulk';
+  /** The company whose lock the work takes, if it takes one. */
+  companyId?: string;
+}
+
 export interface Database {
   /** Sees one snapshot throughout, and never waits for a writer. */
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Resolves once the work is on disk. A throw rolls it all back. */
-  write<Result>(work: Work<Result>): Promise<Result>;
+  write<Result>(work: Work<Result>, options?: WriteOptions): Promise<Result>;
   close(): Promise<void>;
 }
 
-export function transact<Result>(
+export async function transact<Result>(
   kysely: Kysely<Schema>,
   engine: Engine,
   begin: (run: (statement: string) => Promise<unknown>) => Promise<unknown>,
   work: Work<Result>,
 ): Promise<Result> {
-  return kysely.connection().execute(async (connection) => {
-    const run = (statement: string) => connection.executeQuery(CompiledQuery.raw(statement));
-    await begin(run);
-    try {
-      const result = await work(new Db(connection, engine));
-      await run('commit');
-      return result;
-    } catch (error) {
-      // A lost connection or a full disk has rolled back already. The first error is the news.
-      await run('rollback').catch(() => undefined);
-      throw error;
-    }
-  });
+  // The driver gives a lost connection no code, so it is known by the step that fails.
+  let isConnected = false;
+  try {
+    return await kysely.connection().execute(async (connection) => {
+      const run = (statement: string) => connection.executeQuery(CompiledQuery.raw(statement));
+      await begin(run);
+      isConnected = true;
+      try {
+        const result = await work(new Db(connection, engine));
+        await run('commit');
+        return result;
+      } catch (error) {
+        // A lost connection or a full disk has rolled back already. The first error is the news.
+        await run('rollback').catch(() => (isConnected = false));
+        throw error;
+      }
+    });
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw !isConnected || isOutage(error) ? new Outage(error) : error;
+  }
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Database } from './db';
 import { folderFiles, memoryFiles, type FileFolder } from './fileFolder';
 import { migrate } from './migrations/migrate';
+import { Outage } from './outages';
 import { openPostgres } from './postgres';
 import { openSqliteFile, openSqliteMemory } from './sqlite';
 
@@ -30,10 +31,11 @@ function connect(location: StorageLocation): Storage {
 export async function openStorage(location: StorageLocation): Promise<Storage> {
   const storage = connect(location);
   try {
-    await migrate(storage);
+    await migrate({ ...storage, write: (work) => storage.write(work, { kind: 'bulk' }) });
     return storage;
   } catch (error) {
     await storage.close();
-    throw error;
+    // Whoever starts the server needs the database's own words.
+    throw error instanceof Outage ? error.cause : error;
   }
 }

@@ -2,9 +2,10 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal } from '@field-service/domain';
 import { transact, type Database } from './db';
+import { Busy, codeOf } from './outages';
 import type { Schema } from './schema';
+import { SEND_PATIENCE_MS, WriterLine } from './writerLine';
 
 const READERS = 4;
 const CACHED_STATEMENTS = 300;
@@ -38,17 +39,17 @@ function kyselyOver(connection: Sqlite.Database): Kysely<Schema> {
 }
 
 /** SQLite's own busy wait would stop the whole process while a command holds the lock. */
-async function beginWhenFree(run: (statement: string) => Promise<unknown>): Promise<unknown> {
-  for (let waitedMs = 0; waitedMs < LOCK_WAIT_MS; waitedMs += LOCK_POLL_MS) {
+async function beginWhenFree(run: (statement: string) => Promise<unknown>, patienceMs: number) {
+  const deadlineMs = performance.now() + patienceMs;
+  do {
     try {
       return await run('begin immediate');
     } catch (error) {
-      if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')))
-        throw error;
+      if (!codeOf(error).startsWith('SQLITE_BUSY')) throw error;
     }
     await sleep(LOCK_POLL_MS);
-  }
-  throw new Refusal('unavailable', 'The database is busy with another write. Try again shortly.');
+  } while (performance.now() < deadlineMs);
+  throw new Busy();
 }
 
 function database(connections: Sqlite.Database[]): Database {
@@ -57,6 +58,7 @@ function database(connections: Sqlite.Database[]): Database {
   const readers = others.length > 0 ? others : [writer];
   const free = [...readers];
   const waiting: ((reader: Kysely<Schema>) => void)[] = [];
+  const line = new WriterLine();
   const opened: Database = {
     // A read takes the first reader to come free, so none is left queueing behind a large page.
     async read(work) {
@@ -70,9 +72,13 @@ function database(connections: Sqlite.Database[]): Database {
         else free.push(reader);
       }
     },
-    write: (work) => transact(writer, 'sqlite', beginWhenFree, work),
+    write: (work, { kind } = {}) =>
+      line.join(kind === 'send' ? SEND_PATIENCE_MS : LOCK_WAIT_MS, (leftMs) =>
+        transact(writer, 'sqlite', (run) => beginWhenFree(run, leftMs), work),
+      ),
     async close() {
       // Each waits for the work ahead of it. The writer goes last, and folds in the log.
+      await line.join(Infinity, async () => {});
       await opened.read(async () => {});
       for (const kysely of [...others, writer]) await kysely.connection().execute(async () => {});
       for (const connection of connections.toReversed()) connection.close();

@@ -1,28 +1,20 @@
 import { Refusal } from '../errors';
 import { entryIds } from '../history/entries';
-import type { Job, TableName } from '../records/tables';
-import { needsOf, targetOf, type CheckedChange } from './change';
-import { declaredRows } from './declaredRows';
+import { voidBookedCopies } from './bookedCopies';
+import type { CheckedChange } from './change';
 import { EntryRefusal } from './entryProblem';
-import { followUp } from './followUp';
-import type { Actor, AttentionDraft, Effect, JobStep, Step } from './kind';
-import { tablesRead, tablesWritten, type Purpose } from './loadRows';
-import { write, type Edit, type RowSet, type Write } from './rowSet';
+import { followUp, type Settled } from './followUp';
+import type { AttentionDraft, Effect, JobStep } from './kind';
+import { tablesWritten } from './loadRows';
+import type { Edit, RowSet, Write } from './rowSet';
+import { stepOf, type ChangeContext } from './steps';
 import { isBookedByOffice } from './voiding';
 
-export interface ChangeContext {
-  actor: Actor;
-  companyId: string;
-  now: string;
-  purpose: Purpose;
-  /** Whether the job is or ever was the actor's. A phone holds no others, so it leaves this out. */
-  mayTouch?(job: Job): boolean;
-}
-
 export interface Applied extends Effect {
+  /** All that it wrote, and then all that the follow-up rules wrote. */
+  writes: Edit[];
   attention: AttentionDraft[];
-  /** All that it wrote, and then all that the follow-up rules wrote. `writes` has the same rows. */
-  edits: Edit[];
+  settled: Settled[];
 }
 
 /** Every conflict that is written into a job's history is also put before the office. */
@@ -48,15 +40,6 @@ function lateWork({ job, actor }: JobStep<unknown>): AttentionDraft[] {
   return attention;
 }
 
-function readerOf(rows: RowSet, change: CheckedChange, more: readonly TableName[] = []) {
-  return declaredRows(rows, {
-    by: change.name,
-    jobId: change.jobId,
-    tables: [...tablesRead(change.kind), ...more],
-    refs: [targetOf(change), ...needsOf(change)],
-  });
-}
-
 /** What follows a write is loaded by what the kind declares, so an undeclared one is a bug. */
 function requireDeclared({ name, kind }: CheckedChange, writes: readonly Write[]): void {
   const declared = tablesWritten(kind);
@@ -64,68 +47,60 @@ function requireDeclared({ name, kind }: CheckedChange, writes: readonly Write[]
   if (stray) throw new Error(`${name} writes ${stray.table} without listing it in "writes"`);
 }
 
-function stepOf(rows: RowSet, change: CheckedChange, context: ChangeContext): Step<unknown> {
-  const { id, entityId, at, payload, jobId } = change;
-  const { actor, now, purpose } = context;
-  const company = rows.get('company', context.companyId);
-  if (!company) throw new Error('The company must be loaded before its changes are applied');
-  const step = {
-    id,
-    entityId,
-    at,
-    payload,
-    actor,
-    company,
-    rows: readerOf(rows, change),
-    now,
-    onServer: purpose === 'server',
-  };
-  if (jobId === null) return step;
-
-  const job = rows.get('jobs', jobId);
-  if (!job || context.mayTouch?.(job) === false) {
-    throw new Refusal('not_found', 'The store has no such job for you.');
-  }
-  const occasion = { jobId, authorId: actor.id, at, currency: company.currency };
-  return Object.assign(step, { job, occasion });
+/** What a change would do, before anything is written. */
+export interface Plan {
+  change: CheckedChange;
+  step: JobStep<unknown>;
+  effect: Effect;
 }
 
-/**
- * Runs one change over rows from `loadRows`: on the phone as it is saved and replayed, and on the
- * server as it arrives. A refusal is thrown before anything is written. A run of changes ends with
- * `settleBalances`.
- */
-export function applyChange(rows: RowSet, change: CheckedChange, context: ChangeContext): Applied {
+/** Writes nothing. Throws a refusal when the change cannot be accepted. */
+export function planChange(rows: RowSet, change: CheckedChange, context: ChangeContext): Plan {
   const { kind, entityId, jobId } = change;
-  // Kinds that belong to no job never look at the job's fields.
-  const step = stepOf(rows, change, context) as JobStep<unknown>;
+  const step = stepOf(rows, change, context);
   const existing = change.op === 'create' && rows.get(kind.table, entityId);
   if (existing && !isBookedByOffice(kind.table, existing, jobId)) {
     throw new Refusal('id_reused', 'A record with this id already exists.');
   }
   const problem =
-    context.purpose === 'entry' &&
-    kind.checkEntry?.({ ...step, rows: readerOf(rows, change, kind.entryTables) });
+    step.isEntry && kind.checkEntry?.(stepOf(rows, change, context, kind.entryTables));
   if (problem) throw new EntryRefusal(problem);
 
   const effect = kind.apply(step);
   requireDeclared(change, effect.writes);
-  const own = effect.writes.map((each) => rows.put(each));
-  const followed = jobId === null ? { edits: [], attention: [] } : followUp(rows, step, own);
-  const edits = [...own, ...followed.edits];
-  // A phone keeps the server's figure and shows its own movements beside it.
-  const { stockMove } = effect;
-  const part = step.onServer && stockMove && rows.get('spareParts', stockMove.partId);
-  if (part) rows.put(write('spareParts', { ...part, stockQty: part.stockQty - stockMove.qty }));
+  return { change, step, effect };
+}
 
-  const didWork = jobId !== null && effect.writes.length > 0;
-  const attention = [
-    ...(effect.attention ?? []),
-    ...followed.attention,
-    ...conflictAttention(edits),
-    ...(didWork ? lateWork(step) : []),
-  ];
-  return Object.assign(effect, { writes: edits, edits, attention });
+/** Puts a plan's writes, and then what follows from them. Stock is left to each side. */
+export function carryOut(rows: RowSet, { change, step, effect }: Plan): Applied {
+  const put = (writes: readonly Write[]) => writes.map((each) => rows.put(each));
+  const own = put(effect.writes);
+  const attention = effect.attention ?? [];
+  if (change.jobId === null || own.length === 0)
+    return { ...effect, writes: own, attention, settled: [] };
+
+  const copies = put(voidBookedCopies(rows, change, own, step.company.currency));
+  const followed = followUp(rows, step, [...own, ...copies]);
+  const writes = [...own, ...followed.edits];
+  return {
+    ...effect,
+    writes,
+    attention: [
+      ...attention,
+      ...followed.attention,
+      ...conflictAttention(writes),
+      ...lateWork(step),
+    ],
+    settled: followed.settled,
+  };
+}
+
+/**
+ * Runs one change over rows from `loadRows`: on the phone as it is saved and replayed, and on the
+ * server as it arrives. A run of changes ends with `settleBalances`.
+ */
+export function applyChange(rows: RowSet, change: CheckedChange, context: ChangeContext): Applied {
+  return carryOut(rows, planChange(rows, change, context));
 }
 
 /** Whether the rows that a change makes are already among those loaded for a replay. */

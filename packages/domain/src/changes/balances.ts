@@ -1,17 +1,18 @@
 import { formatMoney } from '../money/currency';
 import { jobTotals, type Totals } from '../money/totals';
 import type { AttentionDraft } from './kind';
-import { write, type RowSet } from './rowSet';
+import { write, type RowReader, type RowSet } from './rowSet';
 
 /** The tables that a job's balance follows from. */
 export const MONEY_TABLES = ['chargeLines', 'orderLines', 'payments'] as const;
 
-export function totalsOf(rows: Pick<RowSet, 'ofJob'>, jobId: string): Totals {
-  return jobTotals({
+export function totalsOf(rows: RowReader, jobId: string): Totals {
+  const totals = jobTotals({
     chargeLines: rows.ofJob('chargeLines', jobId),
     orderLines: rows.ofJob('orderLines', jobId),
     payments: rows.ofJob('payments', jobId),
   });
+  return { ...totals, balance: totals.balance + (rows.carried.get(jobId) ?? 0) };
 }
 
 /**

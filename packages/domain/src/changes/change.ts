@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { Refusal } from '../errors';
-import { describeIssues, fields } from '../records/fields';
+import { fields } from '../records/fields';
+import type { TableName } from '../records/tables';
+import { earlierAnswer, type EarlierAnswer } from './earlierAnswer';
 import { CHANGE_OPS, type ChangeKind, type RowRef } from './kind';
 import { kinds } from './kinds';
+import { notUnderstood, parseWhole } from './understanding';
 
 type Kinds = typeof kinds;
 export type ChangeName = keyof Kinds;
@@ -24,49 +27,60 @@ const changeSchema = z.object({
     (payload) => typeof payload === 'object' && payload !== null,
     'must be an object',
   ),
+  earlier: earlierAnswer.nullish(),
 });
-export type Change = z.output<typeof changeSchema>;
+export type Change = Omit<z.output<typeof changeSchema>, 'earlier'>;
 
 /** A change of a known kind whose payload has passed that kind's schema. */
 export interface CheckedChange extends Omit<Change, 'payload'> {
+  earlier?: EarlierAnswer | null | undefined;
   name: ChangeName;
   kind: ChangeKind;
   payload: unknown;
   jobId: string | null;
 }
 
-const namedKinds = Object.entries(kinds) as [ChangeName, ChangeKind][];
+/** A caller may send a queued change whole, with the queue's own bookkeeping. */
+const QUEUE_FIELDS = ['state', 'attempts', 'error'];
+
+const namesByWireName = new Map<string, ChangeName>();
+for (const [name, { entity, op }] of Object.entries(kinds)) {
+  if (name === 'setJobSerial') continue;
+  if (namesByWireName.has(`${entity} ${op}`))
+    throw new Error(`${name} needs an entity and op of its own`);
+  namesByWireName.set(`${entity} ${op}`, name as ChangeName);
+}
 
 export function toChange({ kind, id, entityId, payload }: Intent, at: string): Change {
   return { id, entity: kinds[kind].entity, entityId, op: kinds[kind].op, at, payload };
 }
 
-function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const parsed = schema.safeParse(input);
-  if (!parsed.success) throw new Refusal('invalid', describeIssues(parsed.error));
-  return parsed.data;
+function kindOf({ entity, op, payload }: Change): [ChangeName, ChangeKind] {
+  // Phones in the field send a job's status and its serial under the same entity and op.
+  const isJobSerial =
+    entity === 'job' && op === 'update' && 'serial' in payload && !('status' in payload);
+  const name = isJobSerial ? 'setJobSerial' : namesByWireName.get(`${entity} ${op}`);
+  if (!name) throw notUnderstood(`${entity} ${op}`);
+  return [name, kinds[name] as ChangeKind];
 }
 
-/** Throws an `invalid` refusal that names what is wrong. */
+/** Throws a refusal that names what is `invalid` or `not_understood`. */
 export function checkChange(input: unknown): CheckedChange {
-  const change = parse(changeSchema, input);
-  const found = namedKinds.find(
-    ([, kind]) =>
-      kind.entity === change.entity &&
-      kind.op === change.op &&
-      (kind.matches?.(change.payload) ?? true),
-  );
-  if (!found) {
-    throw new Refusal('invalid', `entity, op: the store knows no such ${change.op}`);
-  }
-  if (change.op === 'create' && !fields.uuid.safeParse(change.entityId).success) {
+  const change = parseWhole(changeSchema, input, QUEUE_FIELDS);
+  const { id, entity, entityId, op, at, earlier } = change;
+  const [name, kind] = kindOf(change);
+  if (op === 'create' && !z.regexes.guid.test(entityId)) {
     throw new Refusal('invalid', 'entityId: must be a UUID');
   }
-  const [name, kind] = found;
-  const payload = parse(kind.payload, change.payload) as { jobId?: string };
-  const jobId = kind.onJob ? (payload.jobId ?? change.entityId) : null;
-  const { id, entity, entityId, op, at } = change;
-  return { id, entity, entityId, op, at, name, kind, payload, jobId };
+  const repeats = ['id', 'jobId'].filter((key) => Reflect.get(change.payload, key) === entityId);
+  const payload = parseWhole(kind.payload, change.payload, repeats) as { jobId?: string };
+  const jobId = kind.onJob ? (payload.jobId ?? entityId) : null;
+  return { id, entity, entityId, op, at, earlier, name, kind, payload, jobId };
+}
+
+/** What the wire calls a row of this table. */
+export function entityOf(table: TableName): string {
+  return Object.values(kinds).find((kind) => kind.table === table)?.entity ?? table;
 }
 
 /** The row that a change makes or alters. */

@@ -15,6 +15,7 @@ interface Declared {
 export function declaredRows(rows: RowReader, { by, jobId, tables, refs }: Declared): RowReader {
   const undeclared = (table: TableName) => new Error(`${by} reads ${table} without declaring it`);
   return {
+    carried: rows.carried,
     get(table, id) {
       const isDeclared =
         tables.includes(table) ||

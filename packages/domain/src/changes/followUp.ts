@@ -6,6 +6,9 @@ import { isJobTable, rowsBefore, type Edit, type RowSet } from './rowSet';
 import type { Cause, JobRule } from './rule';
 import { rules } from './rules';
 
+/** A job's open attention item whose cause has gone. */
+export type Settled = Omit<AttentionDraft, 'text'>;
+
 const tablesOf = ({ watches, reads = [] }: JobRule) => [...watches, ...reads].filter(isJobTable);
 const isIn = (tables: readonly TableName[], table: TableName) => tables.includes(table);
 
@@ -24,6 +27,7 @@ export function followUp(rows: RowSet, cause: Cause, causeEdits: readonly Edit[]
   const { jobId } = cause.occasion;
   const edits: Edit[] = [];
   const attention: AttentionDraft[] = [];
+  const settled: Settled[] = [];
   for (const rule of rules) {
     const soFar = [...causeEdits, ...edits];
     const job = rows.get('jobs', jobId);
@@ -37,6 +41,7 @@ export function followUp(rows: RowSet, cause: Cause, causeEdits: readonly Edit[]
     });
     edits.push(...(effect.writes ?? []).map((each) => rows.put(each)));
     attention.push(...(effect.attention ?? []));
+    settled.push(...(effect.settled ?? []).map((kind) => ({ kind, jobId })));
   }
-  return { edits, attention };
+  return { edits, attention, settled };
 }

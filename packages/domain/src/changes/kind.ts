@@ -33,6 +33,10 @@ export interface Step<Payload> {
   rows: RowReader;
   /** True on the server; false while a phone shows a change that is not confirmed yet. */
   onServer: boolean;
+  /** True as the user saves it, with the rows that they are looking at. */
+  isEntry: boolean;
+  /** It is being sent again after a restore, and clashed with nothing the first time. */
+  wasUndisputed: boolean;
   now: string;
 }
 
@@ -58,14 +62,18 @@ interface KindBase<Entity, Op, Schema extends z.ZodType, KindStep> {
   /** The table of the row that `entityId` names. */
   table: TableName;
   payload: Schema;
-  /** Tells apart kinds that share an entity and an op. */
-  matches?(payload: object): boolean;
+  /** It replaces a value in its row, and the server lets the one with the latest time stand. */
+  overwrites?: boolean;
+  /** Its own rule gives the same result in any order of arrival, so it never waits for a rival. */
+  isOrderFree?: boolean;
   /** Rows that it reads, beyond its job and the row that `entityId` names. */
   reads?(payload: z.output<Schema>, entityId: string): RowRef[];
   /** Tables that it writes, beyond `table` and the history. Writing any other throws. */
   writes?: readonly TableName[];
   /** Tables from which it reads all of its job's rows. */
   jobTables?: readonly JobTable[];
+  /** More such tables, which it needs for some payloads only. */
+  jobTablesFor?(payload: z.output<Schema>): readonly JobTable[];
   /** More such tables, which only `checkEntry` reads. */
   entryTables?: readonly JobTable[];
   checkEntry?(step: KindStep): EntryProblem | null;

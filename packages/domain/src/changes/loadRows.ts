@@ -1,5 +1,6 @@
 import { entryIds } from '../history/entries';
 import type { Company, JobTable, Row, TableName } from '../records/tables';
+import { bookingIds } from './bookedCopies';
 import { needsOf, targetOf, type CheckedChange } from './change';
 import { followUpTables, isFollowed } from './followUp';
 import type { ChangeKind } from './kind';
@@ -24,10 +25,10 @@ export const tablesWritten = (kind: ChangeKind): TableName[] => [
   ...(kind.writes ?? []),
 ];
 
-/** The tables from which a kind needs all of its job's rows: for itself, and for what follows it. */
-export function tablesRead(kind: ChangeKind): JobTable[] {
+/** The tables from which a change needs all of its job's rows: for itself, and for what follows it. */
+export function tablesRead({ kind, payload }: CheckedChange): JobTable[] {
   const following = tablesWritten(kind).some(isFollowed) ? followUpTables() : [];
-  return [...(kind.jobTables ?? []), ...following];
+  return [...(kind.jobTables ?? []), ...(kind.jobTablesFor?.(payload) ?? []), ...following];
 }
 
 /** Reads all that a run of changes declares, in at most two queries a table, all asked at once. */
@@ -45,8 +46,11 @@ export async function loadRows(
     if (jobId === null) continue;
     note(byId, 'jobs', jobId);
     if (purpose === 'replay') note(byId, 'history', entryIds.ofChange(change.id));
+    if (purpose === 'server' && kind.table === 'history') {
+      for (const id of bookingIds(change, change.entityId)) note(byId, 'history', id);
+    }
     const entryTables = purpose === 'entry' ? kind.entryTables : undefined;
-    for (const table of [...tablesRead(kind), ...(entryTables ?? [])]) {
+    for (const table of [...tablesRead(change), ...(entryTables ?? [])]) {
       note(byJob, table, jobId);
     }
   }

@@ -11,7 +11,7 @@ export type Edit = {
   [Table in TableName]: { table: Table; row: Row<Table>; before: Row<Table> | null };
 }[TableName];
 
-export type RowReader = Pick<RowSet, 'get' | 'ofJob'>;
+export type RowReader = Pick<RowSet, 'get' | 'ofJob' | 'carried'>;
 
 export const isJobTable = (table: TableName): table is JobTable =>
   (JOB_TABLES as readonly TableName[]).includes(table);
@@ -24,6 +24,8 @@ function inner<Key, Value>(maps: Map<Key, Map<string, Value>>, key: Key): Map<st
 
 /** The rows that a run of changes reads and writes, in memory, so that storage works in sets. */
 export class RowSet {
+  /** By job, what the server's balance has beyond this release's sum. Only a phone fills it. */
+  readonly carried = new Map<string, number>();
   private readonly byId = new Map<TableName, Map<string, Row>>();
   private readonly byJob = new Map<string, Map<string, Row>>();
   /** For each written row, what it was before: null when it is new. */
@@ -74,6 +76,7 @@ export function rowsBefore(rows: RowReader, edits: readonly Edit[]): RowReader {
     return first ? ((first.before ?? undefined) as Row<Table> | undefined) : rows.get(table, id);
   }
   return {
+    carried: rows.carried,
     get,
     ofJob: (table, jobId) => rows.ofJob(table, jobId).flatMap(({ id }) => get(table, id) ?? []),
   };

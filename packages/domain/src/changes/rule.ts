@@ -1,4 +1,5 @@
 import type { Occasion } from '../history/entries';
+import type { AttentionKind } from '../records/choices';
 import type { Company, Job, JobTable } from '../records/tables';
 import type { AttentionDraft } from './kind';
 import type { RowReader, Write } from './rowSet';
@@ -22,6 +23,13 @@ export interface RuleStep extends Cause {
   before: RowReader;
 }
 
+export interface RuleEffect {
+  writes?: Write[];
+  attention?: AttentionDraft[];
+  /** Closes the job's open items of these kinds. */
+  settled?: AttentionKind[];
+}
+
 /** What must follow whenever some of a job's rows are written, whoever wrote them. */
 export interface JobRule {
   /** A write to any of these sets it off. It may read all of the job's rows in them. */
@@ -29,5 +37,5 @@ export interface JobRule {
   /** More tables from which it reads the job's rows. */
   reads?: readonly JobTable[];
   /** Pure, and never refuses. It writes only rows of its own job, and only those that differ. */
-  follow(step: RuleStep): { writes?: Write[]; attention?: AttentionDraft[] };
+  follow(step: RuleStep): RuleEffect;
 }

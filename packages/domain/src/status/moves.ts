@@ -1,4 +1,4 @@
-import type { JobStatus, JobType } from '../records/choices';
+import { JOB_STATUSES, type JobStatus, type JobType } from '../records/choices';
 
 type Moves = Partial<Record<JobStatus, readonly JobStatus[]>>;
 
@@ -8,6 +8,8 @@ const DELIVERY: Moves = { ...TRAVEL, onSite: ['delivered', 'failed'] };
 
 /** Where the field may take a job next, the usual move first. */
 export function nextStatuses(type: JobType, from: JobStatus): readonly JobStatus[] {
+  // A job with a later release's status can still be worked on.
+  if (!JOB_STATUSES.includes(from)) return ['enRoute', 'onSite'];
   return (type === 'delivery' ? DELIVERY : SERVICE)[from] ?? [];
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../../errors';
-import { JOB_STATUSES } from '../../records/choices';
+import { JOB_STATUSES, type JobStatus } from '../../records/choices';
 import { fields } from '../../records/fields';
 import type { Job } from '../../records/tables';
 import { deliveryGaps } from '../../status/deliveryGaps';
@@ -8,6 +8,7 @@ import { nextStatuses } from '../../status/moves';
 import { statusConflict, statusEntry, withStatus } from '../../status/statusWrites';
 import { jobChange } from '../kind';
 import { write } from '../rowSet';
+import { notUnderstood } from '../understanding';
 
 /** The later time wins. On a tie the office wins, and among phones the later arrival. */
 function beats(at: string, { statusAt, statusBy }: Job): boolean {
@@ -18,9 +19,10 @@ export const setStatus = jobChange({
   entity: 'job',
   op: 'update',
   table: 'jobs',
-  matches: (payload) => 'status' in payload || !('serial' in payload),
+  isOrderFree: true,
   payload: z.object({
-    from: z.enum(JOB_STATUSES),
+    // A later release may have given the job a status that this one does not know.
+    from: fields.label as z.ZodType<JobStatus, JobStatus>,
     status: z.enum(JOB_STATUSES),
     reason: fields.blankableLabel.nullish(),
     serial: z.null('must be sent in a change of its own').optional(),
@@ -33,6 +35,7 @@ export const setStatus = jobChange({
     return gaps && { kind: 'deliveryIncomplete', gaps };
   },
   apply({ id, at, now, job, occasion, payload: { from, status: to, reason } }) {
+    if (from !== job.status && !JOB_STATUSES.includes(from)) throw notUnderstood(from);
     if (to === 'cancelled') throw new Refusal('forbidden', 'Only the office can cancel a job.');
     if (!nextStatuses(job.type, from).includes(to)) {
       throw new Refusal('invalid', `status: this job cannot go from ${from} to ${to}`);

@@ -7,6 +7,7 @@ export const setTracking = accountChange({
   entity: 'user',
   op: 'update',
   table: 'users',
+  overwrites: true,
   payload: z.object({ trackingEnabled: z.boolean() }),
   apply({ rows, entityId, actor, payload }) {
     const user = rows.get('users', entityId);
@@ -21,6 +22,7 @@ export const setPayments = accountChange({
   entity: 'company',
   op: 'update',
   table: 'company',
+  overwrites: true,
   payload: z.object({ paymentsEnabled: z.boolean() }),
   apply({ company, entityId, actor, payload }) {
     if (entityId !== company.id) throw new Refusal('not_found', 'There is no such company.');
