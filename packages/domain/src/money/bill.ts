@@ -3,11 +3,11 @@ import { oldestFirst } from '../records/order';
 import type { ChargeLine, Discount, OrderLine, Payment } from '../records/tables';
 import { taxedAmount } from './line';
 import { sumOf } from './shareOut';
-import { isLive, jobTotals, orderLineTotal, taxByRate, type Totals } from './totals';
+import { isLive, jobTotals, orderLineTotal, taxByRate, type JobMoney, type Totals } from './totals';
 
 export const BILL_TABLES = ['orderLines', 'chargeLines', 'payments', 'discounts'] as const;
 
-export interface BillRecords {
+export interface BillRecords extends JobMoney {
   orderLines: readonly OrderLine[];
   chargeLines: readonly ChargeLine[];
   payments: readonly Payment[];
@@ -96,6 +96,12 @@ function customerLines(goods: readonly OrderLine[], bill: Pick<Bill, 'lines' | '
   ];
 }
 
+function carriedLines({ carried }: JobMoney): BillLine[] {
+  if (!carried) return [];
+  const price = { quantity: 1, unit: null, unitPrice: carried, plusTaxRate: null, gross: carried };
+  return [{ of: 'charge', id: 'carried', description: 'Other amounts', ...price }];
+}
+
 /** The one bill: for Charges, the customer's view, the prints and the office. */
 export function jobBill(records: BillRecords): Bill {
   const { chargeLines } = records;
@@ -110,9 +116,9 @@ export function jobBill(records: BillRecords): Bill {
     .map((discount) => ({ ...discount, worth: worthOf(discount) }))
     .sort(oldestFirst);
   const customer = {
-    lines: customerLines(records.orderLines, { lines, discounts }),
+    lines: [...customerLines(records.orderLines, { lines, discounts }), ...carriedLines(records)],
     taxes: taxByRate(chargeLines),
-    total: totals.orderLines + totals.charges,
+    total: totals.total,
     paid: totals.paid,
     balance: totals.balance,
   };

@@ -7,6 +7,8 @@ export interface JobMoney {
   chargeLines: readonly TotalledLine[];
   orderLines: readonly Pick<OrderLine, 'qty' | 'unitPrice'>[];
   payments: readonly Pick<Payment, 'amount' | 'voidedAt'>[];
+  /** What the server's balance holds that this app cannot account for. */
+  carried?: number;
 }
 
 export interface Totals {
@@ -18,6 +20,8 @@ export interface Totals {
   /** The gross of warranty and goodwill lines. */
   covered: number;
   orderLines: number;
+  /** All that the customer is billed. */
+  total: number;
   paid: number;
   balance: number;
   margin: number;
@@ -52,8 +56,20 @@ export function jobTotals(job: JobMoney): Totals {
   const orderLines = job.orderLines.reduce((sum, line) => sum + orderLineTotal(line), 0);
   const paid = job.payments.filter(isLive).reduce((sum, payment) => sum + payment.amount, 0);
   const charges = net + tax;
-  const balance = charges + orderLines - paid;
-  return { costs, net, tax, charges, covered, orderLines, paid, balance, margin: earned - costs };
+  const total = charges + orderLines + (job.carried ?? 0);
+  const balance = total - paid;
+  return {
+    costs,
+    net,
+    tax,
+    charges,
+    covered,
+    orderLines,
+    total,
+    paid,
+    balance,
+    margin: earned - costs,
+  };
 }
 
 /** The tax on the customer's charges at each rate, highest rate first. */
@@ -68,3 +84,7 @@ export function taxByRate(lines: readonly TotalledLine[]): { rate: number; tax: 
       return { rate, tax: jobTotals({ chargeLines, orderLines: [], payments: [] }).tax };
     });
 }
+
+/** The most that can be given back: the credit, and never more than was paid. */
+export const refundable = ({ balance, paid }: Totals): number =>
+  Math.max(0, Math.min(-balance, paid));
