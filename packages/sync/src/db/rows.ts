@@ -3,6 +3,7 @@ import type { Company, Row, RowSource, TableName } from '@field-service/domain';
 import type { SqlValue } from '../ports';
 import { LIST, list, type Reader, type Transaction } from './db';
 import { packed } from './packed';
+import { isSearched, plainTextOf } from './plainText';
 
 export type Records = { [Table in TableName]?: Row<Table>[] };
 
@@ -47,6 +48,8 @@ export function putRows(
 ): Promise<void> {
   const columns = columnsOf(table);
   const names = [...columns.map(({ name }) => name), 'generation'];
+  const hasPlainText = isSearched(table);
+  if (hasPlainText) names.push('plainText');
   const updates = names
     .filter((name) => name !== 'id' && (origin === 'server' || name !== 'generation'))
     .map((name) => `"${name}" = excluded."${name}"`);
@@ -60,6 +63,7 @@ export function putRows(
     (row) => {
       const values = columns.map((each) => toStoredValue(each, row[each.name as keyof Row]));
       values.push(generation);
+      if (hasPlainText) values.push(plainTextOf(table, row));
       return values;
     },
   );
