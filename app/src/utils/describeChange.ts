@@ -49,6 +49,8 @@ function wording(change: Described, currency: string): Wording {
         t('status', { status: i18n.t(`status.${payload.status}`) }),
         payload.reason,
       ];
+    case 'setClaimRef':
+      return ['shield-checkmark-outline', i18n.t('notes:claim.label'), payload.claimRef];
     case 'setJobSerial':
       return ['barcode-outline', t('serial', { count: 1 }), payload.serial];
     case 'setLineSerials': {

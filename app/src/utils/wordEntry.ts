@@ -93,6 +93,11 @@ export function wordEntry(
       return words(t('entry.photo'), detail.caption);
     case 'signature':
       return words(t('entry.signature', { name: detail.signerName }));
+    case 'claim':
+      return words(
+        detail.to ? i18n.t('notes:claim.set', detail) : i18n.t('notes:claim.cleared'),
+        detail.from && i18n.t('notes:claim.was', detail),
+      );
     case 'serial': {
       const serials = detail.serials.map(({ from, to }) =>
         from ? t('entry.serialReplaced', { from, to }) : to,

@@ -55,6 +55,8 @@ export type Schema = RecordSchema & {
     resolvedBy: string | null;
     arrival: number;
   };
+  /** Those that were replaced, so that an old users file cannot bring one back. */
+  pastPasswords: { companyId: string; userId: string; hash: string };
   passwords: { companyId: string; userId: string; hash: string };
   /** One that has ended stays, expired, so that the rescue files made under it can be verified. */
   signIns: {

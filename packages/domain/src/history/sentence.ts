@@ -32,6 +32,8 @@ export function sentence({ kind, detail }: DerivedFacts, currency: string): stri
       return `Photo added${aside(detail.caption)}`;
     case 'signature':
       return `Signed by ${detail.signerName}`;
+    case 'claim':
+      return `Claim reference ${detail.to ?? 'cleared'}${aside(detail.from && `was ${detail.from}`)}`;
     case 'serial': {
       const serials = detail.serials.map(({ from, to }) => to + aside(from && `was ${from}`));
       return `Serial for ${detail.description}: ${serials.join(', ')}`;

@@ -50,6 +50,7 @@ export type HistoryFacts =
   | { kind: 'part'; detail: PartFacts }
   | { kind: 'photo'; detail: { caption: string | null } }
   | { kind: 'signature'; detail: { signerName: string } }
+  | { kind: 'claim'; detail: { from: string | null; to: string | null } }
   | { kind: 'serial'; detail: SerialFacts }
   | { kind: 'void'; detail: SubjectFacts & { reason: string } }
   | { kind: 'conflict'; detail: ConflictFacts };

@@ -69,6 +69,8 @@ export const tables = {
     serial: nullable(text),
     faultDescription: nullable(text),
     billTo: choice<Choice.BillTo>(),
+    /** The reference of its warranty claim. */
+    claimRef: nullable(text),
     outstandingBalance: money,
     updatedAt: instant,
   },

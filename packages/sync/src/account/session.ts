@@ -5,6 +5,7 @@ import type { Engine } from '../engine/engine';
 import { readFile } from '../files/fetchFiles';
 import { recordPing, refreshPositions, type Fix } from '../pings/pings';
 import { correctedNowMs } from '../db/correctedClock';
+import { markNotesRead } from '../queries/notes';
 import { dropDraft, putDraft, type Draft, type DraftKey } from '../queue/drafts';
 import { discard, retry } from '../queue/remedies';
 import { save, type SaveExtras } from '../queue/save';
@@ -91,6 +92,10 @@ export class Session {
       if (reopen) await putDraft(tx, reopen.draft, reopen.changeId);
     });
     this.worker.records.nudge();
+  }
+
+  markNotesRead(jobId: string, ids: readonly string[]): Promise<void> {
+    return this.engine.database.write((tx) => markNotesRead(tx, jobId, ids));
   }
 
   dismissNotice(id: string): Promise<void> {

@@ -5,6 +5,7 @@ import type { Query } from '../db/db';
 import { packedRows } from '../db/packed';
 import { selectRows } from '../db/rows';
 import { selectListings, type JobListing } from './jobList';
+import { othersNotes, type OthersNotes } from './notes';
 import { syncBadges, type SyncBadge } from './queue';
 
 /** `uploading` is in the status. Null for a file that came from elsewhere. */
@@ -25,6 +26,7 @@ export interface JobDetail extends JobListing {
   totals: Domain.Totals;
   /** By row id, for history entries too. A row without one is at the server. */
   badges: Record<string, SyncBadge>;
+  notes: OthersNotes;
 }
 
 type Upload = Pick<StoredUpload, 'attachmentId' | 'state'>;
@@ -51,6 +53,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       products,
       uploads,
       badges,
+      notes,
     ] = await Promise.all([
       selectListings(db, 'WHERE id = ?', [jobId]),
       selectRows(db, 'orderLines', 'WHERE jobId = ? AND qty > 0 ORDER BY rowid', [jobId]),
@@ -63,6 +66,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       selectRows(db, 'products', `WHERE id IN (${PRODUCT_IDS})`, [jobId, jobId]),
       packedRows<Upload>(db, ['attachmentId', 'state'], UPLOADS, [jobId]),
       syncBadges(db, jobId),
+      othersNotes(db, jobId),
     ]);
     if (!listing) return null;
     const bill = jobBill({ orderLines, chargeLines, discounts, payments });
@@ -82,6 +86,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       bill,
       totals: bill.totals,
       badges,
+      notes,
     };
   };
 }

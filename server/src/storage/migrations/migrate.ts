@@ -6,6 +6,7 @@ import { bill } from './bill';
 import { changeRecords } from './changeRecords';
 import { firstRelease } from './firstRelease';
 import { placements } from './placements';
+import { officeFiles } from './officeFiles';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
 const MIGRATIONS = [
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   bill,
   placements,
   changeRecords,
+  officeFiles,
 ];
 const MIGRATION_LOCK = 4_271_903;
 

@@ -5,6 +5,7 @@ import { addPayment } from './addPayment';
 import { addSignature } from './addSignature';
 import { assignPart } from './assignPart';
 import { addAttachment, setCaption } from './attachments';
+import { setClaimRef } from './setClaimRef';
 import { setJobSerial, setLineSerials } from './setSerials';
 import { setStatus } from './setStatus';
 import { setPayments, setTracking } from './switches';
@@ -19,6 +20,7 @@ export const kinds = {
   voidChargeLine,
   voidPayment,
   setStatus,
+  setClaimRef,
   setJobSerial,
   setLineSerials,
   addOrder,

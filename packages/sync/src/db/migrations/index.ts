@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../../ports';
 import { BILL } from './bill';
 import { FIRST_RELEASE } from './firstRelease';
+import { SEARCH_AND_NOTES } from './searchAndNotes';
 
 /** The data was written by a newer release. It is left untouched, for that release to open. */
 export class NewerDataError extends Error {
@@ -17,6 +18,7 @@ export const MIGRATIONS: readonly string[] = [
   FIRST_RELEASE,
   // 0.2.0
   BILL,
+  SEARCH_AND_NOTES,
 ];
 
 /** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
