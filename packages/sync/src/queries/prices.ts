@@ -1,7 +1,7 @@
 import type { ChargeLine, LineKind, PriceListItem } from '@field-service/domain';
 import { column, type Query } from '../db/db';
 import { selectRows } from '../db/rows';
-import { matchingWords } from './matching';
+import { matchingWords, searchCatalogue, searched } from './matching';
 
 const LISTED_SHOWN = 30;
 const RECENT_SHOWN = 4;
@@ -16,11 +16,14 @@ export interface LineChoices {
 
 /** What the line sheet offers for what has been typed. Topics: `catalogue`, `jobs`. */
 export function lineChoices(kind: LineKind, typed: string): Query<LineChoices> {
-  const [isListed, listedWords] = matchingWords(['code', 'description'], typed);
-  const [isRecent, recentWords] = matchingWords(['description'], typed);
+  const [isRecent, recentWords] = matchingWords(searched('chargeLines'), typed);
   return async (db) => {
-    const clauses = `WHERE active AND ${isListed} ORDER BY id LIMIT ${LISTED_SHOWN}`;
-    const listed = kind === 'charge' ? await selectRows(db, 'priceList', clauses, listedWords) : [];
+    const select = (clauses: string, params: string[]) =>
+      selectRows(db, 'priceList', clauses, params);
+    const listed =
+      kind === 'charge'
+        ? await searchCatalogue('priceList', { typed, limit: LISTED_SHOWN }, select)
+        : [];
     const own = await selectRows(
       db,
       'chargeLines',
