@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { DrawerScreenProps } from '@react-navigation/drawer';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { PersonFilterProvider } from '@/components/calendar/PersonFilter';
 import { Header, Screen, TabBar } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useQueueCounts } from '@/hooks/useQueue';
@@ -37,18 +38,20 @@ export function CalendarTabs({ route, navigation }: DrawerScreenProps<MenuParams
   };
   return (
     <Screen layout="tabs" header={<CalendarHeader />}>
-      <Tabs.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <WhileChosen>{children}</WhileChosen>}
-        tabBar={(bar) => <TabBar {...bar} icons={{ Day: 'today', Week: 'calendar' }} />}
-      >
-        <Tabs.Screen name="Day" options={{ title: t('day') }}>
-          {() => <DayScreen {...choice} />}
-        </Tabs.Screen>
-        <Tabs.Screen name="Week" options={{ title: t('week') }}>
-          {() => <WeekScreen {...choice} />}
-        </Tabs.Screen>
-      </Tabs.Navigator>
+      <PersonFilterProvider>
+        <Tabs.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <WhileChosen>{children}</WhileChosen>}
+          tabBar={(bar) => <TabBar {...bar} icons={{ Day: 'today', Week: 'calendar' }} />}
+        >
+          <Tabs.Screen name="Day" options={{ title: t('day') }}>
+            {() => <DayScreen {...choice} />}
+          </Tabs.Screen>
+          <Tabs.Screen name="Week" options={{ title: t('week') }}>
+            {() => <WeekScreen {...choice} />}
+          </Tabs.Screen>
+        </Tabs.Navigator>
+      </PersonFilterProvider>
     </Screen>
   );
 }

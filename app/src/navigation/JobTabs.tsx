@@ -54,11 +54,17 @@ function TabPage({ route }: { route: { name: TabName } }) {
 }
 
 function Bars(bar: BottomTabBarProps) {
+  const { t } = useTranslation('notes');
   const detail = useContext(Detail);
+  const count = detail?.unreadNotes ?? 0;
   return (
     <>
       {detail && <JobActionBar detail={detail} withStatus={bar.state.index === 0} />}
-      <TabBar {...bar} icons={ICONS} />
+      <TabBar
+        {...bar}
+        icons={ICONS}
+        counts={{ History: { count, label: t('unread', { count }) } }}
+      />
     </>
   );
 }

@@ -87,6 +87,7 @@ export const FILE_KINDS = {
       serial: code,
       faultDescription: text,
       billTo: choice(BILL_TO),
+      claimRef: code,
       status: choice(JOB_STATUSES, { canceled: 'cancelled' }),
       statusAt: moment,
       ref: code,

@@ -5,6 +5,7 @@ import { createStyles, useTheme } from '@/theme';
 import { addDays, daysFrom } from '@/utils/dates';
 import type { DayChoice } from './DateBar';
 import { DayTile } from './DayTile';
+import { useFilteredPerson } from './PersonFilter';
 
 const TILE_WIDTH = 60;
 const DAYS_BEFORE = 7;
@@ -23,7 +24,7 @@ export function DayStrip({ day, onPick }: DayChoice) {
   // The tiles stay as they are under the thumb, until the chosen day is no longer among them.
   const [days, setDays] = useState(() => daysAround(day));
   if (!days.includes(day)) setDays(daysAround(day));
-  const busyDays = useBusyDays(days);
+  const busyDays = useBusyDays(days, useFilteredPerson());
 
   const centre = space.gutter + days.indexOf(day) * (width + space.sm) + width / 2;
   const placed = useRef(false);

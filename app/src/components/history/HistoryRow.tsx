@@ -1,20 +1,20 @@
 import type { HistoryEntry, HistoryKind } from '@field-service/domain';
 import type { SyncBadge as Badge } from '@field-service/sync';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
+import { NewTag } from '@/components/notes/NewTag';
 import { noteToCorrect } from '@/components/notes/noteForm';
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { Button, LedgerRow, Tag, Text, Wrap, type IconName } from '@/components/ui';
+import { LedgerRow, Tag, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import type { Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { authorName, wordEntry } from '@/utils/wordEntry';
+import { FoldedText } from './FoldedText';
 
-const FOLDED_CHARS = 400;
-const FOLDED_LINES = 6;
 const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
   note: { icon: 'chatbox-ellipses-outline', tone: 'info' },
   status: { icon: 'navigate-outline', tone: 'onSite' },
@@ -24,6 +24,7 @@ const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
   part: { icon: 'cog-outline', tone: 'primary' },
   photo: { icon: 'image-outline', tone: 'info' },
   signature: { icon: 'pencil-outline', tone: 'success' },
+  claim: { icon: 'shield-checkmark-outline', tone: 'info' },
   serial: { icon: 'barcode-outline', tone: 'neutral' },
   void: { icon: 'ban-outline', tone: 'error' },
   conflict: { icon: 'git-compare-outline', tone: 'warning' },
@@ -32,20 +33,19 @@ const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
 interface Props {
   entry: HistoryEntry;
   badge: Badge | undefined;
+  isNew: boolean;
 }
 
 /** A new entry shifts the rest along the list, which gives each of them a new object. */
 const isSame = (a: Props, b: Props) => JSON.stringify(a) === JSON.stringify(b);
 
-export const HistoryRow = memo(function HistoryRow({ entry, badge }: Props) {
+export const HistoryRow = memo(function HistoryRow({ entry, badge, isNew }: Props) {
   const { t } = useTranslation('job');
   const { company, colleagues } = useAccount();
   const open = useOpenForm();
-  const [unfolded, setUnfolded] = useState(false);
   const { title, body, amount } = wordEntry(entry, company.currency, colleagues);
   const isNote = entry.kind === 'note';
   const struck = entry.voidedAt !== null;
-  const isLong = body !== null && body.length > FOLDED_CHARS;
   const correct = (refusedId: string | null) =>
     void open(noteToCorrect(entry, refusedId !== null), refusedId);
   return (
@@ -59,36 +59,19 @@ export const HistoryRow = memo(function HistoryRow({ entry, badge }: Props) {
       })}
       amount={amount ?? undefined}
       struck={struck}
-      badge={<SyncBadge state={badge?.state} />}
+      badge={isNew ? <NewTag /> : <SyncBadge state={badge?.state} />}
       trailing={
         isNote && <RowMenu of="note" row={entry} title={title} badge={badge} onCorrect={correct} />
       }
     >
       {body || struck ? (
         <>
-          {body ? (
-            <Text
-              selectable
-              struck={struck}
-              color={struck ? 'muted' : 'text'}
-              numberOfLines={isLong && !unfolded ? FOLDED_LINES : undefined}
-            >
-              {body}
-            </Text>
-          ) : null}
-          <Wrap>
-            {isNote && entry.customerVisible && (
+          {body ? <FoldedText text={body} struck={struck} /> : null}
+          {isNote && entry.customerVisible && (
+            <Wrap>
               <Tag tone="info" icon="eye-outline" label={t('history.customerSees')} />
-            )}
-            {isLong && (
-              <Button
-                compact
-                variant="text"
-                label={t(unfolded ? 'history.readLess' : 'history.readAll')}
-                onPress={() => setUnfolded(!unfolded)}
-              />
-            )}
-          </Wrap>
+            </Wrap>
+          )}
           {entry.voidReason ? <VoidReason reason={entry.voidReason} /> : null}
         </>
       ) : null}

@@ -6,17 +6,18 @@ import { ScrollView } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Chip, EmptyState, ListHeading, PageList, SearchField } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
-import { useHistory } from '@/hooks/useHistory';
+import { useReadAllNotes } from '@/hooks/useNotes';
 import { createStyles } from '@/theme';
 import { dayOf } from '@/utils/dates';
 import { HistoryRow } from './HistoryRow';
+import { useFoundHistory } from './useFoundHistory';
 
 const PAGE_ENTRIES = 40;
 const SEARCH_DELAY_MS = 80;
 const FILTERS = {
   all: undefined,
   notes: ['note'],
-  money: ['charge', 'cost', 'payment', 'void'],
+  money: ['charge', 'cost', 'payment', 'claim'],
   status: ['status', 'conflict'],
   parts: ['part'],
   proof: ['photo', 'signature', 'serial'],
@@ -44,7 +45,8 @@ export function HistoryTab({ detail }: { detail: JobDetail }) {
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed, SEARCH_DELAY_MS);
   const [limit, setLimit] = useState(PAGE_ENTRIES);
-  const entries = useHistory(detail.job.id, { kinds: FILTERS[filter], search, limit });
+  const entries = useFoundHistory(detail.job.id, search, { kinds: FILTERS[filter], limit });
+  const newIds = useReadAllNotes(detail);
   const isNarrowed = filter !== 'all' || search.trim() !== '';
 
   const above = (
@@ -77,7 +79,11 @@ export function HistoryTab({ detail }: { detail: JobDetail }) {
         typeof item === 'string' ? (
           <ListHeading title={formatDay(item)} />
         ) : (
-          <HistoryRow entry={item} badge={detail.badges[item.id]} />
+          <HistoryRow
+            entry={item}
+            badge={detail.badges[item.id]}
+            isNew={newIds.includes(item.id)}
+          />
         )
       }
       maintainVisibleContentPosition={KEEP_PLACE}

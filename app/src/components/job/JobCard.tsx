@@ -20,13 +20,13 @@ interface Props {
 }
 
 export const JobCard = memo(function JobCard({ listing, day }: Props) {
-  const { t } = useTranslation(['calendar', 'sync']);
+  const { t } = useTranslation(['calendar', 'sync', 'notes']);
   const { formatSlot } = useDates();
   const { role } = useAccount().user;
   const money = useMoney();
   const openJob = useOpenJob();
   const styles = useStyles();
-  const { job, customer, assigneeName, departed, unsent } = listing;
+  const { job, customer, assigneeName, departed, unsent, unreadNotes } = listing;
   const address = addressLine(customer);
   const owed = job.status === 'cancelled' ? 0 : job.outstandingBalance;
   return (
@@ -53,6 +53,13 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
           <StatusPill status={job.status} />
           {departed && <Tag tone="warning" label={t(`sync:departed.${departed}`)} />}
           <SyncBadge state={unsent} />
+          {unreadNotes > 0 && (
+            <Tag
+              tone="warning"
+              icon="chatbox-ellipses"
+              label={t('notes:unread', { count: unreadNotes })}
+            />
+          )}
         </Wrap>
         {owed > 0 && (
           <Text weight="bold" color="owed">

@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyles, type ColorName } from '@/theme';
-import { announceSubmitted } from './formErrors';
+import { submitted } from './formErrors';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -37,7 +37,7 @@ export function Button(props: Props) {
   const { label, variant = 'primary', icon, pill, compact, disabled, style } = props;
   const styles = useStyles();
   const { press, pending } = useSinglePress(() => {
-    if (pill) announceSubmitted();
+    if (pill) requestAnimationFrame(submitted.send);
     return props.onPress();
   });
   const busy = pending || props.busy === true;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
-import { onSubmitted, ShownErrors } from './formErrors';
+import { ShownErrors, submitted } from './formErrors';
 
 /** In dp from the top of the content. */
 interface Span {
@@ -41,7 +41,7 @@ export function FormScroll({ children }: { children: ReactNode }) {
     // The field that it is about sits just above it.
     if (first) reveal({ ...first, top: first.top - size.textArea });
   });
-  useEffect(() => onSubmitted(() => void revealFirstError()), []);
+  useEffect(() => submitted.listen(() => void revealFirstError()), []);
 
   function fitTo({ nativeEvent: { layout } }: LayoutChangeEvent) {
     inView.current.height = layout.height;

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
+import { userActed } from './formErrors';
 
 /** The bare text input inside a field, a search or a stepper. */
 export function Input({ style, ...input }: TextInputProps & { ref?: Ref<TextInput> }) {
@@ -13,6 +14,10 @@ export function Input({ style, ...input }: TextInputProps & { ref?: Ref<TextInpu
       placeholderTextColor={colors.muted}
       {...input}
       selectTextOnFocus={input.selectTextOnFocus && !selectsByItself}
+      onChangeText={(text) => {
+        userActed.send();
+        input.onChangeText?.(text);
+      }}
       onFocus={(event) => {
         if (selectsByItself) (event.target as unknown as { select(): void }).select();
         input.onFocus?.(event);

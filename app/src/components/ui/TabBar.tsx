@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { createStyles } from '@/theme';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,9 +12,11 @@ type TabIcon = { [N in IconName]: `${N}-outline` extends IconName ? N : never }[
 interface Props extends BottomTabBarProps {
   /** By route name. A tab's label is its `title` option. */
   icons: Record<string, TabIcon>;
+  /** By route name: a count to wear, and how a screen reader says it. */
+  counts?: Record<string, { count: number; label: string }>;
 }
 
-export function TabBar({ state, descriptors, navigation, insets, icons }: Props) {
+export function TabBar({ state, descriptors, navigation, insets, icons, counts }: Props) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -21,11 +24,14 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: Props)
         const active = index === state.index;
         const color = active ? 'primary' : 'muted';
         const icon = icons[name];
+        const title = descriptors[key]?.options.title ?? name;
+        const counted = counts?.[name];
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={active}
+            aria-label={counted?.count ? `${title}, ${counted.label}` : undefined}
             onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
           >
@@ -37,8 +43,9 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: Props)
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
             >
-              {descriptors[key]?.options.title ?? name}
+              {title}
             </Text>
+            {counted && <CountBadge count={counted.count} style={styles.badge} />}
           </Touchable>
         );
       })}
@@ -46,12 +53,13 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: Props)
   );
 }
 
-const useStyles = createStyles(({ colors, size }) => ({
+const useStyles = createStyles(({ colors, size, space }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  badge: { position: 'absolute', top: space.xs, left: '55%' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: size.tabBar },
 }));

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme';
+import { userActed } from './formErrors';
 import { withoutSecondTap } from './secondTap';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -11,11 +12,18 @@ interface Props extends Omit<PressableProps, 'style'> {
 /** The base of every control: a thumb-sized target that shows when it is pressed or disabled. */
 export function Touchable({ style, role = 'button', repeats, onPress, ...rest }: Props) {
   const styles = useStyles();
+  const press = withoutSecondTap(
+    (event) => {
+      userActed.send();
+      onPress?.(event);
+    },
+    { repeats },
+  );
   return (
     <Pressable
       {...rest}
       role={role}
-      onPress={onPress && withoutSecondTap(onPress, { repeats })}
+      onPress={onPress && press}
       style={({ pressed }) => [
         styles.target,
         style,

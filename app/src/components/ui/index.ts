@@ -38,3 +38,5 @@ export { Wrap } from './Wrap';
 export { ListHeading } from './ListHeading';
 export { PageList } from './PageList';
 export { FormError } from './FormError';
+export { useFailedTry } from './formErrors';
+export { ListEnd } from './ListEnd';

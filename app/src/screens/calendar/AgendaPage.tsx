@@ -1,6 +1,7 @@
 import type { JobListing } from '@field-service/sync';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonFilter, useFilteredPerson } from '@/components/calendar/PersonFilter';
 import { JobCard } from '@/components/job/JobCard';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { AttentionBanner } from '@/components/sync/AttentionBanner';
@@ -28,7 +29,7 @@ interface Props {
 export function AgendaPage({ span, first, children }: Props) {
   const { t } = useTranslation('calendar');
   const { formatDay } = useDates();
-  const agenda = useAgenda(first, span === 'day' ? 1 : 7);
+  const agenda = useAgenda(first, span === 'day' ? 1 : 7, useFilteredPerson());
   const isWhole = useHasDownloaded();
   const { syncNow, syncing } = useSyncNow();
 
@@ -67,6 +68,7 @@ export function AgendaPage({ span, first, children }: Props) {
       above={
         <>
           {children}
+          <PersonFilter />
           <ExpiredBanner />
           <SyncBanner />
           <AttentionBanner />

@@ -1,4 +1,5 @@
 import type { SparePart } from '@field-service/domain';
+import { SEARCH_RESULTS } from '@field-service/sync';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { JobGate } from '@/components/job/JobGate';
 import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
 import { PartRow } from '@/components/parts/PartRow';
 import { NoMatch } from '@/components/sync/NoMatch';
-import { Header, PageList, Screen, SearchField, useToast } from '@/components/ui';
+import { Header, ListEnd, PageList, Screen, SearchField, useToast } from '@/components/ui';
 import { usePartSearch } from '@/hooks/useParts';
 import type { RootParams } from '@/navigation/routes';
 import { jobTitle } from '@/utils/jobTitle';
@@ -18,7 +19,7 @@ export function PartsPickerScreen({
   route,
   navigation,
 }: NativeStackScreenProps<RootParams, 'PartsPicker'>) {
-  const { t } = useTranslation('fieldwork');
+  const { t } = useTranslation(['fieldwork', 'typing']);
   const toast = useToast();
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed, SEARCH_DELAY_MS, { leading: true });
@@ -48,6 +49,11 @@ export function PartsPickerScreen({
             }
             data={parts}
             renderItem={({ item }) => <PartRow part={item} onPick={setPicked} />}
+            ListFooterComponent={
+              parts?.length === SEARCH_RESULTS ? (
+                <ListEnd text={t('typing:firstResults', { count: SEARCH_RESULTS })} />
+              ) : null
+            }
             ListEmptyComponent={
               parts && <NoMatch title={t('parts.noMatch')} hint={t('parts.noMatchHint')} />
             }

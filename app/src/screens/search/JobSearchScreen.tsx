@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { JobCard } from '@/components/job/JobCard';
 import { NoMatch } from '@/components/sync/NoMatch';
-import { EmptyState, Header, PageList, Screen, SearchField, Text } from '@/components/ui';
+import { EmptyState, Header, ListEnd, PageList, Screen, SearchField } from '@/components/ui';
 import { useJobSearch } from '@/hooks/useJobs';
 import type { MenuParams } from '@/navigation/routes';
 import { createStyles } from '@/theme';
@@ -52,9 +52,7 @@ export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuPar
         }
         ListFooterComponent={
           found?.listings.length === SEARCH_RESULTS ? (
-            <Text color="muted" align="center" style={styles.capped}>
-              {t('capped', { count: SEARCH_RESULTS })}
-            </Text>
+            <ListEnd text={t('capped', { count: SEARCH_RESULTS })} />
           ) : null
         }
       />
@@ -64,5 +62,4 @@ export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuPar
 
 const useStyles = createStyles(({ space }) => ({
   field: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
-  capped: { paddingTop: space.gutter },
 }));

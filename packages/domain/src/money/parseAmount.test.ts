@@ -49,6 +49,7 @@ describe('a typed amount', () => {
     ['$5', 'CAD'],
     ['5 ZŁ', 'PLN'],
     ['kr. 5', 'DKK'],
+    ['Rs.5', 'PKR'],
     ['Cg 5', 'XCG'],
   ])('reads %j in %s, where that is the local sign', (typed, currency) => {
     expect(parseAmount(typed, currency)).toEqual({ ok: true, minor: 500 });

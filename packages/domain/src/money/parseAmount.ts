@@ -10,8 +10,8 @@ export type ParsedAmount = { ok: true; minor: number } | { ok: false; problem: A
 
 const MAX_TYPED_CHARS = 40;
 const MINUS = /[-−–]/g;
-/** What comes before the number, the number, and what comes after. */
-const PARTS = /^([^\d.,]*)([.,]?\d(?:[\d.,'’\s]*\d)?[.,]?)(\D*)$/;
+/** What comes before the number, the number, and what comes after. The dot of `Rs.` is no decimal. */
+const PARTS = /^((?:[a-z]\.|[^\d.,])*)([.,]?\d(?:[\d.,'’\s]*\d)?[.,]?)(\D*)$/;
 /** Thousands (1,250,000) or lakhs (12,50,000), with one separator throughout. */
 const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 const CURRENCY_SIGN = /[$¢£¥₠-₿]|^[A-Z]{3}$/;

@@ -1,1 +1,3 @@
 export * from './digits';
+export * from './phoneNumbers';
+export * from './search';

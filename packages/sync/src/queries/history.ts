@@ -1,26 +1,25 @@
 import type { HistoryEntry, HistoryKind } from '@field-service/domain';
 import { LIST, list, type Query } from '../db/db';
 import { selectRows } from '../db/rows';
-import { matchingWords } from './matching';
 
 export interface HistoryFilter {
+  /** Entries of these kinds, and the voids of such entries. */
   kinds?: readonly HistoryKind[];
-  search?: string;
   limit?: number;
 }
 
-const SEARCHED = ['text', '(SELECT displayName FROM users WHERE id = authorId)'];
+/** A void is about what it voided, so a voided note is listed with the notes. */
+const ABOUT = "iif(kind = 'void', detail ->> 'of', kind)";
 
 /** Newest first. Read it again when a commit names the job. */
 export function jobHistory(jobId: string, filter: HistoryFilter = {}): Query<HistoryEntry[]> {
-  const { kinds, search = '', limit = -1 } = filter;
-  const [matches, words] = matchingWords(SEARCHED, search);
+  const { kinds, limit = -1 } = filter;
   return (db) =>
     selectRows(
       db,
       'history',
-      `WHERE jobId = ? AND ${matches} ${kinds ? `AND kind IN ${LIST}` : ''}
+      `WHERE jobId = ? ${kinds ? `AND ${ABOUT} IN ${LIST}` : ''}
        ORDER BY createdAt DESC, rowid DESC LIMIT ?`,
-      [jobId, ...words, ...(kinds ? [list(kinds)] : []), limit],
+      [jobId, ...(kinds ? [list(kinds)] : []), limit],
     );
 }

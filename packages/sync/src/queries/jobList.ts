@@ -1,20 +1,21 @@
-import { fromStoredValues, type Customer, type Job } from '@field-service/domain';
+import {
+  fromStoredValues,
+  phoneNumberEnding,
+  type Customer,
+  type Job,
+} from '@field-service/domain';
 import type { SqlValue } from '../ports';
 import { overlapping } from '../db/overlapping';
 import type { Query, Reader } from '../db/db';
 import { packed } from '../db/packed';
 import { valuesOf } from '../db/rows';
-import { matchingWords } from './matching';
+import { isTypedCode, matchingWords, SEARCH_RESULTS, searched } from './matching';
+import { UNREAD_NOTE } from './notes';
 import { NEEDS_ATTENTION, UNSENT } from './queue';
 
-export const SEARCH_RESULTS = 50;
 const SEARCHED = [
-  'jobs.number',
-  'customers.name',
-  'customers.addressLines',
-  'customers.postcode',
-  'jobs.itemDescription',
-  'jobs.serial',
+  ...searched('jobs'),
+  ...searched('customers'),
   '(SELECT group_concat(serials) FROM orderLines WHERE jobId = jobs.id)',
 ];
 
@@ -26,6 +27,8 @@ export interface JobListing {
   departed: 'reassigned' | 'removed' | null;
   /** The worst state among the job's unsent changes and files; null when there are none. */
   unsent: 'waiting' | 'failed' | null;
+  /** How many notes from the office and colleagues have not been shown on this device. */
+  unreadNotes: number;
 }
 
 type Packed = [
@@ -34,6 +37,7 @@ type Packed = [
   JobListing['assigneeName'],
   JobListing['departed'],
   JobListing['unsent'],
+  JobListing['unreadNotes'],
 ];
 
 export async function selectListings(db: Reader, clauses: string, params: readonly SqlValue[]) {
@@ -45,32 +49,48 @@ export async function selectListings(db: Reader, clauses: string, params: readon
        (SELECT iif(reassigned, 'reassigned', 'removed') FROM departures WHERE jobId = listedId),
        (SELECT min(iif(${NEEDS_ATTENTION}, 'failed', 'waiting'))
           FROM changes LEFT JOIN uploads ON changeId = changes.id
-          WHERE scope = listedId AND ${UNSENT}))`,
+          WHERE scope = listedId AND ${UNSENT}),
+       (SELECT count(*) FROM history WHERE jobId = listedId AND ${UNREAD_NOTE}))`,
     `SELECT jobs.*, jobs.id AS listedId FROM jobs ${clauses}`,
-    params,
+    [db.owner.userId, ...params],
   );
-  return found.map(([job, customer, assigneeName, departed, unsent]): JobListing => ({
+  return found.map(([job, customer, assigneeName, departed, unsent, unreadNotes]): JobListing => ({
     job: fromStoredValues('jobs', job),
     customer: customer && fromStoredValues('customers', customer),
     assigneeName,
     departed,
     unsent,
+    unreadNotes,
   }));
 }
 
+/** The jobs that overlap a span of time: one person's, or with no `assigneeId` everybody's. */
+function during(
+  db: Reader,
+  from: string,
+  to: string,
+  assigneeId: string | undefined,
+): [string, SqlValue[]] {
+  const [where, params] = overlapping(db, from, to);
+  return assigneeId ? [`${where} AND assigneeId = ?`, [...params, assigneeId]] : [where, params];
+}
+
 /** By start. A job that crosses midnight is in both days. Topics: `jobs`, `queue`, `people`. */
-export function jobsBetween(from: string, to: string): Query<JobListing[]> {
+export function jobsBetween(from: string, to: string, assigneeId?: string): Query<JobListing[]> {
   return (db) => {
-    const [where, params] = overlapping(db, from, to);
+    const [where, params] = during(db, from, to, assigneeId);
     return selectListings(db, `WHERE ${where} ORDER BY scheduledStart, number`, params);
   };
 }
 
 /** Which of the given days have a job. Topic: `jobs`. */
-export function daysWithJobs(days: readonly { from: string; to: string }[]): Query<boolean[]> {
+export function daysWithJobs(
+  days: readonly { from: string; to: string }[],
+  assigneeId?: string,
+): Query<boolean[]> {
   return async (db) => {
     if (days.length === 0) return [];
-    const conditions = days.map(({ from, to }) => overlapping(db, from, to));
+    const conditions = days.map(({ from, to }) => during(db, from, to, assigneeId));
     const tests = conditions.map(([where]) => `(EXISTS (SELECT 1 FROM jobs WHERE ${where}))`);
     const params = conditions.flatMap(([, each]) => each);
     const found = await db.all<{ column1: number }>(`VALUES ${tests.join(',')}`, params);
@@ -78,14 +98,18 @@ export function daysWithJobs(days: readonly { from: string; to: string }[]): Que
   };
 }
 
-/** By number, customer, address, item or serial; nearest to `now` first. Topics as `jobsBetween`. */
+/**
+ * By number, customer, address, phone number, item, serial or claim reference. An exact number is
+ * first, then the nearest to `now`. Topics as `jobsBetween`.
+ */
 export function searchJobs(typed: string, now: string): Query<JobListing[]> {
-  const [where, params] = matchingWords(SEARCHED, typed);
+  const [matches, words] = matchingWords(SEARCHED, phoneNumberEnding(typed) ?? typed);
+  const [isExact, code] = isTypedCode('number', typed);
   return (db) =>
     selectListings(
       db,
-      `LEFT JOIN customers ON customers.id = customerId WHERE ${where}
-       ORDER BY number <> ?, abs(julianday(scheduledStart) - julianday(?)) LIMIT ${SEARCH_RESULTS}`,
-      [...params, typed.trim(), now],
+      `LEFT JOIN customers ON customers.id = customerId WHERE ${matches}
+       ORDER BY NOT ${isExact}, abs(julianday(scheduledStart) - julianday(?)) LIMIT ${SEARCH_RESULTS}`,
+      [...words, ...code, now],
     );
 }

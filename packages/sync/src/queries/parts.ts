@@ -4,9 +4,7 @@ import type { SqlValue } from '../ports';
 import { LIST, list, type Query, type Reader } from '../db/db';
 import { packed } from '../db/packed';
 import { selectRows, valuesOf } from '../db/rows';
-import { matchingWords } from './matching';
-
-const SEARCH_RESULTS = 50;
+import { SEARCH_RESULTS, searchCatalogue } from './matching';
 
 /** With the stock that this phone's own unconfirmed movements leave. */
 async function selectParts(db: Reader, clauses: string, params: readonly SqlValue[]) {
@@ -23,23 +21,45 @@ async function selectParts(db: Reader, clauses: string, params: readonly SqlValu
 }
 
 /** By code or description, an exact code first. Topic: `catalogue`. */
-export function searchParts(typed: string): Query<SparePart[]> {
-  const [matches, words] = matchingWords(['code', 'description'], typed);
-  const code = typed.trim();
-  return async (db) => {
-    const [exact, others] = await Promise.all([
-      selectParts(db, 'WHERE id IN (?, ?) AND active', [code, code.toUpperCase()]),
-      selectParts(db, `WHERE active AND ${matches} ORDER BY id LIMIT ${SEARCH_RESULTS}`, words),
-    ]);
-    return [...exact, ...others.filter((part) => !exact.some(({ id }) => id === part.id))];
-  };
+export function searchParts(typed: string, limit = SEARCH_RESULTS): Query<SparePart[]> {
+  return (db) =>
+    searchCatalogue('spareParts', { typed, limit }, (clauses, params) =>
+      selectParts(db, clauses, params),
+    );
+}
+
+/** An order, with what tells it from the customer's others. */
+export interface OrderSummary extends Order {
+  /** The job that it was made from, if the phone holds that. */
+  jobNumber: string | null;
+  /** The descriptions of the parts that this phone knows to be on it. */
+  parts: string[];
+}
+
+async function selectOrders(db: Reader, clauses: string, params: readonly SqlValue[]) {
+  const found = await packed<[SqlValue[], string | null, string[]]>(
+    db,
+    `json_array(${valuesOf('orders')},
+       (SELECT jobs.number FROM jobs WHERE jobs.id = jobId),
+       json((SELECT json_group_array(DISTINCT coalesce(spareParts.description, partId))
+         FROM jobs JOIN partAssignments ON partAssignments.jobId = jobs.id
+           LEFT JOIN spareParts ON spareParts.id = partId
+         WHERE jobs.customerId = listedCustomerId AND orderId = listedId)))`,
+    `SELECT *, id AS listedId, customerId AS listedCustomerId FROM orders ${clauses}`,
+    params,
+  );
+  return found.map(([values, jobNumber, parts]): OrderSummary => ({
+    ...fromStoredValues('orders', values),
+    jobNumber,
+    parts,
+  }));
 }
 
 export interface JobParts {
   /** Oldest first. */
   assigned: { assignment: PartAssignment; part: SparePart | null; order: Order | null }[];
   /** The customer's orders, newest first. One has no number until the server confirms it. */
-  orders: Order[];
+  orders: OrderSummary[];
 }
 
 /** Read it again when a commit names the job. Topic: `catalogue`. */
@@ -54,9 +74,8 @@ export function jobParts(jobId: string): Query<JobParts> {
     const parts = await selectParts(db, `WHERE id IN ${LIST}`, [
       list(assignments.map(({ partId }) => partId)),
     ]);
-    const orders = await selectRows(
+    const orders = await selectOrders(
       db,
-      'orders',
       `WHERE customerId = (SELECT customerId FROM jobs WHERE id = ?) OR id IN ${LIST}
        ORDER BY createdAt DESC`,
       [jobId, list(assignments.flatMap(({ orderId }) => orderId ?? []))],

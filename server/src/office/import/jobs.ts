@@ -121,6 +121,7 @@ function buildJob(
     serial: given(keepsSerial ? undefined : record.serial, known?.serial) || null,
     faultDescription: given(record.faultDescription, known?.faultDescription) || null,
     billTo: record.billTo ?? known?.billTo ?? 'customer',
+    claimRef: given(record.claimRef, known?.claimRef) || null,
   };
 }
 

@@ -102,6 +102,7 @@ export const recordSchemas = {
     serial: blankableLabel.nullable(),
     faultDescription: z.union([blankableLabel, fields.note]).nullable(),
     billTo: z.enum(BILL_TO),
+    claimRef: blankableLabel.nullable(),
     status: z.enum(JOB_STATUSES),
     statusAt: instant.nullable(),
     lines: z.array(jobLine),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { Refusal } from '../../errors';
 import { fields } from '../../records/fields';
-import { jobChange } from '../kind';
+import { dependency, jobChange } from '../kind';
 import { addVoidable, checkNotVoid, voidReads } from '../voiding';
 
 export const addNote = jobChange({
@@ -11,13 +12,22 @@ export const addNote = jobChange({
     jobId: fields.label,
     text: fields.note,
     customerVisible: z.boolean().nullish(),
+    /** A photo of this job that the note carries. It becomes the entry's `subjectId`. */
+    attachmentId: fields.label.nullish(),
     replacesId: fields.label.nullish(),
     reason: fields.label.nullish(),
   }),
-  reads: ({ replacesId }) => voidReads('history', replacesId),
+  reads: ({ replacesId, attachmentId }) => [
+    ...voidReads('history', replacesId),
+    ...(attachmentId ? [{ table: 'attachments', id: attachmentId } as const] : []),
+  ],
   checkEntry: (step) => checkNotVoid(step, 'history', step.payload.replacesId),
   apply(step) {
     const { payload } = step;
+    const { attachmentId } = payload;
+    const photo = attachmentId ? dependency(step, 'attachments', attachmentId, 'photo') : null;
+    if (photo && photo.kind !== 'photo')
+      throw new Refusal('invalid', 'attachmentId: must name a photo');
     return addVoidable(
       step,
       'history',
@@ -28,7 +38,7 @@ export const addNote = jobChange({
         text: payload.text,
         authorId: step.actor.id,
         createdAt: step.at,
-        subjectId: null,
+        subjectId: photo?.id ?? null,
         detail: null,
         customerVisible: payload.customerVisible ?? false,
         replacesId: payload.replacesId ?? null,

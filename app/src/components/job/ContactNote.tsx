@@ -1,0 +1,55 @@
+import { splitAtPhoneNumbers } from '@field-service/domain';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { IconButton, Text, useToast } from '@/components/ui';
+import { createStyles } from '@/theme';
+
+/** A customer's contact note. Any phone number in it can be tapped, and the first has a button. */
+export function ContactNote({ note }: { note: string }) {
+  const { t } = useTranslation('notes');
+  const toast = useToast();
+  const styles = useStyles();
+  const pieces = splitAtPhoneNumbers(note);
+  const first = pieces.find(({ dial }) => dial !== null);
+  const call = (dial: string | null) =>
+    void Linking.openURL(`tel:${dial}`).catch(() =>
+      toast({ tone: 'error', message: t('cannotCall') }),
+    );
+  return (
+    <View style={styles.row}>
+      <Text selectable style={styles.note}>
+        {pieces.map(({ text, dial }, index) =>
+          dial === null ? (
+            text
+          ) : (
+            <Text
+              key={index}
+              role="link"
+              variant="label"
+              color="primary"
+              style={styles.number}
+              onPress={() => call(dial)}
+            >
+              {text}
+            </Text>
+          ),
+        )}
+      </Text>
+      {first && (
+        <IconButton
+          filled
+          icon="call"
+          color="primary"
+          label={t('call', { number: first.text })}
+          onPress={() => call(first.dial)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  note: { flex: 1 },
+  number: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,40 @@
+import type { JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FoldedText } from '@/components/history/FoldedText';
+import { Byline } from '@/components/job/Byline';
+import { SectionCard, Text, Wrap } from '@/components/ui';
+import { useReadOnLeaving } from '@/hooks/useNotes';
+import { NewTag } from './NewTag';
+
+/** What the office and colleagues have lately written. Draws nothing if they have written nothing. */
+export function LatestNotes({ detail }: { detail: JobDetail }) {
+  const { t } = useTranslation('notes');
+  useReadOnLeaving(detail);
+  const { latest, unreadIds } = detail.notes;
+  if (latest.length === 0) return null;
+  const notShown = unreadIds.filter((id) => !latest.some((note) => note.id === id));
+  return (
+    <SectionCard
+      testID="latest-notes"
+      icon="chatbox-ellipses-outline"
+      tone="info"
+      title={t('latest')}
+    >
+      {latest.map((note) => (
+        <View key={note.id}>
+          <FoldedText text={note.text} />
+          <Wrap spread>
+            <Byline authorId={note.authorId} at={note.createdAt} badge={undefined} />
+            {unreadIds.includes(note.id) && <NewTag />}
+          </Wrap>
+        </View>
+      ))}
+      {notShown.length > 0 && (
+        <Text variant="label" tone="warning">
+          {t('more', { count: notShown.length })}
+        </Text>
+      )}
+    </SectionCard>
+  );
+}

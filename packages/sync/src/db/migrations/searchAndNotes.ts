@@ -1,0 +1,9 @@
+export const SEARCH_AND_NOTES = `
+ALTER TABLE customers ADD COLUMN plainText TEXT;
+ALTER TABLE jobs ADD COLUMN plainText TEXT;
+ALTER TABLE spareParts ADD COLUMN plainText TEXT;
+ALTER TABLE priceList ADD COLUMN plainText TEXT;
+ALTER TABLE chargeLines ADD COLUMN plainText TEXT;
+ALTER TABLE history ADD COLUMN readText TEXT;
+ALTER TABLE jobs ADD COLUMN claimRef TEXT;
+`;
