@@ -38,5 +38,6 @@ export * from './text';
 export * from './wire/accounts';
 export * from './wire/attention';
 export * from './wire/common';
+export * from './wire/devices';
 export * from './wire/locations';
 export * from './wire/sync';

@@ -1,5 +1,7 @@
-export type { Account } from './account/account';
+export { areOfOneShop, type Account } from './account/account';
 export type { AttentionAction } from './transport/officeApi';
+export type { LeftAccount } from './account/leftAccounts';
+export { OtherShop, type SignInForm } from './account/signIn';
 export { UnsentWork } from './account/signOut';
 export { SyncClient } from './client';
 export { openNotices, type Notice } from './notices/notices';

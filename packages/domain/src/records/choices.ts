@@ -27,6 +27,9 @@ export const ATTENTION_KINDS = [
   'payment_while_disabled',
   'payment_voided',
   'negative_stock',
+  'phone_silent',
+  'disabled_with_work',
+  'restored',
 ] as const;
 
 export type Role = (typeof ROLES)[number];
