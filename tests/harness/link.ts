@@ -16,6 +16,7 @@ function toRequest(config, sentMs) {
   let json;
   return {
     method: config.method.toUpperCase(),
+    address: config.baseURL,
     path: config.url,
     query: Object.fromEntries(given.map(([name, value]) => [name, String(value)])),
     headers,
