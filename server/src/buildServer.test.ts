@@ -12,6 +12,7 @@ const ANYBODY = ['nobody', ...STAFF, 'key'];
 const ACCESS = {
   'POST /auth/login': ANYBODY,
   'POST /auth/refresh': ANYBODY,
+  'POST /auth/revoke': ANYBODY,
   'GET /health': ANYBODY,
   'POST /sync/changes': STAFF,
   'GET /sync/download': STAFF,
@@ -23,7 +24,10 @@ const ACCESS = {
   'GET /office/jobs/{number}': OFFICE,
   'POST /office/jobs/{number}/attachments': OFFICE,
   'GET /office/feed': OFFICE,
+  'GET /office/devices': OFFICE,
+  'POST /office/devices/{id}/sign-out': OFFICE,
   'GET /office/attention': OFFICE,
+  'POST /office/attention/{id}/reopen': OFFICE,
   'POST /office/attention/{id}/resolve': OFFICE,
   'POST /auth/logout': STAFF,
 };

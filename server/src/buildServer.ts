@@ -6,6 +6,7 @@ import { MAX_FILE_BYTES, type HealthReply } from '@field-service/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { constants } from 'node:zlib';
+import { watchDevices } from './devices/watchDevices';
 import { requireAccess } from './http/access';
 import type { Api } from './http/api';
 import { sendError } from './http/errors';
@@ -14,6 +15,7 @@ import { accountRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
 import { attentionRoutes } from './routes/attention';
 import { healthRoutes } from './routes/health';
+import { deviceRoutes } from './routes/devices';
 import { locationRoutes } from './routes/locations';
 import { officeRoutes } from './routes/office';
 import { standInRoutes } from './routes/standIn';
@@ -48,6 +50,7 @@ const ROUTE_GROUPS = [
   locationRoutes,
   officeRoutes,
   attentionRoutes,
+  deviceRoutes,
 ];
 
 export interface ServerOptions extends Pick<FastifyServerOptions, 'logger'> {
@@ -59,6 +62,7 @@ export interface ServerOptions extends Pick<FastifyServerOptions, 'logger'> {
 function routes(api: Api, services: Services, { demo = null, standIn }: ServerOptions): void {
   requireAccess(api, services);
   healthRoutes(api, services, demo);
+  watchDevices(api, services);
   if (standIn) standInRoutes(api);
   for (const add of ROUTE_GROUPS) add(api, services);
   api.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () =>

@@ -2,9 +2,8 @@ import { jpeg } from '@field-service/server/testing';
 import { jobDrafts, UnsentWork } from '@field-service/sync';
 import { expect, test } from 'vitest';
 import { apiError, HOUR_MS, IMPOSTORS, MINUTE_MS, OFFLINE, SECOND_MS } from '../harness';
+import { onlyFor } from './officeDesk';
 import { A, appliedIds, D, jobNumbers, setUp } from './setUp';
-
-const onlyFor = (prefix, fate) => (request) => (request.path.startsWith(prefix) ? fate : undefined);
 
 test('callers that all get a 401 share one refresh', async () => {
   const { phone, link, make, office, timeline } = await setUp();

@@ -1,12 +1,10 @@
-import type { LoginRequest } from '@field-service/domain';
+import type { SignInForm } from '@field-service/sync';
 import { preferences } from '@/platform/preferences';
 import { canChooseServer, defaultServerAddress } from '@/platform/serverAddress';
 import { engine } from './engine';
 
 const SERVER_KEY = 'last-server';
 const COMPANY_KEY = 'last-company';
-
-export type SignInForm = LoginRequest & { serverUrl: string };
 
 /** People leave out the scheme, and a password must not then travel in the clear. */
 function withScheme(address: string): string {

@@ -1,30 +1,31 @@
-import { healthReply, loginReply } from '@field-service/domain';
-import type { HealthReply, LoginRequest } from '@field-service/domain';
+import type { HealthReply, ListedDevice } from '@field-service/domain';
 import { accountKey, readAccount, writeAccount, type Account } from './account/account';
+import { Caretaker } from './account/caretaker';
+import { beginLeaving, endTokens, type Leaving } from './account/leave';
+import { readLeftAccounts, writeLeftAccount, type LeftAccount } from './account/leftAccounts';
 import { openAccount, storeSignIn, type OpenAccount } from './account/openAccount';
-import { wipeDownloads } from './account/signOut';
+import { Revocations } from './account/revocations';
+import type { Session } from './account/session';
+import { accountOf, askToSignIn, OtherShop, tidyAddress } from './account/signIn';
+import type { Admission, SignInForm } from './account/signIn';
 import { Emitter } from './emitter';
 import type { SyncPorts } from './ports';
-import type { Session } from './account/session';
-import { Http, jsonBody } from './transport/http';
-import { expectJson } from './transport/replies';
+import { askHealth } from './transport/publicApi';
 import { Turns } from './turns';
-
-/** One spelling per server, since the address is part of what names an account's database. */
-function tidyAddress(serverUrl: string): string {
-  return serverUrl
-    .trim()
-    .replace(/\/+$/, '')
-    .replace(/^[a-z]+:\/\/[^/]*/i, (origin) => origin.toLowerCase());
-}
 
 /** The device's one engine. It knows who is signed in, and hands out their `Session`. */
 export class SyncClient {
   private readonly sessions = new Emitter<Session | null>();
   private readonly turns = new Turns();
+  private readonly revocations: Revocations;
+  private readonly caretaker: Caretaker;
   private open: OpenAccount | null = null;
+  private waitingElsewhere: ListedDevice[] = [];
 
-  constructor(private readonly ports: SyncPorts) {}
+  constructor(private readonly ports: SyncPorts) {
+    this.revocations = new Revocations(ports);
+    this.caretaker = new Caretaker(ports, this.turns);
+  }
 
   readonly getSession = (): Session | null => this.open?.session ?? null;
 
@@ -38,57 +39,50 @@ export class SyncClient {
   start(): Promise<Session | null> {
     return this.turns.take(async () => {
       const account = this.open ? null : await readAccount(this.ports.preferences);
-      if (account) this.adopt(await openAccount(this.ports, account));
+      if (account) await this.resume(account);
+      this.finishSignOuts();
       return this.getSession();
     });
   }
 
   /**
-   * Resolves once signed in, with the download begun. Signing in again as the same user keeps the
-   * same session; another user gets a database of their own, and the first one's queue waits.
+   * Resolves once signed in, with the download begun. The same user of the same shop keeps their
+   * queue, at whatever address; anyone else gets a database of their own, and that queue waits.
    * Rejects with a `SyncFailure`, whose code is `bad_credentials` for a wrong password.
    */
-  async signIn({ serverUrl, ...request }: LoginRequest & { serverUrl: string }): Promise<Session> {
-    const { clock, preferences } = this.ports;
-    const address = tidyAddress(serverUrl);
-    const sentMs = clock.now();
-    const http = new Http(address, this.ports);
-    const answer = await http.send({ method: 'POST', path: '/auth/login', ...jsonBody(request) });
-    const timing = { sentMs, receivedMs: clock.now() };
-    const reply = expectJson(answer, loginReply);
-    const account: Account = {
-      serverUrl: address,
-      companyId: reply.company.id,
-      companyCode: reply.company.code,
-      userId: reply.user.id,
-      username: reply.user.username,
-    };
+  async signIn(form: SignInForm, { sameShopOnly = false } = {}): Promise<Session> {
+    const admission = await askToSignIn(this.ports, form, this.open);
     return this.turns.take(async () => {
-      const previous = this.open;
-      const isSame = previous?.key === accountKey(account);
-      const opened = isSame ? previous : await openAccount(this.ports, account);
+      const current = this.getSession()?.account;
+      const { account, isSameShop } = await accountOf(this.ports, admission, current);
+      if (sameShopOnly && !isSameShop) throw new OtherShop();
       try {
-        await storeSignIn(opened, reply, timing);
-        await writeAccount(preferences, account);
-      } catch (error) {
-        if (!isSame) await opened.close();
-        throw error;
+        return (await this.enter(account, admission)).session;
+      } finally {
+        this.announce();
+        this.finishSignOuts();
       }
-      this.adopt(opened);
-      if (previous && !isSame) await this.leave(previous);
-      return opened.session;
     });
+  }
+
+  /** The user's other phones that had work waiting when they signed in here. It tells only once. */
+  takeWaitingElsewhere(): ListedDevice[] {
+    return this.waitingElsewhere.splice(0);
   }
 
   /** Rejects with `UnsentWork`, changing nothing, while any change or file is unsent. */
   signOut(): Promise<void> {
-    return this.turns.take(async () => {
-      const { open } = this;
-      if (!open) return;
-      await wipeDownloads(open.engine);
-      this.adopt(null);
-      await this.leave(open).finally(() => writeAccount(this.ports.preferences, null));
-    });
+    return this.signOutBecause('signOut');
+  }
+
+  /** Those who have used this device and are not signed in, the last to leave at the end. */
+  leftAccounts(): Promise<LeftAccount[]> {
+    return this.turns.take(() => readLeftAccounts(this.ports.preferences));
+  }
+
+  /** Tries now whatever earlier sign-outs could not do for want of a connection or of space. */
+  finishSignOuts(): void {
+    for (const { lane } of [this.revocations, this.caretaker]) void lane.hurry();
   }
 
   /** Stops the worker and closes the database. Nobody is signed out. */
@@ -96,24 +90,84 @@ export class SyncClient {
     return this.turns.take(async () => {
       const { open } = this;
       this.open = null;
+      for (const { lane } of [this.revocations, this.caretaker]) lane.stop();
       await open?.close();
     });
   }
 
   /** Whether a server is ours, and whether it is a demo. Rejects with a `SyncFailure`. */
   async health(serverUrl: string): Promise<HealthReply> {
-    const http = new Http(tidyAddress(serverUrl), this.ports);
-    return expectJson(await http.send({ method: 'GET', path: '/health' }), healthReply);
+    return (await askHealth(this.ports, tidyAddress(serverUrl))).health;
   }
 
-  private adopt(opened: OpenAccount | null): void {
-    this.open = opened;
+  private async resume(account: Account): Promise<void> {
+    const all = await readLeftAccounts(this.ports.preferences);
+    const left = all.find((each) => accountKey(each) === accountKey(account));
+    if (left) return this.forget(left);
+    this.open = await this.openAccount(account);
+    this.announce();
+  }
+
+  private async enter(account: Account, { reply, timing }: Admission): Promise<OpenAccount> {
+    const { preferences } = this.ports;
+    const key = accountKey(account);
+    const isSame =
+      this.open?.key === key && this.open.session.account.serverUrl === account.serverUrl;
+    // The old tokens go first, so that none can be sent to a new address.
+    if (!isSame) await this.leave('replaced');
+    const opened = this.open ?? (await this.openAccount(account));
+    try {
+      await storeSignIn(opened, reply, timing);
+      await writeAccount(preferences, Object.assign(opened.session.account, account));
+      await writeLeftAccount(preferences, key, null);
+    } catch (error) {
+      if (!isSame) await opened.close();
+      throw error;
+    }
+    this.waitingElsewhere = reply.waitingElsewhere ?? [];
+    return (this.open = opened);
+  }
+
+  private openAccount(account: Account): Promise<OpenAccount> {
+    const isOpen = () => this.getSession()?.account === account;
+    // Should either fail, the server says the same again at the next renewal.
+    const attempt = (work: Promise<void>) => void work.catch(() => undefined);
+    const learn = async (lineage: string) => {
+      if (!isOpen() || account.lineage === lineage) return;
+      await writeAccount(this.ports.preferences, { ...account, lineage });
+      account.lineage = lineage;
+    };
+    return openAccount(this.ports, account, {
+      onLost: () => attempt(this.signOutBecause('lost', isOpen)),
+      onLineage: (lineage) => attempt(this.turns.take(() => learn(lineage))),
+    });
+  }
+
+  private async signOutBecause(why: Leaving, stillApplies = () => true): Promise<void> {
+    await this.turns.take(async () => {
+      if (stillApplies()) await this.leave(why).finally(() => this.finishSignOuts());
+    });
+    await this.caretaker.eraseAllDownloads();
+  }
+
+  private async leave(why: Leaving): Promise<void> {
+    const { open } = this;
+    if (!open) return;
+    const left = await beginLeaving(open, why);
+    this.open = null;
+    this.announce();
+    await open.close();
+    open.credentials.logOut(left);
+    await this.forget(left);
+  }
+
+  private async forget(left: LeftAccount): Promise<void> {
+    await endTokens(this.ports, left, this.revocations);
+    await writeAccount(this.ports.preferences, null);
+  }
+
+  private announce(): void {
     this.sessions.emit(this.getSession());
-    void opened?.session.syncNow();
-  }
-
-  private async leave(opened: OpenAccount): Promise<void> {
-    await opened.close();
-    await opened.credentials.end();
+    void this.getSession()?.syncNow();
   }
 }

@@ -1,8 +1,18 @@
 import { Refusal, type Role } from '@field-service/domain';
+import type { Nullable } from 'kysely';
 import { instantOf, sha256, type Services } from '../services';
+import type { Schema } from '../storage/schema';
 
 const KEY_PREFIX = 'fsk_';
 const SECRET_BYTES = 32;
+const DEVICE_FACTS = [
+  'model',
+  'appVersion',
+  'lastHeardAt',
+  'waiting',
+  'oldestWaitingAt',
+  'awaitedSince',
+] as const;
 
 export interface UserCaller {
   kind: 'user';
@@ -12,6 +22,8 @@ export interface UserCaller {
   role: Role;
   /** Names the sign-in that the token belongs to. */
   refreshHash: string;
+  /** What is on record about the phone of that sign-in. */
+  device?: Nullable<Pick<Schema['devices'], (typeof DEVICE_FACTS)[number]>>;
 }
 
 export type Caller = UserCaller | { kind: 'key'; companyId: string };
@@ -45,12 +57,21 @@ export async function identify(services: Services, token: string): Promise<Calle
           .onRef('users.companyId', '=', 'signIns.companyId')
           .onRef('users.id', '=', 'signIns.userId'),
       )
-      .select(['signIns.companyId', 'userId', 'username', 'role', 'signIns.refreshHash'])
+      .leftJoin('devices', (join) =>
+        join
+          .onRef('devices.companyId', '=', 'signIns.companyId')
+          .onRef('devices.id', '=', 'signIns.deviceId'),
+      )
+      .select(['signIns.companyId', 'signIns.userId', 'username', 'role', 'signIns.refreshHash'])
+      .select(DEVICE_FACTS)
       .where('hash', '=', hash)
       .where('accessTokens.expiresAt', '>', instantOf(services))
+      .where('signIns.expiresAt', '>', instantOf(services))
       .where('active', '=', 1)
       .executeTakeFirst();
-    return user && { kind: 'user', ...user };
+    if (!user) return undefined;
+    const { companyId, userId, username, role, refreshHash, ...device } = user;
+    return { kind: 'user', companyId, userId, username, role, refreshHash, device };
   });
   if (!caller) throw unauthenticated();
   return caller;

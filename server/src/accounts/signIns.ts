@@ -1,8 +1,12 @@
-import { Refusal, type LoginReply, type LoginRequest } from '@field-service/domain';
+import { Refusal, type LoginReply, type LoginRequest, type User } from '@field-service/domain';
+import { listDevices } from '../devices/devices';
+import { storeSighting, type DeviceReport, type Sighting } from '../devices/sightings';
 import { instantOf, sha256, type Services } from '../services';
 import type { Db } from '../storage/db';
 import { officeIds, selectCompany, selectRecord } from '../storage/records';
-import { newSecret, unauthenticated, type UserCaller } from './callers';
+import { newSecret } from './callers';
+import { endSignInsWhere, findSignIn } from './endings';
+import { knowsMark, lineageOf } from './lineage';
 import { lockAccount, recordFailure, requireAttemptsLeft } from './throttle';
 
 const ACCESS_LIFE_MS = 3_600_000;
@@ -34,7 +38,19 @@ async function issueAccessToken(services: Services, { query }: Db, refreshHash: 
   return { accessToken, serverTime };
 }
 
-export async function signIn(services: Services, request: LoginRequest): Promise<LoginReply> {
+/** Notes the phone that has just signed in, and returns the user's others that have work waiting. */
+async function admitDevice(services: Services, db: Db, user: User, sighting: Sighting) {
+  const id =
+    sighting.deviceId && (await storeSighting(db, sighting, { leftAt: null, lostAt: null }));
+  const own = await listDevices(services, db, { companyId: user.companyId, userId: user.id });
+  return own.filter((device) => device.id !== id && device.waiting);
+}
+
+export async function signIn(
+  services: Services,
+  request: LoginRequest,
+  report: DeviceReport,
+): Promise<LoginReply> {
   const { storage, passwords } = services;
   const companyId = officeIds.company(request.companyCode);
   const userId = officeIds.user({ code: request.companyCode }, request.username);
@@ -66,39 +82,45 @@ export async function signIn(services: Services, request: LoginRequest): Promise
       .insertInto('signIns')
       .values({ refreshHash, companyId, userId, expiresAt })
       .execute();
-    return { ...(await issueAccessToken(services, db, refreshHash)), refreshToken, user, company };
+    const sighting = { ...report, refreshHash, at: instantOf(services) };
+    return {
+      ...(await issueAccessToken(services, db, refreshHash)),
+      refreshToken,
+      user,
+      company,
+      lineage: await lineageOf(db, companyId),
+      ...(request.mark && { knowsMark: await knowsMark(db, companyId, request.mark) }),
+      waitingElsewhere: await admitDevice(services, db, user, sighting),
+    };
   });
   if (!reply)
     throw new Refusal('bad_credentials', 'The company code, username or password is wrong.');
   return reply;
 }
 
-/** The refresh token is not rotated, so neither a lost reply nor a restore signs anybody out. */
-export function refreshSignIn(services: Services, refreshToken: string) {
+/**
+ * The refresh token is not rotated, so neither a lost reply nor a restore signs anybody out.
+ * A phone whose sign-in has ended is still heard, so the office learns of the work that it holds.
+ */
+export function refreshSignIn(services: Services, refreshToken: string, report: DeviceReport) {
   const refreshHash = sha256(refreshToken);
   return services.storage.write(async (db) => {
-    const { numUpdatedRows } = await db.query
+    const renewed = await db.query
       .updateTable('signIns')
       .set({ expiresAt: instantOf(services, REFRESH_LIFE_MS) })
       .where('refreshHash', '=', refreshHash)
       .where('expiresAt', '>', instantOf(services))
+      .returning('companyId')
       .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw unauthenticated();
-    return issueAccessToken(services, db, refreshHash);
+    if (report.deviceId)
+      await storeSighting(db, { ...report, refreshHash, at: instantOf(services) });
+    if (!renewed) return { lost: (await findSignIn(db, refreshHash))?.lost === 1 };
+    const lineage = await lineageOf(db, renewed.companyId);
+    return { ...(await issueAccessToken(services, db, refreshHash)), lineage };
   });
-}
-
-export async function signOut({ storage }: Services, { refreshHash }: UserCaller): Promise<void> {
-  await storage.write(({ query }) =>
-    query.deleteFrom('signIns').where('refreshHash', '=', refreshHash).execute(),
-  );
 }
 
 export async function endSignIns(db: Db, companyId: string, userId: string): Promise<void> {
   await lockAccount(db, userId);
-  await db.query
-    .deleteFrom('signIns')
-    .where('companyId', '=', companyId)
-    .where('userId', '=', userId)
-    .execute();
+  await endSignInsWhere(db, { companyId, userId });
 }

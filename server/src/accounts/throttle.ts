@@ -53,3 +53,8 @@ export async function recordFailure(
     .values({ account, at: instantOf(services) })
     .execute();
 }
+
+/** Guesses at an old password say nothing about a new one. */
+export async function liftLockout({ query }: Db, account: string): Promise<void> {
+  await query.deleteFrom('signInFailures').where('account', '=', account).execute();
+}

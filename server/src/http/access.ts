@@ -28,7 +28,9 @@ export function requireAccess(api: FastifyInstance, services: Services): void {
   api.addHook('onRequest', async (request, reply) => {
     void reply.header('Cache-Control', 'no-store');
     const { access = 'office' } = request.routeOptions.config;
-    if (access === 'public') return;
+    // A signed-out phone checks its own clock against this one before it lets kept work expire.
+    if (access === 'public')
+      return void reply.header('Date', new Date(services.now()).toUTCString());
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw unauthenticated();
     request.caller = await identify(services, token);

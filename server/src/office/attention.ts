@@ -1,9 +1,8 @@
-import { derivedId, Refusal } from '@field-service/domain';
+import { derivedId } from '@field-service/domain';
 import type { AttentionDraft, AttentionItem } from '@field-service/domain';
-import { instantOf, type Services } from '../services';
+import type { Services } from '../services';
 import type { Commit } from '../storage/commit';
 import type { Db } from '../storage/db';
-import type { Schema } from '../storage/schema';
 
 const RESOLVED_LISTED = 200;
 const KEY = ['companyId', 'id'];
@@ -115,31 +114,3 @@ export async function resolvedAttention(
   );
   return items.map(withChange);
 }
-
-async function updateItem(
-  { storage }: Services,
-  companyId: string,
-  id: string,
-  patch: Partial<Schema['attention']>,
-): Promise<void> {
-  const { numUpdatedRows } = await storage.write(({ query }) =>
-    query
-      .updateTable('attention')
-      .set(patch)
-      .where('companyId', '=', companyId)
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-  if (numUpdatedRows === 0n) throw new Refusal('not_found', 'There is no such item.');
-}
-
-export const resolveAttention = (
-  services: Services,
-  companyId: string,
-  id: string,
-  resolvedBy: string | null = null,
-) =>
-  updateItem(services, companyId, id, { resolved: 1, resolvedAt: instantOf(services), resolvedBy });
-
-export const reopenAttention = (services: Services, companyId: string, id: string) =>
-  updateItem(services, companyId, id, { resolved: 0, resolvedAt: null, resolvedBy: null });

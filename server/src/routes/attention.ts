@@ -1,12 +1,8 @@
 import { attentionQuery, attentionReply, fields } from '@field-service/domain';
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import {
-  openAttention,
-  reopenAttention,
-  resolveAttention,
-  resolvedAttention,
-} from '../office/attention';
+import { resolvedAttention } from '../office/attention';
+import { allOpenItems, reopenItem, resolveItem } from '../office/attentionList';
 import type { Services } from '../services';
 
 const params = z.object({ id: fields.label });
@@ -23,7 +19,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, query }) => {
-      const list = query.resolved ? resolvedAttention : openAttention;
+      await api.sightingsStored();
+      const list = query.resolved ? resolvedAttention : allOpenItems;
       return { items: await list(services, caller.companyId) };
     },
   );
@@ -32,7 +29,7 @@ export function attentionRoutes(api: Api, services: Services): void {
     { schema: { summary: 'Close a needs-attention item', params } },
     async ({ caller, params: { id } }, reply) => {
       const username = caller.kind === 'user' ? caller.username : null;
-      await resolveAttention(services, caller.companyId, id, username);
+      await resolveItem(services, { companyId: caller.companyId, id }, username);
       return reply.code(204).send();
     },
   );
@@ -40,7 +37,7 @@ export function attentionRoutes(api: Api, services: Services): void {
     '/office/attention/:id/reopen',
     { schema: { summary: 'Open a resolved item again', params } },
     async ({ caller, params: { id } }, reply) => {
-      await reopenAttention(services, caller.companyId, id);
+      await reopenItem(services, { companyId: caller.companyId, id });
       return reply.code(204).send();
     },
   );

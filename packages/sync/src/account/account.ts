@@ -9,11 +9,20 @@ export interface Account extends Owner {
   serverUrl: string;
   companyCode: string;
   username: string;
+  /** Tells this shop from any other of the same code. Unset until a server has given it. */
+  lineage?: string | undefined;
+  /** Stays the same when the server moves. */
+  key?: string;
 }
 
 /** Names the account's database, folder and tokens, so that no two accounts ever share one. */
-export function accountKey({ serverUrl, companyId, userId }: Account): string {
-  return derivedId(serverUrl, companyId, userId);
+export function accountKey({ key, serverUrl, companyId, userId }: Account): string {
+  return key ?? derivedId(serverUrl, companyId, userId);
+}
+
+export function areOfOneShop(a: Account, b: Account): boolean {
+  const shareLineage = a.lineage !== undefined && a.lineage === b.lineage;
+  return a.companyId === b.companyId && (a.serverUrl === b.serverUrl || shareLineage);
 }
 
 export async function readAccount(preferences: KeyValues): Promise<Account | null> {

@@ -1,4 +1,4 @@
-import { MAX_LABEL_CHARS, type LoginReply } from '@field-service/domain';
+import type { LoginReply } from '@field-service/domain';
 import { storeRecords } from '../download/storeRecords';
 import type { Engine } from '../engine/engine';
 import type { SyncPorts } from '../ports';
@@ -11,7 +11,8 @@ import { ServerApi } from '../transport/serverApi';
 import { StatusBoard } from '../engine/status';
 import { Worker } from '../worker/worker';
 import { accountKey, type Account } from './account';
-import { Credentials } from '../transport/credentials';
+import { backlogReader } from './backlog';
+import { Credentials, type SignInEvents } from '../transport/credentials';
 import { DevicePreferences } from '../engine/preferences';
 
 /** One account's database, files, tokens and worker, put together. */
@@ -23,15 +24,20 @@ export interface OpenAccount {
   close(): Promise<void>;
 }
 
-export async function openAccount(ports: SyncPorts, account: Account): Promise<OpenAccount> {
+export async function openAccount(
+  ports: SyncPorts,
+  account: Account,
+  events: SignInEvents,
+): Promise<OpenAccount> {
   const key = accountKey(account);
   const device = await DevicePreferences.load(ports);
   const files = await ports.openFiles(key);
   const database = await DeviceDatabase.open(await ports.openDatabase(key), account);
   const http = new Http(account.serverUrl, ports);
-  const credentials = new Credentials(http, ports.secrets, key);
-  const deviceModel = ports.deviceModel.slice(0, MAX_LABEL_CHARS);
-  const api = new ServerApi(credentials, { deviceId: device.deviceId, deviceModel });
+  const status = new StatusBoard();
+  const reporter = { identity: device.identity, backlog: backlogReader({ database, status }) };
+  const credentials = new Credentials(http, ports.secrets, key, { ...reporter, ...events });
+  const api = new ServerApi(credentials, device.identity);
   const engine = {
     ports,
     device,
@@ -39,7 +45,7 @@ export async function openAccount(ports: SyncPorts, account: Account): Promise<O
     files,
     api,
     pacer: http.pacer,
-    status: new StatusBoard(),
+    status,
     openJobs: new Map(),
   };
   const worker = new Worker(engine);

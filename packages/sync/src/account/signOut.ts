@@ -1,6 +1,6 @@
 import { TABLE_NAMES } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
-import { queueCounts } from '../queries/queue';
+import { column } from '../db/db';
 import { NOTHING_DOWNLOADED } from '../db/state';
 import { removeUnusedFiles } from '../worker/housekeeping';
 
@@ -16,23 +16,36 @@ export class UnsentWork extends Error {
 const DERIVED_FROM_DOWNLOADS = ['shadows', 'stockPins', 'departures', 'notices'];
 
 /**
- * Removes the downloaded records and closes the database to further work. The user's own kept
- * changes, files, drafts and marks stay, so that their next sign-in can still heal a restore.
+ * Removes the downloaded records. The user's own changes, files, drafts and marks stay, so that
+ * their next sign-in can send what is unsent and still heal a restore.
  */
-export function wipeDownloads({ database, files }: Engine): Promise<void> {
+export function wipeDownloads({
+  database,
+  files,
+}: Pick<Engine, 'database' | 'files'>): Promise<void> {
   return database.write(async (tx) => {
-    const { waiting } = await queueCounts(tx);
-    if (waiting > 0) throw new UnsentWork(waiting);
     const downloaded = TABLE_NAMES.filter((table) => table !== 'company' && table !== 'users');
     for (const table of [...downloaded, ...DERIVED_FROM_DOWNLOADS]) {
       await tx.run(`DELETE FROM ${table}`);
     }
-    // The account's own two rows stay, in case the app is killed before it forgets the account.
     await tx.run('DELETE FROM users WHERE id <> ?', [tx.owner.userId]);
     await tx.run('DELETE FROM facts');
-    await tx.run('UPDATE changes SET confirmed = 1');
+    await tx.run(
+      `UPDATE changes SET confirmed = (state = 'done'),
+         summary = json_set(summary, '$.customerName', NULL)`,
+    );
     tx.setState(NOTHING_DOWNLOADED);
     await removeUnusedFiles(tx, files);
-    tx.seal();
+  });
+}
+
+/** Returns how much sent work is left, being newer than the cutoff. Unsent work always stays. */
+export function forgetSentWork({ database }: Pick<Engine, 'database'>, cutoff: string) {
+  const sent = "state = 'done' AND id NOT IN (SELECT changeId FROM uploads WHERE state <> 'done')";
+  return database.write(async (tx) => {
+    await tx.run(`DELETE FROM changes WHERE ${sent} AND doneAt < ?`, [cutoff]);
+    await tx.run('DELETE FROM uploads WHERE changeId NOT IN (SELECT id FROM changes)');
+    await tx.run('DELETE FROM pings WHERE at < ?', [cutoff]);
+    return (await column(tx, `SELECT id FROM changes WHERE ${sent}`)).length;
   });
 }

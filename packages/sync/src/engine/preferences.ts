@@ -1,4 +1,4 @@
-import { DEFAULT_DAYS_AHEAD, MAX_DAYS_AHEAD } from '@field-service/domain';
+import { DEFAULT_DAYS_AHEAD, MAX_DAYS_AHEAD, MAX_LABEL_CHARS } from '@field-service/domain';
 import type { SyncPorts } from '../ports';
 
 const DEVICE_ID_KEY = 'device-id';
@@ -17,6 +17,12 @@ export class DevicePreferences {
     if (deviceId === null) await ports.preferences.set(DEVICE_ID_KEY, (deviceId = ports.newId()));
     const days = Number((await ports.preferences.get(DAYS_AHEAD_KEY)) ?? DEFAULT_DAYS_AHEAD);
     return new DevicePreferences(ports, deviceId, days);
+  }
+
+  /** How the device names itself to the server. */
+  get identity(): { deviceId: string; deviceModel: string } {
+    const deviceModel = this.ports.deviceModel.slice(0, MAX_LABEL_CHARS);
+    return { deviceId: this.deviceId, deviceModel };
   }
 
   get daysAhead(): number {

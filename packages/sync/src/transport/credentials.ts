@@ -1,5 +1,12 @@
-import { refreshReply } from '@field-service/domain';
-import type { KeyValues } from '../ports';
+import {
+  BACKLOG_HEADER,
+  refreshRefusedReply,
+  refreshReply,
+  writeBacklog,
+  type Backlog,
+} from '@field-service/domain';
+import { strToU8 } from 'fflate';
+import type { KeyValues, SyncPorts } from '../ports';
 import { SyncFailure } from './failure';
 import { jsonBody, type Http, type Request } from './http';
 import { expectJson, failureOf, type Reply } from './replies';
@@ -7,6 +14,32 @@ import { expectJson, failureOf, type Reply } from './replies';
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
+}
+
+/** What a renewal may find out. */
+export interface SignInEvents {
+  onLineage(lineage: string): void;
+  /** The office has signed this phone out. */
+  onLost(): void;
+}
+
+interface Device extends SignInEvents {
+  identity: { deviceId: string; deviceModel: string };
+  backlog(): Promise<Backlog>;
+}
+
+/** The calls from which the office learns what is waiting on this phone. */
+const REPORTING_PATHS = new Set(['/sync/changes', '/sync/download', '/auth/refresh']);
+
+const tokensKey = (accountKey: string) => `tokens.${accountKey}`;
+
+export const forgetTokens = (secrets: KeyValues, accountKey: string) =>
+  secrets.remove(tokensKey(accountKey));
+
+/** What the server knows the account's sign-in by. Null when the device holds no tokens for it. */
+export async function storedRefreshHash({ secrets, sha256 }: SyncPorts, accountKey: string) {
+  const stored = await secrets.get(tokensKey(accountKey));
+  return stored === null ? null : sha256(strToU8((JSON.parse(stored) as Tokens).refreshToken));
 }
 
 const signInNeeded = () => new SyncFailure('signIn', 'Sign in again to send your work.');
@@ -23,8 +56,9 @@ export class Credentials {
     private readonly http: Http,
     private readonly secrets: KeyValues,
     accountKey: string,
+    private readonly device: Device,
   ) {
-    this.key = `tokens.${accountKey}`;
+    this.key = tokensKey(accountKey);
   }
 
   async set(tokens: Tokens): Promise<void> {
@@ -32,11 +66,13 @@ export class Credentials {
     this.tokens = tokens;
   }
 
-  /** Tells the server when it can be reached, without keeping the user waiting for it. */
-  async end(): Promise<void> {
-    const tokens = await this.current().catch(() => null);
-    await this.secrets.remove(this.key);
-    if (tokens) this.send({ method: 'POST', path: '/auth/logout' }).catch(() => undefined);
+  /** One try, with nobody waiting for it. It is all that a server with no `/auth/revoke` hears. */
+  logOut(backlog: Backlog): void {
+    if (!this.tokens) return;
+    const headers = { [BACKLOG_HEADER]: writeBacklog(backlog) };
+    this.sendWith(this.tokens, { method: 'POST', path: '/auth/logout', headers }).catch(
+      () => undefined,
+    );
   }
 
   async send(request: Request): Promise<Reply> {
@@ -51,7 +87,16 @@ export class Credentials {
 
   private sendWith({ accessToken }: Tokens, request: Request): Promise<Reply> {
     const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
-    return this.http.send({ ...request, headers });
+    return this.sendReporting({ ...request, headers });
+  }
+
+  private async sendReporting(request: Request): Promise<Reply> {
+    if (!REPORTING_PATHS.has(request.path)) return this.http.send(request);
+    const backlog = writeBacklog(await this.device.backlog());
+    return this.http.send({
+      ...request,
+      headers: { ...request.headers, [BACKLOG_HEADER]: backlog },
+    });
   }
 
   private async current(): Promise<Tokens> {
@@ -69,21 +114,26 @@ export class Credentials {
 
   private async refresh(used: Tokens): Promise<Tokens> {
     const { refreshToken } = used;
-    const reply = await this.http.send({
+    const reply = await this.sendReporting({
       method: 'POST',
       path: '/auth/refresh',
-      ...jsonBody({ refreshToken }),
+      ...jsonBody({ refreshToken, ...this.device.identity }),
     });
     // The user may have signed in again while this was on its way.
     if (this.tokens !== used) return this.current();
-    if (isUnauthenticated(reply)) throw signInNeeded();
+    if (isUnauthenticated(reply)) {
+      if (refreshRefusedReply.parse(JSON.parse(String(reply.body))).lost) this.device.onLost();
+      throw signInNeeded();
+    }
     if (reply.status !== 200) {
       // Whatever went wrong here says nothing about the request that is waiting on it.
       const { kind, message, retryAfterMs } = failureOf(reply);
       throw new SyncFailure(kind === 'unreachable' ? kind : 'busy', message, { retryAfterMs });
     }
+    const { accessToken, lineage } = expectJson(reply, refreshReply);
+    if (lineage) this.device.onLineage(lineage);
     // Only the refresh token is worth storing: after a restart, one refresh replaces the other.
-    this.tokens = { refreshToken, accessToken: expectJson(reply, refreshReply).accessToken };
+    this.tokens = { refreshToken, accessToken };
     return this.tokens;
   }
 }

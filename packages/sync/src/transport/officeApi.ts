@@ -1,10 +1,15 @@
-import { attentionReply, type AttentionItem } from '@field-service/domain';
+import {
+  attentionReply,
+  devicesReply,
+  type AttentionItem,
+  type ListedDevice,
+} from '@field-service/domain';
 import type { z } from 'zod';
 import type { Credentials } from './credentials';
 import type { Request } from './http';
 import { expectJson, failureOf } from './replies';
 
-export type AttentionAction = 'resolve' | 'reopen';
+export type AttentionAction = 'resolve' | 'reopen' | 'accept';
 
 /** A dispatcher's calls. They need a connection, and reject with a `SyncFailure`. */
 export class OfficeApi {
@@ -19,6 +24,14 @@ export class OfficeApi {
 
   actOnItem(id: string, action: AttentionAction): Promise<void> {
     return this.post(`/office/attention/${encodeURIComponent(id)}/${action}`);
+  }
+
+  async devices(): Promise<ListedDevice[]> {
+    return (await this.get('/office/devices', devicesReply)).devices;
+  }
+
+  signOutDevice(id: string): Promise<void> {
+    return this.post(`/office/devices/${encodeURIComponent(id)}/sign-out`);
   }
 
   private async get<Schema extends z.ZodType>(
