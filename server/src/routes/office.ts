@@ -10,7 +10,12 @@ import { officeJob } from '../office/jobs';
 import type { Services } from '../services';
 
 const jobParams = z.object({ number: fields.label });
-const counts = z.object({ created: z.int(), updated: z.int(), unchanged: z.int() });
+const counts = z.object({
+  created: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  notes: z.array(z.string()).optional(),
+});
 const importQuery = z.object({ dryRun: z.stringbool().optional() });
 
 /** These name no access rule, so they get the default: a dispatcher or an API key. */
