@@ -151,7 +151,7 @@ describe('the command', () => {
       'Code;Description;Price\nA;Good;1,50\nB;Bad;1.250',
       /Line 3, column price.*two amounts/,
     ],
-    ['parts', 'Code,Name,Price\nA,Pump,1', /no column for description.*--map/],
+    ['parts', 'Code,Bezeichnung,Price\nA,Pump,1', /no column for description.*--map/],
     ['parts', 'Code,Description,Price\nA,Pump,1\nA,Again,2', /Line 3, column code.*more than once/],
     ['jobs', 'Number,Scheduled Start\n1,01/02/2027 09:00', /Line 2.*--dates/],
     ['users', 'PK\u0003\u0004', /Save its sheet as CSV/],

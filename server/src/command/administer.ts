@@ -1,37 +1,14 @@
 import { JOB_STATUSES, Refusal } from '@field-service/domain';
 import { Argument, type Command } from 'commander';
 import { createApiKey, revokeApiKeys } from '../accounts/callers';
-import { createCompany, findUser, type NewCompany } from '../office/companies';
+import { findUser } from '../office/companies';
 import { importRecords } from '../office/import/importRecords';
 import { officeJob } from '../office/jobs';
 import { instantOf } from '../services';
+import { addCompany } from './company';
 import { readPassword } from './password';
-import { usingCompany, usingServices, withCompanyOptions, withStorageOptions } from './storage';
-import type { CompanyOptions, StorageOptions } from './storage';
-
-/** `20`, `20%` and `7,7` are all rates. Anything else is NaN, which the company's rules refuse. */
-const parseRate = (text: string) =>
-  Number(/^\s*(\d+(?:[.,]\d+)?)\s*%?\s*$/.exec(text)?.[1]?.replace(',', '.'));
-
-function addCompany(program: Command): void {
-  const company = program.command('company').description('manage companies');
-  withStorageOptions(
-    company.command('create').description('create a company and its first dispatcher'),
-  )
-    .requiredOption('--code <code>', 'what staff type to sign in')
-    .requiredOption('--name <name>', 'as on receipts')
-    .requiredOption('--currency <code>', 'ISO 4217, such as GBP')
-    .requiredOption('--tax-rate <percent>', 'such as 20', parseRate)
-    .requiredOption('--time-zone <zone>', 'such as Europe/London')
-    .requiredOption('--dispatcher <username>', 'the first user')
-    .action(async (options: StorageOptions & Omit<NewCompany, 'password'>) => {
-      const password = await readPassword(`Password for ${options.dispatcher}`);
-      const { code } = await usingServices(options, (services) =>
-        createCompany(services, { ...options, password }),
-      );
-      console.log(`Created company ${code}, with the dispatcher ${options.dispatcher}.`);
-    });
-}
+import { usingCompany, withCompanyOptions } from './storage';
+import type { CompanyOptions } from './storage';
 
 function addJob(program: Command): void {
   const job = program.command('job').description('manage jobs');
@@ -60,7 +37,12 @@ function addUser(program: Command): void {
         if (!(await findUser(services, id, username)))
           throw new Refusal('not_found', `There is no user ${username}.`);
         const password = await readPassword(`New password for ${username}`);
-        await importRecords(services, id, { users: [{ username, password }] });
+        await importRecords(
+          services,
+          id,
+          { users: [{ username, password }] },
+          { allowPastPasswords: true },
+        );
         console.log(`Set the password of ${username}.`);
       }),
     );

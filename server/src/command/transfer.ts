@@ -6,9 +6,8 @@ import { EXPORT_KINDS, type ExportKindName } from '../csv/exportKinds';
 import { FILE_KINDS, type FileKindName } from '../csv/fileKinds';
 import type { HeadingMap } from '../csv/header';
 import { importFile, type FileImport } from '../csv/importFile';
+import { showProgress } from './progress';
 import { usingCompany, withCompanyOptions, type CompanyOptions } from './storage';
-
-const PROGRESS_EVERY_MS = 1000;
 
 function addMapping(text: string, earlier: HeadingMap): HeadingMap {
   const [, heading, field] = /^(.+)=([^=]+)$/.exec(text) ?? [];
@@ -24,15 +23,6 @@ function readWithinLimit(path: string): Buffer {
   return readFileSync(path);
 }
 
-function progressLines(): FileImport['onProgress'] {
-  let shownMs = Date.now();
-  return (done, total) => {
-    if (Date.now() - shownMs < PROGRESS_EVERY_MS) return;
-    shownMs = Date.now();
-    console.error(`${done} of ${total} records…`);
-  };
-}
-
 const toStandardOutput = (text: string) =>
   new Promise<void>((resolve, reject) =>
     process.stdout.write(text, (error) => (error ? reject(error) : resolve())),
@@ -46,6 +36,7 @@ export function addTransfers(program: Command): void {
     .argument('<file>')
     .option('--dry-run', 'check the file, and load nothing')
     .option('--map <heading=field>', "say what one of the file's headings means", addMapping, [])
+    .option('--allow-similar-keys', 'take a new key such as 731 beside a known 00731')
     .addOption(
       new Option('--dates <order>', 'how to read dates such as 01/02/2027').choices(['dmy', 'mdy']),
     )
@@ -55,18 +46,24 @@ export function addTransfers(program: Command): void {
         path: string,
         options: CompanyOptions & Omit<FileImport, 'kind' | 'bytes'>,
       ) => {
+        const progress = showProgress();
         const file = {
           ...options,
           kind,
           bytes: readWithinLimit(path),
-          onProgress: progressLines(),
+          onProgress: progress.update,
         };
         return usingCompany(options, async (services, company) => {
-          const { created, updated, unchanged } = await importFile(services, company, file);
+          const { created, updated, unchanged, notes } = await importFile(
+            services,
+            company,
+            file,
+          ).finally(progress.clear);
           const verdict = options.dryRun ? 'Dry run, nothing loaded' : 'Imported';
           console.log(
             `${verdict}: ${created} created, ${updated} updated, ${unchanged} unchanged.`,
           );
+          for (const note of notes) console.error(note);
         });
       },
     );

@@ -1,4 +1,10 @@
-import { formatPlainAmount, parseAmount, type AmountProblem } from '@field-service/domain';
+import {
+  currencyDigits,
+  parseAmount,
+  parseQuantity,
+  plainDigits,
+  type AmountProblem,
+} from '@field-service/domain';
 import { CellProblem } from './fileProblems';
 
 /** How the company and the person importing write things. */
@@ -8,8 +14,14 @@ export interface Conventions {
   dates?: 'dmy' | 'mdy' | undefined;
 }
 
+export interface CellContext extends Conventions {
+  /** Whether any cell in this one's column matches. */
+  columnHas(pattern: RegExp): boolean;
+  onRounded(cell: string, minor: number): void;
+}
+
 /** Reads a cell that is trimmed and not empty, or throws a `CellProblem`. */
-export type CellReader<Value = unknown> = (cell: string, conventions: Conventions) => Value;
+export type CellReader<Value = unknown> = (cell: string, context: CellContext) => Value;
 
 /** `Service Job`, `service_job` and `serviceJob` are the same name. */
 export const looseName = (name: string): string =>
@@ -39,11 +51,11 @@ export const code: CellReader<string> = (cell, conventions) => {
   return text(cell.replace(/^="(.*)"$|^'(\d+)$/, '$1$2'), conventions);
 };
 
-const AMOUNT_PROBLEMS: Record<AmountProblem, (currency: string) => string> = {
+const AMOUNT_PROBLEMS: Record<AmountProblem, (currency: string, cell: string) => string> = {
   empty: () => 'is not an amount',
   notAnAmount: () => 'is not an amount',
-  ambiguous: (currency) =>
-    `could mean two amounts. Write it like ${formatPlainAmount(125_000, currency)}`,
+  ambiguous: (currency, cell) =>
+    `could mean two amounts. Write it with a point and ${currencyDigits(currency)} decimals, or as ${plainDigits(cell).replace(/\D/g, '')} if it is in thousands`,
   tooManyDecimals: (currency) => `has more decimals than ${currency} has`,
   otherCurrency: (currency) => `is not in ${currency}, the company's currency`,
   tooLarge: () => 'is too large',
@@ -52,10 +64,45 @@ const AMOUNT_PROBLEMS: Record<AmountProblem, (currency: string) => string> = {
 export const amount: CellReader<number> = (cell, { currency }) => {
   const parsed = parseAmount(cell, currency);
   if (parsed.ok) return parsed.minor;
-  throw new CellProblem(AMOUNT_PROBLEMS[parsed.problem](currency));
+  throw new CellProblem(AMOUNT_PROBLEMS[parsed.problem](currency, cell));
 };
 
-const withPlainMinus = (cell: string) => cell.replace(/^[−–]/, '-');
+/** What comes before the decimals, the mark, the decimals, and any sign after them. */
+const DECIMALS = /^(.*([.,]))(\d+)(\D*)$/;
+/** A mark that is followed by anything but three digits cannot be separating thousands. */
+const SURELY_DECIMAL: Record<string, RegExp> = {
+  '.': /\.(\d\d?|\d{4,})\D*$/,
+  ',': /,(\d\d?|\d{4,})\D*$/,
+};
+
+/** An amount that is rounded, half up: stock systems keep average costs to several decimals. */
+export const cost: CellReader<number> = (cell, context) => {
+  const parsed = parseAmount(cell, context.currency);
+  if (parsed.ok) return parsed.minor;
+  const [, before = '', mark = '', decimals = '', after = ''] =
+    DECIMALS.exec(plainDigits(cell)) ?? [];
+  const proof = SURELY_DECIMAL[mark];
+  const hasExtraDecimals =
+    parsed.problem === 'tooManyDecimals' ||
+    (parsed.problem === 'ambiguous' && proof !== undefined && context.columnHas(proof));
+  if (!hasExtraDecimals) return amount(cell, context);
+
+  const digits = currencyDigits(context.currency);
+  // With four decimals it cannot be taken for thousands.
+  const roundedDown = amount(before + decimals.slice(0, digits).padEnd(4, '0') + after, context);
+  const dropped = decimals.slice(digits);
+  const minor = roundedDown + Number(dropped >= '5');
+  if (Number(dropped) > 0) context.onRounded(cell, minor);
+  return minor;
+};
+
+export const quantity: CellReader<number> = (cell) => {
+  const value = parseQuantity(cell);
+  if (value === null) throw new CellProblem('is not a quantity, such as 0.5');
+  return value;
+};
+
+const withPlainMinus = (cell: string) => plainDigits(cell).replace(/^[−–]/, '-');
 
 export const count: CellReader<number> = (typed) => {
   const cell = withPlainMinus(typed);

@@ -5,15 +5,35 @@ import {
   JOB_TYPES,
   PAYMENT_METHODS,
   ROLES,
+  UNITS,
 } from '@field-service/domain';
-import { amount, choice, code, count, degrees, flag, lines, text, verbatim } from './cells';
+import type { ImportKey } from '../office/import/schemas';
+import {
+  amount,
+  choice,
+  code,
+  cost,
+  count,
+  degrees,
+  flag,
+  lines,
+  quantity,
+  text,
+  verbatim,
+} from './cells';
 import type { CellReader } from './cells';
+import {
+  catalogueHeadings,
+  CUSTOMER_HEADINGS,
+  JOB_HEADINGS,
+  USER_HEADINGS,
+} from './commonHeadings';
 import type { Layout } from './header';
 import { endMoment, moment } from './moments';
 
 export interface FileKind extends Omit<Layout, 'fields'> {
-  /** The key of an office import that its records go under. */
-  list: string;
+  /** The key of an office import that its records go under, which is also their table. */
+  list: ImportKey;
   readers: Record<string, CellReader>;
 }
 
@@ -23,12 +43,26 @@ const addressAliases = ['', '1', '2', '3', '4', '5'].flatMap((number) => [
   [`address${number}`, 'addressLines'] as const,
   [`addressline${number}`, 'addressLines'] as const,
 ]);
+const unitAliases = Object.fromEntries(
+  [
+    ['each', 'ea', 'item', 'unit', 'job', 'visit', 'fixed'],
+    ['hour', 'hours', 'hourly', 'hr', 'hrs', 'h'],
+    ['mile', 'miles', 'mi'],
+    ['km', 'kilometre', 'kilometres', 'kilometer', 'kilometers'],
+  ].flatMap((words) =>
+    words.flatMap((word) => [
+      [word, words[0]],
+      [`per${word}`, words[0]],
+    ]),
+  ),
+) as Record<string, string>;
 
 /** The files that `import` reads. What a value may be is for the import itself to say. */
 export const FILE_KINDS = {
   users: {
     list: 'users',
     key: 'username',
+    common: USER_HEADINGS,
     readers: {
       username: code,
       displayName: text,
@@ -40,6 +74,7 @@ export const FILE_KINDS = {
   customers: {
     list: 'customers',
     key: 'ref',
+    common: CUSTOMER_HEADINGS,
     readers: {
       ref: code,
       name: text,
@@ -52,21 +87,32 @@ export const FILE_KINDS = {
     aliases: { ...Object.fromEntries(addressAliases), latitude: 'lat', longitude: 'lng' },
     spreadField: 'addressLines',
   },
-  products: { list: 'products', key: 'code', readers: stocked, aliases: stockAliases },
+  products: {
+    list: 'products',
+    key: 'code',
+    common: catalogueHeadings('price'),
+    readers: stocked,
+    aliases: stockAliases,
+  },
   parts: {
     list: 'spareParts',
     key: 'code',
-    readers: { ...stocked, cost: amount },
+    common: catalogueHeadings('price'),
+    readers: { ...stocked, cost },
     aliases: stockAliases,
   },
   prices: {
     list: 'priceList',
     key: 'code',
+    common: catalogueHeadings('unitPrice'),
     readers: {
       code,
       description: text,
       unitPrice: amount,
       category: choice(CATEGORIES, { labor: 'labour' }),
+      unit: choice(UNITS, unitAliases),
+      minimumQuantity: quantity,
+      cost,
       taxable: flag,
       active: flag,
     },
@@ -75,11 +121,14 @@ export const FILE_KINDS = {
   jobs: {
     list: 'jobs',
     key: 'number',
+    common: JOB_HEADINGS,
     readers: {
       number: code,
       type: choice(JOB_TYPES),
       customer: code,
       assignee: code,
+      // It is read as part of the start and the end.
+      date: () => undefined,
       scheduledStart: moment,
       scheduledEnd: endMoment,
       itemDescription: text,

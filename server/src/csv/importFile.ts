@@ -1,17 +1,16 @@
 import { Refusal, type Company } from '@field-service/domain';
-import {
-  importRecords,
-  type ImportCounts,
-  type ImportOptions,
-} from '../office/import/importRecords';
+import { importRecords, type ImportResult } from '../office/import/importRecords';
 import { ImportRefusal, type ImportIssue } from '../office/import/issues';
+import type { ImportOptions } from '../office/import/step';
 import type { Services } from '../services';
 import type { Conventions } from './cells';
 import { FILE_KINDS, type FileKindName } from './fileKinds';
 import { refusalOf, type FileProblem } from './fileProblems';
 import { missingColumn, type Header, type HeadingMap } from './header';
+import { importNotes } from './importNotes';
 import { gatherJobs, type JobRow } from './jobRows';
 import { columnOf, readSheet } from './sheet';
+import { refuseSimilarKeys } from './similarKeys';
 
 export interface FileImport extends ImportOptions, Pick<Conventions, 'dates'> {
   kind: FileKindName;
@@ -41,17 +40,23 @@ export async function importFile(
   services: Services,
   company: Company,
   file: FileImport,
-): Promise<ImportCounts> {
+): Promise<Required<ImportResult>> {
   const kind = FILE_KINDS[file.kind];
   const sheet = readSheet(file.bytes, kind, { ...company, dates: file.dates }, file.map);
   const rows: JobRow[] = file.kind === 'jobs' ? gatherJobs(sheet) : sheet.rows;
+  if (!file.allowSimilarKeys) {
+    await services.storage.read((db) =>
+      refuseSimilarKeys(db, company.id, kind, { ...sheet, rows }),
+    );
+  }
   try {
-    return await importRecords(
+    const { notes = [], ...counts } = await importRecords(
       services,
       company.id,
       { [kind.list]: rows.map(({ values }) => values) },
       { ...file, isFromFile: true },
     );
+    return { ...counts, notes: [...notes, ...importNotes(file.kind, sheet, company)] };
   } catch (error) {
     if (!(error instanceof ImportRefusal)) throw error;
     throw refusalOf(error.issues.map((issue) => locate(issue, rows, sheet.header)));

@@ -1,3 +1,4 @@
+import { plainDigits } from '@field-service/domain';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
@@ -10,9 +11,11 @@ dayjs.extend(timezone);
 const MAX_CHARS = 60;
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/;
-/** The date, then the time: hour, minute, second, fraction, am or pm, and zone. */
-const DATE_AND_TIME =
-  /^(.+?)(?:(?:t|,?\s+(?:at\s+)?)(\d\d?):(\d\d)(?::(\d\d)([.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?)?$/;
+/** Hour, minute, second, fraction, am or pm, and zone. An hour alone must have its am or pm. */
+const TIME =
+  /(\d\d?)(?:[:.h](\d\d)(?::(\d\d)([.,]\d+)?)?|(?=\s*[ap]\.?m))\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?/;
+const DATE_AND_TIME = new RegExp(`^(.+?)(?:(?:t|,?\\s+(?:at\\s+)?)${TIME.source})?$`);
+export const TIME_ALONE = new RegExp(`^${TIME.source}$`, 'i');
 const DATE = /^(\d+|[a-z]+)(?:st|nd|rd|th)?[-/.\s]+(\d+|[a-z]+)(?:st|nd|rd|th)?[-/.,\s]+(\d+)$/;
 
 const unreadable = () => new CellProblem('is not a date and time, such as 2027-01-31 09:00');
@@ -41,18 +44,28 @@ function readDay(written: string, dates: Conventions['dates']): string {
   throw new CellProblem(`is not a day in the calendar${dates ? ` when read as ${dates}` : ''}`);
 }
 
+const instants = new Map<string, string>();
+
+/** Remembers its answers: a look-up in a zone is slow, and a file repeats a few slots many times. */
+function instantIn(timeZone: string, local: string): string {
+  const key = `${timeZone} ${local}`;
+  const instant = instants.get(key) ?? dayjs.tz(local, timeZone).toISOString();
+  instants.set(key, instant);
+  return instant;
+}
+
 function readMoment(cell: string, conventions: Conventions, timeIfNone: string): string {
-  const parts = cell.length > MAX_CHARS ? null : DATE_AND_TIME.exec(cell.toLowerCase());
-  const [, date = '', hour, minute = '', second = '00', fraction = '', half, zone] = parts ?? [];
+  const parts =
+    cell.length > MAX_CHARS ? null : DATE_AND_TIME.exec(plainDigits(cell).toLowerCase());
+  const [, date = '', hour, minute = '00', second = '00', fraction = '', half, zone] = parts ?? [];
   const day = readDay(date, conventions.dates);
-  if (hour === undefined)
-    return dayjs.tz(`${day} ${timeIfNone}`, conventions.timeZone).toISOString();
+  if (hour === undefined) return instantIn(conventions.timeZone, `${day} ${timeIfNone}`);
 
   if (+hour > (half ? 12 : 23) || +minute > 59 || +second > 59) throw unreadable();
   const hours = half ? (+hour % 12) + (half === 'p' ? 12 : 0) : +hour;
   const ms = fraction.slice(1, 4).padEnd(3, '0');
   const local = `${day}T${twoDigits(hours)}:${minute}:${second}.${ms}`;
-  if (!zone) return dayjs.tz(local, conventions.timeZone).toISOString();
+  if (!zone) return instantIn(conventions.timeZone, local);
 
   const offset = /\d/.test(zone) ? zone.replace(':', '').padEnd(5, '0') : 'Z';
   const moment = new Date(local + offset);
@@ -67,3 +80,11 @@ export const moment: CellReader<string> = (cell, conventions) =>
 /** As `moment`, but a date without a time means the day's end. */
 export const endMoment: CellReader<string> = (cell, conventions) =>
   readMoment(cell, conventions, '23:59');
+
+/** Puts a start or an end that has no date of its own on its row's `date`. */
+export function onDate(field: string, cell: string, date: string | undefined): string {
+  if (!date || (field !== 'scheduledStart' && field !== 'scheduledEnd')) return cell;
+  const lacksDate = cell === '' || TIME_ALONE.test(plainDigits(cell));
+  // Spreadsheets may write a date as its midnight.
+  return lacksDate ? `${date.replace(/[ T]0?0:00(:00)?$/, '')} ${cell}`.trim() : cell;
+}

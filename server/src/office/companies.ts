@@ -15,6 +15,7 @@ import { officeIds, requireCompany, selectCompany, selectRecord } from '../stora
 import { companyRecord, officeKey, password } from './import/schemas';
 
 const newCompany = z.object({
+  ...companyRecord.shape,
   code: officeKey,
   name: fields.label,
   currency: z
@@ -37,7 +38,6 @@ export async function createCompany(services: Services, input: NewCompany): Prom
   const companyId = officeIds.company(details.code);
   const company: Company = {
     id: companyId,
-    ...details,
     paymentsEnabled: true,
     pricesIncludeTax: false,
     markupPercent: 0,
@@ -45,6 +45,7 @@ export async function createCompany(services: Services, input: NewCompany): Prom
     addressLines: [],
     taxNumber: null,
     notePhrases: [],
+    ...details,
   };
   const userId = officeIds.user(company, username);
   const hash = await services.passwords.hash(secret);

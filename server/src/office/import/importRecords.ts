@@ -7,9 +7,10 @@ import { importPriceList, importProducts, importSpareParts } from './catalogues'
 import { importCustomers, importOrders } from './customers';
 import { Issues } from './issues';
 import { importJobs } from './jobs';
+import { hashNewPasswords, type NewPasswords } from './passwords';
 import { companyRecord, recordSchemas, type ImportKey, type ImportRecord } from './schemas';
-import { compare, type Chunk, type Entry, type Tally } from './step';
-import { hashNewPasswords, importUsers, type NewPasswords } from './users';
+import { compare, type Chunk, type Entry, type ImportOptions, type Tally } from './step';
+import { importUsers } from './users';
 
 /** Other requests get their turn between chunks. A job brings a dozen rows or so with it. */
 const RECORDS_PER_CHUNK = 2000;
@@ -22,12 +23,8 @@ const outline = z.strictObject({
 });
 
 export type ImportCounts = Record<Tally, number>;
-export interface ImportOptions {
-  dryRun?: boolean | undefined;
-  /** A spreadsheet is a person's work, so what may be a slip in it is refused. */
-  isFromFile?: boolean;
-  onProgress?: ((done: number, total: number) => void) | undefined;
-}
+/** `notes` says what was passed over on purpose, if anything was. */
+export type ImportResult = ImportCounts & { notes?: string[] };
 
 interface Step<Key extends ImportKey> {
   field: keyof ImportRecord<Key> & string;
@@ -51,13 +48,13 @@ interface Run {
   commit: Commit;
   issues: Issues;
   counts: ImportCounts;
-  isFromFile: boolean;
+  options: ImportOptions;
   newPasswords: NewPasswords;
   afterChunk(records: number): Promise<void>;
 }
 
 async function importAll<Key extends ImportKey>(run: Run, key: Key, records: readonly unknown[]) {
-  const { commit, issues, counts, isFromFile } = run;
+  const { commit, issues, counts, options } = run;
   const step = STEPS[key];
   const isFirst = issues.onceEach();
   const size = key === 'jobs' ? JOBS_PER_CHUNK : RECORDS_PER_CHUNK;
@@ -74,7 +71,7 @@ async function importAll<Key extends ImportKey>(run: Run, key: Key, records: rea
     });
     const rows = new RowSet();
     await step.run(
-      { entries, commit, issues, isFromFile, rows, count: (tally) => void counts[tally]++ },
+      { entries, commit, issues, options, rows, count: (tally) => void counts[tally]++ },
       run.newPasswords,
     );
     await commit.save(rows);
@@ -87,17 +84,22 @@ export async function importRecords(
   services: Services,
   companyId: string,
   input: unknown,
-  { dryRun, isFromFile = false, onProgress }: ImportOptions = {},
-): Promise<ImportCounts> {
+  options: ImportOptions = {},
+): Promise<ImportResult> {
   const issues = new Issues();
   const body = issues.parse(outline, input, []) ?? {};
   issues.throwIfAny();
-  const newPasswords = await hashNewPasswords(services, companyId, body.users ?? []);
+  const { newPasswords, notes } = await hashNewPasswords(
+    services,
+    companyId,
+    body.users ?? [],
+    options,
+  );
   const counts = { created: 0, updated: 0, unchanged: 0 };
   const total = KEYS.reduce((sum, key) => sum + (body[key]?.length ?? 0), 0);
   let done = 0;
   const afterChunk = (records: number) => {
-    onProgress?.((done += records), total);
+    options.onProgress?.((done += records), total);
     return services.pause();
   };
   await inBulkCommit(services, companyId, async (commit) => {
@@ -110,14 +112,14 @@ export async function importRecords(
     // In this order, each kind is stored before the kinds that name it.
     for (const key of KEYS)
       await importAll(
-        { commit, issues, counts, isFromFile, newPasswords, afterChunk },
+        { commit, issues, counts, options, newPasswords, afterChunk },
         key,
         body[key] ?? [],
       );
     issues.throwIfAny();
-    if (dryRun) throw new DryRunOver();
+    if (options.dryRun) throw new DryRunOver();
   }).catch((error: unknown) => {
     if (!(error instanceof DryRunOver)) throw error;
   });
-  return counts;
+  return notes.length > 0 ? { ...counts, notes } : counts;
 }

@@ -1,5 +1,6 @@
 import type { Job } from '@field-service/domain';
 import { partId } from './jobParts';
+import { lostZeros, paddedSpellings } from './leadingZeros';
 import type { Chunk, Entry } from './step';
 
 /**
@@ -7,7 +8,7 @@ import type { Chunk, Entry } from './step';
  * job wrong. Call it before the job's lines are imported.
  */
 export function refuseDoubtfulJob(
-  { commit, rows, issues }: Chunk<'jobs'>,
+  { commit, rows, issues, options }: Chunk<'jobs'>,
   { record, path }: Entry<'jobs'>,
   known: Job,
 ): void {
@@ -18,12 +19,18 @@ export function refuseDoubtfulJob(
     );
   }
 
-  // A line with no ref is known by its product, so a changed product looks like a second line.
   const lines = record.lines ?? [];
-  const ids = lines.map(({ ref }) => partId(commit.company, 'lines', record.number, ref));
-  const added = lines.findIndex(
-    ({ ref, product }, at) => ref === product && !rows.get('orderLines', ids[at] ?? ''),
-  );
+  const idOf = (ref: string) => partId(commit.company, 'lines', record.number, ref);
+  const isKnown = (ref: string) => rows.get('orderLines', idOf(ref)) !== undefined;
+  for (const [at, { ref, product }] of lines.entries()) {
+    if (options.allowSimilarKeys || ref === product || isKnown(ref)) continue;
+    const similar = paddedSpellings(ref).find(isKnown);
+    if (similar) issues.add([...path, 'lines', at, 'ref'], lostZeros(ref, similar));
+  }
+
+  // A line with no ref is known by its product, so a changed product looks like a second line.
+  const ids = lines.map(({ ref }) => idOf(ref));
+  const added = lines.findIndex(({ ref, product }) => ref === product && !isKnown(ref));
   const leftOut = rows
     .ofJob('orderLines', known.id)
     .find(({ id, qty }) => qty > 0 && !ids.includes(id));

@@ -136,7 +136,7 @@ export async function importJobs(chunk: Chunk<'jobs'>): Promise<void> {
     const known = rows.get('jobs', id);
     let job = buildJob(chunk, entry, known, fieldSerials.has(id));
     if (!job) continue;
-    if (known && chunk.isFromFile) refuseDoubtfulJob(chunk, entry, known);
+    if (known && chunk.options.isFromFile) refuseDoubtfulJob(chunk, entry, known);
     const context = { job, company, now, rows, issues };
     const changedParts = PART_KEYS.filter((key) =>
       importParts(context, key, record[key] ?? [], path),

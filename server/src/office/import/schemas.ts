@@ -62,6 +62,7 @@ export const companyRecord = z
     notePhrases: z.array(label).max(MAX_LIST_ITEMS),
   })
   .partial();
+export type CompanySettings = z.input<typeof companyRecord>;
 
 export const recordSchemas = {
   users: keyed('username', {

@@ -12,12 +12,23 @@ export interface Entry<Key extends ImportKey> {
   path: Path;
 }
 
+export interface ImportOptions {
+  dryRun?: boolean | undefined;
+  /** A spreadsheet is a person's work, so what may be a slip in it is refused. */
+  isFromFile?: boolean;
+  /** Takes a file's new key even if it differs from a known one only by leading zeros. */
+  allowSimilarKeys?: boolean | undefined;
+  /** Sets a password even if the user has had it before. */
+  allowPastPasswords?: boolean;
+  onProgress?: ((done: number, total: number) => void) | undefined;
+}
+
 /** A few thousand records of one kind, on their way into a commit. */
 export interface Chunk<Key extends ImportKey> {
   entries: Entry<Key>[];
   commit: Commit;
   issues: Issues;
-  isFromFile: boolean;
+  options: ImportOptions;
   /** What is put here is stored when the step returns. */
   rows: RowSet;
   count(tally: Tally): void;

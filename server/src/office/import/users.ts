@@ -1,30 +1,7 @@
-import { endSignIns, passwordHashOf } from '../../accounts/signIns';
-import type { Services } from '../../services';
-import { officeIds, requireCompany } from '../../storage/records';
-import { recordSchemas } from './schemas';
+import { endSignIns } from '../../accounts/signIns';
+import { officeIds } from '../../storage/records';
+import { storePassword, type NewPasswords } from './passwords';
 import { load, putIfChanged, type Chunk } from './step';
-
-/** By user id, the hash of each password that differs from the stored one. */
-export type NewPasswords = ReadonlyMap<string, string>;
-
-/** Hashing is slow by design, so it is done before the company is locked. */
-export async function hashNewPasswords(
-  { storage, passwords }: Services,
-  companyId: string,
-  users: readonly unknown[],
-): Promise<NewPasswords> {
-  const company = await storage.read((db) => requireCompany(db, companyId));
-  const hashes = new Map<string, string>();
-  for (const raw of users) {
-    const { data: user } = recordSchemas.users.safeParse(raw);
-    if (!user?.password) continue;
-    const id = officeIds.user(company, user.username);
-    const stored = await storage.read((db) => passwordHashOf(db, companyId, id));
-    if (stored && (await passwords.verify(stored, user.password))) continue;
-    hashes.set(id, await passwords.hash(user.password));
-  }
-  return hashes;
-}
 
 export async function importUsers(
   chunk: Chunk<'users'>,
@@ -53,10 +30,7 @@ export async function importUsers(
     const hash = newPasswords.get(id);
     if (known && (hash || !active)) await endSignIns(db, companyId, id);
     if (hash) {
-      await db.upsert('passwords', [{ companyId, userId: id, hash }], {
-        key: ['companyId', 'userId'],
-        update: () => true,
-      });
+      await storePassword(db, { companyId, userId: id }, hash);
     }
     chunk.count(hash && tally === 'unchanged' ? 'updated' : tally);
   }
