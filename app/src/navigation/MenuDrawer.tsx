@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { AttentionScreen } from '@/screens/attention/AttentionScreen';
 import { FindEngineersScreen } from '@/screens/engineers/FindEngineersScreen';
+import { PhonesScreen } from '@/screens/phones/PhonesScreen';
 import { JobSearchScreen } from '@/screens/search/JobSearchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SyncQueueScreen } from '@/screens/syncQueue/SyncQueueScreen';
@@ -22,7 +23,14 @@ const item = (title: string, icon: IconName): DrawerNavigationOptions => ({
 
 /** The menu lists these screens, in this order. */
 export function MenuDrawer() {
-  const { t } = useTranslation(['calendar', 'engineers', 'attention', 'sync', 'settings']);
+  const { t } = useTranslation([
+    'calendar',
+    'engineers',
+    'attention',
+    'phones',
+    'sync',
+    'settings',
+  ]);
   const { colors, size } = useTheme();
   const { width } = useWindowDimensions();
   const isDispatcher = useAccount().user.role === 'dispatcher';
@@ -59,6 +67,13 @@ export function MenuDrawer() {
           name="Attention"
           component={AttentionScreen}
           options={item(t('attention:title'), 'alert-circle-outline')}
+        />
+      )}
+      {isDispatcher && (
+        <Drawer.Screen
+          name="Phones"
+          component={PhonesScreen}
+          options={item(t('phones:title'), 'phone-portrait-outline')}
         />
       )}
       <Drawer.Screen

@@ -5,6 +5,7 @@ import { ConfirmProvider, ToastProvider } from '@/components/ui';
 import { AccountProvider } from '@/context/AccountProvider';
 import { DatesProvider } from '@/context/DatesProvider';
 import { SessionProvider } from '@/context/SessionProvider';
+import { AccountListener } from '@/listeners/AccountListener';
 import { ConnectivityListener } from '@/listeners/ConnectivityListener';
 import { ForegroundListener } from '@/listeners/ForegroundListener';
 import { TrackingListener } from '@/listeners/TrackingListener';
@@ -23,6 +24,7 @@ export function SignedIn({ session }: { session: Session }) {
       <AccountProvider fallback={<SplashScreen />}>
         <ConfirmProvider>
           <ToastProvider>
+            <AccountListener />
             <ConnectivityListener />
             <ForegroundListener />
             <TrackingListener />

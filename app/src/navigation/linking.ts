@@ -33,6 +33,7 @@ export const linking: LinkingOptions<RootParams> = {
           JobSearch: 'search',
           FindEngineers: 'engineers',
           Attention: 'attention',
+          Phones: 'phones',
           SyncQueue: 'queue',
           Settings: 'settings',
         },

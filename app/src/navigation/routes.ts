@@ -11,6 +11,7 @@ export type MenuParams = {
   /** `jobId` is the job that distances are measured from. */
   FindEngineers: { jobId?: string } | undefined;
   Attention: undefined;
+  Phones: undefined;
   SyncQueue: undefined;
   Settings: undefined;
 };

@@ -20,6 +20,7 @@ export * from './money/currency';
 export * from './money/parseAmount';
 export * from './places/distance';
 export * from './places/pingRule';
+export * from './places/ranking';
 export * from './pricing';
 export * from './pricing/parseQuantity';
 export * from './records/choices';

@@ -16,3 +16,4 @@ export { default as money } from './money.json';
 export { default as fieldwork } from './fieldwork.json';
 export { default as typing } from './typing.json';
 export { default as notes } from './notes.json';
+export { default as phones } from './phones.json';
