@@ -5,7 +5,7 @@ import type { PaperSize } from '@/printing/paper';
 export interface DeviceSettings {
   paper: PaperSize;
   pingMinutes: number;
-  /** The id of the user who last accepted tracking on this device, or empty. */
+  /** This device's own switch: the id of the user who turned tracking on here, or empty. */
   trackedUser: string;
 }
 

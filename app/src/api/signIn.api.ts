@@ -20,8 +20,11 @@ export async function lastSignIn(): Promise<Pick<SignInForm, 'serverUrl' | 'comp
   };
 }
 
-export async function signIn(form: SignInForm): Promise<void> {
-  const { account } = await engine.signIn({ ...form, serverUrl: withScheme(form.serverUrl) });
+export async function signIn(form: SignInForm, sameShopOnly: boolean): Promise<void> {
+  const { account } = await engine.signIn(
+    { ...form, serverUrl: withScheme(form.serverUrl) },
+    { sameShopOnly },
+  );
   await preferences.set(SERVER_KEY, account.serverUrl);
   await preferences.set(COMPANY_KEY, account.companyCode);
 }

@@ -21,6 +21,8 @@ export function useSettings() {
     throwOnError: true,
   });
 
+  const reread = () => client.invalidateQueries({ queryKey });
+
   async function change(patch: Partial<Settings>) {
     const { daysAhead, ...others } = patch;
     client.setQueryData<Settings>(queryKey, (now) => now && { ...now, ...patch });
@@ -29,9 +31,9 @@ export function useSettings() {
       await writeDeviceSettings(others);
     } catch {
       toast({ tone: 'error', message: t('notSaved') });
-      await client.invalidateQueries({ queryKey });
+      await reread();
     }
   }
 
-  return { settings, change };
+  return { settings, change, reread };
 }

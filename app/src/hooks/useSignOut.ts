@@ -13,9 +13,12 @@ export function useSignOut() {
   const toast = useToast();
 
   async function leadToQueue(count: number) {
+    const drafts = await session.read(draftCount);
+    const sentences = [t('signOut.blocked.message', { count })];
+    if (drafts > 0) sentences.push(t('signOut.blocked.drafts', { count: drafts }));
     const wanted = await confirm({
       title: t('signOut.blocked.title'),
-      message: t('signOut.blocked.message', { count }),
+      message: sentences.join(' '),
       confirmLabel: t('signOut.blocked.action'),
     });
     if (wanted) navigation.navigate('Menu', { screen: 'SyncQueue' });

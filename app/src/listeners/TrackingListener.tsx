@@ -1,5 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { checkTrackingSwitch } from '@/api/tracking.api';
+import { useSession } from '@/context/SessionProvider';
+import { useSettings } from '@/hooks/useSettings';
 import { useSwitches, type TrackingProblem } from '@/hooks/useSwitches';
 import { i18n } from '@/i18n';
 import { locationAccess, startLocationUpdates, stopLocationUpdates } from '@/platform/location';
@@ -10,11 +13,16 @@ import { locationAccess, startLocationUpdates, stopLocationUpdates } from '@/pla
  */
 export function TrackingListener() {
   const { isTracking, giveUpTracking } = useSwitches();
+  const session = useSession();
+  const { reread } = useSettings();
+  const stop = useEffectEvent(() =>
+    Promise.allSettled([stopLocationUpdates(), checkTrackingSwitch(session).then(reread)]),
+  );
   const giveUp = useEffectEvent((problem: TrackingProblem) => giveUpTracking(problem));
 
   useEffect(() => {
     if (isTracking === undefined) return;
-    if (!isTracking) return void stopLocationUpdates();
+    if (!isTracking) return void stop();
     let wanted = true;
     async function start() {
       if (AppState.currentState === 'background') return;

@@ -1,13 +1,14 @@
 import { isPingDue } from '@field-service/domain';
-import { lastFix, people } from '@field-service/sync';
+import { lastFix } from '@field-service/sync';
 import { readDeviceSettings } from '@/api/deviceSettings';
 import { engine } from '@/api/engine';
+import { checkTrackingSwitch } from '@/api/tracking.api';
 import { defineLocationTask, stopLocationUpdates } from '@/platform/location';
 import { sessionForTask } from './sessionForTask';
 
 defineLocationTask(async (fixes) => {
   const session = await sessionForTask();
-  if (!session || !(await session.read(people)).user.trackingEnabled) return stopLocationUpdates();
+  if (!session || !(await checkTrackingSwitch(session))) return stopLocationUpdates();
   const { pingMinutes } = await readDeviceSettings();
   const stored = await session.read(lastFix);
   let last = stored && { ...stored, time: stored.deviceMs };

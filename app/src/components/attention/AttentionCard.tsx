@@ -5,6 +5,7 @@ import { Button, Card, SectionCard, Text, Wrap, type IconName } from '@/componen
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useAttentionAction } from '@/hooks/useAttention';
+import { useNameOf } from '@/hooks/useNameOf';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { createStyles } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
@@ -35,18 +36,18 @@ function describeRefused(change: unknown, currency: string) {
 export function AttentionCard({ item, resolved }: { item: AttentionItem; resolved: boolean }) {
   const { t } = useTranslation('attention');
   const { formatMoment } = useDates();
-  const { company, colleagues } = useAccount();
+  const { company } = useAccount();
+  const nameOf = useNameOf();
   const act = useAttentionAction();
   const openJob = useOpenJob();
   const styles = useStyles();
   const { id, jobId, jobNumber, username, resolvedAt, resolvedBy } = item;
   const kind = knownAttentionKind(item.kind);
-  const action = resolved ? 'reopen' : 'resolve';
+  const closing = item.kind === 'held_work' ? 'accept' : 'resolve';
+  const action = resolved ? 'reopen' : closing;
 
-  const nameOf = (name?: string | null) =>
-    Object.values(colleagues).find((user) => user.username === name)?.displayName ?? name;
   const job = jobNumber && t('job', { number: jobNumber });
-  const facts = [job, nameOf(username) ?? t('office'), formatMoment(item.createdAt)];
+  const facts = [job, username ? nameOf(username) : t('office'), formatMoment(item.createdAt)];
   const refused = item.change && describeRefused(item.change, company.currency);
   const title = kind ? t(`kind.${kind}`) : t('title');
   const named = (label: string) => ({
@@ -73,7 +74,7 @@ export function AttentionCard({ item, resolved }: { item: AttentionItem; resolve
       {resolvedAt && (
         <Text variant="caption" color="muted">
           {t(resolvedBy ? 'resolved.by' : 'resolved.at', {
-            name: nameOf(resolvedBy),
+            name: resolvedBy && nameOf(resolvedBy),
             time: formatMoment(resolvedAt),
           })}
         </Text>
@@ -82,6 +83,14 @@ export function AttentionCard({ item, resolved }: { item: AttentionItem; resolve
         {jobId ? (
           <Button compact variant="text" {...named(t('openJob'))} onPress={() => openJob(jobId)} />
         ) : null}
+        {action === 'accept' && (
+          <Button
+            compact
+            variant="dangerText"
+            {...named(t('decline'))}
+            onPress={() => act(id, 'resolve')}
+          />
+        )}
         <Button
           compact
           variant="outline"

@@ -12,9 +12,10 @@ function initials(name: string): string {
     .toUpperCase();
 }
 
-export function InitialsDisc({ name }: { name: string }) {
+export function InitialsDisc({ name, faded }: { name: string; faded?: boolean }) {
+  const styles = useStyles();
   return (
-    <View aria-hidden style={useStyles().disc}>
+    <View aria-hidden style={[styles.disc, faded && styles.faded]}>
       <Text variant="label" color="onPrimary" allowFontScaling={false}>
         {initials(name)}
       </Text>
@@ -33,4 +34,5 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },
+  faded: { backgroundColor: colors.muted },
 }));

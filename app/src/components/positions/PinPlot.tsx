@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon, Text } from '@/components/ui';
 import type { MapProps } from '@/platform/streetMap';
 import { createStyles, useTheme } from '@/theme';
 import { formatDistance } from './formatDistance';
-import { plotLayout, spreadOut } from './plotLayout';
+import { pinSpots } from './pinSpots';
+import { plotLayout } from './plotLayout';
 
 const PIN_BOX = 128;
 const EDGE = 56;
+const DOT_RADIUS = 4;
 
 /** Pins on a grid whose squares are as long as its scale bar, for where there is no street map. */
 export function PinPlot({ pins, covered }: MapProps) {
@@ -17,12 +19,19 @@ export function PinPlot({ pins, covered }: MapProps) {
   const { colors, space } = useTheme();
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { pointOf, scale } = plotLayout(pins, {
+  const area = {
     left: EDGE,
     top: covered.top + EDGE / 2,
     width: width - 2 * EDGE,
     height: height - covered.top - covered.bottom - 2 * EDGE,
-  });
+  };
+  const { pointOf, scale } = plotLayout(pins, area);
+  const points = pins.map((pin) => ({ ...pin, ...pointOf(pin) }));
+  const spots = pinSpots(points, area);
+  const placed = points.map((point, index) => ({ point, spot: spots[index] }));
+  // A pin that had to make way is tied to a dot on its true place.
+  const moved = placed.filter(({ point, spot }) => spot !== point);
+  const ties = moved.map(({ point, spot = point }) => `M${point.x} ${point.y}L${spot.x} ${spot.y}`);
   const steps = (length: number) =>
     Array.from(
       { length: Math.ceil(length / scale.dp) },
@@ -42,13 +51,24 @@ export function PinPlot({ pins, covered }: MapProps) {
     >
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path d={grid.join('')} stroke={colors.line} strokeWidth={0.5} />
+        <Path d={ties.join('')} stroke={colors.mutedStrong} />
+        {moved.map(({ point: { id, x, y } }) => (
+          <Circle key={id} cx={x} cy={y} r={DOT_RADIUS} fill={colors.primary} />
+        ))}
       </Svg>
       {width > 0 &&
-        spreadOut(pins.map((pin) => ({ ...pin, ...pointOf(pin) }))).map(({ id, x, y, view }) => (
-          <View key={id} style={[styles.pin, { left: x - PIN_BOX / 2, top: y - PIN_BOX / 2 }]}>
-            {view}
-          </View>
-        ))}
+        placed.map(
+          ({ point: { id, view }, spot }) =>
+            spot && (
+              <View
+                key={id}
+                testID="pin"
+                style={[styles.pin, { left: spot.x - PIN_BOX / 2, top: spot.y - PIN_BOX / 2 }]}
+              >
+                {view}
+              </View>
+            ),
+        )}
       {pins.length > 0 && (
         <View style={[styles.legend, { bottom: covered.bottom + space.sm }]}>
           <View>

@@ -1,4 +1,4 @@
-import { metresBetween, type Place, type Position } from '@field-service/domain';
+import type { RankedPosition } from '@field-service/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
@@ -9,12 +9,11 @@ import { formatDistance } from './formatDistance';
 import { InitialsDisc } from './InitialsDisc';
 
 interface Props {
-  positions: readonly Position[];
-  /** Sorts by distance from here. Without it, by name. */
-  from: Place | null;
+  positions: readonly RankedPosition[];
+  withDistances: boolean;
 }
 
-export function StaffList({ positions, from }: Props) {
+export function StaffList({ positions, withDistances }: Props) {
   const { t } = useTranslation(['engineers', 'common']);
   const { formatMoment } = useDates();
   const { colleagues } = useAccount();
@@ -23,23 +22,24 @@ export function StaffList({ positions, from }: Props) {
     const role = colleagues[userId]?.role;
     return role && t(`common:role.${role}`);
   };
-  return positions
-    .map((position) => ({ ...position, metres: from ? metresBetween(from, position) : 0 }))
-    .sort((a, b) => a.metres - b.metres || a.displayName.localeCompare(b.displayName))
-    .map(({ userId, displayName, at, metres }) => (
-      <View key={userId} testID="staff-row" style={styles.row}>
-        <InitialsDisc name={displayName} />
-        <View style={styles.words}>
-          <Text variant="label">{displayName}</Text>
-          <Text variant="caption" color="muted">
-            {[roleOf(userId), t('lastSeen', { moment: formatMoment(at) })]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </View>
-        {from && <Text weight="bold">{formatDistance(metres)}</Text>}
+  return positions.map(({ userId, displayName, at, metres, isRecent }) => (
+    <View key={userId} testID="staff-row" style={styles.row}>
+      <InitialsDisc name={displayName} faded={!isRecent} />
+      <View style={styles.words}>
+        <Text variant="label">{displayName}</Text>
+        <Text variant="caption" color="muted">
+          {[roleOf(userId), t('lastSeen', { moment: formatMoment(at) })]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
       </View>
-    ));
+      {withDistances && (
+        <Text weight="bold" color={isRecent ? 'text' : 'muted'}>
+          {formatDistance(metres)}
+        </Text>
+      )}
+    </View>
+  ));
 }
 
 const useStyles = createStyles(({ space }) => ({

@@ -1,10 +1,11 @@
-import type { Place, Position } from '@field-service/domain';
+import { worthMapping, type Place, type RankedPosition } from '@field-service/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { StreetMap, type MapPin, type MapProps } from '@/platform/streetMap';
 import { createStyles } from '@/theme';
+import { dayOf, formatTime } from '@/utils/dates';
 import { InitialsDisc } from './InitialsDisc';
 import { PinPlot } from './PinPlot';
 
@@ -12,7 +13,7 @@ const Ground = StreetMap ?? PinPlot;
 const CAPTION_HEIGHT = 20;
 
 interface Props {
-  positions: readonly Position[];
+  positions: readonly RankedPosition[];
   /** The job that distances are measured from. */
   target: (Place & { number: string }) | null;
   covered: MapProps['covered'];
@@ -20,7 +21,7 @@ interface Props {
 
 export function StaffMap({ positions, target, covered }: Props) {
   const styles = useStyles();
-  const { formatWhen } = useDates();
+  const { formatDay, today } = useDates();
   const pin = (id: string, { lat, lng }: Place, disc: ReactNode, caption: string): MapPin => ({
     id,
     lat,
@@ -40,12 +41,12 @@ export function StaffMap({ positions, target, covered }: Props) {
       </View>
     ),
   });
-  const pins = positions.map((position) =>
+  const pins = worthMapping(positions).map((position) =>
     pin(
       position.userId,
       position,
-      <InitialsDisc name={position.displayName} />,
-      formatWhen(position.at),
+      <InitialsDisc name={position.displayName} faded={!position.isRecent} />,
+      dayOf(position.at) === today ? formatTime(position.at) : formatDay(dayOf(position.at)),
     ),
   );
   if (target) {

@@ -1,4 +1,9 @@
-import { placeOf, type PositionsReply } from '@field-service/domain';
+import {
+  placeOf,
+  RECENT_HOURS,
+  type PositionsReply,
+  type RankedPosition,
+} from '@field-service/domain';
 import type { JobListing } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, FormScroll, ListHeading, Loading } from '@/components/ui';
@@ -8,12 +13,13 @@ import { StaffList } from './StaffList';
 
 interface Props {
   cached: PositionsReply | null | undefined;
+  ranked: readonly RankedPosition[];
   outOfReach: boolean;
   target: JobListing | null;
   onShowEveryone: () => void;
 }
 
-export function StaffPanel({ cached, outOfReach, target, onShowEveryone }: Props) {
+export function StaffPanel({ cached, ranked, outOfReach, target, onShowEveryone }: Props) {
   const { t } = useTranslation('engineers');
   const { formatMoment } = useDates();
   if (!cached) {
@@ -27,6 +33,8 @@ export function StaffPanel({ cached, outOfReach, target, onShowEveryone }: Props
     );
   }
   const from = target?.customer ? placeOf(target.customer) : null;
+  const recent = ranked.filter(({ isRecent }) => isRecent);
+  const old = ranked.slice(recent.length);
   return (
     <FormScroll>
       {target && from ? (
@@ -56,7 +64,11 @@ export function StaffPanel({ cached, outOfReach, target, onShowEveryone }: Props
       {cached.positions.length === 0 && (
         <EmptyState icon="people-outline" title={t('nobody.title')} hint={t('nobody.hint')} />
       )}
-      <StaffList positions={cached.positions} from={from} />
+      <StaffList positions={recent} withDistances={from !== null} />
+      {old.length > 0 && (
+        <ListHeading flush title={t('old.title')} hint={t('old.hint', { hours: RECENT_HOURS })} />
+      )}
+      <StaffList positions={old} withDistances={from !== null} />
       {target && <Button compact variant="text" label={t('change')} onPress={onShowEveryone} />}
     </FormScroll>
   );

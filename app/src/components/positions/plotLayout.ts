@@ -4,7 +4,7 @@ const METRES_PER_DEGREE = metresBetween({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 const LEAST_SPAN_M = 1000;
 const LONGEST_SCALE_DP = 100;
 
-interface Area {
+export interface Area {
   left: number;
   top: number;
   width: number;
@@ -41,21 +41,4 @@ export function plotLayout(places: readonly Place[], area: Area) {
       y: area.top + area.height / 2 + (south(place) - down.middle) * dpPerMetre,
     }),
   };
-}
-
-const PIN_WIDTH_DP = 48;
-
-/** Moves a pin sideways, to either side in turn, until it hides none of those before it. */
-export function spreadOut<Point extends { x: number; y: number }>(
-  points: readonly Point[],
-): Point[] {
-  const placed: Point[] = [];
-  for (const point of points) {
-    const isTaken = (x: number) =>
-      placed.some((other) => Math.hypot(other.x - x, other.y - point.y) < PIN_WIDTH_DP);
-    let shift = 0;
-    while (isTaken(point.x + shift)) shift = shift > 0 ? -shift : PIN_WIDTH_DP / 2 - shift;
-    placed.push({ ...point, x: point.x + shift });
-  }
-  return placed;
 }

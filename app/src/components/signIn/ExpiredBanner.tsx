@@ -27,7 +27,7 @@ export function ExpiredBanner() {
           />
         }
       />
-      {asking && <SignInSheet onClose={() => setAsking(false)} />}
+      {asking && <SignInSheet purpose="again" onClose={() => setAsking(false)} />}
     </>
   );
 }

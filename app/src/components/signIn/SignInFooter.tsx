@@ -4,13 +4,12 @@ import type { SignInState } from '@/hooks/useSignIn';
 
 interface Props {
   state: SignInState;
-  /** The device already has a session, whose sign-in has expired. */
-  again?: boolean;
+  whenUnreachable: 'unreachable' | 'unreachableReturning' | 'unreachableAgain';
 }
 
-export function SignInFooter({ state: { problem, busy, submit }, again }: Props) {
+export function SignInFooter({ state: { problem, busy, submit }, whenUnreachable }: Props) {
   const { t } = useTranslation('account');
-  const key = again && problem === 'unreachable' ? 'unreachableAgain' : problem;
+  const key = problem === 'unreachable' ? whenUnreachable : problem;
   return (
     <>
       {key && (

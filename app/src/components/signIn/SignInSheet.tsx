@@ -5,14 +5,25 @@ import { useSignIn } from '@/hooks/useSignIn';
 import { SignInFields } from './SignInFields';
 import { SignInFooter } from './SignInFooter';
 
-export function SignInSheet({ onClose }: { onClose: () => void }) {
+interface Props {
+  /** The sign-in has expired, or the server has moved. */
+  purpose: 'again' | 'move';
+  onClose: () => void;
+}
+
+export function SignInSheet({ purpose, onClose }: Props) {
   const { t } = useTranslation('account');
   const { serverUrl, companyCode, username } = useSession().account;
-  const state = useSignIn({ serverUrl, companyCode, username });
+  const isMove = purpose === 'move';
+  const state = useSignIn(
+    { serverUrl, companyCode, username },
+    { sameShopOnly: isMove, onSignedIn: onClose },
+  );
+  const footer = <SignInFooter whenUnreachable="unreachableAgain" state={state} />;
   return (
-    <Sheet title={t('again.title')} onClose={onClose} footer={<SignInFooter again state={state} />}>
-      <Text color="mutedStrong">{t('again.message')}</Text>
-      <SignInFields state={state} />
+    <Sheet title={t(`${purpose}.title`)} onClose={onClose} footer={footer}>
+      <Text color="mutedStrong">{t(`${purpose}.message`)}</Text>
+      <SignInFields state={state} askForServer={isMove} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { placeOf } from '@field-service/domain';
+import { placeOf, rankPositions } from '@field-service/domain';
 import type { JobListing } from '@field-service/sync';
 import type { DrawerScreenProps } from '@react-navigation/drawer';
 import { useState } from 'react';
@@ -26,6 +26,7 @@ export function FindEngineersScreen({
   const [panelHeight, setPanelHeight] = useState(0);
   const searching = typed.trim() !== '';
   const place = target?.customer && placeOf(target.customer);
+  const ranked = cached ? rankPositions(cached, place ?? null) : [];
 
   function pick(listing: JobListing) {
     Keyboard.dismiss();
@@ -38,7 +39,7 @@ export function FindEngineersScreen({
     <Screen layout="wide" header={<Header leading="menu" title={t('title')} action={action} />}>
       <View style={StyleSheet.absoluteFill}>
         <StaffMap
-          positions={cached?.positions ?? []}
+          positions={ranked}
           target={target && place ? { ...place, number: target.job.number } : null}
           covered={{ top: size.touch + 2 * space.md, bottom: panelHeight }}
         />
@@ -56,6 +57,7 @@ export function FindEngineersScreen({
           ) : (
             <StaffPanel
               cached={cached}
+              ranked={ranked}
               outOfReach={outOfReach}
               target={target}
               onShowEveryone={() => navigation.setParams({ jobId: undefined })}

@@ -1,6 +1,7 @@
 import { HISTORY_DAYS, MAX_DAYS_AHEAD, PING_MINUTES } from '@field-service/domain';
 import { useTranslation } from 'react-i18next';
 import { PaperSegments } from '@/components/settings/PaperSegments';
+import { ServerSetting } from '@/components/settings/ServerSetting';
 import { StepperSetting } from '@/components/settings/StepperSetting';
 import {
   Card,
@@ -15,6 +16,7 @@ import {
 import { useAccount } from '@/context/AccountProvider';
 import { useSettings } from '@/hooks/useSettings';
 import { useSwitches } from '@/hooks/useSwitches';
+import { canChooseServer } from '@/platform/serverAddress';
 import { openSystemSettings } from '@/platform/systemSettings';
 
 export function SettingsScreen() {
@@ -74,6 +76,7 @@ export function SettingsScreen() {
           onChange={(daysAhead) => change({ daysAhead })}
         />
       </SectionCard>
+      {canChooseServer && <ServerSetting />}
     </Screen>
   );
 }

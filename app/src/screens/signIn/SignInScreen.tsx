@@ -1,10 +1,15 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { engine } from '@/api/engine';
 import { DemoRoles } from '@/components/signIn/DemoRoles';
+import { LeftWork } from '@/components/signIn/LeftWork';
 import { SignInFields } from '@/components/signIn/SignInFields';
 import { SignInFooter } from '@/components/signIn/SignInFooter';
-import { IconDisc, Screen, Text } from '@/components/ui';
+import { Banner, IconDisc, Screen, Text } from '@/components/ui';
+import { useLeftAccounts } from '@/hooks/useLeftAccounts';
 import { useLastSignIn, useSignIn } from '@/hooks/useSignIn';
+import { watchNetwork } from '@/platform/network';
 import { canChooseServer } from '@/platform/serverAddress';
 import { SplashScreen } from '@/screens/startup/SplashScreen';
 import { createStyles } from '@/theme';
@@ -15,11 +20,14 @@ export function SignInScreen() {
 }
 
 function SignInPage(last: { serverUrl: string; companyCode: string }) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'phones']);
   const styles = useStyles();
   const state = useSignIn({ ...last, username: '' });
+  const [lastToLeave] = useLeftAccounts().slice(-1);
+  const whenUnreachable = last.companyCode ? 'unreachableReturning' : 'unreachable';
+  useEffect(() => watchNetwork((connected) => connected && engine.finishSignOuts()), []);
   return (
-    <Screen footer={<SignInFooter state={state} />}>
+    <Screen footer={<SignInFooter state={state} whenUnreachable={whenUnreachable} />}>
       <View style={styles.brand}>
         <IconDisc tile icon="cube" />
         <Text variant="label" color="primary" style={styles.name}>
@@ -32,6 +40,14 @@ function SignInPage(last: { serverUrl: string; companyCode: string }) {
         </Text>
         <Text color="muted">{t('welcome')}</Text>
       </View>
+      {lastToLeave?.lost && (
+        <Banner
+          tone="info"
+          title={t('phones:left.lostTitle')}
+          message={t('phones:left.lostMessage')}
+        />
+      )}
+      <LeftWork />
       <SignInFields state={state} askForServer={canChooseServer} />
       <DemoRoles state={state} />
     </Screen>
