@@ -19,6 +19,12 @@ const ICONS: Partial<Record<AttentionKind, IconName>> = {
   payment_while_disabled: 'card-outline',
   payment_voided: 'card-outline',
   negative_stock: 'cog-outline',
+  changed_after_signing: 'pencil-outline',
+  serial_missing: 'barcode-outline',
+  serial_repeated: 'barcode-outline',
+  serial_without_unit: 'barcode-outline',
+  job_failed: 'alert-circle-outline',
+  work_after_failure: 'alert-circle-outline',
 };
 
 /** Null when the change was refused for being malformed: then the item's text is all there is. */
