@@ -46,6 +46,7 @@ export async function createCompany(services: Services, input: NewCompany): Prom
     taxNumber: null,
     notePhrases: [],
     ...details,
+    terms: null,
   };
   const userId = officeIds.user(company, username);
   const hash = await services.passwords.hash(secret);

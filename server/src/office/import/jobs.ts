@@ -112,6 +112,8 @@ function buildJob(
       number: record.number,
       ...status,
       outstandingBalance: 0,
+      rebookedAt: null,
+      reopenedAt: null,
       updatedAt: commit.now,
     }),
     ...rest,

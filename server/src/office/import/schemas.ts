@@ -60,6 +60,7 @@ export const companyRecord = z
     addressLines: lines,
     taxNumber: blankableLabel.nullable(),
     notePhrases: z.array(label).max(MAX_LIST_ITEMS),
+    terms: z.union([blankableLabel, fields.note]).nullable(),
   })
   .partial();
 export type CompanySettings = z.input<typeof companyRecord>;
