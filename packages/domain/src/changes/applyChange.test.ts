@@ -24,6 +24,8 @@ function openJob(fields = {}) {
     type: 'delivery',
     status: 'onSite',
     statusAt: null,
+    rebookedAt: null,
+    reopenedAt: null,
     assigneeId: 'me',
     billTo: 'customer',
     outstandingBalance: 0,
@@ -155,10 +157,6 @@ describe('applying changes', () => {
   it.each([
     ['overBalance', intent('addPayment', { amount: 12_001, method: 'cash' })],
     ['discountTooLarge', intent('addChargeLine', discount)],
-    [
-      'duplicateSerial',
-      intent('setLineSerials', { serials: [{ unit: 1, serial: ' abc-1 ' }] }, 'line'),
-    ],
     ['deliveryIncomplete', intent('setStatus', { from: 'onSite', status: 'delivered' }, 'job')],
     ['statusChanged', intent('setStatus', { from: 'scheduled', status: 'enRoute' }, 'job')],
     ['tooManyPhotos', intent('addAttachment', { kind: 'photo', bytes: 1, sha256: 'a'.repeat(64) })],

@@ -103,6 +103,18 @@ export function applyChange(rows: RowSet, change: CheckedChange, context: Change
   return carryOut(rows, planChange(rows, change, context));
 }
 
+/** Ends a user's save with the checks that look at what its changes did together. */
+export function checkSaved(
+  rows: RowSet,
+  changes: readonly CheckedChange[],
+  context: ChangeContext,
+): void {
+  for (const change of changes) {
+    const problem = change.kind.checkSaved?.(stepOf(rows, change, context) as JobStep<unknown>);
+    if (problem) throw new EntryRefusal(problem);
+  }
+}
+
 /** Whether the rows that a change makes are already among those loaded for a replay. */
 export function hasArrived(rows: RowSet, change: CheckedChange): boolean {
   return change.op === 'create'

@@ -77,6 +77,8 @@ interface KindBase<Entity, Op, Schema extends z.ZodType, KindStep> {
   /** More such tables, which only `checkEntry` reads. */
   entryTables?: readonly JobTable[];
   checkEntry?(step: KindStep): EntryProblem | null;
+  /** Like `checkEntry`, but once all the changes of the same save have been applied. */
+  checkSaved?(step: KindStep): EntryProblem | null;
   /** Pure. Throws a `Refusal` when the change cannot be accepted. */
   apply(step: KindStep): Effect;
 }

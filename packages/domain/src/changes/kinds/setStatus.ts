@@ -31,7 +31,11 @@ export const setStatus = jobChange({
   checkEntry({ job, rows, payload }) {
     if (payload.from !== job.status) return { kind: 'statusChanged', status: job.status };
     if (payload.status !== 'delivered') return null;
-    const gaps = deliveryGaps(rows.ofJob('orderLines', job.id), rows.ofJob('signatures', job.id));
+    const gaps = deliveryGaps(
+      job,
+      rows.ofJob('orderLines', job.id),
+      rows.ofJob('signatures', job.id),
+    );
     return gaps && { kind: 'deliveryIncomplete', gaps };
   },
   apply({ id, at, now, job, occasion, payload: { from, status: to, reason } }) {
