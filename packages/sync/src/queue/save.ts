@@ -1,5 +1,5 @@
 import { applyChange, checkChange, loadRows, needsOf, Refusal } from '@field-service/domain';
-import { settleBalances, targetOf, toChange } from '@field-service/domain';
+import { checkSaved, settleBalances, targetOf, toChange } from '@field-service/domain';
 import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
 import { fileName } from '../files/fileName';
@@ -128,6 +128,7 @@ export function save(
       change,
       ...applyChange(rows, change, { ...context, now: change.at }),
     }));
+    checkSaved(rows, changes, { ...context, now: last.at });
     settleBalances(rows, company.currency, last.at);
 
     await writeOverlay(tx, rows);
