@@ -1,6 +1,7 @@
 import { formatMoney } from '../money/currency';
 import type { JobStatus } from '../records/choices';
 import type { HistoryFacts, StatusSide, SubjectFacts } from '../records/historyFacts';
+import { serialSentence } from '../serials/serialSentence';
 
 export type DerivedFacts = Exclude<HistoryFacts, { kind: 'note' }>;
 
@@ -34,10 +35,8 @@ export function sentence({ kind, detail }: DerivedFacts, currency: string): stri
       return `Signed by ${detail.signerName}`;
     case 'claim':
       return `Claim reference ${detail.to ?? 'cleared'}${aside(detail.from && `was ${detail.from}`)}`;
-    case 'serial': {
-      const serials = detail.serials.map(({ from, to }) => to + aside(from && `was ${from}`));
-      return `Serial for ${detail.description}: ${serials.join(', ')}`;
-    }
+    case 'serial':
+      return serialSentence(detail);
     case 'void':
       return `Voided ${subject(detail, currency)}${aside(detail.reason)}`;
     case 'conflict':

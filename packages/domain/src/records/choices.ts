@@ -30,6 +30,12 @@ export const ATTENTION_KINDS = [
   'phone_silent',
   'disabled_with_work',
   'restored',
+  'changed_after_signing',
+  'serial_missing',
+  'serial_repeated',
+  'serial_without_unit',
+  'job_failed',
+  'work_after_failure',
 ] as const;
 
 export type Role = (typeof ROLES)[number];

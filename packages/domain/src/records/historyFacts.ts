@@ -28,9 +28,20 @@ export type ConflictFacts =
   | { about: 'status'; stands: StatusSide; overruled: StatusSide }
   | ({ about: 'correction' } & SubjectFacts);
 
+export interface SerialChange {
+  unit: number;
+  from: string | null;
+  /** Empty when the serial was cleared. */
+  to: string;
+  /** Why the unit does not have it, when it does not. */
+  unused?: 'superseded' | 'noUnit';
+}
+
 export interface SerialFacts {
   description: string;
-  serials: { unit: number; from: string | null; to: string }[];
+  serials: SerialChange[];
+  /** Why they were cleared, when nobody asked for it. */
+  because?: 'reopened' | 'productChanged';
 }
 
 export interface PartFacts {

@@ -1,8 +1,10 @@
+import type { SerialStamp } from '../serials/stamp';
 import type * as Choice from './choices';
 import { boolean, choice, instant, integer, json, money, nullable, real, text } from './column';
 import type { Column, RowOf } from './column';
 import type { HistoryFacts, HistoryKind } from './historyFacts';
 import type { Purchase } from './purchase';
+import type { Statement } from './statement';
 
 /** A user's id, or null when the office's own system made the row. */
 const author = nullable(text);
@@ -33,6 +35,8 @@ export const tables = {
     addressLines: json<string[]>(),
     taxNumber: nullable(text),
     notePhrases: json<string[]>(),
+    /** What a customer agrees to by signing. */
+    terms: nullable(text),
   },
   users: {
     id: text,
@@ -73,6 +77,10 @@ export const tables = {
     claimRef: nullable(text),
     outstandingBalance: money,
     updatedAt: instant,
+    /** When the office last gave it another slot. */
+    rebookedAt: nullable(instant),
+    /** When its last failed attempt was put behind it. What was signed until then has lapsed. */
+    reopenedAt: nullable(instant),
   },
   orderLines: {
     id: text,
@@ -84,6 +92,7 @@ export const tables = {
     unitPrice: money,
     serialRequired: boolean,
     serials: json<string[]>(),
+    serialStamps: nullable(json<(SerialStamp | null)[]>()),
   },
   chargeLines: {
     id: text,
@@ -174,7 +183,14 @@ export const tables = {
     authorId: author,
     createdAt: instant,
   },
-  signatures: { id: text, jobId: text, signerName: text, attachmentId: text, signedAt: instant },
+  signatures: {
+    id: text,
+    jobId: text,
+    signerName: text,
+    attachmentId: text,
+    signedAt: instant,
+    statement: nullable(json<Statement>()),
+  },
   partAssignments: {
     id: text,
     jobId: text,

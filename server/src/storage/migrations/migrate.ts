@@ -7,6 +7,7 @@ import { changeRecords } from './changeRecords';
 import { firstRelease } from './firstRelease';
 import { placements } from './placements';
 import { officeFiles } from './officeFiles';
+import { proof } from './proof';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
 const MIGRATIONS = [
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   placements,
   changeRecords,
   officeFiles,
+  proof,
 ];
 const MIGRATION_LOCK = 4_271_903;
 

@@ -2,6 +2,7 @@ import type { SqlDatabase } from '../../ports';
 import { BILL } from './bill';
 import { FIRST_RELEASE } from './firstRelease';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
+import { PROOF } from './proof';
 
 /** The data was written by a newer release. It is left untouched, for that release to open. */
 export class NewerDataError extends Error {
@@ -19,6 +20,7 @@ export const MIGRATIONS: readonly string[] = [
   // 0.2.0
   BILL,
   SEARCH_AND_NOTES,
+  PROOF,
 ];
 
 /** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
