@@ -36,7 +36,7 @@ export function useStatusMove(detail: JobDetail) {
   ): Promise<void> => {
     // A delivery with gaps is not asked about: its save is refused, with the list of them.
     const willBeRefused =
-      status === 'delivered' && deliveryGaps(detail.orderLines, detail.signatures);
+      status === 'delivered' && deliveryGaps(job, detail.orderLines, detail.signatures);
     if (isFinished(status) && !willBeRefused) {
       const title = t('status.confirm', { status: t(`common:status.${status}`).toLowerCase() });
       const question = {

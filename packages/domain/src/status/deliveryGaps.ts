@@ -1,4 +1,5 @@
-import type { OrderLine, Signature } from '../records/tables';
+import type { Job, OrderLine, Signature } from '../records/tables';
+import { standingSignature } from '../signing/standing';
 
 export interface MissingSerials {
   lineId: string;
@@ -26,9 +27,13 @@ export function missingSerials(orderLines: readonly OrderLine[]): MissingSerials
 
 /** What still stands between a delivery and Delivered; null when nothing does. */
 export function deliveryGaps(
+  job: Job,
   orderLines: readonly OrderLine[],
   signatures: readonly Signature[],
 ): DeliveryGaps | null {
-  const gaps = { signature: signatures.length === 0, serials: missingSerials(orderLines) };
+  const gaps = {
+    signature: !standingSignature(job, signatures),
+    serials: missingSerials(orderLines),
+  };
   return gaps.signature || gaps.serials.length > 0 ? gaps : null;
 }

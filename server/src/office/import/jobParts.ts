@@ -80,6 +80,7 @@ const buildLine: Builder<'lines'> = ({ id, path, job, company, rows, issues }, r
       record.unitPrice ?? same?.unitPrice ?? taxedAmount({ ...terms, amount: product.price }).gross,
     serialRequired: record.serialRequired ?? known?.serialRequired ?? false,
     serials: serialsFor(needed.qty, known?.serials ?? []),
+    serialStamps: known?.serialStamps ?? null,
   };
   if (orderLineTotal(line) > MAX_AMOUNT_MINOR)
     issues.add([...path, 'qty'], 'makes the line too large');

@@ -1,0 +1,2 @@
+export { grossOf, type Statement, type StatementLine } from '../records/statement';
+export * from './standing';
