@@ -50,6 +50,7 @@ export const setCaption = jobChange({
   entity: 'attachment',
   op: 'update',
   table: 'attachments',
+  overwrites: true,
   payload: z.object({ jobId: fields.label, caption: fields.blankableLabel.nullable() }),
   apply(step) {
     const attachment = dependency(step, 'attachments', step.entityId, 'photo');
