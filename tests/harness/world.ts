@@ -30,7 +30,7 @@ async function openOffice({ services, addCompany }) {
       for (let page = { more: true }; page.more; events.push(...page.events)) {
         page = await readFeed(services, companyId, page.cursor);
       }
-      return events;
+      return events.filter(({ causeId }) => causeId === null);
     },
     stored,
     rows: async (table) => (await stored(table)).map((row) => fromStoredRow(table, row)),

@@ -41,5 +41,6 @@ export * from './wire/accounts';
 export * from './wire/attention';
 export * from './wire/common';
 export * from './wire/devices';
+export * from './wire/discards';
 export * from './wire/locations';
 export * from './wire/sync';
