@@ -1,12 +1,11 @@
 import { MAX_IMPORT_BYTES, Refusal } from '@field-service/domain';
 import { Argument, InvalidArgumentError, Option, type Command } from 'commander';
 import { readFileSync, statSync } from 'node:fs';
-import { exportFile } from '../csv/exportFile';
-import { EXPORT_KINDS, type ExportKindName } from '../csv/exportKinds';
 import { FILE_KINDS, type FileKindName } from '../csv/fileKinds';
 import type { HeadingMap } from '../csv/header';
 import { importFile, type FileImport } from '../csv/importFile';
 import { showProgress } from './progress';
+import { addExport } from './exporting';
 import { usingCompany, withCompanyOptions, type CompanyOptions } from './storage';
 
 function addMapping(text: string, earlier: HeadingMap): HeadingMap {
@@ -22,11 +21,6 @@ function readWithinLimit(path: string): Buffer {
     throw new Refusal('too_large', `${path} is over 100 MB. Split it, and import each part.`);
   return readFileSync(path);
 }
-
-const toStandardOutput = (text: string) =>
-  new Promise<void>((resolve, reject) =>
-    process.stdout.write(text, (error) => (error ? reject(error) : resolve())),
-  );
 
 export function addTransfers(program: Command): void {
   withCompanyOptions(
@@ -68,18 +62,5 @@ export function addTransfers(program: Command): void {
       },
     );
 
-  withCompanyOptions(
-    program
-      .command('export')
-      .description("print the field's work as CSV, and the next cursor on standard error"),
-  )
-    .addArgument(new Argument('<kind>').choices(Object.keys(EXPORT_KINDS)))
-    .option('--cursor <cursor>', 'only what came after an earlier export')
-    .action((kind: ExportKindName, options: CompanyOptions & { cursor?: string }) =>
-      usingCompany(options, async (services, company) => {
-        console.error(
-          await exportFile(services, company, { kind, cursor: options.cursor }, toStandardOutput),
-        );
-      }),
-    );
+  addExport(program);
 }

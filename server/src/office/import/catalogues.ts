@@ -1,4 +1,5 @@
 import { fromStoredValues, type Product, type SparePart } from '@field-service/domain';
+import { storeCounts } from '../../changes/stock';
 import { columnNames, selectValues } from '../../storage/records';
 import type { Issues } from './issues';
 import { compare, given, load, putIfChanged, type Chunk, type Entry } from './step';
@@ -52,6 +53,7 @@ export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void
     }),
   );
   const changed: (SparePart & { importedQty: number | null })[] = [];
+  const counted: typeof changed = [];
   for (const entry of entries) {
     const { record } = entry;
     const known = byCode.get(record.code);
@@ -67,9 +69,11 @@ export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void
       importedQty,
     };
     const tally = compare('spareParts', known, part);
-    if (tally !== 'unchanged' || !isOldFigure) changed.push(part);
+    if (!isOldFigure) counted.push(part);
+    else if (tally !== 'unchanged') changed.push(part);
     chunk.count(tally);
   }
+  await storeCounts(commit, counted);
   await commit.putRows('spareParts', changed, ({ importedQty }) => ({ importedQty }));
 }
 

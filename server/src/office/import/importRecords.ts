@@ -1,5 +1,6 @@
 import { RowSet } from '@field-service/domain';
 import { z } from 'zod';
+import { setByOffice } from '../../changes/lastSet';
 import type { Services } from '../../services';
 import { inBulkCommit, type Commit } from '../../storage/commit';
 import { plainName } from '../../storage/records';
@@ -107,6 +108,7 @@ export async function importRecords(
       const company = { ...commit.company, ...body.company };
       const tally = compare('company', commit.company, company);
       if (tally !== 'unchanged') await commit.putCompany(company);
+      if ('paymentsEnabled' in body.company) await setByOffice(commit, 'setPayments', [companyId]);
       counts[tally] += 1;
     }
     // In this order, each kind is stored before the kinds that name it.

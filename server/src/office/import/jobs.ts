@@ -6,6 +6,8 @@ import {
   write,
 } from '@field-service/domain';
 import type { AttentionDraft, Job } from '@field-service/domain';
+import { recogniseBookedBack } from '../../changes/bookedBack';
+import { followImport } from '../../changes/followImport';
 import { officeIds } from '../../storage/records';
 import { raiseAttention } from '../attention';
 import { refuseDoubtfulJob } from './jobDoubts';
@@ -130,6 +132,7 @@ function buildJob(
 export async function importJobs(chunk: Chunk<'jobs'>): Promise<void> {
   const { commit, rows, issues } = chunk;
   const { company, now } = commit;
+  await recogniseBookedBack(chunk);
   const entries = chunk.entries.map((entry) => ({ ...entry, ...idsOf(chunk, entry) }));
   const fieldSerials = await loadJobs(chunk, entries);
   const attention: AttentionDraft[] = [];
@@ -158,4 +161,5 @@ export async function importJobs(chunk: Chunk<'jobs'>): Promise<void> {
     chunk.count(tally === 'unchanged' && changedParts.length > 0 ? 'updated' : tally);
   }
   await raiseAttention(commit, attention, null);
+  await followImport(chunk);
 }

@@ -10,6 +10,7 @@ export const setClaimRef = jobChange({
   entity: 'claimRef',
   op: 'update',
   table: 'jobs',
+  overwrites: true,
   payload: z.object({ jobId: fields.label, claimRef: fields.label.nullable() }),
   apply({ id, entityId, job, payload, occasion, now }) {
     if (entityId !== job.id) throw new Refusal('invalid', "entityId: must be the job's id");
