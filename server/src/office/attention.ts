@@ -7,7 +7,7 @@ import type { Db } from '../storage/db';
 const RESOLVED_LISTED = 200;
 const KEY = ['companyId', 'id'];
 const OF_LATEST_CASE = ['text', 'username', 'createdAt'];
-const refusalId = (changeId: string) => `refused-${changeId}`;
+export const refusalId = (changeId: string) => `refused-${changeId}`;
 
 export interface RefusedChange {
   id: string;
