@@ -1,125 +1,78 @@
-import { applyChange, loadRows, Refusal, settleBalances } from '@field-service/domain';
-import type {
-  AttentionDraft,
-  ChangeContext,
-  ChangeResult,
-  ChangesReply,
-} from '@field-service/domain';
-import { seesAllJobs, type UserCaller } from '../accounts/callers';
-import { raiseAttention, recordRefusals, type RefusedChange } from '../office/attention';
+import { Refusal, type ChangeResult, type ChangesReply } from '@field-service/domain';
+import { recordRefusals, type RefusedChange } from '../office/attention';
 import type { Services } from '../services';
 import { inCommit, type Commit } from '../storage/commit';
-import { everAssigned } from '../storage/jobPlacements';
 import { formatMark, parseMarks, requireMarks } from '../storage/marks';
-import { rowSource } from '../storage/records';
-import type { Schema } from '../storage/schema';
-import { receive, refusedCopy, type Arrival, type RawChange } from './arrival';
-import { feedEvent } from './feedEvent';
+import { refusedResult } from './answers';
+import {
+  orRefusal,
+  receive,
+  refusedCopy,
+  type Arrival,
+  type Author,
+  type RawChange,
+} from './arrival';
+import { answer, openBatch, storeBatch, type BatchOptions } from './batch';
+import { declined, holdChanges, KeptForDispatcher, releaseChanges } from './heldWork';
 
-type Applied = Schema['appliedChanges'];
+/** Nobody at the office has anything to decide about these. */
+const UNREMARKED: readonly string[] = ['not_understood', 'discarded'];
 
-async function earlierAnswers({ db, company }: Commit, arrivals: readonly Arrival[]) {
-  const known = await db.query
-    .selectFrom('appliedChanges')
-    .select(['id', 'hash', 'result'])
-    .where('companyId', '=', company.id)
-    .where(
-      db.isIn(
-        'id',
-        arrivals.map(({ raw }) => raw.id),
-      ),
-    )
-    .execute();
-  return new Map(known.map((each) => [each.id, each]));
-}
-
-async function judge(commit: Commit, caller: UserCaller, arrivals: readonly Arrival[]) {
-  const { db, company, now } = commit;
-  const { username } = caller;
-  const answered = await earlierAnswers(commit, arrivals);
-  const fresh = arrivals.flatMap(({ raw, checked }) =>
-    answered.has(raw.id) || checked instanceof Refusal ? [] : checked,
-  );
-  const rows = await loadRows(rowSource(db, company.id), company, fresh, 'server');
-  const jobIds = new Set(fresh.flatMap(({ jobId }) => jobId ?? []));
-  const ownJobs = seesAllJobs(caller) ? jobIds : await everAssigned(db, caller, jobIds);
-  const context: ChangeContext = {
-    actor: { id: caller.userId, role: caller.role },
-    companyId: company.id,
-    now,
-    purpose: 'server',
-    mayTouch: (job) => ownJobs.has(job.id),
-  };
-  const applied: Applied[] = [];
-  const attention: AttentionDraft[] = [];
+/** The effects, and the answers that make a repeat harmless, go into the one commit. */
+export async function applyArrivals(
+  commit: Commit,
+  author: Author,
+  arrivals: readonly Arrival[],
+  options: BatchOptions,
+): Promise<ChangeResult[]> {
+  const batch = await openBatch(commit, author, arrivals, options);
+  const kept: { arrival: Arrival; refusal: KeptForDispatcher }[] = [];
   const refused: RefusedChange[] = [];
-
-  const apply = ({ raw: { id }, hash, checked }: Arrival): ChangeResult => {
-    const earlier = answered.get(id);
-    if (earlier?.hash === hash) return JSON.parse(earlier.result) as ChangeResult;
-    if (earlier) throw new Refusal('id_reused', 'Another change was already sent under this id.');
-    if (checked instanceof Refusal) throw checked;
-    const change = checked.at > now ? Object.assign(checked, { at: now }) : checked;
-    const effect = applyChange(rows, change, context);
-    const { stockMove } = effect;
-    const part = stockMove && rows.get('spareParts', stockMove.partId);
-    if (part)
-      rows.put({ table: 'spareParts', row: { ...part, stockQty: part.stockQty - stockMove.qty } });
-    const event = feedEvent(rows, change, effect, { username, receivedAt: now });
-    const result = { id, outcome: event.outcome, server: effect.server } as ChangeResult;
-    const stored = {
-      id,
-      hash,
-      result: JSON.stringify(result),
-      companyId: company.id,
-      arrival: commit.nextArrival(),
-      event: JSON.stringify(event),
-    };
-    answered.set(id, stored);
-    applied.push(stored);
-    attention.push(...effect.attention);
-    return result;
-  };
-  const results = arrivals.map((arrival): ChangeResult => {
-    try {
-      return apply(arrival);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      if (error.code !== 'not_understood') refused.push(refusedCopy(arrival, error));
-      return {
-        id: arrival.raw.id,
-        outcome: 'refused',
-        error: { code: error.code, message: error.message },
-      };
+  const results = arrivals.map((arrival) => {
+    const { id } = arrival.raw;
+    const result = orRefusal(() => answer(batch, arrival));
+    if (!(result instanceof Refusal)) return result;
+    if (result instanceof KeptForDispatcher) kept.push({ arrival, refusal: result });
+    else if (!UNREMARKED.includes(result.code)) {
+      // The copy must not take the place of the one that the id's owner may need.
+      const copyId = batch.standing.isForeign(id) ? `${id}-${author.userId}` : id;
+      refused.push({ ...refusedCopy(arrival, result), id: copyId });
     }
+    return refusedResult(id, result);
   });
-  attention.push(...settleBalances(rows, company.currency, now));
-  return { rows, results, applied, attention, refused };
+
+  const appliedIds = batch.answers.added.map(({ id }) => id);
+  await storeBatch(batch);
+  await recordRefusals(commit, author.username, refused, appliedIds);
+  await releaseChanges(commit, author, appliedIds);
+  const declinedIds = await holdChanges(commit, author, kept);
+  return results.map((result) =>
+    declinedIds.has(result.id) ? refusedResult(result.id, declined()) : result,
+  );
 }
 
-/** One transaction: the effects, and the answers that make a repeat harmless, commit together. */
+/** One transaction for a phone's request, which is answered only if the server knows its marks. */
+export function answerPhone(
+  services: Services,
+  { companyId }: Author,
+  mark: string | null | undefined,
+  work: (commit: Commit) => Promise<ChangeResult[]>,
+): Promise<ChangesReply> {
+  const marks = parseMarks(mark);
+  return inCommit(services, companyId, async (commit) => {
+    await requireMarks(commit.db, companyId, marks);
+    return { serverTime: commit.now, mark: formatMark(commit.mark), results: await work(commit) };
+  });
+}
+
 export function applyBatch(
   services: Services,
-  caller: UserCaller,
+  author: Author,
   request: { mark?: string | null | undefined; changes: readonly RawChange[] },
+  options: BatchOptions = {},
 ): Promise<ChangesReply> {
-  const marks = parseMarks(request.mark);
-  const arrivals = request.changes.map((raw) => receive(raw, caller.userId));
-  return inCommit(services, caller.companyId, async (commit) => {
-    await requireMarks(commit.db, caller.companyId, marks);
-    const { rows, results, applied, attention, refused } = await judge(commit, caller, arrivals);
-    await commit.save(rows);
-    await commit.db.upsert('appliedChanges', applied, {
-      key: ['companyId', 'id'],
-      update: () => false,
-    });
-    await raiseAttention(commit, attention, caller.username);
-    await recordRefusals(
-      commit,
-      caller.username,
-      refused,
-      applied.map(({ id }) => id),
-    );
-    return { serverTime: commit.now, mark: formatMark(commit.mark), results };
-  });
+  const arrivals = request.changes.map((raw) => receive(raw, author.userId));
+  return answerPhone(services, author, request.mark, (commit) =>
+    applyArrivals(commit, author, arrivals, options),
+  );
 }

@@ -1,10 +1,13 @@
 import { checkChange, fields, Refusal, type CheckedChange } from '@field-service/domain';
+import type { UserCaller } from '../accounts/callers';
 import type { RefusedChange } from '../office/attention';
 import { sha256 } from '../services';
 
 /** No payload nests more than three deep; anything far deeper could overflow the stack. */
 const MAX_DEPTH = 16;
+const HASH_CHARS = 32;
 
+export type Author = Pick<UserCaller, 'companyId' | 'userId' | 'username' | 'role'>;
 export type RawChange = Record<string, unknown> & { id: string };
 
 /** A change as it arrived, looked over before the company is locked. */
@@ -27,16 +30,20 @@ function canonical(value: unknown, depth = 0): unknown {
   return sorted;
 }
 
+export function orRefusal<Result>(work: () => Result): Result | Refusal {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
 export function receive(raw: RawChange, userId: string): Arrival {
   const hash = sha256(
     JSON.stringify(canonical([userId, raw.entity, raw.entityId, raw.op, raw.payload])),
-  );
-  try {
-    return { raw, hash, checked: checkChange(raw) };
-  } catch (error) {
-    if (error instanceof Refusal) return { raw, hash, checked: error };
-    throw error;
-  }
+  ).slice(0, HASH_CHARS);
+  return { raw, hash, checked: orRefusal(() => checkChange(raw)) };
 }
 
 export function refusedCopy({ raw }: Arrival, { message }: Refusal): RefusedChange {

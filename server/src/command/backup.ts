@@ -1,15 +1,29 @@
 import { Refusal } from '@field-service/domain';
 import Sqlite from 'better-sqlite3';
 import type { Command } from 'commander';
-import { cpSync, existsSync, mkdirSync, readdirSync, renameSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+import { announceRestore } from '../changes/restores';
+import type { Services } from '../services';
 import { DATABASE_FILE, FILES_FOLDER } from '../storage/openStorage';
 import {
   DEFAULT_DATA,
   existingDatabaseFile,
+  usingServices,
   withStorageOptions,
   type StorageOptions,
 } from './storage';
+
+/** In a backup's folder, until a server first starts on it. */
+const BACKUP_NOTE = 'from-a-backup';
 
 function backUp(target: string, options: StorageOptions): void {
   if (options.database) {
@@ -35,8 +49,16 @@ function backUp(target: string, options: StorageOptions): void {
       filter: (path) => !path.endsWith('.part'),
     });
   }
+  writeFileSync(join(target, BACKUP_NOTE), '');
   renameSync(partial, join(target, DATABASE_FILE));
   console.log(`Backed up to ${target}. To restore, copy it and serve the copy with --data.`);
+}
+
+/** For a server that is starting on this folder. */
+export async function noticeBackupCopy(services: Services, data: string): Promise<void> {
+  if (!existsSync(join(data, BACKUP_NOTE))) return;
+  await announceRestore(services);
+  rmSync(join(data, BACKUP_NOTE), { force: true });
 }
 
 export function addBackup(program: Command): void {
@@ -45,4 +67,13 @@ export function addBackup(program: Command): void {
   )
     .argument('<dir>', 'a new or empty folder')
     .action(backUp);
+  withStorageOptions(
+    program
+      .command('restored')
+      .description('say that the database was put back by other means, such as pg_restore'),
+  ).action(async (options: StorageOptions) => {
+    if (!options.database) existingDatabaseFile(options);
+    await usingServices(options, announceRestore);
+    console.log('Needs attention now names the phones that have not been back.');
+  });
 }

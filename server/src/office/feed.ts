@@ -1,14 +1,9 @@
-import type { ChangeOp, HistoryEntry, Row } from '@field-service/domain';
+import { Refusal, type ChangeOp, type HistoryEntry, type Row } from '@field-service/domain';
 import type { Services } from '../services';
-import { ARRIVALS_PER_COMMIT } from '../storage/commit';
-import {
-  formatMark,
-  markAt,
-  newestMark,
-  parseMark,
-  requireMarks,
-  restored,
-} from '../storage/marks';
+import { ARRIVALS_PER_COMMIT, type Commit } from '../storage/commit';
+import type { Db } from '../storage/db';
+import { formatMark, markAt, newestMark, readMark, requireMarks } from '../storage/marks';
+import { packEvents, unpackEvents } from '../storage/packedEvents';
 
 const EVENTS_PER_PAGE = 1000;
 
@@ -19,6 +14,7 @@ export interface FeedEvent {
   jobNumber: string | null;
   /** For a part that was put on an order. */
   orderNumber: string | null;
+  /** Empty for what followed from an import. */
   username: string;
   at: string;
   receivedAt: string;
@@ -27,8 +23,14 @@ export interface FeedEvent {
   record: Row;
   /** For a status, serial or part: its history entry, whose `detail` says what was set. */
   entry: HistoryEntry | null;
-  /** The note, line or payment that this change turned void; null if it was void already. */
-  voided: Row<'history' | 'chargeLines' | 'payments'> | null;
+  /** The row of the same table that this change turned void; null if it was void already. */
+  voided: Row | null;
+  /** The id that an export gives that void. */
+  voidId: string | null;
+  /** Null for a change itself. For a further row that it wrote, the change or the import. */
+  causeId: string | null;
+  /** It came from a file of unsent work, rather than from the phone. */
+  rescued: boolean;
 }
 
 export interface FeedPage {
@@ -37,42 +39,84 @@ export interface FeedPage {
   more: boolean;
 }
 
+export async function appendToFeed(commit: Commit, events: readonly FeedEvent[]): Promise<void> {
+  for (let start = 0; start < events.length; start += EVENTS_PER_PAGE) {
+    const run = events.slice(start, start + EVENTS_PER_PAGE);
+    const endArrival = commit.nextArrival(run.length) + run.length;
+    await commit.db.query
+      .insertInto('feedRuns')
+      .values({
+        companyId: commit.company.id,
+        endArrival,
+        count: run.length,
+        events: packEvents(run),
+      })
+      .execute();
+  }
+}
+
 /** A cursor is a mark and how many of that commit's arrivals have been read. */
+async function arrivalAt(db: Db, companyId: string, cursor: string): Promise<number> {
+  const [, markText = '', read] = /^(.+)\.(\d{1,7})$/.exec(cursor) ?? [];
+  const mark = readMark(markText);
+  if (!mark) throw new Refusal('invalid', 'cursor: is not one that this server gave out');
+  await requireMarks(db, companyId, [mark]);
+  return mark.version * ARRIVALS_PER_COMMIT + Number(read);
+}
+
+async function cursorAt(db: Db, companyId: string, arrival: number): Promise<string> {
+  const mark = await markAt(db, companyId, Math.floor(arrival / ARRIVALS_PER_COMMIT));
+  if (!mark) throw new Error('An event has no commit');
+  return `${formatMark(mark)}.${arrival % ARRIVALS_PER_COMMIT}`;
+}
+
+/** More than a page of events if there are that many, unpacking no more runs than it takes. */
+async function eventsFrom({ query }: Db, companyId: string, from: number) {
+  const later = query
+    .selectFrom('feedRuns')
+    .where('companyId', '=', companyId)
+    .where('endArrival', '>', from)
+    .orderBy('endArrival');
+  const sizes = await later
+    .select(['endArrival', 'count'])
+    .limit(EVENTS_PER_PAGE + 1)
+    .execute();
+  let [needed, unread] = [0, 0];
+  for (const { endArrival, count } of sizes) {
+    needed += 1;
+    unread += Math.min(count, endArrival - from);
+    if (unread > EVENTS_PER_PAGE) break;
+  }
+  const runs = await later.selectAll().limit(needed).execute();
+  return runs
+    .flatMap(({ endArrival, count, events }) =>
+      unpackEvents(events).map((event, index) => ({
+        event: event as FeedEvent,
+        arrival: endArrival - count + index,
+      })),
+    )
+    .filter(({ arrival }) => arrival >= from);
+}
+
 export function readFeed(
   { storage }: Services,
   companyId: string,
   cursor?: string,
 ): Promise<FeedPage> {
   return storage.read(async (db) => {
-    let from = 0;
-    if (cursor) {
-      const [, markText, read] = /^(.+)\.(\d{1,7})$/.exec(cursor) ?? [];
-      if (!markText) throw restored();
-      const mark = parseMark(markText);
-      await requireMarks(db, companyId, [mark]);
-      from = mark.version * ARRIVALS_PER_COMMIT + Number(read);
-    }
-    const rows = await db.query
-      .selectFrom('appliedChanges')
-      .select(['arrival', 'event'])
-      .where('companyId', '=', companyId)
-      .where('arrival', '>=', from)
-      .orderBy('arrival')
-      .limit(EVENTS_PER_PAGE + 1)
-      .execute();
-    const page = rows.slice(0, EVENTS_PER_PAGE);
-    const events = page.map(({ event }) => JSON.parse(event) as FeedEvent);
+    const found = await eventsFrom(
+      db,
+      companyId,
+      cursor ? await arrivalAt(db, companyId, cursor) : 0,
+    );
+    const page = found.slice(0, EVENTS_PER_PAGE);
     const last = page.at(-1);
-    if (!last) {
-      return {
-        events,
-        more: false,
-        cursor: cursor || `${formatMark(await newestMark(db, companyId))}.0`,
-      };
-    }
-    const mark = await markAt(db, companyId, Math.floor(last.arrival / ARRIVALS_PER_COMMIT));
-    if (!mark) throw new Error('An applied change has no commit');
-    const read = (last.arrival % ARRIVALS_PER_COMMIT) + 1;
-    return { events, more: rows.length > page.length, cursor: `${formatMark(mark)}.${read}` };
+    return {
+      events: page.map(({ event }) => event),
+      more: found.length > page.length,
+      cursor: last
+        ? await cursorAt(db, companyId, last.arrival + 1)
+        : cursor || `${formatMark(await newestMark(db, companyId))}.0`,
+    };
   });
 }

@@ -3,12 +3,11 @@ import type { Company, Row, RowSet, StoredRow } from '@field-service/domain';
 import { instantOf, type Services } from '../services';
 import { recordPlacements } from './jobPlacements';
 import type { Db, WriteOptions } from './db';
-import type { Mark } from './marks';
+import { newToken, type Mark } from './marks';
 import { requireCompany, selectValues } from './records';
 import { laterJobsOnSameItems } from './repeatJobs';
 import type { RecordTable } from './schema';
 
-const TOKEN_BYTES = 9;
 /** An arrival number is its commit's version times this, plus a count within the commit. */
 export const ARRIVALS_PER_COMMIT = 2 ** 22;
 
@@ -21,10 +20,14 @@ export class Commit {
     public company: Company,
     readonly mark: Mark,
     readonly now: string,
+    /** How many restores have been noticed, and when the last was. */
+    public restores: { count: number; lastAt: string | null },
   ) {}
 
-  nextArrival(): number {
-    return this.mark.version * ARRIVALS_PER_COMMIT + this.arrivals++;
+  /** The first of `count` arrival numbers in a row. */
+  nextArrival(count = 1): number {
+    this.arrivals += count;
+    return this.mark.version * ARRIVALS_PER_COMMIT + this.arrivals - count;
   }
 
   /** `extra` gives the values of columns that only the server has. */
@@ -88,18 +91,21 @@ export class Commit {
  * commit order, which timestamps and sequences do not.
  */
 export async function beginCommit(services: Services, db: Db, companyId: string): Promise<Commit> {
-  const { version } = await db.query
+  const { version, restores, restoredAt } = await db.query
     .updateTable('counters')
     .set((row) => ({ version: row('version', '+', 1) }))
     .where('companyId', '=', companyId)
-    .returning('version')
+    .returningAll()
     .executeTakeFirstOrThrow();
-  const mark = { version, token: services.randomBytes(TOKEN_BYTES).toString('base64url') };
+  const mark = { version, token: newToken(services, restores ?? 0) };
   await db.query
     .insertInto('commits')
     .values({ companyId, ...mark })
     .execute();
-  return new Commit(db, await requireCompany(db, companyId), mark, instantOf(services));
+  return new Commit(db, await requireCompany(db, companyId), mark, instantOf(services), {
+    count: restores ?? 0,
+    lastAt: restoredAt,
+  });
 }
 
 export function inCommit<Result>(

@@ -1,7 +1,10 @@
 import { MARK_SEPARATOR, Refusal } from '@field-service/domain';
+import type { Services } from '../services';
 import type { Db } from './db';
 
 const MAX_MARKS = 10;
+const [TOKEN_BYTES, TOKEN_CHARS] = [9, 12];
+const RESTORED = 'The store was restored from a backup. Send kept work again and start afresh.';
 
 /** A point in a company's history. The random token tells apart two histories after a restore. */
 export interface Mark {
@@ -11,16 +14,32 @@ export interface Mark {
 
 export const formatMark = ({ version, token }: Mark): string => `${version}.${token}`;
 
-export const restored = () =>
-  new Refusal(
-    'server_restored',
-    'The store was restored from a backup. Send kept work again and start afresh.',
-  );
+/** It ends with the number of restores so far, so a lost mark tells which restore lost it. */
+export const newToken = (services: Services, restores: number): string =>
+  services.randomBytes(TOKEN_BYTES).toString('base64url') + (restores || '');
 
-export function parseMark(text: string): Mark {
+export const restored = () => new Refusal('server_restored', RESTORED);
+
+/** A mark that this database's history does not hold. */
+export class LostMark extends Refusal {
+  readonly restoresBefore: number;
+
+  constructor({ token }: Mark) {
+    super('server_restored', RESTORED);
+    this.restoresBefore = Number(/^\d{1,6}$/.exec(token.slice(TOKEN_CHARS))?.[0] ?? 0);
+  }
+}
+
+export function readMark(text: string): Mark | null {
   const [, version, token] = /^(\d{1,15})\.([\w-]{1,40})$/.exec(text) ?? [];
-  if (!version || !token) throw restored();
-  return { version: Number(version), token };
+  return version && token ? { version: Number(version), token } : null;
+}
+
+/** A phone with a damaged mark cannot show what the server has of its work, so it sends it again. */
+export function parseMark(text: string): Mark {
+  const mark = readMark(text);
+  if (!mark) throw restored();
+  return mark;
 }
 
 export function parseMarks(text: string | null | undefined): Mark[] {
@@ -49,7 +68,8 @@ export async function requireMarks(
   marks: readonly Mark[],
 ): Promise<void> {
   for (const { version, token } of marks) {
-    if ((await markAt(db, companyId, version))?.token !== token) throw restored();
+    if ((await markAt(db, companyId, version))?.token !== token)
+      throw new LostMark({ version, token });
   }
 }
 

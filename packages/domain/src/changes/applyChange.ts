@@ -81,6 +81,7 @@ export function carryOut(rows: RowSet, { change, step, effect }: Plan): Applied 
 
   const copies = put(voidBookedCopies(rows, change, own, step.company.currency));
   const followed = followUp(rows, step, [...own, ...copies]);
+  put(voidBookedCopies(rows, change, followed.edits, step.company.currency));
   const writes = [...own, ...followed.edits];
   return {
     ...effect,

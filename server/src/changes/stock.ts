@@ -1,0 +1,87 @@
+import { MEMOS, needsOf, write } from '@field-service/domain';
+import type { Applied, CheckedChange, RowSet, SparePart } from '@field-service/domain';
+import type { Commit } from '../storage/commit';
+import type { Schema } from '../storage/schema';
+
+/*
+ * Stock is the office's last count, less the movements that arrived after it. A restore can swap
+ * the two, so a movement's answer has a memo of the count that it came off.
+ */
+
+type Count = Pick<Schema['spareParts'], 'importedQty' | 'countedAt'>;
+
+/** Stores parts with a new count, less whatever had come off that same count before a restore. */
+export async function storeCounts(
+  commit: Commit,
+  parts: readonly (SparePart & Pick<Count, 'importedQty'>)[],
+): Promise<void> {
+  if (parts.length === 0) return;
+  const { db, company, now } = commit;
+  const byId = new Map(parts.map((part) => [part.id, part]));
+  const taken = await db.query
+    .deleteFrom('lostCounts')
+    .where('companyId', '=', company.id)
+    .where(db.isIn('partId', byId.keys()))
+    .returningAll()
+    .execute();
+  for (const { partId, figure, qty } of taken) {
+    const part = byId.get(partId);
+    if (part?.importedQty === figure) byId.set(partId, { ...part, stockQty: part.stockQty - qty });
+  }
+  await commit.putRows('spareParts', [...byId.values()], ({ importedQty }) => ({
+    importedQty,
+    countedAt: now,
+  }));
+}
+
+export class Stock {
+  private readonly lost: Schema['lostCounts'][] = [];
+
+  private constructor(
+    private readonly commit: Commit,
+    private readonly counts: Map<string, Count>,
+  ) {}
+
+  static async load(commit: Commit, changes: readonly CheckedChange[]): Promise<Stock> {
+    const { db, company } = commit;
+    const partIds = changes
+      .flatMap(needsOf)
+      .flatMap(({ table, id }) => (table === 'spareParts' ? id : []));
+    if (partIds.length === 0) return new Stock(commit, new Map());
+    const counts = await db.query
+      .selectFrom('spareParts')
+      .select(['id', 'importedQty', 'countedAt'])
+      .where('companyId', '=', company.id)
+      .where(db.isIn('id', new Set(partIds)))
+      .execute();
+    return new Stock(commit, new Map(counts.map((count) => [count.id, count])));
+  }
+
+  /** Makes a change's movement, unless a later count includes it. Returns the answer's memo. */
+  move(
+    rows: RowSet,
+    { id, name, earlier }: CheckedChange,
+    { partId, qty }: NonNullable<Applied['stockMove']>,
+  ) {
+    const [part, count] = [rows.get('spareParts', partId), this.counts.get(partId)];
+    if (!part || !count) throw new Error(`${name} moves stock without reading its part`);
+    const present = `${MEMOS.count}${count.importedQty ?? 0}`;
+    const memo = earlier?.memo?.startsWith(MEMOS.count) ? earlier.memo : undefined;
+    const isCounted = earlier && memo !== present && earlier.at <= (count.countedAt ?? '');
+    if (isCounted) return { memo, hasMoved: false };
+
+    rows.put(write('spareParts', { ...part, stockQty: part.stockQty - qty }));
+    const figure = Number(memo?.slice(MEMOS.count.length));
+    if (memo !== present && Number.isSafeInteger(figure)) {
+      this.lost.push({ companyId: this.commit.company.id, changeId: id, partId, figure, qty });
+    }
+    return { memo: memo ?? present, hasMoved: true };
+  }
+
+  store(): Promise<void> {
+    return this.commit.db.upsert('lostCounts', this.lost, {
+      key: ['companyId', 'changeId'],
+      update: () => false,
+    });
+  }
+}
