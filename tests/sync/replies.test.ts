@@ -124,7 +124,7 @@ test.each(Object.entries(IMPOSTORS))(
 
     const waiting = { needsAttention: false, canDiscard: false, error: { code: 'unreachable' } };
     expect(await phone.queue()).toMatchObject([
-      { ...waiting, stage: 'file' },
+      { ...waiting, stage: 'file', state: 'queued', error: null },
       { ...waiting, state: 'queued' },
     ]);
     expect(phone.status).toMatchObject({ offline: true, needsSignIn: false, lastSyncAt });

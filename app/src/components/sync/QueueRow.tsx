@@ -20,8 +20,10 @@ const TONES = {
   conflict: 'warning',
 } satisfies Record<string, Tone>;
 
-const uploadedPart = ({ stage, intent }: QueueItem, { upload }: SyncStatus) =>
-  stage === 'file' && upload?.attachmentId === intent.entityId ? upload.fraction : null;
+const uploadedPart = ({ intent, sentBytes }: QueueItem, { uploadingIds }: SyncStatus) =>
+  intent.kind === 'addAttachment' && uploadingIds.has(intent.entityId)
+    ? sentBytes / intent.payload.bytes
+    : null;
 
 function stateOf(item: QueueItem, status: SyncStatus): keyof typeof TONES {
   if (item.state === 'done') return item.outcome === 'conflict' ? 'conflict' : 'done';

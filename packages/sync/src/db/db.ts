@@ -1,4 +1,4 @@
-import type { SqlValue } from '../ports';
+import type { SqlParam, SqlValue } from '../ports';
 import type { DeviceState } from './state';
 
 /** What a commit changed, for screens to decide what to read again. */
@@ -23,7 +23,7 @@ export interface Reader {
 }
 
 export interface Transaction extends Reader {
-  run(sql: string, params?: readonly SqlValue[]): Promise<void>;
+  run(sql: string, params?: readonly SqlParam[]): Promise<void>;
   setState(patch: Partial<DeviceState>): void;
   /** Listeners hear of these after the commit, and not at all after a rollback. */
   touch(...topics: Topic[]): void;

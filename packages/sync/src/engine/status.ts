@@ -20,8 +20,8 @@ export interface SyncStatus {
   retryAtMs: number | null;
   /** The changes in the request that is under way. */
   sendingIds: ReadonlySet<string>;
-  /** The file that is on its way, and how much of it has gone, from 0 to 1. */
-  upload: { attachmentId: string; fraction: number } | null;
+  /** The attachments whose images are on their way. */
+  uploadingIds: ReadonlySet<string>;
 }
 
 export const NOTHING_SENDING: ReadonlySet<string> = new Set();
@@ -39,7 +39,7 @@ export class StatusBoard {
     progress: null,
     retryAtMs: null,
     sendingIds: NOTHING_SENDING,
-    upload: null,
+    uploadingIds: NOTHING_SENDING,
   };
 
   update(patch: Partial<SyncStatus>): void {

@@ -1,5 +1,5 @@
 import type { Intent } from '@field-service/domain';
-import type { StoredUpload } from '../files/uploads';
+import type { StoredUpload } from '../files/storedUpload';
 import { withDependents } from '../queue/remedies';
 import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../db/storedChange';
 import type { ChangeSummary, StoredChange } from '../db/storedChange';
@@ -24,7 +24,9 @@ export interface QueueItem extends Omit<ChangeSummary, 'kind'> {
   at: string;
   /** `file` once the record is at the server and only its image is still to go. */
   stage: 'record' | 'file';
-  /** Whether it is on its way just now is in the status: `sendingIds` and `upload`. */
+  /** How much of its image the server holds. */
+  sentBytes: number;
+  /** Whether it is on its way just now is in the status: `sendingIds` and `uploadingIds`. */
   state: 'queued' | 'failed' | 'done';
   /** It will not, or may not, go without the user. */
   needsAttention: boolean;
@@ -55,6 +57,7 @@ function toItem(change: Joined): QueueItem {
     jobId: change.scope === ACCOUNT_SCOPE ? null : change.scope,
     at: change.at,
     stage: file ? 'file' : 'record',
+    sentBytes: file?.sentBytes ?? 0,
     state: file ? (file.state === 'failed' ? 'failed' : 'queued') : change.state,
     needsAttention: change.needsAttention === 1,
     attempts,
@@ -70,7 +73,7 @@ async function selectItems(db: Reader, clauses: string, params: readonly SqlValu
   const changes = await db.all<Joined>(
     `SELECT changes.*, ${NEEDS_ATTENTION} AS needsAttention, json_object('state', uploads.state,
        'attempts', uploads.attempts, 'nextTryMs', uploads.nextTryMs, 'stuck', stuck,
-       'errorCode', uploads.errorCode, 'error', uploads.error) AS upload
+       'errorCode', uploads.errorCode, 'error', uploads.error, 'sentBytes', sentBytes) AS upload
      FROM ${WITH_UPLOADS} ${clauses}`,
     params,
   );

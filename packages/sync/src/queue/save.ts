@@ -2,7 +2,7 @@ import { applyChange, checkChange, loadRows, needsOf, Refusal } from '@field-ser
 import { checkSaved, settleBalances, targetOf, toChange } from '@field-service/domain';
 import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
-import { fileName } from '../files/fileName';
+import { keepUpload } from '../files/keptImages';
 import { touchScopes, writeOverlay } from '../overlay/overlay';
 import { takeStock } from '../overlay/stockPins';
 import { jobLabels } from '../db/jobLabels';
@@ -92,20 +92,9 @@ async function enqueue(tx: Transaction, saved: readonly Saved[]): Promise<void> 
   );
 }
 
-/** The file is on disk before the commit that names it. One that a rollback leaves is swept later. */
-async function keepFile({ files }: Engine, tx: Transaction, saved: Saved, extras: SaveExtras) {
-  const { change, writes } = saved;
-  for (const { table, row } of change.op === 'create' ? writes : []) {
-    if (table !== 'attachments') continue;
-    const bytes = extras.files?.[row.id];
-    if (bytes?.length !== row.bytes) throw new Error('An attachment must be saved with its file');
-    await files.write(fileName(row.id), bytes);
-    await tx.run('INSERT INTO uploads (changeId, attachmentId, jobId, kind) VALUES (?, ?, ?, ?)', [
-      change.id,
-      row.id,
-      row.jobId,
-      row.kind,
-    ]);
+async function keepFiles(tx: Transaction, { change, writes }: Saved, extras: SaveExtras) {
+  for (const { table, row } of change.name === 'addAttachment' ? writes : []) {
+    if (table === 'attachments') await keepUpload(tx, change.id, row, extras.files?.[row.id]);
   }
 }
 
@@ -135,7 +124,7 @@ export function save(
     await enqueue(tx, saved);
     for (const each of saved) {
       if (each.stockMove) await takeStock(tx, each.stockMove.partId, each.stockMove.qty);
-      await keepFile(engine, tx, each, extras);
+      await keepFiles(tx, each, extras);
     }
     tx.touch('queue');
     touchScopes(

@@ -5,12 +5,12 @@ import {
   MARK_SEPARATOR,
   pingsReply,
   positionsReply,
-  uploadReply,
 } from '@field-service/domain';
 import type { Change, Ping } from '@field-service/domain';
 import { gzipSync, strToU8 } from 'fflate';
 import type { z } from 'zod';
 import type { Credentials } from './credentials';
+import { FileApi } from './fileApi';
 import { jsonBody, type Request } from './http';
 import { expectJson, failureOf } from './replies';
 
@@ -28,24 +28,12 @@ function batchBody(value: object): Pick<Request, 'body' | 'headers'> {
   };
 }
 
-/** Framed here because React Native's FormData takes only paths, and browsers' only blobs. */
-function jpegForm(bytes: Uint8Array, boundary: string): Pick<Request, 'body' | 'headers'> {
-  const head = strToU8(
-    `--${boundary}\r\nContent-Disposition: form-data; name="file"; filename="file.jpg"\r\n` +
-      'Content-Type: image/jpeg\r\n\r\n',
-  );
-  const foot = strToU8(`\r\n--${boundary}--\r\n`);
-  const body = new Uint8Array(head.length + bytes.length + foot.length);
-  body.set(head);
-  body.set(bytes, head.length);
-  body.set(foot, head.length + bytes.length);
-  return { body, headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` } };
-}
-
 const joined = (marks: readonly string[]) => marks.join(MARK_SEPARATOR) || undefined;
 
 /** The calls of a signed-in account. Each returns a valid reply or throws a `SyncFailure`. */
 export class ServerApi {
+  readonly files = new FileApi((request) => this.credentials.send(request));
+
   constructor(
     private readonly credentials: Credentials,
     private readonly device: { deviceId: string; deviceModel: string },
@@ -65,27 +53,6 @@ export class ServerApi {
       { method: 'GET', path: '/sync/download', query, patient: true },
       downloadReply,
     );
-  }
-
-  upload(id: string, bytes: Uint8Array, marks: readonly string[], onSent: Request['onSent']) {
-    const path = `/attachments/${encodeURIComponent(id)}`;
-    // The id is random and was made apart from the image, so the image cannot hold it.
-    const form = jpegForm(bytes, `part-${id}`);
-    const query = { mark: joined(marks) };
-    return this.call({ method: 'POST', path, query, ...form, patient: true, onSent }, uploadReply);
-  }
-
-  /** The caller checks the bytes against the record: a login page answers 200 too. */
-  async fetchFile(remoteKey: string): Promise<Uint8Array> {
-    const path = `/attachments/${encodeURIComponent(remoteKey)}`;
-    const reply = await this.credentials.send({
-      method: 'GET',
-      path,
-      wantsBytes: true,
-      patient: true,
-    });
-    if (reply.status !== 200 || typeof reply.body === 'string') throw failureOf(reply);
-    return reply.body;
   }
 
   sendPings(pings: readonly Ping[]) {
