@@ -2,7 +2,7 @@ import { TABLE_NAMES } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
 import { column } from '../db/db';
 import { NOTHING_DOWNLOADED } from '../db/state';
-import { removeUnusedFiles } from '../worker/housekeeping';
+import { removeUnusedFiles } from '../files/keptImages';
 
 /** Signing out now would strand work on the device. */
 export class UnsentWork extends Error {
