@@ -15,9 +15,10 @@ export interface Correction {
   reason?: string | null | undefined;
 }
 
-const authorOf = (row: VoidableRow) => ('takenBy' in row ? row.takenBy : row.authorId);
+const authorOf = (row: VoidableRow | Row<'attachments'>) =>
+  'takenBy' in row ? row.takenBy : row.authorId;
 
-export function mayVoid(actor: Actor, row: VoidableRow): boolean {
+export function mayVoid(actor: Actor, row: VoidableRow | Row<'attachments'>): boolean {
   return actor.role === 'dispatcher' || authorOf(row) === actor.id;
 }
 
