@@ -19,7 +19,7 @@ export const IMPOSTORS = {
   '409 HTML': { answer: loginPage(409) },
   'an empty object': { answer: { status: 200, body: '{}' } },
   'cut-off JSON': {
-    alter: (reply) => ({ ...reply, body: reply.body.subarray(0, reply.body.length >> 1) }),
+    alter: ({ status, body }) => ({ status, body: body.subarray(0, body.length >> 1) }),
   },
 };
 

@@ -45,6 +45,7 @@ export class Phone {
         now: () => timeline.nowMs + this.skewMs,
         after: (delayMs, callback) => timeline.after(delayMs, () => life.isOver || callback()),
       },
+      pause: () => new Promise((resolve) => timeline.after(0, () => life.isOver || resolve())),
       newId: this.random.uuid,
       sha256: async (bytes) => sha256(bytes),
       adapter: this.link.adapter(life),

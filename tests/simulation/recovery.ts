@@ -15,7 +15,7 @@ const AFTERMATH_MS = 3 * MINUTE_MS;
 /** One phone's healing can let another's waiting change through, and that a third's. */
 const MAX_ROUNDS = 8;
 
-const isUnderWay = ({ status }) => status.syncing || status.upload !== null;
+const isUnderWay = ({ status }) => status.syncing || status.uploadingIds.size > 0;
 
 function stopFaults(run) {
   run.isStormy = false;

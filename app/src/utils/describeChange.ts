@@ -24,7 +24,9 @@ function lineWording({ payload }: Intent<'addChargeLine'>, currency: string): Wo
 function voidedName({ facts }: Described, currency: string): string {
   if (facts?.kind !== 'void') return t('entry');
   const { of, amount } = facts.detail;
-  return of === 'note' ? t('note') : t(of, { amount: formatMoney(amount ?? 0, currency) });
+  return of === 'note' || of === 'photo'
+    ? t(of)
+    : t(of, { amount: formatMoney(amount ?? 0, currency) });
 }
 
 function wording(change: Described, currency: string): Wording {
@@ -39,6 +41,7 @@ function wording(change: Described, currency: string): Wording {
       const amount = formatMoney(payload.amount, currency);
       return ['card-outline', t('payment', { amount }), payload.reference];
     }
+    case 'voidAttachment':
     case 'voidNote':
     case 'voidChargeLine':
     case 'voidPayment':

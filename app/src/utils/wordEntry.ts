@@ -28,6 +28,8 @@ export function authorName(authorId: string | null, colleagues: Colleagues): str
 }
 
 function subjectOf({ of, description }: SubjectFacts): string {
+  if (of === 'photo')
+    return i18n.t(description ? 'photos:captioned' : 'photos:uncaptioned', { description });
   return t(`entry.subject.${of}`, {
     description: of === 'payment' ? methodName(description as PaymentMethod) : description,
   });

@@ -44,3 +44,4 @@ export * from './wire/devices';
 export * from './wire/discards';
 export * from './wire/locations';
 export * from './wire/sync';
+export * from './wire/tus';

@@ -3,6 +3,8 @@ export type { AttentionAction } from './transport/officeApi';
 export type { LeftAccount } from './account/leftAccounts';
 export { OtherShop, type SignInForm } from './account/signIn';
 export { UnsentWork } from './account/signOut';
+export type { ImageRef } from './files/fetchFiles';
+export { joinBytes } from './joinBytes';
 export { SyncClient } from './client';
 export { openNotices, type Notice } from './notices/notices';
 export { cachedPositions, lastFix, type Fix } from './pings/pings';

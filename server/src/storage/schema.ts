@@ -1,5 +1,6 @@
 import type { AttentionKind, Rows, TableName } from '@field-service/domain';
 import type { ChangeSchema } from './changeSchema';
+import type { PartialFileTables } from './partialFileTables';
 
 type Stored<Row> = {
   [Name in keyof Row]: Row[Name] extends boolean
@@ -32,7 +33,8 @@ export interface JobPlacement {
   finished: number;
 }
 
-type RecordSchema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned } & ChangeSchema;
+type RecordSchema = { [Table in RecordTable]: Stored<Rows[Table]> & Versioned } & ChangeSchema &
+  PartialFileTables;
 
 export type Schema = RecordSchema & {
   company: Stored<Rows['company']> & { version: number };

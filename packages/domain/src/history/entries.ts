@@ -48,7 +48,7 @@ export function historyEntry(
 }
 
 /** An entry about a row that can be voided is struck through along with it. */
-function voidedLike(row: ChargeLine | Payment, entry: HistoryEntry): HistoryEntry {
+function voidedLike(row: ChargeLine | Payment | Attachment, entry: HistoryEntry): HistoryEntry {
   return { ...entry, voidedAt: row.voidedAt, voidReason: row.voidReason };
 }
 
@@ -81,12 +81,14 @@ export function paymentEntry(payment: Payment, currency: string): HistoryEntry {
 
 export function photoEntry(photo: Attachment, currency: string): HistoryEntry {
   const { id, jobId, authorId, createdAt, caption } = photo;
-  return historyEntry(
+  const entry = historyEntry(
     entryIds.ofRow('attachments', id),
     id,
     { jobId, authorId, at: createdAt, currency },
     { kind: 'photo', detail: { caption } },
   );
+  // A document, such as a till receipt, is the shop's own business.
+  return voidedLike(photo, { ...entry, customerVisible: photo.kind === 'photo' });
 }
 
 export function subjectFacts(row: HistoryEntry | ChargeLine | Payment): SubjectFacts {

@@ -11,7 +11,8 @@ const side = ({ status, userId }: StatusSide) =>
 const aside = (text: string | null) => (text ? ` (${text})` : '');
 
 function subject({ of, description, amount }: SubjectFacts, currency: string): string {
-  return `${of} "${description}"${amount === null ? '' : ` of ${formatMoney(amount, currency)}`}`;
+  const named = description === '' ? of : `${of} "${description}"`;
+  return `${named}${amount === null ? '' : ` of ${formatMoney(amount, currency)}`}`;
 }
 
 /** An entry's `text`, for the office's systems. The app words entries from their facts instead. */

@@ -12,7 +12,7 @@ export interface LineFacts {
 
 /** A voided or corrected row, in brief. */
 export interface SubjectFacts {
-  of: 'note' | 'charge' | 'cost' | 'payment';
+  of: 'note' | 'charge' | 'cost' | 'payment' | 'photo';
   /** A line's description, a payment's method, or the start of a note. */
   description: string;
   amount: number | null;

@@ -182,6 +182,8 @@ export const tables = {
     sha256: text,
     authorId: author,
     createdAt: instant,
+    voidedAt: nullable(instant),
+    voidReason: nullable(text),
   },
   signatures: {
     id: text,

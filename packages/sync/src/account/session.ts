@@ -1,8 +1,9 @@
-import type { Attachment, Intent } from '@field-service/domain';
+import type { Intent } from '@field-service/domain';
 import type { Account } from './account';
 import { dismissNotice } from '../notices/notices';
 import type { Engine } from '../engine/engine';
-import { readFile } from '../files/fetchFiles';
+import type { ImageRef } from '../files/fetchFiles';
+import { keepImage } from '../files/keptImages';
 import { recordPing, refreshPositions, type Fix } from '../pings/pings';
 import { correctedNowMs } from '../db/correctedClock';
 import { markNotesRead } from '../queries/notes';
@@ -58,8 +59,13 @@ export class Session {
   }
 
   /** Null while another device has yet to upload it. Rejects if it needs a connection and has none. */
-  readFile(attachment: Attachment): Promise<Uint8Array | null> {
-    return readFile(this.engine, attachment);
+  readFile(image: ImageRef): Promise<Uint8Array | null> {
+    return this.worker.images.read(image);
+  }
+
+  /** Keeps an image for as long as a draft names it. Its attachment then saves with no `files`. */
+  keepImage(id: string, bytes: Uint8Array): Promise<void> {
+    return this.engine.database.write((tx) => keepImage(tx, id, bytes, this.now()));
   }
 
   /** `changeId` is the id under which the draft's form will save. */

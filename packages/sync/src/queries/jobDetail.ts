@@ -1,6 +1,6 @@
 import { jobBill } from '@field-service/domain';
 import type * as Domain from '@field-service/domain';
-import type { StoredUpload } from '../files/uploads';
+import type { StoredUpload } from '../files/storedUpload';
 import type { Query } from '../db/db';
 import { packedRows } from '../db/packed';
 import { selectRows } from '../db/rows';
@@ -9,7 +9,10 @@ import { othersNotes, type OthersNotes } from './notes';
 import { syncBadges, type SyncBadge } from './queue';
 
 /** `uploading` is in the status. Null for a file that came from elsewhere. */
-export type DeviceAttachment = Domain.Attachment & { uploadState: StoredUpload['state'] | null };
+export type DeviceAttachment = Domain.Attachment & {
+  uploadState: StoredUpload['state'] | null;
+  sentBytes: number;
+};
 
 /** All of a job but its history. Lists are oldest first, voided rows included. */
 export interface JobDetail extends JobListing {
@@ -29,10 +32,10 @@ export interface JobDetail extends JobListing {
   notes: OthersNotes;
 }
 
-type Upload = Pick<StoredUpload, 'attachmentId' | 'state'>;
+type Upload = Pick<StoredUpload, 'attachmentId' | 'state' | 'sentBytes'>;
 
-const UPLOADS = `SELECT attachmentId, state FROM attachments JOIN uploads ON attachmentId = attachments.id
-  WHERE attachments.jobId = ?`;
+const UPLOADS = `SELECT attachmentId, state, sentBytes
+  FROM attachments JOIN uploads ON attachmentId = attachments.id WHERE attachments.jobId = ?`;
 const PRODUCT_IDS = `SELECT productId FROM jobs WHERE id = ?
   UNION SELECT productId FROM orderLines WHERE jobId = ?`;
 
@@ -64,7 +67,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       ofJob('attachments', 'createdAt'),
       ofJob('signatures', 'signedAt'),
       selectRows(db, 'products', `WHERE id IN (${PRODUCT_IDS})`, [jobId, jobId]),
-      packedRows<Upload>(db, ['attachmentId', 'state'], UPLOADS, [jobId]),
+      packedRows<Upload>(db, ['attachmentId', 'state', 'sentBytes'], UPLOADS, [jobId]),
       syncBadges(db, jobId),
       othersNotes(db, jobId),
     ]);
@@ -78,10 +81,14 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       payments,
       partAssignments,
       products: Object.fromEntries(products.map((product) => [product.id, product])),
-      attachments: attachments.map((attachment) => ({
-        ...attachment,
-        uploadState: uploads.find((each) => each.attachmentId === attachment.id)?.state ?? null,
-      })),
+      attachments: attachments.map((attachment) => {
+        const upload = uploads.find((each) => each.attachmentId === attachment.id);
+        return {
+          ...attachment,
+          uploadState: upload?.state ?? null,
+          sentBytes: upload?.sentBytes ?? 0,
+        };
+      }),
       signatures,
       bill,
       totals: bill.totals,

@@ -8,6 +8,7 @@ import { firstRelease } from './firstRelease';
 import { placements } from './placements';
 import { officeFiles } from './officeFiles';
 import { proof } from './proof';
+import { images } from './images';
 
 /** Released entries never change: an upgrade is a new entry at the end. */
 const MIGRATIONS = [
@@ -20,6 +21,7 @@ const MIGRATIONS = [
   changeRecords,
   officeFiles,
   proof,
+  images,
 ];
 const MIGRATION_LOCK = 4_271_903;
 

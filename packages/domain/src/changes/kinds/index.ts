@@ -4,8 +4,8 @@ import { addOrder } from './addOrder';
 import { addPayment } from './addPayment';
 import { addSignature } from './addSignature';
 import { assignPart } from './assignPart';
-import { addAttachment, setCaption } from './attachments';
 import { setClaimRef } from './setClaimRef';
+import { addAttachment, setCaption, voidAttachment } from './attachments';
 import { setJobSerial, setLineSerials } from './setSerials';
 import { setStatus } from './setStatus';
 import { setPayments, setTracking } from './switches';
@@ -27,6 +27,7 @@ export const kinds = {
   assignPart,
   addAttachment,
   setCaption,
+  voidAttachment,
   addSignature,
   setTracking,
   setPayments,

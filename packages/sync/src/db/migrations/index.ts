@@ -3,6 +3,7 @@ import { BILL } from './bill';
 import { FIRST_RELEASE } from './firstRelease';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
 import { PROOF } from './proof';
+import { IMAGES } from './images';
 
 /** The data was written by a newer release. It is left untouched, for that release to open. */
 export class NewerDataError extends Error {
@@ -21,6 +22,7 @@ export const MIGRATIONS: readonly string[] = [
   BILL,
   SEARCH_AND_NOTES,
   PROOF,
+  IMAGES,
 ];
 
 /** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
