@@ -22,6 +22,7 @@ const within = (least: number, value: number, most: number) =>
 /** Sizes batches, pages and pieces of files from what the link has lately carried. */
 export class Gauge {
   private readonly bytes = { up: FIRST_PIECE_BYTES, down: FIRST_PIECE_BYTES };
+  private readonly ceiling = { up: MOST_PIECE_BYTES, down: MOST_PIECE_BYTES };
   private roundTripMs: number | null = null;
   /** When the link came back. Null while it is away; long ago until it is first lost. */
   private spellBeganMs: number | null = -Infinity;
@@ -32,7 +33,12 @@ export class Gauge {
   /** How many bytes, as they travel, the next request or its reply should hold. */
   pieceBytes(direction: Direction): number {
     if (Math.abs(this.now() - this.measuredMs) > FORGOTTEN_AFTER_MS) this.startSmall();
-    return this.bytes[direction];
+    return Math.min(this.bytes[direction], this.ceiling[direction]);
+  }
+
+  /** Something on the way has a limit on bodies, and this one was over it. */
+  refused(bodyBytes: number): void {
+    this.ceiling.up = within(LEAST_PIECE_BYTES, Math.floor(bodyBytes / 2), this.ceiling.up);
   }
 
   /** Only a request that has been answered counts: bytes in a socket's buffer may never leave. */

@@ -71,6 +71,7 @@ export class Http {
     try {
       const reply = await this.sendInTime(request);
       gauge.carried({ up: request.body?.length ?? 0, down: travelledBytes(reply) }, tookMs());
+      if (reply.status === 413 && request.body) gauge.refused(request.body.length);
       return reply;
     } catch (error) {
       gauge.lost(tookMs());

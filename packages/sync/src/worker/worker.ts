@@ -1,6 +1,6 @@
 import { download, showDownloadState } from '../download/download';
 import type { Engine } from '../engine/engine';
-import { fetchAhead } from '../files/fetchFiles';
+import { ImageFetcher } from '../files/fetchFiles';
 import { uploadFiles } from '../files/uploads';
 import { sendPings } from '../pings/pings';
 import { Sender } from '../queue/sender';
@@ -21,6 +21,7 @@ const leavesDownloadsOpen = ({ kind, retryAfterMs }: SyncFailure) =>
 export class Worker {
   readonly records: Lane;
   readonly pings: Lane;
+  readonly images: ImageFetcher;
   private readonly uploads: Lane;
   private readonly fetches: Lane;
   private readonly sender: Sender;
@@ -31,6 +32,7 @@ export class Worker {
     const { clock } = engine.ports;
     const { pacer } = engine;
     const pingBatch = new BatchSize();
+    this.images = new ImageFetcher(engine);
     this.sender = new Sender(engine);
     const syncRecords = this.healing((hurried) =>
       pacer.carrying('jobs', () => this.syncRecords(hurried)),
@@ -42,7 +44,7 @@ export class Worker {
       const { running, failure } = this.uploads.state;
       if (!running && failure?.kind === 'signIn') engine.status.update({ needsSignIn: true });
     });
-    this.fetches = new Lane(clock, () => fetchAhead(engine));
+    this.fetches = new Lane(clock, () => this.images.fetchAhead());
     this.pings = new Lane(clock, () => sendPings(engine, pingBatch));
     showDownloadState(engine);
   }
