@@ -1,23 +1,31 @@
-import type { Attachment } from '@field-service/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { SyncFailure, type ImageRef } from '@field-service/sync';
+import { useQuery } from '@tanstack/react-query';
 import { useSession } from '@/context/SessionProvider';
 import { toJpegUri } from '@/platform/jpegUri';
 
 const TRY_AGAIN_MS = 10_000;
 
-/** Undefined while it is read. Null while it is neither on the device nor within reach. */
-export function useAttachmentImage(attachment: Attachment | undefined): string | null | undefined {
+/** The server has answered, and its copy is missing or damaged. */
+const isLost = (error: unknown) => error instanceof SyncFailure && error.kind === 'refused';
+
+export function useImage(image: ImageRef | undefined) {
   const session = useSession();
-  const { data, errorUpdateCount } = useQuery({
-    queryKey: ['image', attachment?.id, attachment?.remoteKey],
+  const { data, error, errorUpdateCount } = useQuery({
+    queryKey: ['image', image?.id, image?.remoteKey],
     async queryFn() {
-      const bytes = attachment && (await session.readFile(attachment));
+      const bytes = image && (await session.readFile(image));
       return bytes ? toJpegUri(bytes) : null;
     },
     staleTime: Infinity,
     // The key changes when the upload ends, and the picture must not blink then.
-    placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) => state.status === 'error' && TRY_AGAIN_MS,
+    placeholderData: (last, query) => (query?.queryKey[1] === image?.id ? last : undefined),
+    refetchInterval: ({ state }) =>
+      state.status === 'error' && !isLost(state.error) && TRY_AGAIN_MS,
   });
-  return data === undefined && errorUpdateCount > 0 ? null : data;
+  return { uri: data === undefined && errorUpdateCount > 0 ? null : data, isLost: isLost(error) };
+}
+
+/** Undefined while it is read. Null while it is neither on the device nor within reach. */
+export function useAttachmentImage(image: ImageRef | undefined): string | null | undefined {
+  return useImage(image).uri;
 }

@@ -8,7 +8,7 @@ const SHARPNESS = 2;
 const MARGIN_PX = 12;
 
 /** Drawn afresh from the strokes, so that ink hidden by a narrowed window is still in it. */
-function toJpeg(ink: Ink): Uint8Array {
+function toJpeg(ink: Ink): Promise<Uint8Array> {
   const strokes = ink.toData();
   const points = strokes.flatMap((stroke) => stroke.points);
   const span = (values: number[]) => {

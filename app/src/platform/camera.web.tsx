@@ -38,7 +38,7 @@ export function Viewfinder({ ref, onReady, onFailure }: Phone.ViewfinderProps) {
       const video = view.current;
       if (!video) throw new Error('The camera is closed.');
       const size = { width: video.videoWidth, height: video.videoHeight };
-      return toJpegUri(whiteJpeg(size, (context) => context.drawImage(video, 0, 0)));
+      return toJpegUri(await whiteJpeg(size, (context) => context.drawImage(video, 0, 0)));
     },
   }));
 

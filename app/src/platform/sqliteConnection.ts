@@ -1,4 +1,4 @@
-import { CONNECTION_PRAGMAS, type SqlDatabase, type SqlValue } from '@field-service/sync';
+import { CONNECTION_PRAGMAS, type SqlDatabase, type SqlParam } from '@field-service/sync';
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 const CACHED_STATEMENTS = 100;
@@ -6,7 +6,7 @@ const CACHED_STATEMENTS = 100;
 /** Preparing and finalising are each a trip to another thread, so statements are kept for reuse. */
 function statementRunner(db: SQLiteDatabase) {
   const statements = new Map<string, SQLiteStatement>();
-  return async <Row>(sql: string, params: readonly SqlValue[]): Promise<Row[]> => {
+  return async <Row>(sql: string, params: readonly SqlParam[]): Promise<Row[]> => {
     const statement = statements.get(sql) ?? (await db.prepareAsync(sql));
     statements.delete(sql);
     try {

@@ -22,6 +22,8 @@ export const syncPorts: SyncPorts = {
       return () => clearTimeout(timer);
     },
   },
+  // The database is on another thread, so every call to it already gives way.
+  pause: async () => {},
   newId: () => uuid(),
   async sha256(bytes) {
     const hash = await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes));

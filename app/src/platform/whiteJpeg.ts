@@ -5,7 +5,7 @@ import { JPEG_QUALITY } from './photoSize';
 export function whiteJpeg(
   { width, height }: { width: number; height: number },
   draw: (context: CanvasRenderingContext2D) => void,
-): Uint8Array {
+): Promise<Uint8Array> {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser has no memory left for drawing.');

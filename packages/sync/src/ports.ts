@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 
 export type SqlValue = string | number | null;
+/** A write may also bind an image. */
+export type SqlParam = SqlValue | Uint8Array;
 
 /**
  * One SQLite connection, set up with `CONNECTION_PRAGMAS`. The engine makes one call at a time and
@@ -9,14 +11,15 @@ export type SqlValue = string | number | null;
 export interface SqlDatabase {
   /** Runs statements that take no parameters. */
   exec(sql: string): Promise<void>;
-  run(sql: string, params: readonly SqlValue[]): Promise<void>;
+  run(sql: string, params: readonly SqlParam[]): Promise<void>;
   all<T>(sql: string, params: readonly SqlValue[]): Promise<T[]>;
   close(): Promise<void>;
 }
 
 /**
  * A folder that survives a cleared cache and a moved app, so names are relative to it.
- * A throw from `write` fails the save; a throw from `read` is retried on the schedule.
+ * It need not survive a power cut: it holds only images that the server has too, and each is
+ * checked as it is read. A throw is retried on the schedule.
  */
 export interface FileFolder {
   /** All or nothing: a reader never sees part of a file. */
@@ -56,11 +59,13 @@ export interface SyncPorts {
   /** Holds who is signed in, the device's id and the download range. */
   preferences: KeyValues;
   clock: Clock;
+  /** Lets a request that has just been made leave. It must not rely on a timer, as Android pauses those. */
+  pause(): Promise<void>;
   /** A UUID. Version 7 sorts by time, so a batch lands on a few pages of each index, not on all. */
   newId(): string;
   /** Lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;
-  /** Must honour `signal`, and report progress: the engine times requests on its own clock. */
+  /** Must honour `signal`, and report a reply's progress: the engine times requests on its own clock. */
   adapter: AxiosAdapter;
   deviceModel: string;
 }

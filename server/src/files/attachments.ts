@@ -31,19 +31,27 @@ async function visibleAttachment(db: Db, caller: Caller, id: string): Promise<At
   return attachment;
 }
 
+/** An attachment's id, and the marks that the sender holds. */
+export interface UploadTarget {
+  id: string;
+  mark?: string | undefined;
+}
+
+export async function attachmentToUpload(db: Db, caller: UserCaller, { id, mark }: UploadTarget) {
+  await requireMarks(db, caller.companyId, parseMarks(mark));
+  const attachment = await visibleAttachment(db, caller, id);
+  if (attachment) return attachment;
+  throw new Refusal('missing_dependency', "The file's record has not reached the store yet.");
+}
+
 export async function storeUpload(
   services: Services,
   caller: UserCaller,
-  upload: { id: string; mark?: string | undefined; bytes: Buffer },
+  upload: UploadTarget & { bytes: Buffer },
 ): Promise<{ remoteKey: string; mark: string }> {
   const { companyId } = caller;
-  const { id, bytes } = upload;
-  const find = async (db: Db) => {
-    await requireMarks(db, companyId, parseMarks(upload.mark));
-    const attachment = await visibleAttachment(db, caller, id);
-    if (attachment) return attachment;
-    throw new Refusal('missing_dependency', "The file's record has not reached the store yet.");
-  };
+  const { bytes } = upload;
+  const find = (db: Db) => attachmentToUpload(db, caller, upload);
   const expected = await services.storage.read(find);
   if (bytes.length !== expected.bytes || sha256(bytes) !== expected.sha256) {
     throw new Refusal('invalid', 'file: its size or SHA-256 differs from its record');
@@ -64,13 +72,13 @@ export async function readAttachment(
   { storage }: Services,
   caller: Caller,
   remoteKey: string,
-): Promise<Buffer> {
+): Promise<{ bytes: Buffer; sha256: string }> {
   const id = remoteKey.slice(0, -KEY_ENDING.length);
   const attachment = await storage.read((db) => visibleAttachment(db, caller, id));
   if (attachment?.remoteKey !== remoteKey) throw noSuchFile();
   const bytes = await storage.files.read(fileName(caller.companyId, attachment.sha256));
   if (!bytes) throw noSuchFile();
-  return bytes;
+  return { bytes, sha256: attachment.sha256 };
 }
 
 /** The id follows from the job and the image, so sending the same photo again adds nothing. */
@@ -98,6 +106,8 @@ export async function addOfficePhoto(
       sha256: hash,
       authorId: null,
       createdAt: known?.createdAt ?? commit.now,
+      voidedAt: known?.voidedAt ?? null,
+      voidReason: known?.voidReason ?? null,
     };
     const rows = new RowSet();
     rows.put(write('attachments', photo));

@@ -4,9 +4,12 @@ import { readAttachment, storeUpload } from '../files/attachments';
 import { userOf } from '../http/access';
 import type { Api } from '../http/api';
 import { readForm } from '../http/bodies';
+import { sendJpeg } from '../http/sendJpeg';
 import type { Services } from '../services';
+import { uploadRoutes } from './uploads';
 
 export function attachmentRoutes(api: Api, services: Services): void {
+  uploadRoutes(api, services);
   api.post(
     '/attachments/:id',
     {
@@ -27,11 +30,16 @@ export function attachmentRoutes(api: Api, services: Services): void {
     '/attachments/:remoteKey',
     {
       config: { access: 'anyCaller' },
-      schema: { summary: 'Fetch a JPEG', params: z.object({ remoteKey: fields.label }) },
+      schema: {
+        summary: 'Fetch a JPEG, or one Range of it',
+        params: z.object({ remoteKey: fields.label }),
+      },
     },
-    async ({ caller, params }, reply) => {
-      const bytes = await readAttachment(services, caller, params.remoteKey);
-      return reply.type('image/jpeg').send(bytes);
-    },
+    async (request, reply) =>
+      sendJpeg(
+        request,
+        reply,
+        await readAttachment(services, request.caller, request.params.remoteKey),
+      ),
   );
 }

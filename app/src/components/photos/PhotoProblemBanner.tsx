@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
-import { LARGEST_PICTURE, type PhotoProblem } from '@/hooks/useAddPhotos';
+import { LARGEST_PICTURE, type PhotoProblem } from '@/hooks/usePhotoPicker';
 import { openSystemSettings } from '@/platform/systemSettings';
 
 export function PhotoProblemBanner({ problem }: { problem: PhotoProblem }) {

@@ -1,11 +1,14 @@
-import { MAX_LABEL_CHARS, type Attachment } from '@field-service/domain';
+import { MAX_LABEL_CHARS, mayVoid, type Attachment } from '@field-service/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ReasonSheet } from '@/components/corrections/ReasonSheet';
 import { NotSaved } from '@/components/sync/NotSaved';
-import { Button, EmptyState, Field, Sheet, useConfirm, useToast } from '@/components/ui';
+import { Button, Field, Sheet, useConfirm, useToast, Wrap } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
-import { PhotoImage } from './PhotoImage';
+import { PhotoViewer } from './PhotoViewer';
 
 interface Props {
   photo: Attachment;
@@ -20,6 +23,8 @@ export function PhotoSheet({ photo, name, onClose }: Props) {
   const idOf = useFormIds();
   const { save, failure } = useSave();
   const [typed, setTyped] = useState<string | null>(null);
+  const [isVoiding, setVoiding] = useState(false);
+  const { user } = useAccount();
   const caption = typed ?? photo.caption ?? '';
   const isChanged = caption.trim() !== (photo.caption ?? '');
 
@@ -54,22 +59,43 @@ export function PhotoSheet({ photo, name, onClose }: Props) {
             maxLength={MAX_LABEL_CHARS}
           />
           <NotSaved failure={failure} />
-          <Button pill label={t('saveCaption')} disabled={!isChanged} onPress={saveCaption} />
+          <Wrap>
+            {mayVoid(user, photo) && (
+              <Button
+                variant="dangerText"
+                label={t('void.open')}
+                onPress={() => setVoiding(true)}
+              />
+            )}
+            <Button
+              pill
+              label={t('saveCaption')}
+              disabled={!isChanged}
+              onPress={saveCaption}
+              style={styles.save}
+            />
+          </Wrap>
         </>
       }
     >
-      <PhotoImage
-        photo={photo}
-        label={name}
-        resizeMode="contain"
-        absent={
-          <EmptyState
-            icon="cloud-offline-outline"
-            title={t('absent.title')}
-            hint={t('absent.hint')}
-          />
-        }
-      />
+      <PhotoViewer photo={photo} label={name} />
+      {isVoiding && (
+        <ReasonSheet
+          title={t('void.title', { name })}
+          message={t('void.message')}
+          action={t('void.confirm')}
+          choices={t('void.reasons', { returnObjects: true })}
+          toIntent={(id, reason) => ({
+            kind: 'voidAttachment',
+            id,
+            entityId: photo.id,
+            payload: { jobId: photo.jobId, reason },
+          })}
+          onClose={() => setVoiding(false)}
+        />
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ save: { flexGrow: 1 } });

@@ -1,10 +1,11 @@
 import type { DeviceAttachment } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Icon, Tag, Text, Touchable, Wrap } from '@/components/ui';
+import { useWindowDimensions } from 'react-native';
+import { Tag, Text, Touchable, Wrap } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { createStyles, type Tone } from '@/theme';
-import { PhotoImage } from './PhotoImage';
+import { photoState } from './photoState';
+import { Thumbnail } from './Thumbnail';
 
 const TONES = {
   pending: 'pending',
@@ -13,13 +14,8 @@ const TONES = {
   failed: 'error',
   office: 'neutral',
   elsewhere: 'neutral',
+  notReceived: 'warning',
 } satisfies Record<string, Tone>;
-
-function restingState({ uploadState, remoteKey, authorId }: DeviceAttachment): keyof typeof TONES {
-  if (uploadState) return uploadState;
-  if (remoteKey === null) return 'elsewhere';
-  return authorId === null ? 'office' : 'done';
-}
 
 interface Props {
   photo: DeviceAttachment;
@@ -33,27 +29,28 @@ export function PhotoThumb({ photo, name, refused, onPress }: Props) {
   const { t } = useTranslation('photos');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const uploading = useSyncStatus(({ upload }) => upload?.attachmentId === photo.id);
-  const state = uploading ? 'uploading' : refused ? 'failed' : restingState(photo);
+  const uploading = useSyncStatus(({ uploadingIds }) => uploadingIds.has(photo.id));
+  const resting = useSyncStatus(({ lastSyncAt }) =>
+    refused ? 'failed' : photoState(photo, lastSyncAt),
+  );
+  const state = uploading ? 'uploading' : resting;
+  const percent = Math.floor((100 * photo.sentBytes) / photo.bytes);
+  const label = t(`state.${state}`);
   return (
     <Touchable
       testID="photo"
       onPress={onPress}
       style={[styles.thumb, fontScale > 1.4 && styles.alone]}
     >
-      <View style={styles.picture}>
-        <PhotoImage
-          photo={photo}
-          label={name}
-          resizeMode="cover"
-          absent={<Icon name="cloud-offline-outline" color="muted" size={28} />}
-        />
-      </View>
+      <Thumbnail photo={photo} label={name} />
       <Text variant="caption" weight="semibold" numberOfLines={2}>
         {photo.caption || name}
       </Text>
       <Wrap>
-        <Tag tone={TONES[state]} label={t(`state.${state}`)} />
+        <Tag
+          tone={TONES[state]}
+          label={percent > 0 ? t('partlySent', { label, percent }) : label}
+        />
       </Wrap>
     </Touchable>
   );
@@ -62,5 +59,4 @@ export function PhotoThumb({ photo, name, refused, onPress }: Props) {
 const useStyles = createStyles(({ space }) => ({
   thumb: { width: '48%', gap: space.xs },
   alone: { width: '100%' },
-  picture: { aspectRatio: 4 / 3 },
 }));

@@ -3,57 +3,39 @@ import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Text, Wrap } from '@/components/ui';
-import { useAddPhotos } from '@/hooks/useAddPhotos';
-import { askForCamera } from '@/platform/camera';
+import { EmptyState, Text } from '@/components/ui';
+import { useSession } from '@/context/SessionProvider';
+import { useSave } from '@/hooks/useSave';
 import { createStyles } from '@/theme';
-import { CameraSheet } from './CameraSheet';
-import { PhotoProblemBanner } from './PhotoProblemBanner';
 import { PhotoSheet } from './PhotoSheet';
+import { PhotoSources } from './PhotoSources';
 import { PhotoThumb } from './PhotoThumb';
+import { describePhoto, photoIntent } from './pickedPhoto';
 
 /** A job's photos and the ways to add one. It neither scrolls nor pads itself. */
 export function PhotosPanel({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('photos');
   const styles = useStyles();
-  const { addPicture, addFromGallery, problem, setProblem } = useAddPhotos(detail.job.id);
-  const [cameraOpen, setCameraOpen] = useState(false);
+  const session = useSession();
+  const { saveOrTell } = useSave();
   const [viewedId, setViewedId] = useState<string | null>(null);
 
   const photos = detail.attachments
-    .filter(({ kind }) => kind === 'photo')
+    .filter(({ kind, voidedAt }) => kind === 'photo' && !voidedAt)
     .map((photo, index) => ({ photo, name: t('photo', { number: index + 1 }) }));
   const viewed = photos.find(({ photo }) => photo.id === viewedId);
   const room = MAX_PHOTOS_PER_JOB - photos.length;
 
-  async function openCamera() {
-    const access = await askForCamera();
-    setProblem(access === 'granted' ? null : access);
-    setCameraOpen(access === 'granted');
+  async function add(jpeg: Uint8Array) {
+    const photo = await describePhoto(session, jpeg);
+    return saveOrTell([photoIntent(detail.job.id, photo, 'photo')], {
+      files: { [photo.id]: jpeg },
+    });
   }
 
   return (
     <View style={styles.panel}>
-      <Wrap>
-        <Button
-          compact
-          icon="camera"
-          label={t('take')}
-          disabled={room <= 0}
-          onPress={openCamera}
-          style={styles.button}
-        />
-        <Button
-          compact
-          variant="outline"
-          icon="images-outline"
-          label={t('choose')}
-          disabled={room <= 0}
-          onPress={() => addFromGallery(room)}
-          style={styles.button}
-        />
-      </Wrap>
-      {problem && <PhotoProblemBanner problem={problem} />}
+      <PhotoSources room={room} onJpeg={add} />
       {photos.length === 0 ? (
         <EmptyState icon="images-outline" title={t('empty.title')} hint={t('empty.hint')} />
       ) : (
@@ -73,23 +55,12 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
         ))}
       </View>
       {viewed && <PhotoSheet {...viewed} onClose={() => setViewedId(null)} />}
-      {cameraOpen && (
-        <CameraSheet
-          onClose={() => setCameraOpen(false)}
-          onPicture={(uri) => addPicture(uri).then(() => setCameraOpen(false))}
-          onFailure={() => {
-            setCameraOpen(false);
-            setProblem('missing');
-          }}
-        />
-      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ space }) => ({
   panel: { gap: space.md },
-  button: { flexGrow: 1 },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { v7 } from 'uuid';
 import type { Clock, SyncPorts } from '../ports';
 import { openNodeDatabase } from './database';
@@ -24,6 +25,7 @@ export function nodePorts(folder: string, overrides: Partial<SyncPorts> = {}): S
     secrets: openNodeKeyValues(join(folder, 'secrets')),
     preferences: openNodeKeyValues(join(folder, 'preferences')),
     clock: systemClock,
+    pause: () => nextTurn(),
     newId: () => v7(),
     sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     adapter: overrides.adapter ?? axios.getAdapter('http'),

@@ -1,11 +1,24 @@
 import { z } from 'zod';
-import { photoEntry } from '../../history/entries';
+import { Refusal } from '../../errors';
+import { entryIds, historyEntry, photoEntry } from '../../history/entries';
 import { MAX_FILE_BYTES, MAX_PHOTOS_PER_JOB } from '../../limits';
 import { ATTACHMENT_KINDS } from '../../records/choices';
 import { fields } from '../../records/fields';
 import type { Attachment } from '../../records/tables';
-import { dependency, jobChange } from '../kind';
-import { write } from '../rowSet';
+import { dependency, jobChange, type RowRef } from '../kind';
+import { write, type Write } from '../rowSet';
+import { mayVoid } from '../voiding';
+
+/** The entry follows its attachment. A signature's image has none of its own: the signature has. */
+function withEntry(attachment: Attachment, currency: string): Write[] {
+  const writes = [write('attachments', attachment)];
+  if (attachment.kind === 'signature') return writes;
+  return [...writes, write('history', photoEntry(attachment, currency))];
+}
+
+const ownEntry = (_: unknown, entityId: string): RowRef[] => [
+  { table: 'history', id: entryIds.ofRow('attachments', entityId) },
+];
 
 export const addAttachment = jobChange({
   entity: 'attachment',
@@ -23,7 +36,9 @@ export const addAttachment = jobChange({
   }),
   entryTables: ['attachments'],
   checkEntry({ rows, job, payload }) {
-    const photos = rows.ofJob('attachments', job.id).filter(({ kind }) => kind === 'photo');
+    const photos = rows
+      .ofJob('attachments', job.id)
+      .filter(({ kind, voidedAt }) => kind === 'photo' && !voidedAt);
     const isFull = payload.kind === 'photo' && photos.length >= MAX_PHOTOS_PER_JOB;
     return isFull ? { kind: 'tooManyPhotos', max: MAX_PHOTOS_PER_JOB } : null;
   },
@@ -38,11 +53,10 @@ export const addAttachment = jobChange({
       sha256: payload.sha256,
       authorId: actor.id,
       createdAt: at,
+      voidedAt: null,
+      voidReason: null,
     };
-    const writes = [write('attachments', attachment)];
-    // A signature's image has no entry of its own: the signature has.
-    if (payload.kind === 'signature') return { writes };
-    return { writes: [...writes, write('history', photoEntry(attachment, company.currency))] };
+    return { writes: withEntry(attachment, company.currency) };
   },
 });
 
@@ -52,9 +66,37 @@ export const setCaption = jobChange({
   table: 'attachments',
   overwrites: true,
   payload: z.object({ jobId: fields.label, caption: fields.blankableLabel.nullable() }),
+  reads: ownEntry,
   apply(step) {
     const attachment = dependency(step, 'attachments', step.entityId, 'photo');
     const caption = step.payload.caption || null;
-    return { writes: [write('attachments', { ...attachment, caption })] };
+    return { writes: withEntry({ ...attachment, caption }, step.company.currency) };
+  },
+});
+
+/** For a wrong photo, and for any image that its phone has given up sending. */
+export const voidAttachment = jobChange({
+  entity: 'attachment',
+  op: 'delete',
+  table: 'attachments',
+  payload: z.object({ jobId: fields.label, reason: fields.label }),
+  reads: ownEntry,
+  apply(step) {
+    const { actor, occasion } = step;
+    const { reason } = step.payload;
+    const attachment = dependency(step, 'attachments', step.entityId, 'photo');
+    if (!mayVoid(actor, attachment)) {
+      throw new Refusal('forbidden', 'Only its author or a dispatcher can void this photo.');
+    }
+    // A signature that has reached the server always stays.
+    const isProof = attachment.kind === 'signature' && attachment.remoteKey !== null;
+    if (attachment.voidedAt || isProof) return { writes: [] };
+
+    const voided = { ...attachment, voidedAt: step.at, voidReason: reason };
+    const entry = historyEntry(entryIds.ofChange(step.id), voided.id, occasion, {
+      kind: 'void',
+      detail: { of: 'photo', description: voided.caption ?? '', amount: null, reason },
+    });
+    return { writes: [...withEntry(voided, occasion.currency), write('history', entry)] };
   },
 });

@@ -1,30 +1,34 @@
-import type { Attachment } from '@field-service/domain';
-import type { ReactNode } from 'react';
+import type { ImageRef } from '@field-service/sync';
 import { Image, StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/ui';
-import { useAttachmentImage } from '@/hooks/useAttachmentImage';
+import { Icon, Spinner } from '@/components/ui';
+import { useImage } from '@/hooks/useAttachmentImage';
 import { createStyles } from '@/theme';
 
 interface Props {
-  photo: Attachment;
+  photo: ImageRef;
   label: string;
-  resizeMode: 'cover' | 'contain';
-  /** Shown while the file is out of reach. */
-  absent: ReactNode;
+  /** Otherwise it is as wide as its parent. */
+  small?: boolean;
 }
 
-export function PhotoImage({ photo, label, resizeMode, absent }: Props) {
-  const uri = useAttachmentImage(photo);
+export function Thumbnail({ photo, label, small }: Props) {
+  const { uri, isLost } = useImage(photo);
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, small && styles.small]}>
       {uri === undefined && <Spinner />}
-      {uri === null && absent}
+      {uri === null && (
+        <Icon
+          name={isLost ? 'alert-circle-outline' : 'cloud-offline-outline'}
+          color="muted"
+          size={28}
+        />
+      )}
       {uri ? (
         <Image
           source={{ uri }}
           accessibilityLabel={label}
-          resizeMode={resizeMode}
+          resizeMode="cover"
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
@@ -35,7 +39,7 @@ export function PhotoImage({ photo, label, resizeMode, absent }: Props) {
 
 const useStyles = createStyles(({ colors, radius }) => ({
   frame: {
-    flex: 1,
+    aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -44,4 +48,5 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
+  small: { width: 96 },
 }));

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Text, useConfirm } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useSession } from '@/context/SessionProvider';
+import { createStyles } from '@/theme';
+import { describeFailure } from '@/utils/describeFailure';
+import { PhotoSources } from './PhotoSources';
+import { describePhoto, type PickedPhoto } from './pickedPhoto';
+import { Thumbnail } from './Thumbnail';
+
+interface Props {
+  label: string;
+  photo: PickedPhoto | null;
+  onChange: (photo: PickedPhoto | null) => void;
+}
+
+/** One photo in a form. The image stays on the device for as long as the form's draft names it. */
+export function PhotoField({ label, photo, onChange }: Props) {
+  const { t } = useTranslation('photos');
+  const session = useSession();
+  const { currency } = useAccount().company;
+  const confirm = useConfirm();
+  const styles = useStyles();
+
+  async function keep(jpeg: Uint8Array) {
+    const picked = await describePhoto(session, jpeg);
+    try {
+      await session.keepImage(picked.id, jpeg);
+    } catch (error) {
+      void confirm({ ...describeFailure(error, currency), cancelLabel: null });
+      return false;
+    }
+    onChange(picked);
+    return true;
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {photo ? (
+        <View style={styles.row}>
+          <Thumbnail small photo={{ ...photo, remoteKey: null }} label={label} />
+          <Button compact variant="dangerText" label={t('remove')} onPress={() => onChange(null)} />
+        </View>
+      ) : (
+        <PhotoSources quiet room={1} onJpeg={keep} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ space }) => ({
+  field: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+}));

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Wrap } from '@/components/ui';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { CameraSheet } from './CameraSheet';
+import { PhotoProblemBanner } from './PhotoProblemBanner';
+
+interface Props {
+  /** How many more photos may be added. */
+  room: number;
+  /** Resolves to whether the photo was kept. */
+  onJpeg: (jpeg: Uint8Array) => Promise<boolean>;
+  /** In a form, whose own Save is the main action. */
+  quiet?: boolean;
+}
+
+/** The buttons for the camera and the gallery, and what went wrong with either. */
+export function PhotoSources({ room, onJpeg, quiet }: Props) {
+  const { t } = useTranslation('photos');
+  const { openCamera, openGallery, problem, camera } = usePhotoPicker(onJpeg);
+  const shared = { compact: true, disabled: room <= 0, style: styles.button };
+  return (
+    <>
+      <Wrap>
+        <Button
+          {...shared}
+          variant={quiet ? 'outline' : undefined}
+          icon="camera"
+          label={t('take')}
+          onPress={openCamera}
+        />
+        <Button
+          {...shared}
+          variant="outline"
+          icon="images-outline"
+          label={t('choose')}
+          onPress={() => openGallery(room)}
+        />
+      </Wrap>
+      {problem && <PhotoProblemBanner problem={problem} />}
+      {camera && <CameraSheet {...camera} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
