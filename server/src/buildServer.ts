@@ -10,6 +10,7 @@ import { watchDevices } from './devices/watchDevices';
 import { requireAccess } from './http/access';
 import type { Api } from './http/api';
 import { sendError } from './http/errors';
+import { announceSpeech } from './http/speech';
 import { serveWebApp } from './http/webApp';
 import { accountRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
@@ -87,6 +88,7 @@ export async function buildServer(
   // Reply schemas type the handlers and document the API. Checking a page against one is wasted time.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
+  announceSpeech(app);
   // Many clients label an empty POST as JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(

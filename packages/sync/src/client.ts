@@ -9,6 +9,7 @@ import type { Session } from './account/session';
 import { accountOf, askToSignIn, OtherShop, tidyAddress } from './account/signIn';
 import type { Admission, SignInForm } from './account/signIn';
 import { Emitter } from './emitter';
+import { blameStorage } from './engine/blameStorage';
 import type { SyncPorts } from './ports';
 import { askHealth } from './transport/publicApi';
 import { Turns } from './turns';
@@ -22,9 +23,12 @@ export class SyncClient {
   private open: OpenAccount | null = null;
   private waitingElsewhere: ListedDevice[] = [];
 
-  constructor(private readonly ports: SyncPorts) {
-    this.revocations = new Revocations(ports);
-    this.caretaker = new Caretaker(ports, this.turns);
+  private readonly ports: SyncPorts;
+
+  constructor(ports: SyncPorts) {
+    this.ports = blameStorage(ports);
+    this.revocations = new Revocations(this.ports);
+    this.caretaker = new Caretaker(this.ports, this.turns);
   }
 
   readonly getSession = (): Session | null => this.open?.session ?? null;
