@@ -45,3 +45,7 @@ export * from './wire/discards';
 export * from './wire/locations';
 export * from './wire/sync';
 export * from './wire/tus';
+export * from './wire/baseProtocol';
+export * from './wire/resolutions';
+export * from './wire/shorthand';
+export * from './wire/speech';

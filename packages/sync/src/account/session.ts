@@ -8,7 +8,7 @@ import { recordPing, refreshPositions, type Fix } from '../pings/pings';
 import { correctedNowMs } from '../db/correctedClock';
 import { markNotesRead } from '../queries/notes';
 import { dropDraft, putDraft, type Draft, type DraftKey } from '../queue/drafts';
-import { discard, retry } from '../queue/remedies';
+import { discard, dismissLateDiscard, retry } from '../queue/remedies';
 import { save, type SaveExtras } from '../queue/save';
 import type { DataChange, Query } from '../db/db';
 import type { SyncStatus } from '../engine/status';
@@ -89,19 +89,17 @@ export class Session {
   }
 
   /**
-   * Takes back a queue item that `canDiscard`, with the changes that `discardPreview` names.
-   * To correct it instead, pass its form as a draft: both happen in one commit.
+   * Asks for a queue item that `canDiscard` to be taken back, with the changes that `discardPreview`
+   * names. It goes once the server agrees, and `reopenAs` then becomes a draft: see `discardOutcome`.
    */
-  async discard(changeId: string, reopen?: { draft: Draft; changeId: string }): Promise<void> {
-    await this.engine.database.write(async (tx) => {
-      await discard(tx, changeId);
-      if (reopen) await putDraft(tx, reopen.draft, reopen.changeId);
-    });
-    this.worker.records.nudge();
+  async discard(changeId: string, reopenAs?: Draft): Promise<void> {
+    await this.engine.database.write((tx) => discard(tx, changeId, reopenAs));
+    void this.syncNow();
   }
 
-  markNotesRead(jobId: string, ids: readonly string[]): Promise<void> {
-    return this.engine.database.write((tx) => markNotesRead(tx, jobId, ids));
+  /** The user has read that a change had applied before its Discard. */
+  dismissLateDiscard(changeId: string): Promise<void> {
+    return this.engine.database.write((tx) => dismissLateDiscard(tx, changeId));
   }
 
   dismissNotice(id: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { jobBill } from '@field-service/domain';
+import { jobBill, jobTotals } from '@field-service/domain';
 import type * as Domain from '@field-service/domain';
 import type { StoredUpload } from '../files/storedUpload';
 import type { Query } from '../db/db';
@@ -27,6 +27,8 @@ export interface JobDetail extends JobListing {
   signatures: Domain.Signature[];
   bill: Domain.Bill;
   totals: Domain.Totals;
+  /** What the server's balance holds by a rule that this release lacks. The totals include it. */
+  carried: number;
   /** By row id, for history entries too. A row without one is at the server. */
   badges: Record<string, SyncBadge>;
   notes: OthersNotes;
@@ -72,7 +74,9 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       othersNotes(db, jobId),
     ]);
     if (!listing) return null;
-    const bill = jobBill({ orderLines, chargeLines, discounts, payments });
+    const money = { orderLines, chargeLines, discounts, payments };
+    const carried = listing.job.outstandingBalance - jobTotals(money).balance;
+    const bill = jobBill({ ...money, carried });
     return {
       ...listing,
       orderLines,
@@ -91,6 +95,7 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       }),
       signatures,
       bill,
+      carried,
       totals: bill.totals,
       badges,
       notes,

@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../../ports';
 import { BILL } from './bill';
 import { FIRST_RELEASE } from './firstRelease';
+import { QUEUE_STATES } from './queueStates';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
 import { PROOF } from './proof';
 import { IMAGES } from './images';
@@ -19,6 +20,7 @@ export const MIGRATIONS: readonly string[] = [
   // 0.1.0
   FIRST_RELEASE,
   // 0.2.0
+  QUEUE_STATES,
   BILL,
   SEARCH_AND_NOTES,
   PROOF,
