@@ -15,6 +15,7 @@ import type { Api } from '../http/api';
 import { batchOf } from '../http/bodies';
 import type { Services } from '../services';
 import { LostMark } from '../storage/marks';
+import { resolutionRoutes } from './resolutions';
 
 export function syncRoutes(api: Api, services: Services): void {
   api.addHook('onError', async ({ caller }, _reply, error) => {
@@ -35,6 +36,7 @@ export function syncRoutes(api: Api, services: Services): void {
     },
     (request) => discardChanges(services, userOf(request), request.body),
   );
+  resolutionRoutes(api, services);
   api.post(
     '/sync/changes',
     {

@@ -7,12 +7,12 @@ import { write, type RowReader, type RowSet } from './rowSet';
 export const MONEY_TABLES = ['chargeLines', 'orderLines', 'payments'] as const;
 
 export function totalsOf(rows: RowReader, jobId: string): Totals {
-  const totals = jobTotals({
+  return jobTotals({
     chargeLines: rows.ofJob('chargeLines', jobId),
     orderLines: rows.ofJob('orderLines', jobId),
     payments: rows.ofJob('payments', jobId),
+    carried: rows.carried.get(jobId),
   });
-  return { ...totals, balance: totals.balance + (rows.carried.get(jobId) ?? 0) };
 }
 
 /**
