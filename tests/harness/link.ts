@@ -1,3 +1,4 @@
+import { fromShorthand } from '@field-service/domain';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { Channel } from './radio';
 
@@ -25,7 +26,8 @@ function toRequest(config, sentMs) {
     /** The changes that it carries, if any. */
     get changes() {
       if (config.url !== '/sync/changes') return [];
-      return (json ??= JSON.parse(headers['Content-Encoding'] ? gunzipSync(body) : body)).changes;
+      json ??= JSON.parse(headers['Content-Encoding'] ? gunzipSync(body) : body);
+      return (json.changes ??= fromShorthand(json.shortChanges));
     },
   };
 }

@@ -18,6 +18,8 @@ export interface DeviceState {
   marks: string[];
   /** How many restores have been healed. A reply to a request from before one is dropped. */
   restores: number;
+  /** What the server last said it speaks; null until it has been heard. */
+  serverSpeech: string | null;
   /** How many batches have been answered. */
   answers: number;
   cursor: string | null;
@@ -51,6 +53,7 @@ export const INITIAL_STATE: DeviceState = {
   ...NOTHING_DOWNLOADED,
   marks: [],
   restores: 0,
+  serverSpeech: null,
   answers: 0,
   clockOffsetMs: 0,
   lastServerMs: 0,

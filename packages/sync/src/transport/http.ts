@@ -1,3 +1,4 @@
+import { OWN_SPEECH, SPEECH_HEADER } from '@field-service/domain';
 import axios, { type AxiosInstance, type AxiosProgressEvent } from 'axios';
 import { Pacer } from '../pacing/pacer';
 import type { Clock, SyncPorts } from '../ports';
@@ -56,6 +57,7 @@ export class Http {
     this.client = axios.create({
       baseURL,
       adapter,
+      headers: { [SPEECH_HEADER]: OWN_SPEECH },
       validateStatus: null,
       maxRedirects: 0,
       transformRequest: [],

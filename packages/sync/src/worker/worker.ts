@@ -1,6 +1,7 @@
 import { download, showDownloadState } from '../download/download';
 import type { Engine } from '../engine/engine';
 import { ImageFetcher } from '../files/fetchFiles';
+import { followSpeech } from '../engine/followSpeech';
 import { uploadFiles } from '../files/uploads';
 import { sendPings } from '../pings/pings';
 import { Sender } from '../queue/sender';
@@ -47,6 +48,7 @@ export class Worker {
     this.fetches = new Lane(clock, () => this.images.fetchAhead());
     this.pings = new Lane(clock, () => sendPings(engine, pingBatch));
     showDownloadState(engine);
+    followSpeech(engine, () => void this.records.hurry());
   }
 
   /** Cuts every wait short. Resolves when all lanes have come to rest. */
