@@ -41,8 +41,7 @@ function draftKeeper(session: Session, jobId: string) {
     keep: (form: DraftForm) => session.saveDraft(toDraft(form), form.changeId),
     drop: ({ key }: DraftForm) => session.deleteDraft({ jobId, key }),
     /** Takes back a refused change and keeps its form as a draft, in one commit. */
-    reopen: (changeId: string, form: DraftForm) =>
-      session.discard(changeId, { draft: toDraft(form), changeId: form.changeId }),
+    reopen: (changeId: string, form: DraftForm) => session.discard(changeId, toDraft(form)),
   };
 }
 
