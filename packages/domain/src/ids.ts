@@ -44,7 +44,7 @@ export function idSeries(draw: () => string): () => string {
       series = `${drawn.slice(0, VERSION_INDEX)}7${drawn.slice(VERSION_INDEX + 1, SERIES_CHARS)}`;
       count = 0;
     }
-    return series + SERIES_FLAG + (count++).toString(16).padStart(4, '0');
+    return withCount(series, count++);
   };
 }
 
@@ -56,3 +56,7 @@ export function seriesOf(id: string): string | null {
   const isOfSeries = id[VERSION_INDEX] === '7' && id.startsWith(SERIES_FLAG, SERIES_CHARS);
   return isOfSeries ? id.slice(0, SERIES_CHARS).toLowerCase() : null;
 }
+
+export const countOf = (id: string): number => parseInt(id.slice(SERIES_CHARS), 16);
+export const withCount = (series: string, count: number): string =>
+  series + SERIES_FLAG + count.toString(16).padStart(4, '0');

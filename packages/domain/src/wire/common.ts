@@ -1,10 +1,9 @@
 import { z } from 'zod';
+import type { ColumnType } from '../records/column';
 import { columnsOf } from '../records/stored';
 import type { Row, TableName } from '../records/tables';
 
-export * from './speech';
-
-const VALUE_SCHEMAS = {
+const VALUE_SCHEMAS: Record<ColumnType, z.ZodType> = {
   text: z.string(),
   integer: z.int(),
   real: z.number(),
@@ -12,11 +11,11 @@ const VALUE_SCHEMAS = {
   json: z.union([z.array(z.string()), z.record(z.string(), z.unknown())]),
 };
 
-/** A record as a plain object, from its table's description. */
+/** A record as a plain object, from its table's description. An older server sends fewer columns. */
 export function rowSchema<Table extends TableName>(table: Table) {
   const shape = columnsOf(table).map(({ name, type, nullable }) => [
     name,
-    nullable ? VALUE_SCHEMAS[type].nullable() : VALUE_SCHEMAS[type],
+    nullable ? VALUE_SCHEMAS[type].nullable().default(null) : VALUE_SCHEMAS[type],
   ]);
   return z.object(Object.fromEntries(shape)) as unknown as z.ZodType<Row<Table>, Row<Table>>;
 }

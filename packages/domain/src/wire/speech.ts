@@ -5,12 +5,14 @@ export const RELEASE = '0.2.0';
  * named it, and never decides anything from a release's number.
  */
 export const FEATURES = [
-  /** A change with anything unknown in it is answered `not_understood`, never applied in part. */
+  /** It takes `shortChanges`, and answers `not_understood` rather than apply part of a change. */
   'strict',
   /** `POST /sync/discards` and `POST /sync/resolutions`. */
   'discards',
   /** Resumable uploads. */
   'tus',
+  /** A payment may say which total it settled. That is only advice, so it never waits for it. */
+  'settledTotal',
 ] as const;
 export type Feature = (typeof FEATURES)[number];
 

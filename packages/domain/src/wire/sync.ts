@@ -1,21 +1,46 @@
 import { z } from 'zod';
-import { DEFAULT_DAYS_AHEAD, MAX_DAYS_AHEAD, MAX_PAGE_ROWS } from '../limits';
+import { DEFAULT_DAYS_AHEAD, MAX_BATCH_ITEMS, MAX_DAYS_AHEAD, MAX_PAGE_ROWS } from '../limits';
 import { fields } from '../records/fields';
+import { fromShorthand } from './shorthand';
 import { apiError, opaqueToken, rowSchema, serverTime } from './common';
 
 const record = z.record(z.string(), z.unknown());
 
-/** Only a change's id is checked here, so that one malformed change is refused alone. */
-export const changesRequest = z.object({
-  deviceId: fields.label,
-  deviceModel: fields.blankableLabel,
-  mark: opaqueToken.nullish(),
-  changes: z.array(z.looseObject({ id: fields.uuid })),
-});
+const isObject = (value: unknown) => typeof value === 'object' && value !== null;
+const isUuid = (id: unknown) => typeof id === 'string' && z.regexes.guid.test(id);
 
+/** Only a change's id is checked here, so that one malformed change is refused alone. */
+export const changesRequest = z
+  .object({
+    deviceId: fields.label,
+    deviceModel: fields.blankableLabel,
+    mark: opaqueToken.nullish(),
+    changes: z.array(z.looseObject({ id: fields.uuid })).optional(),
+    /** In place of `changes`. See `shorthand.ts`. */
+    shortChanges: z
+      .array(z.unknown())
+      .max(MAX_BATCH_ITEMS)
+      .refine((changes) => changes.every(isObject), 'must be objects')
+      .transform(
+        (changes) => fromShorthand(changes as Record<string, unknown>[]) as { id: string }[],
+      )
+      .refine((changes) => changes.every(({ id }) => isUuid(id)), 'must each have a UUID')
+      .optional(),
+  })
+  .refine(({ changes, shortChanges }) => !changes !== !shortChanges, {
+    path: ['changes'],
+    error: 'is needed, or else shortChanges',
+  })
+  .transform(({ changes, shortChanges, ...rest }) => ({
+    ...rest,
+    changes: changes ?? shortChanges ?? [],
+  }));
+
+/** The phone hands it back if it has to send the change again after a restore. */
+const memo = z.string().nullish();
 const changeResult = z.discriminatedUnion('outcome', [
-  z.object({ id: z.string(), outcome: z.literal('accepted'), server: record.nullish() }),
-  z.object({ id: z.string(), outcome: z.literal('conflict'), server: record }),
+  z.object({ id: z.string(), outcome: z.literal('accepted'), server: record.nullish(), memo }),
+  z.object({ id: z.string(), outcome: z.literal('conflict'), server: record, memo }),
   z.object({ id: z.string(), outcome: z.literal('refused'), error: apiError }),
 ]);
 export const changesReply = z.object({

@@ -3,6 +3,7 @@ import type { SqlDatabase } from '../ports';
 import { Turns } from '../turns';
 import { readFact, writeFact } from './db';
 import type { DataChange, Owner, Query, Reader, Topic, Transaction } from './db';
+import { EventLog, type SyncEvent } from './eventLog';
 import { migrate, MIGRATIONS } from './migrations';
 import { INITIAL_STATE, type DeviceState } from './state';
 
@@ -24,6 +25,7 @@ async function atomically<Result>(sql: SqlDatabase, work: () => Promise<Result>)
 /** One account's database: one connection behind one lock. */
 export class DeviceDatabase {
   readonly changes = new Emitter<DataChange>();
+  readonly log: EventLog;
   private readonly turns = new Turns();
   private sealed = false;
 
@@ -31,7 +33,9 @@ export class DeviceDatabase {
     private readonly sql: SqlDatabase,
     readonly owner: Owner,
     private current: DeviceState,
-  ) {}
+  ) {
+    this.log = new EventLog(sql);
+  }
 
   static async open(
     sql: SqlDatabase,
@@ -81,11 +85,16 @@ export class DeviceDatabase {
         },
         seal: () => void (staged.seal = true),
       };
+      let forgetLogged = () => {};
       const result = await atomically(this.sql, async () => {
         const outcome = await work(tx);
-        if (staged.patch) await writeFact(tx, STATE_KEY, stateNow());
+        if (staged.patch) {
+          await writeFact(tx, STATE_KEY, stateNow());
+          forgetLogged = await this.log.write();
+        }
         return outcome;
       });
+      forgetLogged();
       this.current = stateNow();
       this.sealed = staged.seal;
       if (change.topics.size > 0 || change.jobIds === 'all' || change.jobIds.size > 0) {
@@ -93,6 +102,15 @@ export class DeviceDatabase {
       }
       return result;
     });
+  }
+
+  /** The log otherwise goes to disk with the next commit that stores the state. */
+  writeLog(): Promise<void> {
+    return this.write(async (tx) => tx.setState({}));
+  }
+
+  readLog(): Promise<SyncEvent[]> {
+    return this.locked(() => this.log.read());
   }
 
   /** Lets the work that is already waiting finish first. */

@@ -9,6 +9,10 @@ export const FAULTS_TO_SHOW = 3;
 export type Hold =
   /** Refused by name. It waits for Retry. */
   | 'refused'
+  /** Refused, and put back in line. It keeps its reason until the server answers again. */
+  | 'retry'
+  /** The server cannot understand it until it is updated. */
+  | 'outdated'
   /** Refused for want of something that may still arrive. It holds nothing back. */
   | 'awaiting'
   /** Its whole request was refused, or the reply left it out. */
@@ -50,8 +54,20 @@ export interface StoredChange {
   nextTryMs: number | null;
   errorCode: string | null;
   error: string | null;
-  /** 1 only while it is known not to have landed. */
+  /** The release of the server that gave the error. */
+  refusedBy: string | null;
+  /** 1 when a dispatcher has marked its refusal as resolved. */
+  resolved: number;
+  /** 1 when Discard is on offer. */
   discardable: number;
+  /** Set while it is being discarded: its own id, or that of the change that it depends on. */
+  discardOf: string | null;
+  /** JSON of the draft that it becomes once it is discarded. */
+  reopenAs: string | null;
+  /** 1 when it turned out to have applied before its Discard, until the user has read that. */
+  tooLate: number;
+  /** JSON of how the server has answered it, which goes along if it is sent again after a restore. */
+  earlier: string | null;
   outcome: 'accepted' | 'conflict' | null;
   doneAt: string | null;
   /** Which batch's answer made it done. */
@@ -60,8 +76,8 @@ export interface StoredChange {
   confirmed: number;
 }
 
-export type WireColumns = Pick<StoredChange, keyof Change>;
-export const WIRE_COLUMNS = 'id, entity, entityId, op, at, payload';
+export type WireColumns = Pick<StoredChange, keyof Change | 'earlier'>;
+export const WIRE_COLUMNS = 'id, entity, entityId, op, at, payload, earlier';
 
 export const SENDING_COLUMNS = [
   'seq',
@@ -77,13 +93,17 @@ export const SENDING_COLUMNS = [
   'hold',
   'faults',
   'nextTryMs',
-  'discardable',
+  'discardOf',
+  'earlier',
 ] as const;
 /** As much of a change as it takes to send it and to record the answer. */
 export type Unsent = Pick<StoredChange, (typeof SENDING_COLUMNS)[number]>;
 
-export function toWire({ id, entity, entityId, op, at, payload }: WireColumns): Change {
-  return { id, entity, entityId, op, at, payload: JSON.parse(payload) as object };
+export function toWire({ id, entity, entityId, op, at, payload, earlier }: WireColumns): Change {
+  const change = { id, entity, entityId, op, at, payload: JSON.parse(payload) as object };
+  return earlier === null
+    ? change
+    : Object.assign(change, { earlier: JSON.parse(earlier) as never });
 }
 
 export const rowKey = ({ table, id }: RowRef): string => `${table} ${id}`;

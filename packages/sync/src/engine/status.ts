@@ -1,3 +1,4 @@
+import { readSpeech, type Speech } from '@field-service/domain';
 import { Emitter } from '../emitter';
 import type { Progress } from '../db/state';
 import type { FailureKind } from '../transport/failure';
@@ -9,6 +10,8 @@ export interface SyncStatus {
   /** Why the last sync failed; null when it did not. */
   failure: { kind: FailureKind; message: string } | null;
   needsSignIn: boolean;
+  /** What the server last said it speaks. It is known offline too. */
+  server: Speech;
   syncing: boolean;
   /** When a download last finished, by the server's clock. Null until the first one is whole. */
   lastSyncAt: string | null;
@@ -33,6 +36,7 @@ export class StatusBoard {
     offline: false,
     failure: null,
     needsSignIn: false,
+    server: readSpeech(null),
     syncing: false,
     lastSyncAt: null,
     hasJobs: false,

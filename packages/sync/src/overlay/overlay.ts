@@ -1,9 +1,10 @@
 import { applyChange, checkChange, hasArrived, loadRows, Refusal } from '@field-service/domain';
 import { settleBalances } from '@field-service/domain';
-import type { Row, RowSet, TableName } from '@field-service/domain';
+import type { CheckedChange, Row, RowSet, TableName } from '@field-service/domain';
 import { ACCOUNT_SCOPE, toWire, WIRE_COLUMNS, type WireColumns } from '../db/storedChange';
 import { LIST, list, type Transaction } from '../db/db';
 import { insertMany, ownCompany, putRows, rowSource } from '../db/rows';
+import { dropCarriedOfLostRows, noteCarried } from './carried';
 
 /*
  * The record tables hold what the screen shows: the server's rows with unconfirmed changes on top.
@@ -61,6 +62,16 @@ async function rewind(tx: Transaction, scopes: string): Promise<void> {
   await tx.run(`DELETE FROM shadows WHERE scope IN ${LIST}`, [scopes]);
 }
 
+/** A change that this release's schema rejects stays in the queue, where the server will judge it. */
+function readable(change: WireColumns): CheckedChange[] {
+  try {
+    return [checkChange(toWire(change))];
+  } catch (error) {
+    if (error instanceof Refusal) return [];
+    throw error;
+  }
+}
+
 async function replay(tx: Transaction, scopes: string): Promise<void> {
   // No download will bring the rows of a job that has left, so its changes stay on top.
   const stored = await tx.all<WireColumns>(
@@ -68,12 +79,14 @@ async function replay(tx: Transaction, scopes: string): Promise<void> {
        AND (confirmed = 0 OR scope IN (SELECT jobId FROM departures)) ORDER BY seq`,
     [scopes],
   );
-  const changes = stored.map((change) => checkChange(toWire(change)));
+  const changes = stored.flatMap(readable);
   const last = changes[changes.length - 1];
   if (!last) return;
 
   const company = await ownCompany(tx);
   const rows = await loadRows(rowSource(tx), company, changes, 'replay');
+  noteCarried(rows, changes);
+  await dropCarriedOfLostRows(tx, rows);
   // Rights were checked at the save. A role that has changed since must not hide unsent work.
   const actor = { id: tx.owner.userId, role: 'dispatcher' } as const;
   for (const change of changes) {

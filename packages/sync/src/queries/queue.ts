@@ -3,7 +3,7 @@ import type { StoredUpload } from '../files/storedUpload';
 import { withDependents } from '../queue/remedies';
 import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../db/storedChange';
 import type { ChangeSummary, StoredChange } from '../db/storedChange';
-import { LIST, list, type Query, type Reader } from '../db/db';
+import { column, LIST, list, type Query, type Reader } from '../db/db';
 import type { SqlValue } from '../ports';
 import { packedRows } from '../db/packed';
 
@@ -11,8 +11,9 @@ const RECENTLY_SENT = 30;
 
 /* Conditions on `changes LEFT JOIN uploads`. A photo's record and its file count as one item. */
 export const UNSENT = "(changes.state <> 'done' OR uploads.state <> 'done')";
-export const NEEDS_ATTENTION = `(changes.state = 'failed' OR uploads.stuck IS 1
-  OR (changes.hold IS 'fault' AND changes.faults >= ${FAULTS_TO_SHOW}))`;
+export const NEEDS_ATTENTION = `(changes.discardOf IS NULL AND (changes.state = 'failed'
+  OR uploads.stuck IS 1 OR changes.hold IS 'retry'
+  OR (changes.hold IS 'fault' AND changes.faults >= ${FAULTS_TO_SHOW})))`;
 /** The same set as `UNSENT`, found through the two small indexes rather than by a scan. */
 const ALL_UNSENT = `changes.seq IN (SELECT seq FROM changes WHERE state <> 'done' UNION ALL
   SELECT seq FROM uploads JOIN changes ON changes.id = changeId WHERE uploads.state <> 'done')`;
@@ -39,6 +40,10 @@ export interface QueueItem extends Omit<ChangeSummary, 'kind'> {
    */
   nextTry: 'retry' | 'worker' | number;
   canDiscard: boolean;
+  /** The user has discarded it, and the server has yet to agree. */
+  isDiscarding: boolean;
+  /** A dispatcher has marked its refusal as resolved. */
+  isResolved: boolean;
   outcome: StoredChange['outcome'];
   doneAt: string | null;
 }
@@ -51,6 +56,7 @@ function toItem(change: Joined): QueueItem {
   const file = change.state === 'done' && upload.state && upload.state !== 'done' ? upload : null;
   const { attempts, errorCode, error, nextTryMs } = file ?? change;
   const { id, entityId } = change;
+  const isDiscarding = change.discardOf !== null;
   return {
     ...summary,
     intent: { kind, id, entityId, payload: JSON.parse(change.payload) as unknown } as Intent,
@@ -63,7 +69,9 @@ function toItem(change: Joined): QueueItem {
     attempts,
     error: errorCode === null ? null : { code: errorCode, message: error ?? '' },
     nextTry: change.hold === 'refused' ? 'retry' : (nextTryMs ?? 'worker'),
-    canDiscard: (file ? file.stuck : change.discardable) === 1,
+    canDiscard: (file ? file.stuck : change.discardable) === 1 && !isDiscarding,
+    isDiscarding,
+    isResolved: change.resolved === 1,
     outcome: change.outcome,
     doneAt: change.doneAt,
   };
@@ -107,6 +115,19 @@ export function discardPreview(changeId: string): Query<QueueItem[]> {
     return selectItems(db, `WHERE seq IN ${LIST} ORDER BY seq`, [list(seqs)]);
   };
 }
+
+/** What has become of a Discard. Topic: `queue`. */
+export function discardOutcome(changeId: string): Query<'waiting' | 'discarded' | 'tooLate'> {
+  return async (db) => {
+    const [state] = await column(db, 'SELECT state FROM changes WHERE id = ?', [changeId]);
+    if (state === undefined) return 'discarded';
+    return state === 'done' ? 'tooLate' : 'waiting';
+  };
+}
+
+/** Changes that had applied before their Discard, until the user has read so. Topic: `notices`. */
+export const lateDiscards: Query<QueueItem[]> = (db) =>
+  selectItems(db, 'WHERE tooLate = 1 ORDER BY seq');
 
 export interface SyncBadge {
   state: 'waiting' | 'failed';

@@ -1,120 +1,92 @@
-import { entryIds, type ChangesReply } from '@field-service/domain';
-import { addNotices } from '../notices/notices';
-import { jobLabels } from '../db/jobLabels';
+import { entryIds } from '@field-service/domain';
+import type { ApiError, ChangeResult, ChangesReply } from '@field-service/domain';
 import { LIST, list, type Transaction } from '../db/db';
-import type { SyncFailure } from '../transport/failure';
-import { waitAfterMs } from '../pacing/schedule';
-import { ACCOUNT_SCOPE, FAULTS_TO_SHOW } from '../db/storedChange';
-import type { Hold, Unsent } from '../db/storedChange';
+import { jobLabels } from '../db/jobLabels';
+import type { Unsent } from '../db/storedChange';
+import { addNotices } from '../notices/notices';
+import { LEFT_OUT, OUTDATED, refusal, setBack, type Hearing } from './setbacks';
+import { settleDependents, takeBack } from './takeBack';
+import { touchQueue } from './touchQueue';
 
-/** What these refusals lack may be on its way from this phone, another phone or the office. */
-const MAY_YET_ARRIVE = ['missing_dependency', 'not_found'];
-const LEFT_OUT = { code: 'unanswered', message: 'The store did not answer for this change.' };
+type Applied = Exclude<ChangeResult, { outcome: 'refused' }>;
 
-interface Setback {
-  hold: Hold;
-  state: 'queued' | 'failed';
-  error: { code: string; message: string };
-  discardable: boolean;
+async function markDone(tx: Transaction, applied: [Unsent, Applied][], serverTime: string) {
+  const answers = tx.state.answers + 1;
+  tx.setState({ answers });
+  // Nearly all of a batch has the same answer, and so shares one statement.
+  const groups = new Map<string, { result: Applied; seqs: number[] }>();
+  for (const [{ seq }, result] of applied) {
+    const key = result.outcome + (result.memo ?? '');
+    if (!groups.has(key)) groups.set(key, { result, seqs: [] });
+    groups.get(key)?.seqs.push(seq);
+  }
+  for (const { result, seqs } of groups.values()) {
+    const { outcome, memo = null } = result;
+    await tx.run(
+      `UPDATE changes SET state = 'done', outcome = ?, doneAt = ?, answer = ?, hold = NULL,
+         attempts = attempts + 1, nextTryMs = NULL, errorCode = NULL, error = NULL, discardable = 0,
+         resolved = 0, tooLate = tooLate OR discardOf IS NOT NULL, discardOf = NULL, reopenAs = NULL,
+         earlier = json_object('at', coalesce(earlier ->> 'at', ?), 'outcome', ?, 'memo', ?)
+       WHERE seq IN ${LIST}`,
+      [outcome, serverTime, answers, serverTime, outcome, memo, list(seqs)],
+    );
+  }
 }
 
-export function touchQueue(tx: Transaction, changes: readonly Pick<Unsent, 'scope'>[]): void {
-  tx.touch('queue');
-  tx.touchJobs(changes.map(({ scope }) => scope).filter((scope) => scope !== ACCOUNT_SCOPE));
-}
-
-/** Gives a change a wait of its own, counted from its own setbacks, and lets others go past. */
-function setBack(tx: Transaction, change: Unsent, setback: Setback, nowMs: number) {
-  const { hold, state, error, discardable } = setback;
-  const faults = change.hold === hold ? change.faults + 1 : 1;
-  return tx.run(
-    `UPDATE changes SET state = ?, hold = ?, attempts = attempts + 1, faults = ?, nextTryMs = ?,
-       errorCode = ?, error = ?, discardable = ? WHERE id = ?`,
-    [
-      state,
-      hold,
-      faults,
-      hold === 'refused' ? null : nowMs + waitAfterMs(faults),
-      error.code,
-      error.message,
-      Number(discardable && (hold !== 'fault' || faults >= FAULTS_TO_SHOW)),
-      change.id,
-    ],
+async function noticeConflicts(tx: Transaction, changes: readonly Unsent[], at: string) {
+  const labels = await jobLabels(
+    tx,
+    changes.map(({ scope }) => scope),
   );
+  const notices = changes.flatMap(({ id, scope }) => {
+    const label = labels.get(scope);
+    return label ? { ...label, id: entryIds.ofConflict(id), kind: 'conflict' as const, at } : [];
+  });
+  await addNotices(tx, notices);
 }
 
+async function markRefused(tx: Transaction, refused: [Unsent, ApiError][], hearing: Hearing) {
+  const outdatedScopes = new Set<string>();
+  for (const [change, error] of refused) {
+    // It lacks a row that a change before it would have made, had the server understood that one.
+    const followsOutdated = error.code === 'missing_dependency' && outdatedScopes.has(change.scope);
+    const isOutdated = error.code === OUTDATED.error.code || followsOutdated;
+    if (isOutdated) outdatedScopes.add(change.scope);
+    await setBack(tx, change, isOutdated ? OUTDATED : refusal(error), hearing);
+  }
+}
+
+/** Stores what the server said of each change, whether it was asked to apply it or to discard it. */
 export async function recordAnswers(
   tx: Transaction,
   batch: readonly Unsent[],
   { results, serverTime }: ChangesReply,
-  nowMs: number,
+  hearing: Hearing,
 ): Promise<void> {
   const byId = new Map(results.map((result) => [result.id, result]));
-  const done = { accepted: [] as Unsent[], conflict: [] as Unsent[] };
+  const applied: [Unsent, Applied][] = [];
+  const refused: [Unsent, ApiError][] = [];
+  const discardedIds: string[] = [];
   for (const change of batch) {
     const result = byId.get(change.id);
-    if (!result) {
-      const setback = { hold: 'unanswered', state: 'queued', error: LEFT_OUT } as const;
-      await setBack(tx, change, { ...setback, discardable: false }, nowMs);
-    } else if (result.outcome === 'refused') {
-      const { error } = result;
-      const hold = MAY_YET_ARRIVE.includes(error.code) ? 'awaiting' : 'refused';
-      await setBack(tx, change, { hold, state: 'failed', error, discardable: true }, nowMs);
-    } else {
-      done[result.outcome].push(change);
-    }
+    if (!result) await setBack(tx, change, LEFT_OUT, hearing);
+    else if (result.outcome !== 'refused') applied.push([change, result]);
+    else if (change.discardOf !== null || result.error.code === 'discarded')
+      discardedIds.push(change.id);
+    else refused.push([change, result.error]);
   }
+  const overruled = applied.flatMap(([change, { outcome }]) =>
+    outcome === 'conflict' ? change : [],
+  );
 
-  const answers = tx.state.answers + 1;
-  tx.setState({ answers });
-  for (const [outcome, changes] of Object.entries(done)) {
-    if (changes.length === 0) continue;
-    await tx.run(
-      `UPDATE changes SET state = 'done', outcome = ?, doneAt = ?, answer = ?, hold = NULL,
-         attempts = attempts + 1, nextTryMs = NULL, errorCode = NULL, error = NULL, discardable = 0
-       WHERE seq IN ${LIST}`,
-      [outcome, serverTime, answers, list(changes.map(({ seq }) => seq))],
-    );
+  await markDone(tx, applied, serverTime);
+  await noticeConflicts(tx, overruled, serverTime);
+  await markRefused(tx, refused, hearing);
+  await takeBack(tx, discardedIds);
+  // Only a change with a setback behind it can have been discarded.
+  if (batch.some(({ hold, discardOf }) => hold ?? discardOf)) {
+    await settleDependents(tx);
+    tx.touch('notices');
   }
-  const labels = await jobLabels(
-    tx,
-    done.conflict.map(({ scope }) => scope),
-  );
-  const conflicts = done.conflict.flatMap(({ id, scope }) => {
-    const label = labels.get(scope);
-    return label
-      ? { ...label, id: entryIds.ofConflict(id), kind: 'conflict' as const, at: serverTime }
-      : [];
-  });
-  await addNotices(tx, conflicts);
   touchQueue(tx, batch);
-}
-
-/** The server answered for the request as a whole, in a way that is down to what was in it. */
-export async function recordSetback(
-  tx: Transaction,
-  batch: readonly Unsent[],
-  error: SyncFailure,
-  nowMs: number,
-): Promise<void> {
-  const setback: Setback =
-    error.kind === 'refused'
-      ? { hold: 'unanswered', state: 'failed', error, discardable: false }
-      : { hold: 'fault', state: 'queued', error, discardable: true };
-  for (const change of batch) await setBack(tx, change, setback, nowMs);
-  touchQueue(tx, batch);
-}
-
-/** The request failed for reasons of its own. A change that has a hold keeps its own error. */
-export async function recordAttempt(
-  tx: Transaction,
-  batch: readonly Unsent[],
-  { code, message }: SyncFailure,
-): Promise<void> {
-  await tx.run(
-    `UPDATE changes SET attempts = attempts + 1, errorCode = iif(hold IS NULL, ?, errorCode),
-       error = iif(hold IS NULL, ?, error) WHERE seq IN ${LIST}`,
-    [code, message, list(batch.map(({ seq }) => seq))],
-  );
-  tx.touch('queue');
 }

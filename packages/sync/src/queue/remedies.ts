@@ -1,23 +1,19 @@
-import { rebase } from '../overlay/overlay';
-import { releaseHeldRows } from '../overlay/staleRows';
-import { returnStock } from '../overlay/stockPins';
 import { column, LIST, list, type Reader, type Transaction } from '../db/db';
-import { touchQueue } from './outcomes';
 import { needsKeys, type StoredChange } from '../db/storedChange';
+import type { Draft } from './drafts';
+import { touchQueue } from './touchQueue';
 
-/** The change may have reached the server, so taking it back on the phone alone would be a lie. */
+/** Discard is not on offer for this change: it has arrived, or nothing is known to be wrong with it. */
 export class NotDiscardable extends Error {
   override readonly name = 'NotDiscardable';
 }
 
-/** Puts one refused change, or all of them, back in line. */
+/** Puts one refused change, or all of them, back in line. Each keeps its reason until it is answered. */
 export async function retry(tx: Transaction, changeId: string | null): Promise<void> {
-  const refused = "state <> 'done' AND hold = 'refused' AND id = coalesce(?, id)";
+  const refused =
+    "state <> 'done' AND hold = 'refused' AND discardOf IS NULL AND id = coalesce(?, id)";
   touchQueue(tx, await tx.all(`SELECT scope FROM changes WHERE ${refused}`, [changeId]));
-  await tx.run(
-    `UPDATE changes SET state = 'queued', hold = NULL, discardable = 0 WHERE ${refused}`,
-    [changeId],
-  );
+  await tx.run(`UPDATE changes SET state = 'queued', hold = 'retry' WHERE ${refused}`, [changeId]);
 }
 
 /** A change, then the unsent changes that cannot stand without the rows that it would make. */
@@ -35,8 +31,12 @@ export async function withDependents(db: Reader, changeId: string): Promise<Stor
   });
 }
 
-/** Takes back a change that is known not to have landed, with its dependents and their effects. */
-export async function discard(tx: Transaction, changeId: string): Promise<void> {
+/**
+ * Stops sending a change and its dependents, and has the sender ask the server to discard them.
+ * A copy may have landed or still be on its way, so they stay on the job until the server agrees.
+ * Only then does `reopenAs` become a draft: saved any sooner, the work could count twice.
+ */
+export async function discard(tx: Transaction, changeId: string, reopenAs?: Draft): Promise<void> {
   const stuck = 'SELECT changeId FROM uploads WHERE changeId = ? AND stuck = 1';
   if ((await column(tx, stuck, [changeId])).length > 0) {
     // The record is at the server. All that can be given up is a file that will never get there.
@@ -45,15 +45,20 @@ export async function discard(tx: Transaction, changeId: string): Promise<void> 
   }
   const doomed = await withDependents(tx, changeId);
   if (!doomed[0]?.discardable) throw new NotDiscardable();
+  await tx.run(`UPDATE changes SET discardOf = ? WHERE id IN ${LIST} AND discardOf IS NOT id`, [
+    changeId,
+    list(doomed.map(({ id }) => id)),
+  ]);
+  if (reopenAs) {
+    await tx.run('UPDATE changes SET reopenAs = ? WHERE id = ?', [
+      JSON.stringify(reopenAs),
+      changeId,
+    ]);
+  }
+  touchQueue(tx, doomed);
+}
 
-  const ids = list(doomed.map(({ id }) => id));
-  await rebase(tx, new Set(doomed.map(({ scope }) => scope)), async () => {
-    await tx.run(`DELETE FROM changes WHERE id IN ${LIST}`, [ids]);
-    await tx.run(`DELETE FROM uploads WHERE changeId IN ${LIST}`, [ids]);
-    for (const { partId, partQty } of doomed) {
-      if (partId !== null) await returnStock(tx, partId, partQty ?? 0);
-    }
-    await releaseHeldRows(tx, doomed);
-  });
-  tx.touch('queue');
+export function dismissLateDiscard(tx: Transaction, changeId: string): Promise<void> {
+  tx.touch('notices');
+  return tx.run('UPDATE changes SET tooLate = 0 WHERE id = ?', [changeId]);
 }

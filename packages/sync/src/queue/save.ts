@@ -3,6 +3,7 @@ import { checkSaved, settleBalances, targetOf, toChange } from '@field-service/d
 import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
 import { keepUpload } from '../files/keptImages';
+import { noteCarried } from '../overlay/carried';
 import { touchScopes, writeOverlay } from '../overlay/overlay';
 import { takeStock } from '../overlay/stockPins';
 import { jobLabels } from '../db/jobLabels';
@@ -112,6 +113,7 @@ export function save(
 
     const [company, actor] = await Promise.all([ownCompany(tx), ownRow(tx, 'users')]);
     const rows = await loadRows(rowSource(tx), company, changes, 'entry');
+    noteCarried(rows, changes);
     const context = { actor, companyId: company.id, purpose: 'entry' } as const;
     const saved = changes.map((change) => ({
       change,

@@ -12,8 +12,12 @@ export type FailureKind =
   | 'signIn'
   /** Any other 4xx of our API. */
   | 'refused'
+  /** Our API answered with whole JSON that this release cannot read. */
+  | 'unreadable'
   /** The phone's own storage failed. */
-  | 'device';
+  | 'device'
+  /** Anything else that was thrown: a mistake in the app. */
+  | 'bug';
 
 export class SyncFailure extends Error {
   override readonly name = 'SyncFailure';
@@ -35,8 +39,14 @@ export class SyncFailure extends Error {
 export function toFailure(error: unknown): SyncFailure {
   if (error instanceof SyncFailure) return error;
   const message = error instanceof Error ? error.message : String(error);
-  return new SyncFailure('device', message, { cause: error });
+  return new SyncFailure('bug', message, { cause: error });
 }
 
-export const notOurApi = (retryAfterMs = 0) =>
-  new SyncFailure('unreachable', 'Something other than the store answered.', { retryAfterMs });
+export const notOurApi = (retryAfterMs = 0, cause?: unknown) =>
+  new SyncFailure('unreachable', 'Something other than the store answered.', {
+    retryAfterMs,
+    cause,
+  });
+
+export const unreadableReply = (cause: unknown) =>
+  new SyncFailure('unreadable', "The store's answer could not be read.", { cause });

@@ -1,7 +1,7 @@
-import { ERROR_STATUS, errorReply } from '@field-service/domain';
+import { ERROR_STATUS, errorReply, SPEECH_HEADER } from '@field-service/domain';
 import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
-import { notOurApi, SyncFailure, type FailureKind } from './failure';
+import { notOurApi, SyncFailure, unreadableReply, type FailureKind } from './failure';
 
 export interface Reply {
   status: number;
@@ -11,9 +11,11 @@ export interface Reply {
   body: string | Uint8Array;
 }
 
-function readJson<Schema extends z.ZodType>({ body }: Reply, schema: Schema) {
+/** Null unless the body is a whole JSON object. */
+function jsonOf({ body }: Reply): object | null {
   try {
-    return schema.parse(JSON.parse(typeof body === 'string' ? body : strFromU8(body)));
+    const json: unknown = JSON.parse(typeof body === 'string' ? body : strFromU8(body));
+    return typeof json === 'object' ? json : null;
   } catch {
     return null;
   }
@@ -27,23 +29,27 @@ function kindOf(status: number, code: string): FailureKind {
   return isRefusal ? 'refused' : 'busy';
 }
 
-/** What a reply that is not a success means. A status counts only with one of our error codes. */
+/** What a reply that is not a success means. A status counts only with an error of our API's. */
 export function failureOf(reply: Reply): SyncFailure {
   const { status, retryAfterMs } = reply;
-  const error = readJson(reply, errorReply)?.error;
-  if (error && error.code in ERROR_STATUS) {
+  const error = errorReply.safeParse(jsonOf(reply)).data?.error;
+  if (error && (error.code in ERROR_STATUS || SPEECH_HEADER in reply.headers)) {
     return new SyncFailure(kindOf(status, error.code), error.message, { ...error, retryAfterMs });
   }
   // A proxy with a body limit answers in its own words, and a smaller request is still the cure.
   if (status === 413) return new SyncFailure('tooLarge', 'The request was too large.');
-  return notOurApi(retryAfterMs);
+  const type = reply.headers['content-type'] ?? 'no type';
+  return notOurApi(retryAfterMs, new Error(`Status ${status}, ${type}`));
 }
 
 export function expectJson<Schema extends z.ZodType>(
   reply: Reply,
   schema: Schema,
 ): z.output<Schema> {
-  const parsed = reply.status === 200 ? readJson(reply, schema) : null;
-  if (parsed === null) throw failureOf(reply);
-  return parsed;
+  const json = reply.status === 200 ? jsonOf(reply) : null;
+  if (json === null) throw failureOf(reply);
+  const parsed = schema.safeParse(json);
+  if (parsed.success) return parsed.data;
+  const isOurs = SPEECH_HEADER in reply.headers || 'serverTime' in json;
+  throw isOurs ? unreadableReply(parsed.error) : failureOf(reply);
 }

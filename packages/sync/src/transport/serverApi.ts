@@ -1,10 +1,12 @@
 import {
-  attentionReply,
   changesReply,
   downloadReply,
+  isInBaseProtocol,
   MARK_SEPARATOR,
   pingsReply,
   positionsReply,
+  resolutionsReply,
+  toShorthand,
 } from '@field-service/domain';
 import type { Change, Ping } from '@field-service/domain';
 import { gzipSync, strToU8 } from 'fflate';
@@ -13,6 +15,7 @@ import type { Credentials } from './credentials';
 import { FileApi } from './fileApi';
 import { jsonBody, type Request } from './http';
 import { expectJson, failureOf } from './replies';
+import { ServerSpeech } from './serverSpeech';
 
 /** Below about a packet, zipping saves no time on any link. */
 const GZIP_FROM_CHARS = 1400;
@@ -28,20 +31,47 @@ function batchBody(value: object): Pick<Request, 'body' | 'headers'> {
   };
 }
 
+/** Fewer changes than this fit a packet or two as they are. */
+const SHORTHAND_FROM_CHANGES = 20;
+
 const joined = (marks: readonly string[]) => marks.join(MARK_SEPARATOR) || undefined;
 
 /** The calls of a signed-in account. Each returns a valid reply or throws a `SyncFailure`. */
 export class ServerApi {
   readonly files = new FileApi((request) => this.credentials.send(request));
 
+  readonly speech = new ServerSpeech();
+
   constructor(
     private readonly credentials: Credentials,
     private readonly device: { deviceId: string; deviceModel: string },
   ) {}
 
-  sendChanges(changes: readonly Change[], marks: readonly string[]) {
-    const body = batchBody({ ...this.device, mark: joined(marks), changes });
-    return this.call({ method: 'POST', path: '/sync/changes', ...body }, changesReply);
+  /**
+   * Makes the request ready, so that its size is known before it is sent. Whatever goes beyond the
+   * base protocol travels in shorthand: should the server turn out to speak only the base, it then
+   * turns the whole request away, rather than applying part of a change.
+   */
+  async prepareChanges(changes: readonly Change[], marks: readonly string[]) {
+    const isShort =
+      !this.speech.lacks('strict') &&
+      (changes.length >= SHORTHAND_FROM_CHANGES || !changes.every(isInBaseProtocol));
+    const batch = isShort ? { shortChanges: toShorthand(changes) } : { changes };
+    const body = batchBody({ ...this.device, mark: joined(marks), ...batch });
+    return {
+      bytes: body.body?.length ?? 0,
+      send: () => this.call({ method: 'POST', path: '/sync/changes', ...body }, changesReply),
+    };
+  }
+
+  discard(ids: readonly string[], marks: readonly string[]) {
+    const body = jsonBody({ mark: joined(marks), ids });
+    return this.call({ method: 'POST', path: '/sync/discards', ...body }, changesReply);
+  }
+
+  resolutions(ids: readonly string[]) {
+    const body = jsonBody({ ids });
+    return this.call({ method: 'POST', path: '/sync/resolutions', ...body }, resolutionsReply);
   }
 
   download(
@@ -64,17 +94,13 @@ export class ServerApi {
     return this.call({ method: 'GET', path: '/locations/latest' }, positionsReply);
   }
 
-  async attentionItems() {
-    return (await this.call({ method: 'GET', path: '/office/attention' }, attentionReply)).items;
-  }
-
-  async resolveAttention(id: string): Promise<void> {
-    const path = `/office/attention/${encodeURIComponent(id)}/resolve`;
-    const reply = await this.credentials.send({ method: 'POST', path });
-    if (reply.status !== 204) throw failureOf(reply);
-  }
-
   private async call<Schema extends z.ZodType>(request: Request, schema: Schema) {
-    return expectJson(await this.credentials.send(request), schema);
+    return expectJson(await this.send(request), schema);
+  }
+
+  private async send(request: Request) {
+    const reply = await this.credentials.send(request);
+    this.speech.hear(reply);
+    return reply;
   }
 }
