@@ -69,6 +69,7 @@ const SETTINGS: Record<keyof CompanySettings, Setting> = {
     help: 'offered when writing a note; repeat it for each',
     read: readList,
   },
+  terms: { flags: '--terms <text>', help: 'what a customer signs under', read: readOptionalText },
 };
 
 const NAMES = Object.keys(SETTINGS) as (keyof CompanySettings)[];

@@ -6,6 +6,7 @@ import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { NewTag } from '@/components/notes/NewTag';
 import { noteToCorrect } from '@/components/notes/noteForm';
+import { NotePhoto } from '@/components/notes/NotePhoto';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { LedgerRow, Tag, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
@@ -67,6 +68,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, badge, isNew }: Prop
       {body || struck ? (
         <>
           {body ? <FoldedText text={body} struck={struck} /> : null}
+          {isNote && <NotePhoto {...entry} />}
           {isNote && entry.customerVisible && (
             <Wrap>
               <Tag tone="info" icon="eye-outline" label={t('history.customerSees')} />

@@ -6,6 +6,7 @@ import { Byline } from '@/components/job/Byline';
 import { SectionCard, Text, Wrap } from '@/components/ui';
 import { useReadOnLeaving } from '@/hooks/useNotes';
 import { NewTag } from './NewTag';
+import { NotePhoto } from './NotePhoto';
 
 /** What the office and colleagues have lately written. Draws nothing if they have written nothing. */
 export function LatestNotes({ detail }: { detail: JobDetail }) {
@@ -24,6 +25,7 @@ export function LatestNotes({ detail }: { detail: JobDetail }) {
       {latest.map((note) => (
         <View key={note.id}>
           <FoldedText text={note.text} />
+          <NotePhoto {...note} />
           <Wrap spread>
             <Byline authorId={note.authorId} at={note.createdAt} badge={undefined} />
             {unreadIds.includes(note.id) && <NewTag />}

@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonPicker } from '@/components/corrections/ReasonPicker';
 import { DraftFooter } from '@/components/drafts/DraftFooter';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { photoIntent } from '@/components/photos/pickedPhoto';
 import { Chip, Sheet, TextArea, ToggleRow, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDraftForm } from '@/hooks/useDrafts';
 import { useSave } from '@/hooks/useSave';
 import { useUndo } from '@/hooks/useUndo';
 import type { NoteForm } from './noteForm';
+import { NotePhoto } from './NotePhoto';
 
 interface Props {
   jobId: string;
@@ -17,13 +20,17 @@ interface Props {
 }
 
 export function NoteSheet({ jobId, initial, onClose }: Props) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'notes']);
   const { notePhrases } = useAccount().company;
-  const { form, edit, isKept } = useDraftForm(jobId, initial, ({ text }) => !text.trim());
+  const { form, edit, isKept } = useDraftForm(
+    jobId,
+    initial,
+    ({ text, photo }) => !text.trim() && !photo,
+  );
   const { save, failure } = useSave();
   const offerUndo = useUndo(jobId);
   const [checked, setChecked] = useState(false);
-  const { text, customerVisible, replacesId, entityId } = form;
+  const { text, customerVisible, replacesId, entityId, photo = null } = form;
   const length = characterCount(text);
   const tooLong =
     length > MAX_NOTE_CHARS ? t('note.tooLong', { max: MAX_NOTE_CHARS, length }) : null;
@@ -32,10 +39,19 @@ export function NoteSheet({ jobId, initial, onClose }: Props) {
     setChecked(true);
     const reason = form.reason.trim() || null;
     if (!text.trim() || tooLong || (replacesId && !reason)) return;
-    const payload = { jobId, text, customerVisible, replacesId, reason };
+    const attachmentId = photo?.id ?? form.attachmentId;
+    const payload = {
+      jobId,
+      text,
+      customerVisible,
+      replacesId,
+      reason,
+      ...(attachmentId && { attachmentId }),
+    };
+    const note = { kind: 'addNote', id: form.changeId, entityId, payload } as const;
+    const intents = photo ? [photoIntent(jobId, photo, 'photo'), note] : [note];
     const clearDraft = { jobId, key: form.key };
-    if (!(await save([{ kind: 'addNote', id: form.changeId, entityId, payload }], { clearDraft })))
-      return;
+    if (!(await save(intents, { clearDraft }))) return;
     onClose();
     offerUndo(t('note.saved'), 'voidNote', replacesId ? [] : [entityId]);
   }
@@ -76,6 +92,15 @@ export function NoteSheet({ jobId, initial, onClose }: Props) {
             <Chip key={index} icon="add" label={phrase} onPress={() => addPhrase(phrase)} />
           ))}
         </Wrap>
+      )}
+      {form.attachmentId ? (
+        <NotePhoto jobId={jobId} subjectId={form.attachmentId} />
+      ) : (
+        <PhotoField
+          label={t('notes:photo')}
+          photo={photo}
+          onChange={(picked) => edit({ photo: picked })}
+        />
       )}
     </Sheet>
   );

@@ -1,10 +1,15 @@
 import type { HistoryEntry } from '@field-service/domain';
+import type { PickedPhoto } from '@/components/photos/pickedPhoto';
 import { startForm, type DraftForm } from '@/hooks/useDrafts';
 
 export interface NoteForm extends DraftForm {
   form: 'note';
   text: string;
   customerVisible: boolean;
+  /** A new photo, which is saved along with the note. */
+  photo?: PickedPhoto | null;
+  /** The photo of the note that is being corrected, which the correction keeps. */
+  attachmentId?: string | null;
 }
 
 export const blankNote = (): NoteForm => ({
@@ -20,6 +25,7 @@ export function noteToCorrect(note: HistoryEntry, wasRefused: boolean): NoteForm
     ...startForm('note', id),
     text,
     customerVisible,
+    attachmentId: note.subjectId,
     replacesId: wasRefused ? note.replacesId : id,
   };
 }

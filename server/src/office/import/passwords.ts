@@ -1,4 +1,5 @@
 import { passwordHashOf } from '../../accounts/signIns';
+import { liftLockout } from '../../accounts/throttle';
 import type { Services } from '../../services';
 import type { Db } from '../../storage/db';
 import { officeIds, requireCompany } from '../../storage/records';
@@ -68,6 +69,7 @@ export async function storePassword(db: Db, owner: Owner, hash: string): Promise
       .insertInto('pastPasswords')
       .values({ ...owner, hash: replaced })
       .execute();
+  await liftLockout(db, owner.userId);
   await db.upsert('passwords', [{ ...owner, hash }], {
     key: ['companyId', 'userId'],
     update: () => true,
