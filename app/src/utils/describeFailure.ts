@@ -18,6 +18,8 @@ function problemMessage(problem: EntryProblem, currency: string): string {
         : t('nothingOwed');
     case 'discountTooLarge':
       return t('discountTooLarge', { charges: formatMoney(problem.charges, currency) });
+    case 'overCredit':
+      return t('overCredit', { credit: formatMoney(problem.credit, currency) });
     case 'statusChanged':
       return t('statusChanged', { status: i18n.t(`status.${problem.status}`) });
     case 'duplicateSerial':
