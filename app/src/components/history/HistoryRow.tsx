@@ -20,6 +20,8 @@ const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
   note: { icon: 'chatbox-ellipses-outline', tone: 'info' },
   status: { icon: 'navigate-outline', tone: 'onSite' },
   charge: { icon: 'pricetag-outline', tone: 'primary' },
+  discount: { icon: 'gift-outline', tone: 'primary' },
+  visit: { icon: 'time-outline', tone: 'onSite' },
   cost: { icon: 'cart-outline', tone: 'neutral' },
   payment: { icon: 'cash-outline', tone: 'success' },
   part: { icon: 'cog-outline', tone: 'primary' },

@@ -17,8 +17,8 @@ const SEARCH_DELAY_MS = 80;
 const FILTERS = {
   all: undefined,
   notes: ['note'],
-  money: ['charge', 'cost', 'payment', 'claim'],
-  status: ['status', 'conflict'],
+  money: ['charge', 'cost', 'discount', 'payment', 'claim'],
+  status: ['status', 'visit', 'conflict'],
   parts: ['part'],
   proof: ['photo', 'signature', 'serial'],
 } satisfies Record<string, HistoryKind[] | undefined>;

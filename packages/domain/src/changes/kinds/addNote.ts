@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { Refusal } from '../../errors';
 import { fields } from '../../records/fields';
 import { dependency, jobChange } from '../kind';
-import { addVoidable, checkNotVoid, voidReads } from '../voiding';
+import { addVoidable, checkNotVoid, rivalTables, voidReads } from '../voiding';
 
 export const addNote = jobChange({
   entity: 'historyEntry',
   op: 'create',
   table: 'history',
+  isOrderFree: true,
   payload: z.object({
     jobId: fields.label,
     text: fields.note,
@@ -21,6 +22,7 @@ export const addNote = jobChange({
     ...voidReads('history', replacesId),
     ...(attachmentId ? [{ table: 'attachments', id: attachmentId } as const] : []),
   ],
+  jobTablesFor: ({ replacesId }) => rivalTables(replacesId),
   checkEntry: (step) => checkNotVoid(step, 'history', step.payload.replacesId),
   apply(step) {
     const { payload } = step;
