@@ -47,6 +47,8 @@ export const CREATES = {
   addNote: 'history',
   addChargeLine: 'chargeLines',
   addPayment: 'payments',
+  addRefund: 'payments',
+  addDiscount: 'discounts',
   addOrder: 'orders',
   assignPart: 'partAssignments',
   addAttachment: 'attachments',

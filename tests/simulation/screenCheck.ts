@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { CREATES, jobIdOfEntry } from './ledger';
-import { balanceOf } from './model';
+import { balanceOf } from './billModel';
 
 const byJob = (table) => `SELECT * FROM ${table} WHERE jobId IN (SELECT value FROM json_each(?))`;
 

@@ -1,3 +1,5 @@
+import { billing } from './billing';
+
 /**
  * The subjects that the simulation covers beyond the queue itself. A topic gives any of these:
  *
@@ -8,7 +10,7 @@
  * - `check(run, { applied, server })`: what must be true at the end. `applied` is the intents that
  *   the server took, in the order of its feed, and `server` its rows by table.
  */
-export const TOPICS = [];
+export const TOPICS = [billing];
 
 /** One part of every topic, by name. */
 export const ofTopics = (part) => Object.assign({}, ...TOPICS.map((topic) => topic[part]));

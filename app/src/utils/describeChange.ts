@@ -2,6 +2,7 @@ import { formatMoney, lineAmount, taxedAmount, type Intent } from '@field-servic
 import type { QueueItem } from '@field-service/sync';
 import type { IconName } from '@/components/ui';
 import { i18n } from '@/i18n';
+import { billWording } from './describeBillChange';
 
 type Described = Pick<QueueItem, 'intent' | 'facts' | 'jobNumber'>;
 type Wording = [icon: IconName, what: string, words?: string | null];
@@ -13,7 +14,7 @@ const orCorrected = (what: string, replacesId?: string | null) =>
 
 function lineWording({ payload }: Intent<'addChargeLine'>, currency: string): Wording {
   const amount = lineAmount(payload.quantity ?? 1, payload.unitPrice);
-  const { gross } = taxedAmount({ ...payload, amount });
+  const { gross } = taxedAmount({ ...payload, amount, purchase: null });
   const what = t(gross < 0 ? 'discount' : payload.kind, {
     amount: formatMoney(Math.abs(gross), currency),
   });
@@ -24,6 +25,7 @@ function lineWording({ payload }: Intent<'addChargeLine'>, currency: string): Wo
 function voidedName({ facts }: Described, currency: string): string {
   if (facts?.kind !== 'void') return t('entry');
   const { of, amount } = facts.detail;
+  if (of === 'part' || of === 'visit') return t('entry');
   return of === 'note' || of === 'photo'
     ? t(of)
     : t(of, { amount: formatMoney(amount ?? 0, currency) });
@@ -37,6 +39,13 @@ function wording(change: Described, currency: string): Wording {
       return ['create-outline', orCorrected(t('note'), payload.replacesId), payload.text];
     case 'addChargeLine':
       return lineWording(intent, currency);
+    case 'addDiscount':
+    case 'voidDiscount':
+    case 'addRefund':
+    case 'setVisit':
+    case 'fitPart':
+    case 'removePart':
+      return billWording(intent, currency);
     case 'addPayment': {
       const amount = formatMoney(payload.amount, currency);
       return ['card-outline', t('payment', { amount }), payload.reference];

@@ -2,12 +2,14 @@ import { formatMoney } from '@field-service/domain';
 import type {
   ConflictFacts,
   HistoryEntry,
+  Payment,
   PaymentMethod,
   StatusSide,
   SubjectFacts,
   User,
 } from '@field-service/domain';
 import { i18n } from '@/i18n';
+import { rivalryWords, wordBillEntry } from './wordBillEntry';
 
 export interface EntryWords {
   title: string;
@@ -20,6 +22,9 @@ type Colleagues = Record<string, Pick<User, 'displayName'>>;
 const t = i18n.getFixedT(null, 'job');
 
 export const methodName = (method: PaymentMethod): string => i18n.t(`money:method.${method}`);
+
+export const paymentName = ({ amount, method }: Pick<Payment, 'amount' | 'method'>): string =>
+  i18n.t(amount < 0 ? 'money:refund.entry' : 'job:entry.payment', { method: methodName(method) });
 
 export function authorName(authorId: string | null, colleagues: Colleagues): string {
   return authorId === null
@@ -59,6 +64,8 @@ export function wordEntry(
     body,
     amount: minor === null ? null : formatMoney(minor, currency),
   });
+  const vocabulary = { currency, nameOf: (id: string | null) => authorName(id, colleagues) };
+  if (entry.kind === 'discount' || entry.kind === 'visit') return wordBillEntry(entry, vocabulary);
   const { kind, detail } = entry;
   switch (kind) {
     case 'note':
@@ -81,11 +88,7 @@ export function wordEntry(
       );
     }
     case 'payment':
-      return words(
-        t('entry.payment', { method: methodName(detail.method) }),
-        detail.reference,
-        detail.amount,
-      );
+      return words(paymentName(detail), detail.reference, detail.amount);
     case 'part':
       return words(
         t(`entry.part.${detail.target}`, { qty: detail.qty, description: detail.description }),
@@ -106,9 +109,17 @@ export function wordEntry(
       );
       return words(t('entry.serial', { description: detail.description }), serials.join(', '));
     }
-    case 'void':
-      return words(t('entry.void', { subject: subjectOf(detail) }), detail.reason, detail.amount);
+    case 'void': {
+      // In the column of amounts it would read as a new one.
+      const amount = detail.amount && formatMoney(Math.abs(detail.amount), currency);
+      const subject = subjectOf(detail);
+      return words(t(amount ? 'entry.voidOf' : 'entry.void', { subject, amount }), detail.reason);
+    }
     case 'conflict':
+      if (detail.about === 'correction' && detail.sides) {
+        const title = t('entry.conflictOver', { subject: subjectOf(detail) });
+        return words(title, rivalryWords(detail.sides, vocabulary));
+      }
       return words(t('entry.conflict'), conflictSentence(detail, colleagues));
   }
 }

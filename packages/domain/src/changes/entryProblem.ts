@@ -1,11 +1,13 @@
 import type { JobStatus } from '../records/choices';
 import type { DeliveryGaps } from '../status/deliveryGaps';
+import type { BillProblem } from './billing/billProblem';
 
 export type EntryProblem =
   | { kind: 'paymentsDisabled' }
   | { kind: 'overBalance'; balance: number }
   | { kind: 'discountTooLarge'; charges: number }
   | { kind: 'discountLeftOver' }
+  | BillProblem
   | { kind: 'duplicateSerial'; serial: string }
   | { kind: 'deliveryIncomplete'; gaps: DeliveryGaps }
   | { kind: 'statusChanged'; status: JobStatus }

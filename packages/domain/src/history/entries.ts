@@ -1,10 +1,10 @@
 import { taxedAmount } from '../money/line';
 import type { SubjectFacts } from '../records/historyFacts';
-import type { Attachment, ChargeLine, HistoryEntry, Payment } from '../records/tables';
+import type { Attachment, ChargeLine, Discount, HistoryEntry, Payment } from '../records/tables';
 import { sentence, type DerivedFacts } from './sentence';
 
 const NOTE_EXCERPT_CHARS = 80;
-const INTERNAL_KINDS: readonly string[] = ['cost', 'void', 'conflict'];
+const INTERNAL_KINDS: readonly string[] = ['cost', 'visit', 'void', 'conflict'];
 
 /** Who did something, when, and in which currency it is told. */
 export interface Occasion {
@@ -91,10 +91,14 @@ export function photoEntry(photo: Attachment, currency: string): HistoryEntry {
   return voidedLike(photo, { ...entry, customerVisible: photo.kind === 'photo' });
 }
 
-export function subjectFacts(row: HistoryEntry | ChargeLine | Payment): SubjectFacts {
+export function subjectFacts(row: HistoryEntry | ChargeLine | Discount | Payment): SubjectFacts {
   if ('method' in row) return { of: 'payment', description: row.method, amount: row.amount };
   if ('unitPrice' in row) {
     return { of: row.kind, description: row.description, amount: taxedAmount(row).gross };
+  }
+  if ('percent' in row) {
+    const { reason, amount, percent } = row;
+    return { of: 'discount', description: reason, amount, ...(percent !== null && { percent }) };
   }
   const characters = Array.from(row.text);
   const excerpt = characters.slice(0, NOTE_EXCERPT_CHARS).join('');

@@ -2,6 +2,7 @@ import { formatMoney } from '../money/currency';
 import type { JobStatus } from '../records/choices';
 import type { HistoryFacts, StatusSide, SubjectFacts } from '../records/historyFacts';
 import { serialSentence } from '../serials/serialSentence';
+import { billSentence, rivalrySentence } from './billSentences';
 
 export type DerivedFacts = Exclude<HistoryFacts, { kind: 'note' }>;
 
@@ -16,7 +17,9 @@ function subject({ of, description, amount }: SubjectFacts, currency: string): s
 }
 
 /** An entry's `text`, for the office's systems. The app words entries from their facts instead. */
-export function sentence({ kind, detail }: DerivedFacts, currency: string): string {
+export function sentence(facts: DerivedFacts, currency: string): string {
+  if (facts.kind === 'discount' || facts.kind === 'visit') return billSentence(facts, currency);
+  const { kind, detail } = facts;
   switch (kind) {
     case 'status':
       return `Status changed from ${words(detail.from)} to ${words(detail.to)}${aside(detail.reason)}`;
@@ -27,7 +30,7 @@ export function sentence({ kind, detail }: DerivedFacts, currency: string): stri
       return `${kind === 'cost' ? 'Cost' : 'Charge'} ${verb}: ${line}`;
     }
     case 'payment':
-      return `Payment of ${formatMoney(detail.amount, currency)} by ${detail.method}${aside(detail.reference)}`;
+      return `${detail.amount < 0 ? 'Refund' : 'Payment'} of ${formatMoney(Math.abs(detail.amount), currency)} by ${detail.method}${aside(detail.reference)}`;
     case 'part':
       return `Part ${detail.target === 'job' ? 'used' : 'ordered'}: ${detail.qty} × ${detail.code} ${detail.description}`;
     case 'photo':
@@ -41,6 +44,8 @@ export function sentence({ kind, detail }: DerivedFacts, currency: string): stri
     case 'void':
       return `Voided ${subject(detail, currency)}${aside(detail.reason)}`;
     case 'conflict':
+      if (detail.about === 'correction' && detail.sides)
+        return rivalrySentence(detail, detail.sides, currency);
       return detail.about === 'status'
         ? `Conflict: ${side(detail.overruled)}, but ${side(detail.stands)} later, which stands`
         : `Conflict: the correction to ${subject(detail, currency)} was not applied, because the original was already void`;

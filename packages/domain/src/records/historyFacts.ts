@@ -1,3 +1,4 @@
+import type { BillFacts } from './billFacts';
 import type { BillTo, JobStatus, PartTarget, PaymentMethod } from './choices';
 
 export interface LineFacts {
@@ -12,11 +13,19 @@ export interface LineFacts {
 
 /** A voided or corrected row, in brief. */
 export interface SubjectFacts {
-  of: 'note' | 'charge' | 'cost' | 'payment' | 'photo';
+  of: 'note' | 'charge' | 'cost' | 'discount' | 'part' | 'visit' | 'payment' | 'photo';
   /** A line's description, a payment's method, or the start of a note. */
   description: string;
   amount: number | null;
+  percent?: number;
+  minutes?: number;
 }
+
+/** What two people made of one thing. `set` is null for whoever voided it. */
+export type Rivalry = Record<
+  'stands' | 'overruled',
+  { userId: string | null; set: SubjectFacts | null }
+>;
 
 export interface StatusSide {
   status: JobStatus;
@@ -26,7 +35,7 @@ export interface StatusSide {
 
 export type ConflictFacts =
   | { about: 'status'; stands: StatusSide; overruled: StatusSide }
-  | ({ about: 'correction' } & SubjectFacts);
+  | ({ about: 'correction'; sides?: Rivalry } & SubjectFacts);
 
 export interface SerialChange {
   unit: number;
@@ -50,6 +59,8 @@ export interface PartFacts {
   qty: number;
   target: PartTarget;
   orderId: string | null;
+  /** It was assigned earlier, when its stock moved. */
+  isFitting?: true;
 }
 
 /** What screens and prints word a history entry from. */
@@ -57,6 +68,7 @@ export type HistoryFacts =
   | { kind: 'note'; detail: null }
   | { kind: 'status'; detail: { from: JobStatus; to: JobStatus; reason: string | null } }
   | { kind: 'charge' | 'cost'; detail: LineFacts }
+  | BillFacts
   | { kind: 'payment'; detail: { amount: number; method: PaymentMethod; reference: string | null } }
   | { kind: 'part'; detail: PartFacts }
   | { kind: 'photo'; detail: { caption: string | null } }

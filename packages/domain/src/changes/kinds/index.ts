@@ -1,15 +1,18 @@
 import { addChargeLine } from './addChargeLine';
+import { addDiscount } from './addDiscount';
 import { addNote } from './addNote';
 import { addOrder } from './addOrder';
-import { addPayment } from './addPayment';
+import { addPayment, addRefund } from './addPayment';
 import { addSignature } from './addSignature';
 import { assignPart } from './assignPart';
 import { setClaimRef } from './setClaimRef';
 import { addAttachment, setCaption, voidAttachment } from './attachments';
+import { fitPart, removePart } from './partFitting';
 import { setJobSerial, setLineSerials } from './setSerials';
 import { setStatus } from './setStatus';
+import { setVisit } from './setVisit';
 import { setPayments, setTracking } from './switches';
-import { voidChargeLine, voidNote, voidPayment } from './voidRow';
+import { voidChargeLine, voidDiscount, voidNote, voidPayment } from './voidRow';
 
 /** Every kind of change. The first that matches a change's entity, op and payload handles it. */
 export const kinds = {
@@ -19,12 +22,18 @@ export const kinds = {
   voidNote,
   voidChargeLine,
   voidPayment,
+  addDiscount,
+  voidDiscount,
+  addRefund,
+  setVisit,
   setStatus,
   setClaimRef,
   setJobSerial,
   setLineSerials,
   addOrder,
   assignPart,
+  fitPart,
+  removePart,
   addAttachment,
   setCaption,
   voidAttachment,
