@@ -51,10 +51,10 @@ export const DEEDS = {
     line(scene, { kind: 'charge', category: 'discount', unitPrice: -scene.random.between(1, 500) }),
   ],
   correctLine(scene) {
-    const row = voidable(scene, scene.chargeLines);
+    const row = voidable(scene, scene.bill.lines);
     return row && [line(scene, { replacesId: row.id, reason })];
   },
-  voidLine: (scene) => voidOne(scene, 'voidChargeLine', scene.chargeLines),
+  voidLine: (scene) => voidOne(scene, 'voidChargeLine', scene.bill.lines),
   pay({ make, random, job, totals: { balance } }) {
     const amount = random.chance(0.3) ? balance : random.between(1, balance);
     return balance > 0 && [make.payment(job.id, amount)];

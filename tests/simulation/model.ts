@@ -1,4 +1,5 @@
 import { officeId } from '../harness';
+import { balanceOf, partLines, standingIds, stockTaken } from './billModel';
 import { CREATES } from './ledger';
 
 /*
@@ -8,24 +9,6 @@ import { CREATES } from './ledger';
  */
 
 const sum = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
-const thousandths = (value) => BigInt(Math.round(value * 1000));
-
-function divideHalfAway(dividend, divisor) {
-  const sign = dividend < 0n ? -1n : 1n;
-  return (sign * (2n * sign * dividend + divisor)) / (2n * divisor);
-}
-
-function gross({ quantity, unitPrice, taxable, taxRate, taxIncluded }) {
-  const amount = divideHalfAway(thousandths(quantity ?? 1) * BigInt(unitPrice), 1000n);
-  const isAdded = taxable && !taxIncluded;
-  return Number(amount + (isAdded ? divideHalfAway(amount * thousandths(taxRate), 100_000n) : 0n));
-}
-
-export function balanceOf(lines, charges, payments) {
-  const billed = charges.filter(({ kind, billTo }) => kind === 'charge' && billTo === 'customer');
-  const owed = sum(lines, ({ qty, unitPrice }) => qty * unitPrice) + sum(billed, gross);
-  return owed - sum(payments, ({ amount }) => amount);
-}
 
 function officeRows(jobs) {
   const rows = new Map();
@@ -55,26 +38,26 @@ function latestStatuses(job, applied) {
 export function expectedState(told, applied) {
   const jobs = new Map([...told.jobs.values()].map((job) => [job.id, job]));
   const rows = officeRows(jobs.values());
-  for (const { kind, entityId: id, payload } of applied) {
-    if (kind.startsWith('void')) rows.get(id).isVoid = true;
-    if (!CREATES[kind]) continue;
-    const replaced = rows.get(payload.replacesId);
-    const isVoid = Boolean(rows.get(id)?.isVoid || replaced?.isVoid);
-    const billTo = payload.billTo ?? jobs.get(payload.jobId).billTo;
-    rows.set(id, { ...payload, id, table: CREATES[kind], billTo, isVoid });
-    if (replaced) replaced.isVoid = true;
+  const done = applied.map((entry) => ({ ...entry, by: entry.phone.session.account.userId }));
+  const made = done.flatMap(({ kind, entityId: id, payload, at, by }) => {
+    const refund = kind === 'addRefund' && { amount: -payload.amount };
+    return CREATES[kind] ? [{ ...payload, ...refund, id, at, by, table: CREATES[kind] }] : [];
+  });
+  for (const row of [...made, ...partLines(done)]) {
+    rows.set(row.id, { ...row, billTo: row.billTo ?? jobs.get(row.jobId).billTo });
   }
 
-  const all = [...rows.values()];
+  const standing = standingIds(rows, done);
+  const all = [...rows.values()].map((row) => ({ ...row, isVoid: !standing.has(row.id) }));
   const live = (table, jobId) =>
     all.filter((row) => row.table === table && row.jobId === jobId && !row.isVoid);
   const balances = Array.from(jobs.values(), ({ id, number, lines }) => [
     number,
-    balanceOf(lines, live('chargeLines', id), live('payments', id)),
+    balanceOf(lines, live('chargeLines', id), live('payments', id), live('discounts', id)),
   ]);
   const stock = Array.from(told.stock, ([code, { stockQty, afterChanges }]) => {
-    const moves = applied.slice(afterChanges).filter(({ payload }) => payload.partId === code);
-    return [code, stockQty - sum(moves, ({ payload }) => payload.qty)];
+    const moves = applied.slice(afterChanges).map((change) => stockTaken(change, applied));
+    return [code, stockQty - sum(moves, (move) => (move?.partId === code ? move.qty : 0))];
   });
   const statuses = Array.from(jobs.values(), (job) => [job.number, latestStatuses(job, applied)]);
   return {

@@ -8,6 +8,7 @@ export async function checkAgainstModel({ world: { office }, backOffice }, appli
   const expected = expectedState(backOffice.told, applied);
 
   const isModelled = { history: (row) => row.kind === 'note', orders: (row) => row.jobId };
+  isModelled.chargeLines = (row) => !row.discountId;
   isModelled.attachments = (row) => row.authorId;
   for (const table of Object.values(CREATES)) {
     const stored = server[table].filter(isModelled[table] ?? (() => true));

@@ -1,4 +1,4 @@
-import { timeOnSiteMs, unchargedHours, type LineKind } from '@field-service/domain';
+import { unchargedHours, visitsOf, type LineKind } from '@field-service/domain';
 import { lineChoices, priceGuide, type JobDetail } from '@field-service/sync';
 import { useState } from 'react';
 import { useSession } from '@/context/SessionProvider';
@@ -21,5 +21,12 @@ export function useUnchargedHours({ job, chargeLines }: JobDetail): number | und
   const session = useSession();
   const [nowMs] = useState(() => session.now());
   const moves = useHistory(job.id, { kinds: ['status'] });
-  return moves && unchargedHours(timeOnSiteMs(job, [...moves].reverse(), nowMs), chargeLines);
+  return (
+    moves &&
+    unchargedHours(
+      visitsOf(job, [...moves].reverse(), [], new Date(nowMs).toISOString()),
+      chargeLines,
+      { minimumQuantity: null },
+    )
+  );
 }

@@ -37,7 +37,7 @@ export function useSaveLines({ job, chargeLines }: JobDetail) {
       kind: 'addChargeLine',
       id: index === 0 ? form.changeId : idOf(`change ${index}`),
       entityId: index === 0 ? form.entityId : idOf(`line ${index}`),
-      payload: { ...line, reason: line.replacesId && form.reason.trim() },
+      payload: { ...line, purchase: null, reason: line.replacesId && form.reason.trim() },
     }));
     if (!(await save(intents, { clearDraft: { jobId: job.id, key: form.key } }))) return false;
     // Voiding a replacement would not bring the original back, so a correction has no Undo.

@@ -8,9 +8,10 @@ import type { JobStep } from './kind';
 const chargedTo = (billTo: BillTo, lines: readonly ChargeLine[]): number =>
   lines
     .filter((line) => isLive(line) && line.kind === 'charge' && line.billTo === billTo)
+    .filter(({ discountId }) => !discountId)
     .reduce((sum, line) => sum + taxedAmount(line).gross, 0);
 
-/** A payer's discounts must stay within their charges as a line is added, voided or replaced. */
+/** Fixed discount lines follow nothing, so no edit may leave them above their payer's charges. */
 export function checkDiscounts(
   { rows, job }: JobStep<unknown>,
   { added, removedId }: { added?: ChargeLine; removedId: string | null },

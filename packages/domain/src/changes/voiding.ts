@@ -1,12 +1,15 @@
 import { Refusal } from '../errors';
 import { entryIds, historyEntry, subjectFacts } from '../history/entries';
 import { isDerivedId } from '../ids';
-import type { HistoryEntry, Row, TableName } from '../records/tables';
+import type { HistoryEntry, JobTable, Row, TableName } from '../records/tables';
+import { originalOf, overruled } from '../records/versions';
+import { recordedActs } from './billing/rivals';
+import { supersede, type CorrectableTable } from './billing/supersede';
 import type { EntryProblem } from './entryProblem';
 import { dependency, type Actor, type Effect, type JobStep, type RowRef } from './kind';
-import { write, type Write } from './rowSet';
+import { write } from './rowSet';
 
-const NOUNS = { history: 'note', chargeLines: 'line', payments: 'payment' };
+const NOUNS = { history: 'note', chargeLines: 'line', discounts: 'discount', payments: 'payment' };
 export type VoidableTable = keyof typeof NOUNS;
 export type VoidableRow = Row<VoidableTable>;
 
@@ -40,6 +43,10 @@ export function voidReads(table: VoidableTable, id: string | null | undefined): 
   ];
 }
 
+/** A void or a correction is weighed against the others that its job holds. */
+export const rivalTables = (replacesId: string | null | undefined): JobTable[] =>
+  replacesId ? ['history'] : [];
+
 export function voidTarget<Table extends VoidableTable>(
   step: JobStep<unknown>,
   table: Table,
@@ -58,19 +65,6 @@ export function voidTarget<Table extends VoidableTable>(
   return row;
 }
 
-/** Strikes through a row and the entry that announced it. */
-export function voidWrites<Table extends VoidableTable>(
-  step: JobStep<unknown>,
-  table: Table,
-  row: Row<Table>,
-  reason: string,
-): Write[] {
-  const mark = { voidedAt: step.at, voidReason: reason };
-  const entry = step.rows.get('history', entryIds.ofRow(table, row.id));
-  const writes = [write(table, { ...row, ...mark })];
-  return entry ? [...writes, write('history', { ...entry, ...mark })] : writes;
-}
-
 export function checkNotVoid(
   step: JobStep<unknown>,
   table: VoidableTable,
@@ -79,8 +73,41 @@ export function checkNotVoid(
   return id && step.rows.get(table, id)?.voidedAt ? { kind: 'alreadyVoid' } : null;
 }
 
-/** Adds a note, line or payment, voiding the row that it replaces. */
-export function addVoidable<Table extends VoidableTable>(
+export const voidEntry = (step: JobStep<unknown>, row: VoidableRow, reason: string): HistoryEntry =>
+  historyEntry(entryIds.ofChange(step.id), row.id, step.occasion, {
+    kind: 'void',
+    detail: { ...subjectFacts(row), reason },
+  });
+
+/** Each person's void is recorded, also one that changes nothing, since a later correction may meet it. */
+export function voidCorrectable(
+  step: JobStep<unknown>,
+  table: CorrectableTable,
+  id: string,
+  reason: string,
+): Effect {
+  const row = voidTarget(step, table, id);
+  const isRepeat = recordedActs([], step.rows.ofJob('history', step.job.id)).some(
+    (act) => act.subjectId === id && act.authorId === step.actor.id && act.createdAt <= step.at,
+  );
+  if (isRepeat) return { writes: [] };
+  const { writes, isOverruled } = supersede(step, table, row, { replacement: null, reason });
+  const effect = { writes: [...writes, write('history', voidEntry(step, row, reason))] };
+  return isOverruled ? { ...effect, conflict: true, server: row } : effect;
+}
+
+/** A new row that takes over the office's booking of it stays void if that was voided. */
+export function overBooking<Table extends VoidableTable>(
+  { rows }: JobStep<unknown>,
+  table: Table,
+  fresh: Row<Table>,
+): Row<Table> {
+  const booked = rows.get(table, fresh.id);
+  return booked ? { ...fresh, voidedAt: booked.voidedAt, voidReason: booked.voidReason } : fresh;
+}
+
+/** Adds a note, line or discount, voiding the row that it replaces. */
+export function addVoidable<Table extends CorrectableTable>(
   step: JobStep<unknown>,
   table: Table,
   fresh: Row<Table>,
@@ -91,23 +118,17 @@ export function addVoidable<Table extends VoidableTable>(
     write(table, row),
     ...(announce ? [write('history', announce(row))] : []),
   ];
-  const booked = step.rows.get(table, fresh.id);
-  const row = booked
-    ? { ...fresh, voidedAt: booked.voidedAt, voidReason: booked.voidReason }
-    : fresh;
+  const row = overBooking(step, table, fresh);
   if (!replacesId) return { writes: add(row) };
   if (!reason) throw new Refusal('invalid', 'reason: a correction needs one');
   if (replacesId === fresh.id) throw new Refusal('invalid', 'replacesId: must name another row');
 
   const replaced = voidTarget(step, table, replacesId);
-  if (replaced.voidedAt === null) {
-    return { writes: [...voidWrites(step, table, replaced, reason), ...add(row)] };
+  if (originalOf(replaced, step.rows.ofJob(table, step.job.id)).id === fresh.id) {
+    throw new Refusal('invalid', 'replacesId: must not name a correction of this row');
   }
-  // Somebody got there first. Keeping this replacement void means that two are never live.
-  const conflict = historyEntry(entryIds.ofConflict(step.id), replaced.id, step.occasion, {
-    kind: 'conflict',
-    detail: { about: 'correction', ...subjectFacts(row) },
-  });
-  const kept = { ...row, voidedAt: step.at, voidReason: reason };
-  return { writes: [...add(kept), write('history', conflict)], conflict: true, server: replaced };
+  const { writes, isOverruled } = supersede(step, table, replaced, { replacement: row, reason });
+  return isOverruled
+    ? { writes: [...add(overruled(row)), ...writes], conflict: true, server: replaced }
+    : { writes: [...writes, ...add(row)] };
 }

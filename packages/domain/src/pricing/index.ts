@@ -4,3 +4,5 @@ export * from './discountShares';
 export * from './doubts';
 export * from './labour';
 export * from './markup';
+export * from './partCharges';
+export * from './visits';

@@ -1,2 +1,13 @@
-export { chargeLineTerms, toChargeLine, type ChargeLineTerms } from '../kinds/addChargeLine';
+export * from '../../history/customerEntries';
+export type * from '../../records/billFacts';
+export * from '../../records/versions';
+export { mayRemovePart } from '../kinds/partFitting';
+export {
+  DEFAULT_DISCOUNT_LIMIT_PERCENT,
+  discountGiven,
+  discountLimit,
+} from '../rules/discountsFollow';
+export type * from './billProblem';
 export * from './billRecords';
+export type { FittingTerms } from './fitting';
+export * from './lineTerms';

@@ -1,100 +1,75 @@
-import { z } from 'zod';
-import { Refusal } from '../../errors';
+import type { z } from 'zod';
 import { chargeLineEntry } from '../../history/entries';
-import { MAX_AMOUNT_MINOR } from '../../limits';
-import { lineAmount } from '../../money/line';
-import { BILL_TO, CATEGORIES, LINE_KINDS, UNITS } from '../../records/choices';
 import { fields } from '../../records/fields';
-import type { ChargeLine, Job } from '../../records/tables';
-import { MONEY_TABLES } from '../balances';
+import type { ChargeLine } from '../../records/tables';
+import { overruled } from '../../records/versions';
+import { asPurchase, chargeLineTerms, purchaseTerms, toChargeLine } from '../billing/lineTerms';
+import { lineWrites, overruledByItsPart } from '../billing/partLines';
 import { checkDiscounts } from '../discounts';
-import { jobChange, type JobStep } from '../kind';
-import { addVoidable, checkNotVoid, voidReads } from '../voiding';
-
-export const chargeLineTerms = z.object({
-  kind: z.enum(LINE_KINDS),
-  description: fields.label,
-  unitPrice: fields.signedAmount,
-  quantity: fields.quantity.nullish(),
-  taxable: z.boolean(),
-  taxRate: fields.taxRate,
-  taxIncluded: z.boolean(),
-  category: z.enum(CATEGORIES).nullish(),
-  billTo: z.enum(BILL_TO).nullish(),
-  unit: z.enum(UNITS).nullish(),
-  partId: fields.label.nullish(),
-});
-export type ChargeLineTerms = z.output<typeof chargeLineTerms>;
+import { jobChange, type Effect, type JobStep } from '../kind';
+import {
+  addVoidable,
+  checkNotVoid,
+  rivalTables,
+  voidCorrectable,
+  voidReads,
+  voidTarget,
+} from '../voiding';
 
 const payload = chargeLineTerms.extend({
   jobId: fields.label,
   replacesId: fields.label.nullish(),
   reason: fields.label.nullish(),
+  sourceId: fields.label.nullish(),
+  purchase: purchaseTerms.nullish(),
 });
 type LineStep = JobStep<z.output<typeof payload>>;
 
-/** Fills in the defaults and the amount. Throws a `Refusal` when the terms do not fit together. */
-export function toChargeLine(
-  terms: ChargeLineTerms,
-  job: Pick<Job, 'id' | 'billTo'>,
-  origin: Pick<ChargeLine, 'id' | 'authorId' | 'createdAt' | 'replacesId'>,
-): ChargeLine {
-  const { kind, description, unitPrice, taxRate, taxIncluded } = terms;
-  const category = terms.category ?? 'other';
-  if (category === 'discount' && (kind !== 'charge' || unitPrice >= 0)) {
-    throw new Refusal('invalid', 'unitPrice: a discount is a charge with a price below zero');
-  }
-  if (category !== 'discount' && unitPrice < 0) {
-    throw new Refusal('invalid', 'unitPrice: only a discount can be below zero');
-  }
-  const quantity = terms.quantity ?? 1;
-  const amount = lineAmount(quantity, unitPrice);
-  if (Math.abs(amount) > MAX_AMOUNT_MINOR) {
-    throw new Refusal('invalid', 'unitPrice: with this quantity the line is too large');
-  }
-  return {
-    id: origin.id,
-    jobId: job.id,
-    kind,
-    description,
-    quantity,
-    unitPrice,
-    amount,
-    taxable: kind === 'charge' && terms.taxable,
-    taxRate,
-    taxIncluded,
-    category,
-    billTo: terms.billTo ?? job.billTo,
-    authorId: origin.authorId,
-    createdAt: origin.createdAt,
-    replacesId: origin.replacesId,
-    voidedAt: null,
-    voidReason: null,
-    unit: terms.unit ?? null,
-    partId: terms.partId ?? null,
-    sourceId: null,
-    discountId: null,
-    purchase: null,
+/** A correction keeps what it does not mention of where its line came from. */
+function lineOf({ payload, job, entityId, actor, at, rows }: LineStep): ChargeLine {
+  const replacesId = payload.replacesId ?? null;
+  const earlier = replacesId ? rows.get('chargeLines', replacesId) : undefined;
+  const origin = { id: entityId, authorId: actor.id, createdAt: at, replacesId };
+  const line = toChargeLine(payload, job, origin);
+  const bought = earlier?.purchase && {
+    ...earlier.purchase,
+    includesTax: earlier.purchase.tax !== null,
   };
+  return asPurchase(
+    {
+      ...line,
+      unit: line.unit ?? (earlier?.category === line.category ? earlier.unit : null),
+      partId: line.partId ?? earlier?.partId ?? null,
+      sourceId: payload.sourceId ?? earlier?.sourceId ?? null,
+    },
+    payload.purchase ?? bought,
+  );
 }
 
-function lineOf({ payload, job, entityId, actor, at }: LineStep): ChargeLine {
-  const replacesId = payload.replacesId ?? null;
-  return toChargeLine(payload, job, {
-    id: entityId,
-    authorId: actor.id,
-    createdAt: at,
-    replacesId,
-  });
+/** An app that sees only a discount's lines corrects one: a fixed line takes the discount's place. */
+function replaceDiscount(
+  step: LineStep,
+  discountId: string,
+  line: ChargeLine,
+  reason: string,
+): Effect {
+  const voided = voidCorrectable(step, 'discounts', discountId, reason);
+  const fixed = { ...line, replacesId: null };
+  const isTooLate = step.rows.get('discounts', discountId)?.voidedAt !== null;
+  const added = lineWrites(step, isTooLate ? overruled(fixed) : fixed);
+  return { ...voided, writes: [...added, ...voided.writes], conflict: isTooLate };
 }
 
 export const addChargeLine = jobChange({
   entity: 'chargeLine',
   op: 'create',
   table: 'chargeLines',
+  isOrderFree: true,
   payload,
   reads: ({ replacesId }) => voidReads('chargeLines', replacesId),
-  jobTables: MONEY_TABLES,
+  writes: ['discounts'],
+  jobTablesFor: ({ replacesId }) =>
+    replacesId ? [...rivalTables(replacesId), 'partAssignments'] : [],
   checkEntry(step) {
     const added = lineOf(step);
     const removedId = added.replacesId;
@@ -103,9 +78,16 @@ export const addChargeLine = jobChange({
     );
   },
   apply(step) {
-    const reason = step.payload.replacesId ? step.payload.reason : null;
-    return addVoidable(step, 'chargeLines', lineOf(step), step.payload, (line) =>
-      chargeLineEntry(line, step.company.currency, reason),
+    const line = lineOf(step);
+    const reason = line.replacesId ? step.payload.reason : null;
+    if (line.replacesId && line.replacesId !== line.id && reason) {
+      const replaced = voidTarget(step, 'chargeLines', line.replacesId);
+      if (replaced.discountId) return replaceDiscount(step, replaced.discountId, line, reason);
+      const lost = overruledByItsPart(step, replaced, line);
+      if (lost) return lost;
+    }
+    return addVoidable(step, 'chargeLines', line, step.payload, (row) =>
+      chargeLineEntry(row, step.company.currency, reason),
     );
   },
 });

@@ -3,6 +3,8 @@ import { Refusal } from '../../errors';
 import { entryIds, historyEntry } from '../../history/entries';
 import { PART_TARGETS } from '../../records/choices';
 import { fields } from '../../records/fields';
+import { fit, fittingTerms } from '../billing/fitting';
+import { lineWrites } from '../billing/partLines';
 import { jobChange, type JobStep } from '../kind';
 import { write } from '../rowSet';
 
@@ -25,6 +27,12 @@ export const assignPart = jobChange({
       qty: fields.wholeQuantity,
       target: z.enum(PART_TARGETS),
       orderId: fields.label.nullish(),
+      /** Bills the part in the same act. */
+      fitting: fittingTerms.nullish(),
+    })
+    .refine(({ target, fitting }) => target === 'job' || !fitting, {
+      path: ['fitting'],
+      error: 'is only for a part that goes on the job',
     })
     .refine(({ target, orderId }) => (target === 'job') === !orderId, {
       path: ['orderId'],
@@ -34,13 +42,15 @@ export const assignPart = jobChange({
     { table: 'spareParts', id: partId },
     ...(orderId ? [{ table: 'orders', id: orderId } as const] : []),
   ],
+  writes: ['chargeLines'],
+  jobTables: ['partAssignments'],
   checkEntry(step) {
     if (step.payload.orderId) checkOrder(step, step.payload.orderId);
     return null;
   },
   apply(step) {
     const { entityId: id, job } = step;
-    const { partId, qty, target } = step.payload;
+    const { partId, qty, target, fitting } = step.payload;
     const orderId = step.payload.orderId ?? null;
     const part = step.rows.get('spareParts', partId);
     if (!part) throw new Refusal('not_found', `There is no spare part ${partId}.`);
@@ -65,10 +75,17 @@ export const assignPart = jobChange({
       voidedAt: null,
       voidReason: null,
     };
+    const { fitted, lines } = fitting
+      ? fit(step, assignment, fitting)
+      : { fitted: assignment, lines: [] };
     const left = part.stockQty - qty;
     const text = `Stock of ${part.code} ${part.description} is now ${left}.`;
     return {
-      writes: [write('partAssignments', assignment), write('history', entry)],
+      writes: [
+        write('partAssignments', fitted),
+        write('history', entry),
+        ...lines.flatMap((line) => lineWrites(step, line)),
+      ],
       stockMove: { partId, qty },
       attention: left < 0 ? [{ kind: 'negative_stock', jobId: job.id, text }] : [],
     };

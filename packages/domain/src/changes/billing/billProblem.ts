@@ -1,0 +1,5 @@
+export type BillProblem =
+  | { kind: 'overCredit'; credit: number }
+  | { kind: 'percentageTaken' }
+  | { kind: 'alreadyFitted' }
+  | { kind: 'visitInFuture' };
