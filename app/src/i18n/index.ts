@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './locales/en';
+import { plainName } from './plainName';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,6 +18,7 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   resources: { en: { ...en } },
+  parseMissingKeyHandler: (key, given?: string) => given ?? plainName(key),
   initAsync: false,
   // React shows text as text. Whatever builds HTML escapes the finished sentence.
   interpolation: { escapeValue: false },

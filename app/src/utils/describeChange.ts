@@ -3,6 +3,7 @@ import type { QueueItem } from '@field-service/sync';
 import type { IconName } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { billWording } from './describeBillChange';
+import { plainName } from '@/i18n/plainName';
 
 type Described = Pick<QueueItem, 'intent' | 'facts' | 'jobNumber'>;
 type Wording = [icon: IconName, what: string, words?: string | null];
@@ -92,9 +93,19 @@ function wording(change: Described, currency: string): Wording {
   }
 }
 
+/** A payload that another release queued may not be of the shape that this one words. */
+function wordingOrName(change: Described, currency: string): Wording {
+  try {
+    const [icon, what, words] = wording(change, currency);
+    return [icon, what, words];
+  } catch {
+    return ['document-outline', plainName(change.intent.kind)];
+  }
+}
+
 /** A change as its author would name it: "Charge £48.00, job 1042", and their own words. */
 export function describeChange(change: Described, currency: string) {
-  const [icon, what, words] = wording(change, currency);
+  const [icon, what, words] = wordingOrName(change, currency);
   const { jobNumber: number } = change;
-  return { icon, title: number === null ? what : t('onJob', { what, number }), words };
+  return { icon, what, title: number === null ? what : t('onJob', { what, number }), words };
 }

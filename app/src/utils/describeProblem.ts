@@ -16,7 +16,9 @@ const OURS = {
   restored: 'restored',
   server_restored: 'restored',
   signIn: 'signIn',
+  unreadable: 'unreadable',
   device: 'device',
+  bug: 'bug',
   unanswered: 'unanswered',
   fileLost: 'fileLost',
 } as const;

@@ -10,6 +10,7 @@ import type {
 } from '@field-service/domain';
 import { i18n } from '@/i18n';
 import { rivalryWords, wordBillEntry } from './wordBillEntry';
+import { plainName } from '@/i18n/plainName';
 
 export interface EntryWords {
   title: string;
@@ -53,12 +54,7 @@ function conflictSentence(facts: ConflictFacts, colleagues: Colleagues): string 
   });
 }
 
-/** Words an entry from its facts, for screens and prints alike. */
-export function wordEntry(
-  entry: HistoryEntry,
-  currency: string,
-  colleagues: Colleagues = {},
-): EntryWords {
+function wordFacts(entry: HistoryEntry, currency: string, colleagues: Colleagues): EntryWords {
   const words = (title: string, body: string | null = null, minor: number | null = null) => ({
     title,
     body,
@@ -121,5 +117,22 @@ export function wordEntry(
         return words(title, rivalryWords(detail.sides, vocabulary));
       }
       return words(t('entry.conflict'), conflictSentence(detail, colleagues));
+  }
+}
+
+/**
+ * Words an entry from its facts, for screens and prints alike. A later server may send a kind, or
+ * facts of a shape, that this release does not know: such an entry is shown by its own text.
+ */
+export function wordEntry(
+  entry: HistoryEntry,
+  currency: string,
+  colleagues: Colleagues = {},
+): EntryWords {
+  const plain = () => ({ title: plainName(entry.kind), body: entry.text, amount: null });
+  try {
+    return wordFacts(entry, currency, colleagues) ?? plain();
+  } catch {
+    return plain();
   }
 }
