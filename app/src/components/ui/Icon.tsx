@@ -6,7 +6,8 @@ import { useInk } from './Text';
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
-  name: IconName;
+  /** Undefined when it was looked up by a value from a later release. */
+  name: IconName | undefined;
   size?: number;
   color?: ColorName;
   tone?: Tone;
@@ -16,7 +17,7 @@ interface Props {
  * Always decoration: the control or the text beside it carries the name. The font is loaded at
  * start, which the library's own component would check again for every icon.
  */
-export function Icon({ name, size = 20, color = 'primary', tone }: Props) {
+export function Icon({ name = 'ellipse-outline', size = 20, color = 'primary', tone }: Props) {
   const styles = useStyles();
   const ink = useInk(color, tone);
   return (
