@@ -1,3 +1,4 @@
+import { idSeries } from '@field-service/domain';
 import { SyncClient, type Session } from '@field-service/sync';
 import { storageClaimed } from '@/platform/storageAccess';
 import { syncPorts } from '@/platform/syncPorts';
@@ -11,4 +12,8 @@ export async function startEngine(): Promise<Session | null> {
   return engine.start();
 }
 
-export const newId = syncPorts.newId;
+let nextId = idSeries(syncPorts.newId);
+// The server keeps a series for its first user, so each person on a shared device starts their own.
+engine.onSession(() => (nextId = idSeries(syncPorts.newId)));
+
+export const newId = (): string => nextId();
