@@ -1,8 +1,9 @@
-import type { JobStatus } from '@field-service/domain';
+import { JOB_STATUSES, type JobStatus } from '@field-service/domain';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui';
 
 export function StatusPill({ status }: { status: JobStatus }) {
   const { t } = useTranslation();
-  return <Pill tone={status} label={t(`status.${status}`)} />;
+  const tone = JOB_STATUSES.includes(status) ? status : 'neutral';
+  return <Pill tone={tone} label={t(`status.${status}`)} />;
 }

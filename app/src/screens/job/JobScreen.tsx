@@ -2,6 +2,7 @@ import type { JobDetail } from '@field-service/sync';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { JobForms } from '@/components/drafts/JobForms';
 import { JobGate } from '@/components/job/JobGate';
+import { UpdateApp } from '@/components/sync/UpdateApp';
 import { Header, Screen } from '@/components/ui';
 import { JobTabs } from '@/navigation/JobTabs';
 import type { RootParams } from '@/navigation/routes';
@@ -18,6 +19,7 @@ function JobPage({ detail }: { detail: JobDetail }) {
   const { job, customer } = detail;
   return (
     <Screen layout="tabs" header={<Header title={jobTitle(job)} subtitle={customer?.name} />}>
+      {detail.carried !== 0 && <UpdateApp />}
       <JobForms key={job.id} detail={detail}>
         <JobTabs detail={detail} />
       </JobForms>
