@@ -17,6 +17,7 @@ import { declined, holdChanges, KeptForDispatcher, releaseChanges } from './held
 
 /** Nobody at the office has anything to decide about these. */
 const UNREMARKED: readonly string[] = ['not_understood', 'discarded'];
+const FOLLOWS_UNKNOWN = "It builds on a change that the office's system needs updating for.";
 
 /** The effects, and the answers that make a repeat harmless, go into the one commit. */
 export async function applyArrivals(
@@ -28,10 +29,16 @@ export async function applyArrivals(
   const batch = await openBatch(commit, author, arrivals, options);
   const kept: { arrival: Arrival; refusal: KeptForDispatcher }[] = [];
   const refused: RefusedChange[] = [];
+  const outdatedJobIds = new Set<string | null>();
   const results = arrivals.map((arrival) => {
     const { id } = arrival.raw;
     const result = orRefusal(() => answer(batch, arrival));
     if (!(result instanceof Refusal)) return result;
+    const { jobId } = refusedCopy(arrival, result);
+    if (result.code === 'not_understood') outdatedJobIds.add(jobId);
+    if (result.code === 'missing_dependency' && outdatedJobIds.has(jobId)) {
+      return refusedResult(id, new Refusal('not_understood', FOLLOWS_UNKNOWN));
+    }
     if (result instanceof KeptForDispatcher) kept.push({ arrival, refusal: result });
     else if (!UNREMARKED.includes(result.code)) {
       // The copy must not take the place of the one that the id's owner may need.
