@@ -3,15 +3,7 @@ import { discardPreview, NotDiscardable, searchParts } from '@field-service/sync
 import { expect, test } from 'vitest';
 import { apiError, MINUTE_MS, OFFLINE, SECOND_MS } from '../harness';
 import { A, appliedIds, B, C, idsOf, jobNumbers, setUp } from './setUp';
-
-/** Spoils one change on its way, so that the real server refuses it as invalid. */
-function spoil({ id }) {
-  return ({ changes }) => {
-    if (!changes.some((change) => change.id === id)) return undefined;
-    const sent = changes.map((change) => (change.id === id ? { ...change, payload: {} } : change));
-    return { body: JSON.stringify({ deviceId: 'phone', deviceModel: 'Test', changes: sent }) };
-  };
-}
+import { spoil } from './spoil';
 
 async function refusedOrder() {
   const world = await setUp();

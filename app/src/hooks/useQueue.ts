@@ -1,9 +1,9 @@
-import { queueCounts, recentlySent, unsentItems } from '@field-service/sync';
+import { queueCounts, queuePage } from '@field-service/sync';
 import { useState } from 'react';
 import { useLocalQuery } from './useLocalQuery';
 
 const PAGE_ITEMS = 50;
-const NOTHING = { waiting: 0, needAttention: 0 };
+const NOTHING = { waiting: 0, needAttention: 0, outdated: 0 };
 
 /** `waiting` counts every unsent change and file, those that need attention included. */
 export function useQueueCounts() {
@@ -13,15 +13,10 @@ export function useQueueCounts() {
 /** Reads only as far as the user has scrolled, so a long queue costs no more than a short one. */
 export function useQueue() {
   const [limit, setLimit] = useState(PAGE_ITEMS);
-  const queue = useLocalQuery(
-    ['queue', limit],
-    async (db) => ({
-      counts: await queueCounts(db),
-      unsent: await unsentItems(limit)(db),
-      sent: await recentlySent(db),
-    }),
-    { topics: ['queue'], keepPrevious: true },
-  );
+  const queue = useLocalQuery(['queue', limit], queuePage(limit), {
+    topics: ['queue'],
+    keepPrevious: true,
+  });
   function readMore() {
     if (queue?.unsent.length === limit) setLimit(limit * 2);
   }

@@ -1,9 +1,11 @@
-import { discardPreview, NotDiscardable, type QueueItem } from '@field-service/sync';
+import { discardPreview, type QueueItem } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
 import { describeChange } from '@/utils/describeChange';
+import { describeThrown } from '@/utils/describeFailure';
+import { useDiscard } from './useDiscard';
 
 export function useQueueRemedies() {
   const { t } = useTranslation('sync');
@@ -11,13 +13,8 @@ export function useQueueRemedies() {
   const { currency } = useAccount().company;
   const confirm = useConfirm();
   const toast = useToast();
-
-  /** With no id, everything. The outcome shows in the queue itself. */
-  async function retry(changeId: string | null) {
-    await session
-      .retry(changeId)
-      .catch(() => toast({ tone: 'error', message: t('problem.device') }));
-  }
+  const discardChange = useDiscard();
+  const tell = (error: unknown) => toast({ tone: 'error', message: describeThrown(error) });
 
   function nameOf(item: QueueItem): string {
     const { title, words } = describeChange(item, currency);
@@ -36,15 +33,15 @@ export function useQueueRemedies() {
       destructive: true,
     });
     if (!confirmed) return;
+    if (item.stage === 'record') return void (await discardChange(item.intent.id));
     await session.discard(item.intent.id);
     toast({ message: t('discard.done') });
   }
 
-  const discard = (item: QueueItem) =>
-    askAndDiscard(item).catch((error: unknown) => {
-      const message = t(error instanceof NotDiscardable ? 'discard.tooLate' : 'problem.device');
-      toast({ tone: 'error', message });
-    });
-
-  return { retry, discard };
+  return {
+    /** With no id, everything. The outcome shows in the queue itself. */
+    retry: (changeId: string | null) => session.retry(changeId).catch(tell),
+    discard: (item: QueueItem) => askAndDiscard(item).catch(tell),
+    dismissLateDiscard: (changeId: string) => session.dismissLateDiscard(changeId).catch(tell),
+  };
 }

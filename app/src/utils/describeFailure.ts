@@ -1,4 +1,5 @@
 import { EntryRefusal, formatMoney, Refusal, type EntryProblem } from '@field-service/domain';
+import { SyncFailure } from '@field-service/sync';
 import { i18n } from '@/i18n';
 
 export interface SaveFailure {
@@ -9,6 +10,8 @@ export interface SaveFailure {
 }
 
 const t = i18n.getFixedT(null, 'saving');
+
+const isStorage = (error: unknown) => error instanceof SyncFailure && error.kind === 'device';
 
 function problemMessage(problem: EntryProblem, currency: string): string {
   switch (problem.kind) {
@@ -52,6 +55,17 @@ export function describeFailure(error: unknown, currency: string): SaveFailure {
       items: missingItems(problem),
     };
   }
-  const message = error instanceof Refusal ? t('refused', { reason: error.message }) : t('storage');
-  return { title, message, items: [] };
+  if (error instanceof Refusal) {
+    return { title, message: t('refused', { reason: error.message }), items: [] };
+  }
+  return {
+    title,
+    message: isStorage(error) ? t('storage') : i18n.t('sync:notSavedBug'),
+    items: [],
+  };
+}
+
+/** For work on the device that has no form: only the storage's own errors are blamed on it. */
+export function describeThrown(error: unknown): string {
+  return i18n.t(isStorage(error) ? 'sync:problem.device' : 'sync:problem.bug');
 }

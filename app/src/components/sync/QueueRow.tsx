@@ -1,103 +1,87 @@
 import type { QueueItem, SyncStatus } from '@field-service/sync';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, LedgerRow, ProgressBar, Tag, Text, Wrap } from '@/components/ui';
+import { LedgerRow, ProgressBar, Tag, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useOpenJob } from '@/hooks/useOpenJob';
-import { useQueueRemedies } from '@/hooks/useQueueRemedies';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { Tone } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
-import { QueueRowTries } from './QueueRowTries';
+import { QueueRowRemedies } from './QueueRowRemedies';
 
 const TONES = {
   queued: 'pending',
+  outdated: 'pending',
+  held: 'pending',
+  discarding: 'neutral',
   sending: 'info',
   uploading: 'info',
   failed: 'error',
+  resolved: 'info',
   done: 'success',
   conflict: 'warning',
 } satisfies Record<string, Tone>;
+type RowState = keyof typeof TONES;
 
-const uploadedPart = ({ intent, sentBytes }: QueueItem, { uploadingIds }: SyncStatus) =>
-  intent.kind === 'addAttachment' && uploadingIds.has(intent.entityId)
-    ? sentBytes / intent.payload.bytes
-    : null;
+/** The states whose tag does not say enough. */
+const isExplained = (state: RowState) =>
+  state === 'conflict' || state === 'discarding' || state === 'held';
 
-function stateOf(item: QueueItem, status: SyncStatus): keyof typeof TONES {
+function stateOf(item: QueueItem, { sendingIds, uploadingIds }: SyncStatus): RowState {
   if (item.state === 'done') return item.outcome === 'conflict' ? 'conflict' : 'done';
-  if (uploadedPart(item, status) !== null) return 'uploading';
-  if (status.sendingIds.has(item.intent.id)) return 'sending';
-  return item.needsAttention ? 'failed' : item.state;
+  if (item.isDiscarding) return 'discarding';
+  if (item.stage === 'file' && uploadingIds.has(item.intent.entityId)) return 'uploading';
+  if (sendingIds.has(item.intent.id)) return 'sending';
+  if (item.needsAttention) return item.isResolved ? 'resolved' : 'failed';
+  if (item.error?.code === 'not_understood') return 'outdated';
+  return item.error?.code === 'held' ? 'held' : 'queued';
 }
 
-export const QueueRow = memo(function QueueRow({ item }: { item: QueueItem }) {
+interface Props {
+  item: QueueItem;
+  /** It stands under its job's heading, so it need not name the job. */
+  grouped: boolean;
+}
+
+export const QueueRow = memo(function QueueRow({ item, grouped }: Props) {
   const { t } = useTranslation('sync');
-  const { formatMoment } = useDates();
+  const { formatWhen } = useDates();
   const { currency } = useAccount().company;
   const state = useSyncStatus((status) => stateOf(item, status));
-  const uploaded = useSyncStatus((status) => uploadedPart(item, status));
-  const { retry, discard } = useQueueRemedies();
   const openJob = useOpenJob();
 
-  const { icon, title, words } = describeChange(item, currency);
-  const { jobId, intent, needsAttention } = item;
-  const isUnsent = item.state !== 'done';
-  const named = (action: string) => t('named', { action, title });
+  const { icon, what, title, words } = describeChange(item, currency);
+  const { jobId, sentFraction, needsAttention } = item;
+  const hasProgress = state === 'uploading' || (state === 'queued' && sentFraction > 0);
+  const facts = [
+    !grouped && item.customerName,
+    formatWhen(item.at),
+    hasProgress && t('queue.percentSent', { percent: Math.floor(sentFraction * 100) }),
+  ];
   return (
     <LedgerRow
       testID="queue-row"
       icon={icon}
       tone={TONES[state]}
-      title={title}
+      title={grouped ? what : title}
       excerpt={words}
-      subtitle={[item.customerName, formatMoment(item.at)].filter(Boolean).join(' · ')}
+      subtitle={facts.filter(Boolean).join(' · ')}
       badge={<Tag tone={TONES[state]} label={t(`queue.state.${state}`)} />}
       onPress={jobId ? () => openJob(jobId) : undefined}
     >
-      {state === 'conflict' && (
-        <Text variant="caption" tone="warning">
-          {t('queue.conflict')}
+      {isExplained(state) ? (
+        <Text variant="caption" color="mutedStrong">
+          {t(`queue.explained.${state}`)}
         </Text>
+      ) : null}
+      {hasProgress && (
+        <ProgressBar
+          label={t('named', { action: t('queue.state.uploading'), title })}
+          fraction={sentFraction}
+        />
       )}
-      {uploaded !== null && (
-        <ProgressBar label={named(t('queue.state.uploading'))} fraction={uploaded} />
-      )}
-      {isUnsent && (
-        <QueueRowTries item={item} underWay={state === 'sending' || state === 'uploading'}>
-          {!needsAttention && (
-            <IconButton
-              filled
-              icon="refresh"
-              label={named(t('retry'))}
-              onPress={() => void retry(intent.id)}
-            />
-          )}
-        </QueueRowTries>
-      )}
-      {needsAttention && (
-        <Wrap>
-          <Button
-            compact
-            variant="outline"
-            icon="refresh"
-            label={t('retry')}
-            aria-label={named(t('retry'))}
-            onPress={() => retry(intent.id)}
-          />
-          {item.canDiscard && (
-            <Button
-              compact
-              variant="dangerText"
-              icon="trash-outline"
-              label={t('discard.action')}
-              aria-label={named(t('discard.action'))}
-              onPress={() => discard(item)}
-            />
-          )}
-        </Wrap>
-      )}
+      {needsAttention && <QueueRowRemedies item={item} title={title} />}
     </LedgerRow>
   );
 });

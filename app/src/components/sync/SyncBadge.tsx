@@ -3,12 +3,13 @@ import { Tag } from '@/components/ui';
 
 interface Props {
   /** A row's `badges[id]?.state`, or a job's `unsent`. Nothing shows for what is at the office. */
-  state: 'waiting' | 'failed' | null | undefined;
+  state: 'waiting' | 'failed' | 'discarding' | null | undefined;
 }
 
 export function SyncBadge({ state }: Props) {
   const { t } = useTranslation('sync');
   if (!state) return null;
+  if (state === 'discarding') return <Tag icon="trash-outline" label={t('badge.discarding')} />;
   return state === 'failed' ? (
     <Tag tone="error" icon="alert-circle" label={t('badge.failed')} />
   ) : (

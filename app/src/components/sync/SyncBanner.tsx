@@ -11,7 +11,7 @@ export function SyncBanner() {
   const { t } = useTranslation('sync');
   const { formatWhen } = useDates();
   const { offline, failure, lastSyncAt, progress } = useSyncStatus((status) => status);
-  const { waiting, needAttention } = useQueueCounts();
+  const { waiting, needAttention, outdated } = useQueueCounts();
   const { syncNow } = useSyncNow();
 
   const lastSync = lastSyncAt
@@ -50,6 +50,10 @@ export function SyncBanner() {
         />
       </Banner>
     );
+  }
+  if (outdated > 0) {
+    const message = t('banner.outdatedHint', { count: outdated });
+    return <Banner {...shared} tone="warning" title={t('banner.outdated')} message={message} />;
   }
   if (waiting > needAttention) {
     const title = t('banner.waiting', { count: waiting - needAttention });

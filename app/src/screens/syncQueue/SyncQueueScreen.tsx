@@ -1,8 +1,10 @@
-import type { QueueItem } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
+import { LateDiscards } from '@/components/sync/LateDiscards';
+import { QueueJobHeading } from '@/components/sync/QueueJobHeading';
 import { QueueRow } from '@/components/sync/QueueRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { WaitingHeading } from '@/components/sync/WaitingHeading';
 import {
   Button,
   EmptyState,
@@ -15,12 +17,7 @@ import {
 import { useQueue } from '@/hooks/useQueue';
 import { useQueueRemedies } from '@/hooks/useQueueRemedies';
 import { useSyncNow } from '@/hooks/useSyncNow';
-
-type Section = 'attention' | 'waiting' | 'sent';
-type Entry = QueueItem | Section;
-
-const section = (name: Section, items: QueueItem[]): Entry[] =>
-  items.length > 0 ? [name, ...items] : [];
+import { queueEntries, type QueueEntry } from './queueEntries';
 
 export function SyncQueueScreen() {
   const { t } = useTranslation('sync');
@@ -36,31 +33,26 @@ export function SyncQueueScreen() {
     );
   }
 
-  const { counts, unsent, sent } = queue;
-  const sizes = { attention: counts.needAttention, waiting: counts.waiting - counts.needAttention };
-  const entries = [
-    ...section(
-      'attention',
-      unsent.filter((item) => item.needsAttention),
-    ),
-    ...section(
-      'waiting',
-      unsent.filter((item) => !item.needsAttention),
-    ),
-    ...section('sent', unsent.length === counts.waiting ? sent : []),
-  ];
-
-  function renderEntry(entry: Entry) {
-    if (typeof entry !== 'string') return <QueueRow item={entry} />;
-    const title = t(`queue.section.${entry}`);
-    if (entry === 'sent') return <ListHeading title={title} />;
-    return (
-      <ListHeading
-        title={title}
-        aside={String(sizes[entry])}
-        hint={t(`queue.sectionHint.${entry}`)}
-      />
-    );
+  const { counts } = queue;
+  function renderEntry(entry: QueueEntry) {
+    switch (entry.kind) {
+      case 'item':
+        return <QueueRow item={entry.item} grouped={entry.grouped} />;
+      case 'job':
+        return <QueueJobHeading first={entry.first} count={entry.count} />;
+      case 'waiting':
+        return <WaitingHeading count={counts.waiting - counts.needAttention} />;
+      case 'sent':
+        return <ListHeading title={t('queue.section.sent')} />;
+      case 'attention':
+        return (
+          <ListHeading
+            title={t('queue.section.attention')}
+            aside={String(counts.needAttention)}
+            hint={t('queue.attentionHint')}
+          />
+        );
+    }
   }
 
   return (
@@ -74,8 +66,8 @@ export function SyncQueueScreen() {
       }
     >
       <PageList
-        data={entries}
-        keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.intent.id)}
+        data={queueEntries(queue)}
+        keyExtractor={({ key }) => key}
         renderItem={({ item }) => renderEntry(item)}
         onEndReached={readMore}
         onRefresh={syncNow}
@@ -84,6 +76,7 @@ export function SyncQueueScreen() {
           <>
             <ExpiredBanner />
             <SyncBanner />
+            <LateDiscards />
             {counts.waiting === 0 && (
               <EmptyState
                 tone="completed"

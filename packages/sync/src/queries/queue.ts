@@ -27,6 +27,8 @@ export interface QueueItem extends Omit<ChangeSummary, 'kind'> {
   stage: 'record' | 'file';
   /** How much of its image the server holds. */
   sentBytes: number;
+  /** How much of its image the server has, from 0 to 1. */
+  sentFraction: number;
   /** Whether it is on its way just now is in the status: `sendingIds` and `uploadingIds`. */
   state: 'queued' | 'failed' | 'done';
   /** It will not, or may not, go without the user. */
@@ -56,12 +58,14 @@ function toItem(change: Joined): QueueItem {
   const file = change.state === 'done' && upload.state && upload.state !== 'done' ? upload : null;
   const { attempts, errorCode, error, nextTryMs } = file ?? change;
   const { id, entityId } = change;
+  const payload = JSON.parse(change.payload) as { bytes?: number };
   const isDiscarding = change.discardOf !== null;
   return {
     ...summary,
-    intent: { kind, id, entityId, payload: JSON.parse(change.payload) as unknown } as Intent,
+    intent: { kind, id, entityId, payload } as Intent,
     jobId: change.scope === ACCOUNT_SCOPE ? null : change.scope,
     at: change.at,
+    sentFraction: (file?.sentBytes ?? 0) / (payload.bytes ?? 1),
     stage: file ? 'file' : 'record',
     sentBytes: file?.sentBytes ?? 0,
     state: file ? (file.state === 'failed' ? 'failed' : 'queued') : change.state,
@@ -81,6 +85,7 @@ async function selectItems(db: Reader, clauses: string, params: readonly SqlValu
   const changes = await db.all<Joined>(
     `SELECT changes.*, ${NEEDS_ATTENTION} AS needsAttention, json_object('state', uploads.state,
        'attempts', uploads.attempts, 'nextTryMs', uploads.nextTryMs, 'stuck', stuck,
+       'sentBytes', sentBytes,
        'errorCode', uploads.errorCode, 'error', uploads.error, 'sentBytes', sentBytes) AS upload
      FROM ${WITH_UPLOADS} ${clauses}`,
     params,
@@ -88,13 +93,25 @@ async function selectItems(db: Reader, clauses: string, params: readonly SqlValu
   return changes.map(toItem);
 }
 
+export interface QueueCounts {
+  /** All that is unsent, the other two counts included. */
+  waiting: number;
+  needAttention: number;
+  /** These wait for the server to be updated. */
+  outdated: number;
+}
+
 /** Pings are never counted. Topic: `queue`. */
-export const queueCounts: Query<{ waiting: number; needAttention: number }> = async (db) => {
-  const [counts] = await db.all<{ waiting: number; needAttention: number }>(
-    `SELECT count(*) AS waiting, count(*) FILTER (WHERE ${NEEDS_ATTENTION}) AS needAttention
+export const queueCounts: Query<QueueCounts> = async (db) => {
+  const [counts] = await packedRows<QueueCounts>(
+    db,
+    ['waiting', 'needAttention', 'outdated'],
+    `SELECT count(*) AS waiting, count(*) FILTER (WHERE ${NEEDS_ATTENTION}) AS needAttention,
+       count(*) FILTER (WHERE hold = 'outdated' OR (discardOf IS NOT NULL AND ?)) AS outdated
      FROM ${WITH_UPLOADS} WHERE ${ALL_UNSENT}`,
+    [Number(db.state.serverSpeech === '')],
   );
-  return counts ?? { waiting: 0, needAttention: 0 };
+  return counts ?? { waiting: 0, needAttention: 0, outdated: 0 };
 };
 
 /** What needs the user first, then the rest in sending order. Topic: `queue`. */
@@ -106,6 +123,44 @@ export function unsentItems(limit = -1): Query<QueueItem[]> {
 /** Newest first. Topic: `queue`. */
 export const recentlySent: Query<QueueItem[]> = (db) =>
   selectItems(db, `WHERE ${UNSENT} IS NOT 1 ORDER BY seq DESC LIMIT ${RECENTLY_SENT}`);
+
+export interface QueuePage {
+  counts: QueueCounts;
+  /** What needs the user, then the rest job by job, the job with the oldest work first. */
+  unsent: QueueItem[];
+  /** How much of the rest each job has, on this page or not. */
+  waitingByScope: Record<string, number>;
+  /** Empty until the page reaches the end of the unsent. */
+  sent: QueueItem[];
+}
+
+/** The start of the Sync Queue. Only the items that it holds are read whole. Topic: `queue`. */
+export function queuePage(limit: number): Query<QueuePage> {
+  return async (db) => {
+    const [counts, places] = await Promise.all([
+      queueCounts(db),
+      packedRows<{ id: string; scope: string; needy: number; size: number }>(
+        db,
+        ['id', 'scope', 'needy', 'size'],
+        `WITH unsent AS MATERIALIZED (SELECT seq, changes.id, scope, ${NEEDS_ATTENTION} AS needy
+           FROM ${WITH_UPLOADS} WHERE ${ALL_UNSENT})
+         SELECT id, scope, needy, size FROM unsent JOIN (SELECT scope, needy, min(seq) AS oldest,
+           count(*) AS size FROM unsent GROUP BY scope, needy) USING (scope, needy)
+         ORDER BY needy DESC, oldest, seq LIMIT ?`,
+        [limit],
+      ),
+    ]);
+    const inPlace = 'JOIN json_each(?) AS place ON place.value = changes.id ORDER BY place.key';
+    return {
+      counts,
+      unsent: await selectItems(db, inPlace, [list(places.map(({ id }) => id))]),
+      waitingByScope: Object.fromEntries(
+        places.filter(({ needy }) => !needy).map(({ scope, size }) => [scope, size]),
+      ),
+      sent: places.length === counts.waiting ? await recentlySent(db) : [],
+    };
+  };
+}
 
 /** The other changes that discarding this one would take with it. */
 export function discardPreview(changeId: string): Query<QueueItem[]> {
@@ -130,7 +185,7 @@ export const lateDiscards: Query<QueueItem[]> = (db) =>
   selectItems(db, 'WHERE tooLate = 1 ORDER BY seq');
 
 export interface SyncBadge {
-  state: 'waiting' | 'failed';
+  state: 'waiting' | 'failed' | 'discarding';
   changeId: string;
   /** The change was refused, so correcting its row means discarding it and reopening its form. */
   canDiscard: boolean;
@@ -139,17 +194,17 @@ export interface SyncBadge {
 /** For each row of a job that an unsent change or file wrote, the job's own row included. */
 export async function syncBadges(db: Reader, jobId: string): Promise<Record<string, SyncBadge>> {
   const changes = await packedRows<
-    Pick<Joined, 'id' | 'rowIds' | 'discardable' | 'needsAttention'>
+    Pick<Joined, 'id' | 'rowIds' | 'discardable'> & Pick<SyncBadge, 'state'>
   >(
     db,
-    ['id', 'rowIds', 'discardable', 'needsAttention'],
-    `SELECT changes.id, rowIds, discardable, ${NEEDS_ATTENTION} AS needsAttention
-     FROM ${WITH_UPLOADS} WHERE scope = ? AND ${UNSENT} ORDER BY needsAttention, seq DESC`,
+    ['id', 'rowIds', 'discardable', 'state'],
+    `SELECT changes.id, rowIds, discardable, CASE WHEN ${NEEDS_ATTENTION} THEN 'failed'
+       WHEN discardOf IS NULL THEN 'waiting' ELSE 'discarding' END AS state
+     FROM ${WITH_UPLOADS} WHERE scope = ? AND ${UNSENT} ORDER BY ${NEEDS_ATTENTION}, seq DESC`,
     [jobId],
   );
   const badges: Record<string, SyncBadge> = {};
-  for (const { id, rowIds, discardable, needsAttention } of changes) {
-    const state = needsAttention ? 'failed' : 'waiting';
+  for (const { id, rowIds, discardable, state } of changes) {
     for (const rowId of JSON.parse(rowIds) as string[]) {
       badges[rowId] = { state, changeId: id, canDiscard: discardable === 1 };
     }

@@ -1,10 +1,10 @@
 import { entryIds } from '@field-service/domain';
-import type { ApiError, ChangeResult, ChangesReply } from '@field-service/domain';
+import type { ChangeResult, ChangesReply } from '@field-service/domain';
 import { LIST, list, type Transaction } from '../db/db';
 import { jobLabels } from '../db/jobLabels';
 import type { Unsent } from '../db/storedChange';
 import { addNotices } from '../notices/notices';
-import { LEFT_OUT, OUTDATED, refusal, setBack, type Hearing } from './setbacks';
+import { LEFT_OUT, refusal, setBack, type Hearing } from './setbacks';
 import { settleDependents, takeBack } from './takeBack';
 import { touchQueue } from './touchQueue';
 
@@ -45,17 +45,6 @@ async function noticeConflicts(tx: Transaction, changes: readonly Unsent[], at: 
   await addNotices(tx, notices);
 }
 
-async function markRefused(tx: Transaction, refused: [Unsent, ApiError][], hearing: Hearing) {
-  const outdatedScopes = new Set<string>();
-  for (const [change, error] of refused) {
-    // It lacks a row that a change before it would have made, had the server understood that one.
-    const followsOutdated = error.code === 'missing_dependency' && outdatedScopes.has(change.scope);
-    const isOutdated = error.code === OUTDATED.error.code || followsOutdated;
-    if (isOutdated) outdatedScopes.add(change.scope);
-    await setBack(tx, change, isOutdated ? OUTDATED : refusal(error), hearing);
-  }
-}
-
 /** Stores what the server said of each change, whether it was asked to apply it or to discard it. */
 export async function recordAnswers(
   tx: Transaction,
@@ -65,7 +54,6 @@ export async function recordAnswers(
 ): Promise<void> {
   const byId = new Map(results.map((result) => [result.id, result]));
   const applied: [Unsent, Applied][] = [];
-  const refused: [Unsent, ApiError][] = [];
   const discardedIds: string[] = [];
   for (const change of batch) {
     const result = byId.get(change.id);
@@ -73,7 +61,7 @@ export async function recordAnswers(
     else if (result.outcome !== 'refused') applied.push([change, result]);
     else if (change.discardOf !== null || result.error.code === 'discarded')
       discardedIds.push(change.id);
-    else refused.push([change, result.error]);
+    else await setBack(tx, change, refusal(result.error), hearing);
   }
   const overruled = applied.flatMap(([change, { outcome }]) =>
     outcome === 'conflict' ? change : [],
@@ -81,7 +69,6 @@ export async function recordAnswers(
 
   await markDone(tx, applied, serverTime);
   await noticeConflicts(tx, overruled, serverTime);
-  await markRefused(tx, refused, hearing);
   await takeBack(tx, discardedIds);
   // Only a change with a setback behind it can have been discarded.
   if (batch.some(({ hold, discardOf }) => hold ?? discardOf)) {

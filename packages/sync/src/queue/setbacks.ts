@@ -38,6 +38,7 @@ export const OUTDATED: Setback = {
 
 /** The server refused the change by name. */
 export function refusal(error: ApiError): Setback {
+  if (error.code === OUTDATED.error.code) return OUTDATED;
   // After a restore, the server keeps it for someone else to confirm. The user has nothing to do.
   if (error.code === 'held')
     return { hold: 'awaiting', state: 'queued', error, discardable: false };

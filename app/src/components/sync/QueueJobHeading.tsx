@@ -1,0 +1,38 @@
+import type { QueueItem } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { createStyles } from '@/theme';
+
+/** Heads the waiting changes of one job, from the first of them. */
+export function QueueJobHeading({ first, count }: { first: QueueItem; count: number }) {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const { jobNumber: number, customerName } = first;
+  const names =
+    number === null ? [t('queue.settings')] : [t('queue.job', { number }), customerName];
+  return (
+    <View testID="queue-job" style={styles.heading}>
+      <Text role="heading" aria-level={3} weight="bold" color="primary" style={styles.name}>
+        {names.filter(Boolean).join(' · ')}
+      </Text>
+      <Text variant="caption" color="mutedStrong">
+        {t('queue.changes', { count })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radius, space, tones }) => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: tones.neutral.fill,
+  },
+  name: { flex: 1 },
+}));
