@@ -1,7 +1,6 @@
 import type { Intent } from '@field-service/domain';
 import type { SaveExtras } from '@field-service/sync';
-import { useState } from 'react';
-import { useConfirm } from '@/components/ui';
+import { useConfirm, useFailedTry } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
 import { describeFailure, type SaveFailure } from '@/utils/describeFailure';
@@ -11,7 +10,7 @@ export function useSave() {
   const session = useSession();
   const { currency } = useAccount().company;
   const confirm = useConfirm();
-  const [failure, setFailure] = useState<SaveFailure | null>(null);
+  const [failure, setFailure] = useFailedTry<SaveFailure>();
 
   const attempt = (intents: readonly Intent[], extras?: SaveExtras) =>
     session.save(intents, extras).then(
