@@ -25,13 +25,25 @@ function officeRows(jobs) {
   return rows;
 }
 
-/** The status that was set last. A tie between the office and a phone leaves both. */
-function latestStatuses(job, applied) {
-  const moves = applied.filter(({ kind, entityId }) => kind === 'setStatus' && entityId === job.id);
-  const field = moves.reduce((last, move) => (last?.at > move.at ? last : move), undefined);
-  const { status = 'scheduled', statusAt = '' } = job;
-  if (!field || field.at < statusAt) return [status];
-  return field.at === statusAt ? [status, field.payload.status] : [field.payload.status];
+/** The status that was set last, the office's on a tie. Only the office reopens a finished job. */
+function latestStatuses({ id, status = 'scheduled', statusAt = '' }, applied) {
+  const isFinish = (word) => ['completed', 'delivered', 'failed', 'cancelled'].includes(word);
+  const later = applied
+    .filter(({ kind, entityId, at }) => kind === 'setStatus' && entityId === id && at > statusAt)
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  const said = [status, ...later.map(({ payload }) => payload.status)];
+  return [said.findLast(isFinish) ?? said.at(-1)];
+}
+
+/** A movement that is sent again after a restore comes off the count that it first came off. */
+function changesAfter(count, applied) {
+  const cameOff = ({ earlier }, { stockQty }) => earlier?.memo === `count ${stockQty}`;
+  const since = (counted, end) =>
+    applied
+      .slice(counted.afterChanges, end)
+      .filter((move) => !move.earlier || cameOff(move, counted) || move.earlier.at > counted.at);
+  const cameBackFirst = count.previous ? since(count.previous, count.afterChanges) : [];
+  return [...cameBackFirst.filter((move) => cameOff(move, count)), ...since(count)];
 }
 
 /** `applied` is the ledger's entries, in the order of the server's feed. */
@@ -55,9 +67,9 @@ export function expectedState(told, applied) {
     number,
     balanceOf(lines, live('chargeLines', id), live('payments', id), live('discounts', id)),
   ]);
-  const stock = Array.from(told.stock, ([code, { stockQty, afterChanges }]) => {
-    const moves = applied.slice(afterChanges).map((change) => stockTaken(change, applied));
-    return [code, stockQty - sum(moves, (move) => (move?.partId === code ? move.qty : 0))];
+  const stock = Array.from(told.stock, ([code, count]) => {
+    const moves = changesAfter(count, applied).map((change) => stockTaken(change, applied));
+    return [code, count.stockQty - sum(moves, (move) => (move?.partId === code ? move.qty : 0))];
   });
   const statuses = Array.from(jobs.values(), (job) => [job.number, latestStatuses(job, applied)]);
   return {
