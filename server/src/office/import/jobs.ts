@@ -107,6 +107,7 @@ function buildJob(
     status: record.status ?? 'scheduled',
     statusAt: record.statusAt ?? null,
     statusBy: null,
+    statusAside: null,
   };
   return {
     ...(known ?? {
