@@ -105,8 +105,10 @@ export class BackOffice {
   async countStock(code = this.random.pick(PART_CODES)) {
     const stockQty = this.random.between(0, 30);
     await this.office.import({ spareParts: [{ code, description: code, price: 900, stockQty }] });
-    if (stockQty === this.told.stock.get(code)?.stockQty) return;
-    this.told.stock.set(code, { stockQty, afterChanges: (await this.office.feed()).length });
+    const previous = this.told.stock.get(code);
+    if (stockQty === previous?.stockQty) return;
+    const afterChanges = (await this.office.feed()).length;
+    this.told.stock.set(code, { stockQty, afterChanges, previous, at: this.#now() });
   }
 
   reprice() {

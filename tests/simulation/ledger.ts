@@ -20,8 +20,9 @@ export class Ledger {
   }
 
   /** Listens at the server's door, so it knows what was taken even when the reply is lost. */
-  overhear({ path, reply, sentMs }) {
+  overhear({ path, reply, sentMs, changes }) {
     if (path !== '/sync/changes' || reply.status !== 200) return;
+    for (const { id, earlier } of changes) if (earlier) this.entries.get(id).earlier = earlier;
     for (const { id, outcome, error } of JSON.parse(reply.body).results) {
       const entry = this.entries.get(id);
       entry.waitedForRetry ||= ['invalid', 'forbidden'].includes(error?.code);

@@ -14,7 +14,7 @@ export async function sortQueue(phone) {
       stage === 'record' &&
       state === 'failed' &&
       needsAttention &&
-      ['invalid', 'forbidden', 'not_found', 'missing_dependency'].includes(error.code),
+      ['invalid', 'forbidden', 'not_found', 'missing_dependency', 'held'].includes(error.code),
   );
   const behind = new Set();
   for (const { intent } of refused.filter(({ nextTry }) => nextTry === 'retry')) {

@@ -47,7 +47,7 @@ export function sentence(facts: DerivedFacts, currency: string): string {
       if (detail.about === 'correction' && detail.sides)
         return rivalrySentence(detail, detail.sides, currency);
       return detail.about === 'status'
-        ? `Conflict: ${side(detail.overruled)}, but ${side(detail.stands)} later, which stands`
+        ? `Conflict: ${side(detail.overruled)}, but ${side(detail.stands)}, which stands`
         : `Conflict: the correction to ${subject(detail, currency)} was not applied, because the original was already void`;
   }
 }

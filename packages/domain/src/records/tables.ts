@@ -5,6 +5,7 @@ import type { Column, RowOf } from './column';
 import type { HistoryFacts, HistoryKind } from './historyFacts';
 import type { Purchase } from './purchase';
 import type { Statement } from './statement';
+import type { StatusWord } from './statusWord';
 
 /** A user's id, or null when the office's own system made the row. */
 const author = nullable(text);
@@ -68,6 +69,8 @@ export const tables = {
     status: choice<Choice.JobStatus>(),
     statusAt: nullable(instant),
     statusBy: author,
+    /** The word that does not stand, but that a later one must be weighed against. */
+    statusAside: nullable(json<StatusWord>()),
     itemDescription: text,
     productId: nullable(text),
     serial: nullable(text),

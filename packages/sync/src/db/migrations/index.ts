@@ -4,6 +4,7 @@ import { FIRST_RELEASE } from './firstRelease';
 import { QUEUE_STATES } from './queueStates';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
 import { PROOF } from './proof';
+import { STATUS_ASIDE } from './statusAside';
 import { IMAGES } from './images';
 
 /** The data was written by a newer release. It is left untouched, for that release to open. */
@@ -24,6 +25,7 @@ export const MIGRATIONS: readonly string[] = [
   BILL,
   SEARCH_AND_NOTES,
   PROOF,
+  STATUS_ASIDE,
   IMAGES,
 ];
 
