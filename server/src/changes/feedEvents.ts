@@ -65,9 +65,10 @@ function toEvent(rows: RowSet, origin: Origin, telling: Telling): FeedEvent {
   };
 }
 
-function opsOf(edit: Edit): ChangeOp[] {
+/** A row that is void from the start is told only if the office may have seen it live, as before a restore. */
+function opsOf(edit: Edit, mayHaveBeenSeen = false): ChangeOp[] {
   if (turnsVoid(edit)) return ['delete'];
-  if (isVoid(edit.row)) return [];
+  if (isVoid(edit.row)) return !edit.before && mayHaveBeenSeen ? ['create', 'delete'] : [];
   return [isNew(edit) ? 'create' : 'update'];
 }
 
@@ -137,16 +138,13 @@ export function changeEvents(
     voided: voided?.row ?? null,
   });
 
-  const isAddUntold = op === 'create' && conflict;
-  const untold = writes.filter((edit) => edit !== voided && (edit !== named || isAddUntold));
-  const events = [
-    event,
-    ...rowEvents(rows, origin, untold),
-    ...entryEvents(rows, origin, moreEntries),
-  ];
-  // It stood for a while before a restore, so the office's books may hold it and need its void.
-  if (named && isAddUntold && isVoid(record) && change.earlier?.outcome === 'accepted') {
-    events.push(rowEvent(rows, origin, named, 'create'), rowEvent(rows, origin, named, 'delete'));
-  }
-  return events;
+  const isTold = (edit: Edit, told: ChangeOp) =>
+    told === 'delete' ? edit === voided : edit === named && (told === 'update' || !conflict);
+  const wasAccepted = change.earlier?.outcome === 'accepted';
+  const further = writes.filter(isRecord).flatMap((edit) =>
+    opsOf(edit, wasAccepted || isTold(edit, 'create'))
+      .filter((each) => !isTold(edit, each))
+      .map((each) => rowEvent(rows, origin, edit, each)),
+  );
+  return [event, ...further, ...entryEvents(rows, origin, moreEntries)];
 }

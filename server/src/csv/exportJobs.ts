@@ -1,4 +1,10 @@
-import { jobTotals, MONEY_TABLES, RowSet, totalsOf } from '@field-service/domain';
+import {
+  jobTotals,
+  MONEY_TABLES,
+  RowSet,
+  standingSignature,
+  totalsOf,
+} from '@field-service/domain';
 import type { Company, Job, Totals } from '@field-service/domain';
 import type { Services } from '../services';
 import type { Db } from '../storage/db';
@@ -9,7 +15,8 @@ import { csvHeading, csvLines, moneyIn, type Cell } from './exportCells';
 const JOBS_PER_PAGE = 1000;
 
 const customerOf = (job: Job, rows: RowSet) => rows.get('customers', job.customerId);
-const signatureOf = (job: Job, rows: RowSet) => rows.ofJob('signatures', job.id).at(-1);
+const signatureOf = (job: Job, rows: RowSet) =>
+  standingSignature(job, rows.ofJob('signatures', job.id));
 
 const DETAILS: Record<string, (job: Job, rows: RowSet) => Cell> = {
   id: (job) => job.id,

@@ -1,12 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import { buildServer } from '../buildServer';
+import { acceptKept } from '../changes/acceptKept';
 import { createCompany } from '../office/companies';
 import { importRecords } from '../office/import/importRecords';
 import { officeJob } from '../office/jobs';
 import { openAttention } from '../office/attention';
+import { allOpenItems, resolveItem } from '../office/attentionList';
+import { exported } from './books';
 import { BASICS, PASSWORD, START_MS } from './records';
 import { restorableStorage } from './restorableStorage';
 
+export { pence } from './books';
 export * from './records';
 
 /** The real server, with a clock that stands still unless one is handed in, and no slow hashing. */
@@ -43,7 +47,13 @@ export async function testServer({ storage = undefined, options = {}, ...overrid
       await importRecords(services, company.id, BASICS);
       return {
         company,
+        services,
+        export: (kind, options) => exported(services, company, kind, options),
+        accept: (id) => acceptKept(services, company.id, id),
+        resolve: (id) => resolveItem(services, { companyId: company.id, id }, null),
         import: (records) => importRecords(services, company.id, records),
+        /** With the items about phones. */
+        everyItem: () => allOpenItems(services, company.id),
         job: (number) => officeJob(services, company.id, number),
         attention: () => openAttention(services, company.id),
       };

@@ -4,6 +4,7 @@ import { derivedId } from '../ids';
 import type { JobStatus } from '../records/choices';
 import type { StatusSide } from '../records/historyFacts';
 import type { Job } from '../records/tables';
+import { hearStatus } from './contest';
 
 export interface StatusMove {
   /** The id that its history entries follow from. */
@@ -11,10 +12,6 @@ export interface StatusMove {
   from: JobStatus;
   to: JobStatus;
   reason: string | null;
-}
-
-export function withStatus(job: Job, status: JobStatus, occasion: Occasion, now: string): Job {
-  return { ...job, status, statusAt: occasion.at, statusBy: occasion.authorId, updatedAt: now };
 }
 
 export function statusEntry({ id, from, to, reason }: StatusMove, occasion: Occasion): Write {
@@ -36,24 +33,23 @@ export function statusConflict(
   return write('history', historyEntry(entryIds.ofConflict(move.id), job.id, occasion, facts));
 }
 
-/**
- * The office may set any status, but only with a time later than the job's own, so that
- * yesterday's file never undoes today's work. Nothing is written when it is not later.
- */
+/** The office may set any status, but its time is weighed, so yesterday's file never undoes today's work. */
 export function setStatusFromOffice(
   job: Job,
   { status, at }: { status: JobStatus; at: string },
   { currency, now }: { currency: string; now: string },
 ): Write[] {
-  if (job.statusAt !== null && at <= job.statusAt) return [];
-  const occasion = { jobId: job.id, authorId: null, at, currency };
-  const updated = withStatus(job, status, occasion, now);
   // Echoing the field's status back leaves it the field's, so a later reversal is still told.
-  if (status === job.status) return [write('jobs', { ...updated, statusBy: job.statusBy })];
+  const isEcho = status === job.status;
+  const heard = hearStatus(job, { status, at, by: isEcho ? job.statusBy : null }, now);
+  if (heard.job === job) return [];
+  const updated = write('jobs', heard.job);
+  if (isEcho || !heard.stands) return [updated];
 
+  const occasion = { jobId: job.id, authorId: null, at, currency };
   const move = { id: derivedId(job.id, status, at), from: job.status, to: status, reason: null };
-  const writes = [write('jobs', updated), statusEntry(move, occasion)];
-  const undoesFieldWork =
-    job.statusBy !== null && (job.status === 'completed' || job.status === 'delivered');
+  const writes = [updated, statusEntry(move, occasion)];
+  const isDone = job.status === 'completed' || job.status === 'delivered';
+  const undoesFieldWork = job.statusBy !== null && (isDone || at < (job.statusAt ?? ''));
   return undoesFieldWork ? [...writes, statusConflict(job, move, occasion, true)] : writes;
 }

@@ -5,10 +5,11 @@ import { toInstant } from '../db/correctedClock';
 /** How far back a restore can be healed. */
 const KEPT_MS = 30 * 24 * 3_600_000;
 
-/** Ages are judged by the server's clock, so a wrong one on the phone throws nothing away. */
-export async function forgetOldWork({ database, files }: Engine): Promise<void> {
+/** Work must be old by both the server's clock and the phone's, so one fast clock throws nothing away. */
+export async function forgetOldWork({ database, files, ports }: Engine): Promise<void> {
   await database.write(async (tx) => {
-    const cutoff = [toInstant(tx.state.lastServerMs - KEPT_MS)];
+    const nowMs = Math.min(tx.state.lastServerMs, ports.clock.now());
+    const cutoff = [toInstant(nowMs - KEPT_MS)];
     await tx.run(
       `DELETE FROM changes WHERE confirmed = 1 AND doneAt < ?
          AND id NOT IN (SELECT changeId FROM uploads WHERE state <> 'done')

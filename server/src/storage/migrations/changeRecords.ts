@@ -96,6 +96,7 @@ export const changeRecords: Migration = async (db) => {
   await splitFeedFromAnswers(db);
   await addColumns(db, 'counters', { restores: 'bigint', restoredAt: 'text' });
   await addColumns(db, 'spareParts', { countedAt: 'text' });
+  await addColumns(db, 'jobs', { statusAside: 'text' });
   const ownChange = { companyId: 'text', userId: 'text', id: 'text' } as const;
   await createTable(db, 'discardedChanges', Object.keys(ownChange), ownChange);
   await createTable(db, 'heldChanges', [...Object.keys(ownChange), 'hash'], {

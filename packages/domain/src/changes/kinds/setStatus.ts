@@ -2,18 +2,13 @@ import { z } from 'zod';
 import { Refusal } from '../../errors';
 import { JOB_STATUSES, type JobStatus } from '../../records/choices';
 import { fields } from '../../records/fields';
-import type { Job } from '../../records/tables';
+import { hearStatus } from '../../status/contest';
 import { deliveryGaps } from '../../status/deliveryGaps';
 import { nextStatuses } from '../../status/moves';
-import { statusConflict, statusEntry, withStatus } from '../../status/statusWrites';
+import { statusConflict, statusEntry } from '../../status/statusWrites';
 import { jobChange } from '../kind';
 import { write } from '../rowSet';
 import { notUnderstood } from '../understanding';
-
-/** The later time wins. On a tie the office wins, and among phones the later arrival. */
-function beats(at: string, { statusAt, statusBy }: Job): boolean {
-  return statusAt === null || at > statusAt || (at === statusAt && statusBy !== null);
-}
 
 export const setStatus = jobChange({
   entity: 'job',
@@ -38,17 +33,24 @@ export const setStatus = jobChange({
     );
     return gaps && { kind: 'deliveryIncomplete', gaps };
   },
-  apply({ id, at, now, job, occasion, payload: { from, status: to, reason } }) {
+  apply({ id, at, now, job, actor, occasion, payload, isEntry, onServer, wasUndisputed }) {
+    const { from, status: to, reason } = payload;
     if (from !== job.status && !JOB_STATUSES.includes(from)) throw notUnderstood(from);
     if (to === 'cancelled') throw new Refusal('forbidden', 'Only the office can cancel a job.');
     if (!nextStatuses(job.type, from).includes(to)) {
       throw new Refusal('invalid', `status: this job cannot go from ${from} to ${to}`);
     }
     const move = { id, from, to, reason: reason || null };
-    const won = beats(at, job);
-    const clashes = job.status !== to && !(won && job.status === from);
+    // A replay runs at its change's own time, after which a status can truly have been set.
+    const heard = hearStatus(
+      job,
+      { status: to, at, by: actor.id },
+      isEntry || onServer ? now : null,
+    );
+    const won = heard.stands;
+    const clashes = job.status !== to && !(won && job.status === from) && !wasUndisputed;
     const writes = [
-      ...(won ? [write('jobs', withStatus(job, to, occasion, now))] : []),
+      ...(heard.job === job ? [] : [write('jobs', { ...heard.job, updatedAt: now })]),
       statusEntry(move, occasion),
       ...(clashes ? [statusConflict(job, move, occasion, won)] : []),
     ];

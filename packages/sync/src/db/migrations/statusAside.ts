@@ -1,0 +1,1 @@
+export const STATUS_ASIDE = 'ALTER TABLE jobs ADD COLUMN statusAside TEXT;';

@@ -1,0 +1,237 @@
+import { DAY_MS, pence, serviceJob } from '@field-service/server/testing';
+import { describe, expect, test } from 'vitest';
+import { jobIdOf, MINUTE_MS, OFFLINE } from '../harness';
+import { A, appliedIds, attentionKinds, D, setUp } from './setUp';
+
+/** A shop that has just been backed up, with a second phone, the dispatcher's. */
+async function backedUp(options = {}) {
+  const world = await setUp(options);
+  const desk = await world.signedInPhone('dispatcher');
+  desk.session.setForeground(false);
+  const backup = await world.office.backUp();
+  /** Does each thing in turn, a minute apart. A phone stands for its sync. */
+  async function inTurn(...steps) {
+    for (const step of steps) {
+      await world.timeline.pass(MINUTE_MS);
+      await (step.sync ? step.sync() : step());
+    }
+  }
+  const work = (phone, ...intents) => inTurn(() => phone.save(...intents), phone);
+  return { ...world, desk, inTurn, work, restore: () => world.office.restore(backup) };
+}
+
+const heldItems = async (office) =>
+  (await office.attention()).filter(({ kind }) => kind === 'held_work');
+const stockOf = async (office) => (await office.rows('spareParts'))[0].stockQty;
+
+describe.each([
+  ['the same order', (...steps) => steps],
+  ['the other order', (...steps) => steps.reverse()],
+])('when work returns to a restored server in %s', (_, ordered) => {
+  test('a serial that was put right stays right', async () => {
+    const { phone, desk, make, office, inTurn, work, restore } = await backedUp({
+      username: 'driver',
+    });
+    const [line] = (await phone.job(D)).orderLines;
+    const serials = (serial) => [
+      make.of('setLineSerials', line.id, { jobId: D, serials: [{ unit: 0, serial }] }),
+      make.of('setJobSerial', D, { serial }),
+    ];
+    await work(phone, ...serials('TYPO-111'));
+    await inTurn(desk);
+    await work(desk, ...serials('RIGHT-222'));
+
+    await inTurn(restore, ...ordered(phone, desk));
+
+    expect(await office.job('D')).toMatchObject({
+      job: { serial: 'RIGHT-222' },
+      orderLines: [{ serials: ['RIGHT-222'] }],
+    });
+    expect(await attentionKinds(office)).not.toContain('conflict');
+  });
+
+  test.each([
+    ['before', 7],
+    ['after', 4],
+  ])('three parts fitted %s a count of 7 leave %i', async (when, left) => {
+    const { phone, make, office, inTurn, work, restore } = await backedUp();
+    const count = () => office.import({ spareParts: [{ code: 'PUMP', stockQty: 7 }] });
+    const fit = () => work(phone, make.part(A, 'PUMP', 3));
+    await inTurn(...(when === 'before' ? [fit, count] : [count, fit]));
+    expect(await stockOf(office)).toBe(left);
+
+    await inTurn(restore, ...ordered(phone, count));
+    expect(await stockOf(office)).toBe(left);
+    await inTurn(count, restore, ...ordered(count, phone));
+    expect(await stockOf(office)).toBe(left);
+  });
+
+  test('payments that were switched off, then on by import, are on', async () => {
+    const { desk, make, office, inTurn, work, restore } = await backedUp();
+    const switchOn = () => office.import({ company: { paymentsEnabled: true } });
+    await work(desk, make.of('setPayments', office.company.id, { paymentsEnabled: false }));
+
+    await inTurn(switchOn, restore, ...ordered(desk, switchOn));
+
+    expect(await office.rows('company')).toMatchObject([{ paymentsEnabled: true }]);
+    expect(await desk.queue()).toEqual([]);
+  });
+
+  test.each(['engineer', 'dispatcher'])(
+    'rival voids and corrections end as they did with the %s first, in the books too',
+    async (first) => {
+      const { phone, desk, make, office, inTurn, work, restore } = await backedUp();
+      const untaxed = (unitPrice, more = {}) =>
+        make.charge(A, unitPrice, { taxable: false, ...more });
+      const [charge, payment] = [untaxed(10_000), make.payment(A, 5000)];
+      const remedies = (unitPrice) => [
+        make.of('voidPayment', payment.entityId, { jobId: A, reason: 'Twice' }),
+        untaxed(unitPrice, { replacesId: charge.entityId, reason: 'Price' }),
+      ];
+      const books = { charges: new Map(), payments: new Map() };
+      async function keepBooks() {
+        for (const [kind, book] of Object.entries(books)) {
+          for (const row of (await office.export(kind)).rows)
+            if (!book.has(row.id)) book.set(row.id, row);
+        }
+      }
+      const rivals = first === 'engineer' ? [phone, desk] : [desk, phone];
+      await work(phone, charge, payment);
+      await inTurn(desk);
+      for (const { link } of rivals) link.fault = () => OFFLINE;
+      await inTurn(
+        () => phone.save(...remedies(8000)),
+        () => desk.save(...remedies(6000)),
+      );
+      for (const rival of rivals) await inTurn(() => rival.link.mend(), rival, keepBooks);
+      const { totals } = await office.job('A');
+
+      await inTurn(
+        restore,
+        ...ordered(...rivals).flatMap((rival) => [rival, keepBooks]),
+        ...rivals,
+        keepBooks,
+      );
+
+      expect((await office.job('A')).totals).toEqual(totals);
+      expect(pence([...books.charges.values()], 'gross')).toBe(totals.charges);
+      expect([pence([...books.payments.values()], 'amount'), totals.paid]).toEqual([0, 0]);
+      expect([await phone.queue(), await desk.queue(), await heldItems(office)]).toEqual([
+        [],
+        [],
+        [],
+      ]);
+    },
+  );
+
+  test('cash on a job that has since been reassigned is kept for a dispatcher to accept', async () => {
+    const { phone, make, office, inTurn, work, restore } = await backedUp();
+    const assign = (assignee) => () => office.import({ jobs: [serviceJob('N', { assignee })] });
+    await inTurn(assign('engineer'), phone);
+    await work(phone, make.charge(jobIdOf('N'), 7500), make.payment(jobIdOf('N'), 9000));
+
+    await inTurn(
+      assign('colleague'),
+      restore,
+      ...ordered(phone, assign('colleague')),
+      phone,
+      phone,
+    );
+
+    const items = await heldItems(office);
+    expect(items).toMatchObject([
+      { jobNumber: 'N', username: 'engineer', text: expect.stringContaining('payment of £90.00') },
+    ]);
+    expect((await office.job('N')).totals.paid).toBe(0);
+    await inTurn(() => office.accept(items[0].id), phone);
+    expect(await office.job('N')).toMatchObject({
+      payments: [{ amount: 9000, takenBy: phone.session.account.userId }],
+      totals: { balance: 0 },
+    });
+    expect([await phone.queue(), await heldItems(office)]).toEqual([[], []]);
+    expect(await attentionKinds(office)).not.toContain('refused_change');
+  });
+
+  test("a demoted dispatcher's void goes in once a dispatcher accepts it", async () => {
+    const { phone, desk, make, office, inTurn, work, restore } = await backedUp({
+      username: 'driver',
+    });
+    const payment = make.payment(D, 9000);
+    const demote = () =>
+      office.import({
+        users: [
+          { username: 'dispatcher', role: 'engineer' },
+          { username: 'colleague', role: 'dispatcher' },
+        ],
+      });
+    await work(phone, payment);
+    await inTurn(desk);
+    await work(desk, make.of('voidPayment', payment.entityId, { jobId: D, reason: 'Bounced' }));
+
+    await inTurn(demote, restore, demote, ...ordered(phone, desk));
+
+    expect((await office.job('D')).totals.paid).toBe(9000);
+    const [item] = await heldItems(office);
+    await inTurn(() => office.accept(item.id), desk);
+    expect([(await office.job('D')).totals.paid, await desk.queue()]).toEqual([0, []]);
+  });
+
+  test('the office is told, once, that a disabled user’s phone has not been back', async () => {
+    const { phone, desk, make, office, inTurn, work, restore } = await backedUp({
+      username: 'driver',
+    });
+    const disable = () => office.import({ users: [{ username: 'driver', active: false }] });
+    await work(phone, make.payment(D, 9000));
+
+    await inTurn(disable, desk, restore, disable, ...ordered(phone, desk), desk);
+
+    expect(await office.everyItem()).toMatchObject([
+      { kind: 'restored', text: expect.stringContaining('driver') },
+    ]);
+  });
+
+  test('a job that two people moved on ends finished, with no conflict', async () => {
+    const { phone, desk, make, office, inTurn, work, restore } = await backedUp();
+    await work(phone, make.status(A, 'scheduled', 'enRoute'), make.status(A, 'enRoute', 'onSite'));
+    await inTurn(desk);
+    await work(desk, make.status(A, 'onSite', 'completed'));
+    const { history } = await office.job('A');
+
+    await inTurn(restore, ...ordered(phone, desk));
+
+    expect(await office.job('A')).toMatchObject({ job: { status: 'completed' }, history });
+  });
+});
+
+test('kept work that a dispatcher declines is refused on the phone', async () => {
+  const { phone, make, office, inTurn, work, restore } = await backedUp();
+  const assign = (assignee) => () => office.import({ jobs: [serviceJob('N', { assignee })] });
+  await inTurn(assign('engineer'), phone);
+  await work(phone, make.note(jobIdOf('N'), 'Done'));
+  await inTurn(restore, assign('colleague'), phone);
+  expect(await phone.queue()).toMatchObject([{ error: { code: 'held' } }]);
+
+  const [item] = await heldItems(office);
+  await inTurn(() => office.resolve(item.id), phone);
+
+  expect(await phone.queue()).toMatchObject([{ error: { code: 'forbidden' } }]);
+  expect([await appliedIds(office), await heldItems(office)]).toEqual([[], []]);
+});
+
+test('a server clock that is briefly 31 days fast costs no kept work, and sticks no status', async () => {
+  const { phone, make, office, timeline, inTurn, work, restore } = await backedUp();
+  const note = make.note(A, 'Kept');
+  await work(phone, note);
+
+  office.services.now = () => timeline.nowMs + 31 * DAY_MS;
+  await inTurn(phone, () => phone.restart(), phone);
+  await work(phone, make.status(A, 'scheduled', 'enRoute'));
+  office.services.now = () => timeline.nowMs;
+  await inTurn(phone);
+
+  const statusAt = new Date(timeline.nowMs).toISOString();
+  await office.import({ jobs: [{ number: 'A', status: 'scheduled', statusAt }] });
+  expect((await office.job('A')).job.status).toBe('scheduled');
+  await inTurn(restore, phone);
+  expect(await appliedIds(office)).toContain(note.id);
+});
