@@ -64,6 +64,7 @@ export async function createWorld({ seed = 0, startMs = START_MS, storage = unde
   };
   return {
     timeline,
+    server,
     office: await openOffice(server),
     make: intentMakers(randomStream(seed, 'forms').uuid),
     newPhone,

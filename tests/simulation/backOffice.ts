@@ -24,8 +24,9 @@ export class BackOffice {
   /** Whether anything has happened that gives the server a reason to refuse a change. */
   gaveCauseToRefuse = false;
 
-  constructor({ office, timeline }, random, staff, size) {
-    Object.assign(this, { office, timeline, random, staff, bulk: BULK[size] });
+  constructor(world, random, staff, size) {
+    const { office, timeline } = world;
+    Object.assign(this, { world, office, timeline, random, staff, bulk: BULK[size] });
   }
 
   async open() {

@@ -36,9 +36,49 @@ function lasting(set) {
   };
 }
 
+/** Spells of a few seconds, which cut requests in mid-body. The signal is left on at the end. */
+function flicker(run, person) {
+  const { world, random } = run;
+  const { link } = person.phone;
+  world.timeline.after(random.between(1000, 8000), () => {
+    if (!person.isOnWeakSignal || !run.isStormy) return;
+    link.drop({ silently: random.chance(0.5) });
+    world.timeline.after(random.between(1000, 10_000), () => {
+      link.connect();
+      flicker(run, person);
+    });
+  });
+}
+
+/** An instance that has not been upgraded: it hears no features, and names none. */
+function olderServer(request) {
+  delete request.headers.speaks;
+  return {
+    alter({ headers: { speaks, ...headers }, ...reply }) {
+      return { ...reply, headers };
+    },
+  };
+}
+
 /** What can befall a phone or the store, with how often it does. `strike` may return a promise. */
 export const MISHAPS = {
   partition: { weight: 6, strike: lasting((person, isOn) => (person.isCutOff = isOn)) },
+  'weak signal': {
+    weight: 4,
+    strike(run, person) {
+      person.phone.link.limit({ kbitPerS: run.random.pick([30, 100, 400]) });
+      lasting((_, isOn) => (person.isOnWeakSignal = isOn))(run, person);
+      flicker(run, person);
+    },
+  },
+  'older server': {
+    weight: 2,
+    strike: lasting((person, isOn) => (person.meetsOlderServer = isOn)),
+  },
+  'crash after commit': {
+    weight: 2,
+    strike: lasting((person, isOn) => (person.hearsOnlyErrors = isOn)),
+  },
   kill: { weight: 2, strike: (_, { phone }) => phone.kill() },
   'kill at a write': {
     weight: 6,
@@ -80,6 +120,21 @@ export const MISHAPS = {
       return backOffice.restore();
     },
   },
+  // The phone's cursor is from before the backup, so only its mark can show what was lost.
+  'restore just after an answer': {
+    weight: 2,
+    async strike({ backOffice, ledger, world }, person) {
+      await backOffice.backUp();
+      person.getsNoDownloads = true;
+      for (let deed = 0; deed < 3; deed++) {
+        person.act('work');
+        await world.timeline.pass(3000);
+      }
+      ledger.noteRestore();
+      await backOffice.restore();
+      person.getsNoDownloads = false;
+    },
+  },
   'night off': {
     weight: 1,
     strike({ people, random, world }) {
@@ -96,7 +151,16 @@ export function weatherFor(run, person, kinds, rate) {
   const isPoisoned = ({ entityId, payload }) => (payload.jobId ?? entityId) === run.poisonedJobId;
   return (request) => {
     if (person.isCutOff) return OFFLINE;
+    if (person.getsNoDownloads && request.path === '/sync/download') return { requestMs: Infinity };
     if (run.poisonedJobId && request.changes.some(isPoisoned)) return apiError('internal');
+    if (person.hearsOnlyErrors && request.changes.length > 0) {
+      // They press Sync until Discard is on offer, and then take it.
+      const onReply = () =>
+        run.world.timeline.after(500, () => person.act(random.pick(['pull', 'pull', 'discard'])));
+      return { alter: () => apiError('internal').answer, onReply };
+    }
+    if (person.meetsOlderServer) return olderServer(request);
+    if (person.isOnWeakSignal) return undefined;
     const kind = random.chance(rate) && random.pick(kinds);
     const fault = kind && REQUEST_FAULTS[kind](random, request);
     if (fault) run.count(kind);

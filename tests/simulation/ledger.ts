@@ -36,7 +36,11 @@ export class Ledger {
   }
 
   noteRestore() {
-    for (const entry of this.entries.values()) entry.mayBeLost ||= entry.wasTaken;
+    for (const entry of this.entries.values()) {
+      entry.mayBeLost ||= entry.wasTaken;
+      // The record of a Discard may go with the restore, while a copy is still on its way.
+      entry.mayOutliveDiscard ||= entry.state === 'discarding';
+    }
   }
 }
 

@@ -1,5 +1,6 @@
 import { EntryRefusal, Refusal } from '@field-service/domain';
 import {
+  discardOutcome,
   discardPreview,
   jobParts,
   NotDiscardable,
@@ -122,24 +123,23 @@ export class Person {
     this.run.watch(session.retry().catch((error) => assert.match(error.message, /full|closed/)));
   }
 
-  /** Takes back one change that the server has refused by name. */
+  /** Asks to take back one change, whenever the phone offers to. */
   async discard(session) {
-    const refused = (await this.phone.queue()).filter(
-      ({ state, stage, canDiscard }) => state === 'failed' && stage === 'record' && canDiscard,
+    const offered = (await this.phone.queue()).filter(
+      ({ stage, canDiscard, isDiscarding }) => stage === 'record' && canDiscard && !isDiscarding,
     );
-    const item = this.random.pick(refused);
+    const item = this.random.pick(offered);
     if (!item) return;
     const doomed = [item, ...(await session.read(discardPreview(item.intent.id)))];
-    const setState = (state) => {
-      for (const { intent } of doomed) this.run.ledger.entries.get(intent.id).state = state;
-    };
-    setState('discarding');
-    try {
-      await session.discard(item.intent.id);
-      setState('discarded');
-    } catch (error) {
-      setState('saved');
-      throw error;
+    for (const { intent } of doomed) this.run.ledger.entries.get(intent.id).state = 'discarding';
+    await session.discard(item.intent.id);
+  }
+
+  /** A change that has gone from the phone counts as discarded, and any other as still meant. */
+  async learnWhatWasDiscarded() {
+    for (const entry of this.run.ledger.of(this.phone, 'discarding')) {
+      const outcome = await this.phone.session.read(discardOutcome(entry.id));
+      entry.state = outcome === 'discarded' ? 'discarded' : 'saved';
     }
   }
 
@@ -175,15 +175,12 @@ export class Person {
 
   /** An action that a kill cut short is on the disk whole, or not at all. */
   async #learnWhatSurvived() {
-    const entries = this.run.ledger.of(this.phone, 'saving', 'discarding');
+    const entries = this.run.ledger.of(this.phone, 'saving');
     if (entries.length === 0) return;
     const [database] = this.phone.disk.databases.values();
     const onDisk = new Set((await database.all('SELECT id FROM changes', [])).map(({ id }) => id));
     const survivors = entries.filter(({ id }) => onDisk.has(id)).length;
     assert([0, entries.length].includes(survivors), 'A kill left half an action on the disk');
-    for (const entry of entries) {
-      if (survivors > 0) entry.state = 'saved';
-      else entry.state = entry.state === 'saving' ? 'notSaved' : 'discarded';
-    }
+    for (const entry of entries) entry.state = survivors > 0 ? 'saved' : 'notSaved';
   }
 }

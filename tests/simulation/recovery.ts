@@ -77,6 +77,7 @@ async function converge(run) {
 
 async function checkEverything(run) {
   const { office } = run.world;
+  for (const person of run.people) await person.learnWhatWasDiscarded();
   const feed = await office.feed();
   const server = {};
   for (const table of TABLE_NAMES) server[table] = await office.rows(table);

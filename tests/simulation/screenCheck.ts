@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import { CREATES, jobIdOfEntry } from './ledger';
 import { balanceOf } from './billModel';
 
+/** Such a change is no longer replayed, so the next rewind of its job would hide its row. */
+const CONFIRMED_EARLY = `SELECT changes.id FROM changes JOIN shadows ON shadows.id = entityId
+  WHERE confirmed = 1 AND op = 'create' AND row IS NULL AND changes.scope NOT IN (SELECT jobId FROM departures)`;
+
 const byJob = (table) => `SELECT * FROM ${table} WHERE jobId IN (SELECT value FROM json_each(?))`;
 
 /**
@@ -28,6 +32,8 @@ export async function checkScreen(db, saved, touchedJobIds) {
       assert((await db.all(sql, [`${entry.id}:change`])).length, `${what} is not shown`);
     }
   }
+
+  assert.deepEqual(await db.all(CONFIRMED_EARLY), [], 'A change was confirmed before its row came');
 
   const ids = [JSON.stringify([...jobs.keys()])];
   const money = {

@@ -10,7 +10,8 @@ const describeEntry = ({ kind, id, phone }) => `${kind} ${id} of ${phone.credent
 export async function sortQueue(phone) {
   const items = await phone.queue();
   const refused = items.filter(
-    ({ stage, state, needsAttention, error }) =>
+    ({ stage, state, needsAttention, isDiscarding, error }) =>
+      !isDiscarding &&
       stage === 'record' &&
       state === 'failed' &&
       needsAttention &&
@@ -52,7 +53,7 @@ export async function checkOutcomes({ world, ledger, people, backOffice }, feed)
       }
     }
     for (const entry of ledger.of(phone, 'notSaved', 'discarded')) {
-      const hasLanded = appliedIds.has(entry.id) && !entry.wasTakenLate;
+      const hasLanded = appliedIds.has(entry.id) && !entry.mayOutliveDiscard;
       assert(!hasLanded, `${describeEntry(entry)} was ${entry.state}, and yet was applied`);
     }
   }

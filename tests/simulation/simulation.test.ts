@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { kinds } from '../../packages/domain/src/changes/kinds';
 import { MISHAPS, REQUEST_FAULTS } from './faults';
+import { PLANTED_FAULTS } from './plantedFaults';
 import { simulate } from './simulate';
 
 const QUICK_SEEDS = Array.from({ length: 16 }, (_, index) => index + 1);
@@ -30,3 +32,10 @@ test('between them, those runs meet every kind of change and fault, and paged do
 test('a seed replays its run exactly', async () => {
   expect(await simulate(1)).toEqual(await runOf(1));
 });
+
+test.each(Object.entries(PLANTED_FAULTS))(
+  'the source has one place to plant "%s"',
+  (_, { file, right }) => {
+    expect(readFileSync(file, 'utf8').split(right)).toHaveLength(2);
+  },
+);

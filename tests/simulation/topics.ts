@@ -1,4 +1,6 @@
 import { billing } from './billing';
+import { books } from './books';
+import { rights } from './rights';
 
 /**
  * The subjects that the simulation covers beyond the queue itself. A topic gives any of these:
@@ -10,7 +12,7 @@ import { billing } from './billing';
  * - `check(run, { applied, server })`: what must be true at the end. `applied` is the intents that
  *   the server took, in the order of its feed, and `server` its rows by table.
  */
-export const TOPICS = [billing];
+export const TOPICS = [billing, books, rights];
 
 /** One part of every topic, by name. */
 export const ofTopics = (part) => Object.assign({}, ...TOPICS.map((topic) => topic[part]));

@@ -1,0 +1,53 @@
+import { Command } from 'commander';
+import { build } from 'esbuild';
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { PLANTED_FAULTS } from './plantedFaults';
+
+const BUNDLE = `.cache/planted-soak.mjs`;
+const MOST_RUNS = 60;
+
+/** Bundles the soak with one fault in it. The source on disk is left alone. */
+function buildWith({ file, right, wrong, imports = '' }) {
+  const plugin = {
+    name: 'plant',
+    setup({ onResolve, onLoad }) {
+      onResolve({ filter: /^[^./]/ }, ({ path }) =>
+        path.startsWith('@field-service/') ? null : { external: true },
+      );
+      onLoad({ filter: /\.ts$/ }, ({ path }) => {
+        if (path !== resolve(file)) return null;
+        return {
+          loader: 'ts',
+          contents: imports + readFileSync(path, 'utf8').replace(right, wrong),
+        };
+      });
+    },
+  };
+  const entryPoints = ['./tests/simulation/soak.ts'];
+  return build({
+    entryPoints,
+    outfile: BUNDLE,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    plugins: [plugin],
+  });
+}
+
+const [words = ''] = new Command('npm run soak:planted --')
+  .description('Plants each fault in turn, and fails unless the simulation finds it.')
+  .argument('[words]', 'only the faults with these words in their names')
+  .parse().args;
+
+for (const [name, fault] of Object.entries(PLANTED_FAULTS)) {
+  if (!name.includes(words)) continue;
+  await buildWith(fault);
+  const { stderr } = spawnSync(process.execPath, [BUNDLE, '--runs', MOST_RUNS], {
+    encoding: 'utf8',
+  });
+  const [finding] = /^Seed \d+ failed: .{0,120}/m.exec(stderr) ?? [];
+  console.log(`${name}\n  ${finding ?? `NOT FOUND in ${MOST_RUNS} runs ${stderr}`}`);
+  if (!finding) process.exitCode = 1;
+}
