@@ -102,6 +102,10 @@ export class Session {
     return this.engine.database.write((tx) => dismissLateDiscard(tx, changeId));
   }
 
+  markNotesRead(jobId: string, ids: readonly string[]): Promise<void> {
+    return this.engine.database.write((tx) => markNotesRead(tx, jobId, ids));
+  }
+
   dismissNotice(id: string): Promise<void> {
     return this.engine.database.write((tx) => dismissNotice(tx, id));
   }
