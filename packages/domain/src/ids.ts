@@ -1,6 +1,6 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
-const NAMESPACE = '6f1c7a52-3b0e-4d8a-9c55-0e2b7d41a9f3';
+export const ID_NAMESPACE = parse('6f1c7a52-3b0e-4d8a-9c55-0e2b7d41a9f3');
 const VERSION_INDEX = 14;
 /** Crockford's base 32: no I, L, O or U, so that a number survives being read aloud. */
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -10,7 +10,7 @@ const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
  * office's own rows can be told from rows that it booked under a device's id.
  */
 export function derivedId(...keys: string[]): string {
-  const id = v5(JSON.stringify(keys), NAMESPACE);
+  const id = v5(JSON.stringify(keys), ID_NAMESPACE);
   return `${id.slice(0, VERSION_INDEX)}8${id.slice(VERSION_INDEX + 1)}`;
 }
 
@@ -20,7 +20,7 @@ export function isDerivedId(id: string): boolean {
 
 /** Fifty bits of the id's hash. No counter is involved, so a restore cannot reissue a number. */
 export function orderNumber(orderId: string): string {
-  const hash = v5(orderId, NAMESPACE, new Uint8Array(16));
+  const hash = v5(orderId, ID_NAMESPACE, new Uint8Array(16));
   const code = Array.from([...hash.subarray(0, 5), ...hash.subarray(9, 14)], (byte) =>
     CODE_ALPHABET.charAt(byte % CODE_ALPHABET.length),
   ).join('');
