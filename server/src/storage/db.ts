@@ -1,9 +1,8 @@
 import { Refusal, type StoredRow, type StoredValue } from '@field-service/domain';
 import { CompiledQuery, sql, type Kysely, type RawBuilder } from 'kysely';
 import { isOutage, Outage } from './outages';
+import { ROW_SOURCES } from './rowSources';
 import type { Schema } from './schema';
-
-const PARAMS_PER_STATEMENT = 4000;
 
 export type Engine = 'sqlite' | 'postgres';
 
@@ -51,29 +50,17 @@ export class Db {
     rows: readonly StoredRow[],
     conflict: { key: readonly string[]; update: (column: string) => boolean },
   ): Promise<void> {
-    const names = Object.keys(rows[0] ?? {});
+    if (!rows[0]) return;
+    const names = Object.keys(rows[0]);
     const updates = names
       .filter((name) => !conflict.key.includes(name) && conflict.update(name))
       .map((name) => `"${name}" = excluded."${name}"`);
     const ending = `on conflict ("${conflict.key.join('","')}") do ${
       updates.length > 0 ? `update set ${updates.join(',')}` : 'nothing'
     }`;
-    const rowsPerStatement = Math.floor(PARAMS_PER_STATEMENT / Math.max(names.length, 1));
-    for (let start = 0; start < rows.length; start += rowsPerStatement) {
-      const chunk = rows.slice(start, start + rowsPerStatement);
-      const params: StoredValue[] = [];
-      for (const row of chunk) for (const name of names) params.push(row[name] ?? null);
-      const values = this.placeholders(chunk.length, names.length);
-      const text = `insert into "${table}" ("${names.join('","')}") values ${values} ${ending}`;
-      await this.query.executeQuery(CompiledQuery.raw(text, params));
-    }
-  }
-
-  private placeholders(rows: number, columns: number): string {
-    const tuple = `(${Array<string>(columns).fill('?').join(',')})`;
-    const values = Array<string>(rows).fill(tuple).join(',');
-    let position = 0;
-    return this.engine === 'sqlite' ? values : values.replace(/\?/g, () => `$${++position}`);
+    const [source, params] = ROW_SOURCES[this.engine](names, rows);
+    const text = `insert into "${table}" ("${names.join('","')}") ${source} ${ending}`;
+    await this.query.executeQuery(CompiledQuery.raw(text, params));
   }
 }
 

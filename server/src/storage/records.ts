@@ -1,13 +1,8 @@
-import {
-  columnsOf,
-  derivedId,
-  fromStoredRow,
-  fromStoredValues,
-  Refusal,
-} from '@field-service/domain';
+import { columnsOf, fromStoredRow, fromStoredValues, Refusal } from '@field-service/domain';
 import type { Company, Row, RowSource, StoredValue, TableName } from '@field-service/domain';
 import { sql } from 'kysely';
 import type { Db } from './db';
+import { quickDerivedId } from './quickDerivedId';
 import type { RecordTable } from './schema';
 
 /** Company codes and usernames ignore case and outer spaces. */
@@ -15,11 +10,11 @@ export const plainName = (name: string): string => name.trim().toLowerCase();
 
 /** The office's ids follow from its own keys, so an import into a restored database repeats them. */
 export const officeIds = {
-  company: (code: string) => derivedId(plainName(code)),
+  company: (code: string) => quickDerivedId(plainName(code)),
   user: ({ code }: Pick<Company, 'code'>, name: string) =>
-    derivedId(plainName(code), 'users', plainName(name)),
+    quickDerivedId(plainName(code), 'users', plainName(name)),
   record: ({ code }: Company, table: TableName, ...keys: string[]) =>
-    derivedId(plainName(code), table, ...keys),
+    quickDerivedId(plainName(code), table, ...keys),
 };
 
 export interface RowFilter {

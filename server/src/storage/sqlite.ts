@@ -4,6 +4,7 @@ import { closeSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { transact, type Database } from './db';
 import { Busy, codeOf } from './outages';
+import { EachRow } from './rowSources';
 import type { Schema } from './schema';
 import { SEND_PATIENCE_MS, WriterLine } from './writerLine';
 
@@ -12,8 +13,15 @@ const CACHED_STATEMENTS = 300;
 const BUSY_TIMEOUT_MS = 5000;
 /** At SQLite's default of 1,000 every full batch would wait for a checkpoint. The log is synced anyway. */
 const CHECKPOINT_PAGES = 8000;
+/** Ids are random, so a large import writes all over its indexes. Memory is taken only as needed. */
+const WRITER_CACHE_KIB = 256 * 1024;
 const LOCK_POLL_MS = 20;
 const LOCK_WAIT_MS = 120_000;
+
+function runEach(statement: Sqlite.Statement, { rows }: EachRow): Sqlite.RunResult {
+  const changes = rows.reduce((sum, row) => sum + statement.run(...row).changes, 0);
+  return { changes, lastInsertRowid: 0 };
+}
 
 function kyselyOver(connection: Sqlite.Database): Kysely<Schema> {
   const statements = new Map<string, SqliteStatement>();
@@ -26,7 +34,8 @@ function kyselyOver(connection: Sqlite.Database): Kysely<Schema> {
       statement = {
         reader: prepared.reader,
         all: (params) => prepared.all(...params),
-        run: (params) => prepared.run(...params),
+        run: (params) =>
+          params[0] instanceof EachRow ? runEach(prepared, params[0]) : prepared.run(...params),
         iterate: (params) => prepared.iterate(...params),
       };
       statements.set(text, statement);
@@ -96,6 +105,7 @@ export function openSqliteFile(path: string): Database {
   writer.pragma('busy_timeout = 0');
   // A statement of many rows keeps a journal of its own, which would otherwise be a file.
   writer.pragma('temp_store = MEMORY');
+  writer.pragma(`cache_size = -${WRITER_CACHE_KIB}`);
   writer.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const readers = Array.from(
     { length: READERS },
