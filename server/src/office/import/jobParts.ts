@@ -176,7 +176,7 @@ export function importParts<Key extends PartKey>(
       issues.add([...path, 'ref'], `${record.ref} is on another job`);
       continue;
     }
-    const row: PartRow<PartKey> | null = BUILDERS[key]({ ...context, id, path }, record, known);
+    const row: PartRow<PartKey> | null = BUILDERS[key]({ id, path, ...context }, record, known);
     if (!row || putIfChanged<typeof table>(rows, table, row as never) === 'unchanged') continue;
     changed = true;
     if ('method' in row) putIfChanged(rows, 'history', paymentEntry(row, company.currency));
