@@ -28,6 +28,9 @@ const inThousandths = z
   .number()
   .refine((value) => Math.round(value * 1000) / 1000 === value, 'must have at most three decimals');
 
+/** In UTC with milliseconds already. An import has several to a row, and a `Date` is slow. */
+const IN_STORED_FORM = /\.\d{3}Z$/;
+
 const minorUnits = z.int('must be a whole number of minor units');
 
 /** The rule for each kind of input, shared by forms, changes and imports. */
@@ -39,7 +42,7 @@ export const fields = {
   note: requiredText(MAX_NOTE_CHARS),
   instant: z.iso
     .datetime({ offset: true, error: 'must be a date and time such as 2027-01-31T09:00:00Z' })
-    .transform((text) => new Date(text).toISOString())
+    .transform((text) => (IN_STORED_FORM.test(text) ? text : new Date(text).toISOString()))
     .refine((text) => /^\d{4}-/.test(text), 'must be in the years 0000 to 9999'),
   signedAmount: minorUnits.min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR),
   price: minorUnits.min(0).max(MAX_AMOUNT_MINOR),
