@@ -1,4 +1,4 @@
-import { plainDigits, type Company } from '@field-service/domain';
+import { DEFAULT_DISCOUNT_LIMIT_PERCENT, plainDigits, type Company } from '@field-service/domain';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { CompanySettings } from '../office/import/schemas';
 
@@ -56,6 +56,7 @@ const SETTINGS: Record<keyof CompanySettings, Setting> = {
   discountLimitPercent: {
     flags: '--discount-limit <percent>',
     help: 'a larger discount raises an attention item',
+    unset: String(DEFAULT_DISCOUNT_LIMIT_PERCENT),
     read: readPercent,
   },
   addressLines: {

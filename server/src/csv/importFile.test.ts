@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { importRecords } from '../office/import/importRecords';
-import { delivery } from '../testing';
+import { delivery, serviceJob } from '../testing';
 import { ENGINES, openShop } from '../testing/shop';
 import { importFile } from './importFile';
 
@@ -52,6 +52,19 @@ describe.each(ENGINES)('a file imported on %s', (engine) => {
     await expect(load('jobs', 'number,ref,product,qty\nD1,1,WM1,1')).rejects.toThrow(
       'differs from 001',
     );
+  });
+
+  test('brings back no claim reference that the field has typed over', async () => {
+    const { load, office, add, as, change } = await open();
+    const jobId = await add(serviceJob('S1', { claimRef: 'OLD' }));
+    const typed = change('claimRef', 'update', { jobId, claimRef: 'TYPED' }, { entityId: jobId });
+    await (await as('engineer')).send(typed);
+    const after = async (claimRef) => {
+      await load('jobs', `number,Claim No\nS1,${claimRef}`);
+      return (await office.job('S1')).job.claimRef;
+    };
+
+    expect([await after('OLD'), await after('NEWER')]).toEqual(['TYPED', 'NEWER']);
   });
 
   test('brings back no password that has since been changed', async () => {

@@ -1,9 +1,9 @@
-import { RowSet } from '@field-service/domain';
+import { RowSet, type Company } from '@field-service/domain';
 import { z } from 'zod';
 import { setByOffice } from '../../changes/lastSet';
 import type { Services } from '../../services';
 import { inBulkCommit, type Commit } from '../../storage/commit';
-import { plainName } from '../../storage/records';
+import { officeIds, plainName } from '../../storage/records';
 import { importPriceList, importProducts, importSpareParts } from './catalogues';
 import { importCustomers, importOrders } from './customers';
 import { Issues } from './issues';
@@ -18,6 +18,7 @@ const RECORDS_PER_CHUNK = 2000;
 const JOBS_PER_CHUNK = 200;
 const KEYS = Object.keys(recordSchemas) as ImportKey[];
 const list = z.custom<unknown[]>(Array.isArray, 'must be a list').optional();
+const numbered = recordSchemas.jobs.pick({ number: true });
 const outline = z.strictObject({
   company: companyRecord.optional(),
   ...(Object.fromEntries(KEYS.map((key) => [key, list])) as Record<ImportKey, typeof list>),
@@ -54,15 +55,26 @@ interface Run {
   afterChunk(records: number): Promise<void>;
 }
 
+/** Most indexes begin with the job's id, so in this order they are written from end to end. */
+function inOrderOfIds(company: Company, jobs: [index: number, raw: unknown][]) {
+  const numberOf = (raw: unknown) => numbered.safeParse(raw).data?.number ?? '';
+  return jobs
+    .map((job) => ({ job, id: officeIds.record(company, 'jobs', numberOf(job[1])) }))
+    .sort((a, b) => Number(a.id > b.id) - Number(a.id < b.id))
+    .map(({ job }) => job);
+}
+
 async function importAll<Key extends ImportKey>(run: Run, key: Key, records: readonly unknown[]) {
   const { commit, issues, counts, options } = run;
   const step = STEPS[key];
   const isFirst = issues.onceEach();
   const size = key === 'jobs' ? JOBS_PER_CHUNK : RECORDS_PER_CHUNK;
+  const all = [...records.entries()];
+  const ordered = key === 'jobs' && all.length > size ? inOrderOfIds(commit.company, all) : all;
   for (let start = 0; start < records.length; start += size) {
-    const part = records.slice(start, start + size);
-    const entries = part.flatMap((raw, offset): Entry<Key>[] => {
-      const path = [key, start + offset];
+    const part = ordered.slice(start, start + size);
+    const entries = part.flatMap(([index, raw]): Entry<Key>[] => {
+      const path = [key, index];
       const record = issues.parse(recordSchemas[key], raw, path) as ImportRecord<Key> | null;
       if (!record) return [];
       const name = String(record[step.field]);

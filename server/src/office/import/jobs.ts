@@ -6,10 +6,12 @@ import {
   write,
 } from '@field-service/domain';
 import type { AttentionDraft, Job } from '@field-service/domain';
+import { z } from 'zod';
 import { recogniseBookedBack } from '../../changes/bookedBack';
 import { followImport } from '../../changes/followImport';
 import { officeIds } from '../../storage/records';
 import { raiseAttention } from '../attention';
+import { dropReplacedClaimRefs } from './claimRefs';
 import { refuseDoubtfulJob } from './jobDoubts';
 import { importParts, JOB_PARTS, partId, type PartKey } from './jobParts';
 import { compare, given, load, type Chunk, type Entry } from './step';
@@ -53,8 +55,11 @@ async function loadJobs(
   );
   for (const table of MONEY_TABLES) await load(chunk, table, 'jobId', known);
   for (const key of PART_KEYS) {
-    const ids = entries.flatMap(({ record }) =>
-      (record[key] ?? []).map(({ ref }) => partId(company, key, record.number, ref)),
+    const ids = entries.flatMap(({ id, record }) =>
+      (record[key] ?? [])
+        // Any other id follows from the number of a job that is new, so it cannot be stored yet.
+        .filter(({ ref }) => chunk.rows.get('jobs', id) || z.regexes.guid.test(ref))
+        .map(({ ref }) => partId(company, key, record.number, ref)),
     );
     await load(chunk, JOB_PARTS[key], 'id', ids);
   }
@@ -110,8 +115,8 @@ function buildJob(
     statusAside: null,
   };
   return {
+    id,
     ...(known ?? {
-      id,
       number: record.number,
       ...status,
       outstandingBalance: 0,
@@ -134,8 +139,9 @@ export async function importJobs(chunk: Chunk<'jobs'>): Promise<void> {
   const { commit, rows, issues } = chunk;
   const { company, now } = commit;
   await recogniseBookedBack(chunk);
-  const entries = chunk.entries.map((entry) => ({ ...entry, ...idsOf(chunk, entry) }));
+  const entries = chunk.entries.map((entry) => Object.assign(idsOf(chunk, entry), entry));
   const fieldSerials = await loadJobs(chunk, entries);
+  await dropReplacedClaimRefs(commit, entries);
   const attention: AttentionDraft[] = [];
   for (const entry of entries) {
     const { id, record, path } = entry;
