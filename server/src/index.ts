@@ -1,5 +1,6 @@
 export { createApiKey, revokeApiKeys } from './accounts/callers';
 export { buildServer, type ServerOptions } from './buildServer';
+export { signOutDevice } from './devices/devices';
 export { addOfficePhoto } from './files/attachments';
 export { storePings } from './locations/pings';
 export { createCompany, findCompany, findUser } from './office/companies';
@@ -8,5 +9,6 @@ export { importRecords, type ImportCounts } from './office/import/importRecords'
 export { ImportRefusal, type ImportIssue } from './office/import/issues';
 export type { ImportBody } from './office/import/schemas';
 export { knownJobNumbers, officeJob } from './office/jobs';
+export { rescue } from './rescue/rescue';
 export { systemServices, type Services } from './services';
 export { DATABASE_FILE, FILES_FOLDER, openStorage, type Storage } from './storage/openStorage';

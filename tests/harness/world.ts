@@ -1,5 +1,5 @@
 import { fromStoredRow } from '@field-service/domain';
-import { addOfficePhoto, readFeed } from '@field-service/server';
+import { addOfficePhoto, readFeed, rescue, signOutDevice } from '@field-service/server';
 import { START_MS, testServer } from '@field-service/server/testing';
 import { intentMakers } from './intents';
 import { Phone } from './phone';
@@ -42,6 +42,8 @@ async function openOffice({ services, addCompany }) {
       await expire('accessTokens');
       await expire('signIns');
     },
+    rescue: (file) => rescue(services, office.company, file),
+    signOutDevice: (id) => signOutDevice(services, companyId, id),
     backUp: () => storage.backUp(),
     restore: (backup) => storage.restore(backup),
   };

@@ -42,6 +42,7 @@ export * from './wire/attention';
 export * from './wire/common';
 export * from './wire/devices';
 export * from './wire/discards';
+export * from './wire/rescue';
 export * from './wire/locations';
 export * from './wire/sync';
 export * from './wire/tus';

@@ -1,6 +1,7 @@
 export { areOfOneShop, type Account } from './account/account';
 export type { AttentionAction } from './transport/officeApi';
 export type { LeftAccount } from './account/leftAccounts';
+export type { WritePiece } from './account/rescueFile';
 export { OtherShop, type SignInForm } from './account/signIn';
 export { UnsentWork } from './account/signOut';
 export type { ImageRef } from './files/fetchFiles';

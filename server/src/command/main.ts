@@ -4,6 +4,7 @@ import 'zod/compile';
 import { Command } from 'commander';
 import { addAdministration } from './administer';
 import { addBackup } from './backup';
+import { addRescue } from './rescue';
 import { addServe } from './serve';
 import { addTransfers } from './transfer';
 
@@ -21,7 +22,7 @@ process.stdout.on('error', () => {});
 const program = new Command('field-service').description(
   'The server and office tools of Field Service Retail',
 );
-for (const add of [addServe, addAdministration, addTransfers, addBackup]) add(program);
+for (const add of [addServe, addAdministration, addTransfers, addBackup, addRescue]) add(program);
 await program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));
   process.exitCode = 1;

@@ -85,6 +85,8 @@ export type Schema = RecordSchema & {
     leftAt: string | null;
     /** When the office signed it out. */
     lostAt: string | null;
+    /** When it saved the last file that the office has applied. */
+    rescuedAt: string | null;
     /** The time of a restore, until the phone has synced after it. */
     awaitedSince: string | null;
   };

@@ -33,6 +33,7 @@ export const ATTENTION_KINDS = [
   'phone_silent',
   'disabled_with_work',
   'restored',
+  'held_work',
   'changed_after_signing',
   'serial_missing',
   'serial_repeated',

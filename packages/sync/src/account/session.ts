@@ -1,6 +1,7 @@
 import type { Intent } from '@field-service/domain';
 import type { Account } from './account';
 import { dismissNotice } from '../notices/notices';
+import { storeBorrowedJob } from '../download/borrowJob';
 import type { Engine } from '../engine/engine';
 import type { ImageRef } from '../files/fetchFiles';
 import { keepImage } from '../files/keptImages';
@@ -149,6 +150,11 @@ export class Session {
   /** Resolves when the pings on their way have gone, or have failed to. */
   pingsSettled(): Promise<void> {
     return this.worker.pings.rest();
+  }
+
+  /** For dispatchers, online. It brings a job that is outside the download range, for a while. */
+  async borrowJob({ id, number }: { id: string; number: string }): Promise<void> {
+    await storeBorrowedJob(this.engine, id, await this.office.job(number));
   }
 
   /** For dispatchers, online. It updates `cachedPositions`, or rejects with a `SyncFailure`. */
