@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { RescueActions } from '@/components/phones/RescueActions';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { LateDiscards } from '@/components/sync/LateDiscards';
 import { QueueJobHeading } from '@/components/sync/QueueJobHeading';
@@ -76,6 +77,7 @@ export function SyncQueueScreen() {
           <>
             <ExpiredBanner />
             <SyncBanner />
+            <RescueActions />
             <LateDiscards />
             {counts.waiting === 0 && (
               <EmptyState
