@@ -1,5 +1,5 @@
 import { photoEntry, Refusal, RowSet, write, type Attachment } from '@field-service/domain';
-import { seesAllJobs, type Caller, type UserCaller } from '../accounts/callers';
+import { seesAllJobs, type Caller } from '../accounts/callers';
 import { requireJob } from '../office/jobs';
 import { sha256, type Services } from '../services';
 import { inCommit } from '../storage/commit';
@@ -12,7 +12,7 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const KEY_ENDING = '.jpg';
 
 /** Files are named by their content, so writing one again, or before its row, does no harm. */
-const fileName = (companyId: string, hash: string) => `${companyId}/${hash}.jpg`;
+export const fileName = (companyId: string, hash: string) => `${companyId}/${hash}.jpg`;
 const noSuchFile = () => new Refusal('not_found', 'There is no such file.');
 
 function requireJpeg(bytes: Buffer): void {
@@ -37,7 +37,7 @@ export interface UploadTarget {
   mark?: string | undefined;
 }
 
-export async function attachmentToUpload(db: Db, caller: UserCaller, { id, mark }: UploadTarget) {
+export async function attachmentToUpload(db: Db, caller: Caller, { id, mark }: UploadTarget) {
   await requireMarks(db, caller.companyId, parseMarks(mark));
   const attachment = await visibleAttachment(db, caller, id);
   if (attachment) return attachment;
@@ -46,7 +46,7 @@ export async function attachmentToUpload(db: Db, caller: UserCaller, { id, mark 
 
 export async function storeUpload(
   services: Services,
-  caller: UserCaller,
+  caller: Caller,
   upload: UploadTarget & { bytes: Buffer },
 ): Promise<{ remoteKey: string; mark: string }> {
   const { companyId } = caller;

@@ -92,7 +92,7 @@ export function uploadRoutes(api: Api, services: Services): void {
     api.route({
       method,
       url: URL,
-      config: { access: 'user' },
+      config: { access: 'user', swagger: { exposeHeadRoute: true } },
       schema: { summary: `tus: ${summary}`, ...ADDRESS },
       bodyLimit: MAX_FILE_BYTES,
       onRequest: requireProtocol,
