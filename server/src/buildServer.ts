@@ -1,10 +1,9 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import { MAX_FILE_BYTES, type HealthReply } from '@field-service/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { constants } from 'node:zlib';
 import { watchDevices } from './devices/watchDevices';
 import { requireAccess } from './http/access';
@@ -12,6 +11,7 @@ import type { Api } from './http/api';
 import { sendError } from './http/errors';
 import { announceSpeech } from './http/speech';
 import { serveWebApp } from './http/webApp';
+import { describeApi } from './openApi/describeApi';
 import { accountRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
 import { attentionRoutes } from './routes/attention';
@@ -109,14 +109,7 @@ export async function buildServer(
   await app.register(multipart, {
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 5, fieldSize: 4096 },
   });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Field Service Retail', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-      security: [{ bearer: [] }],
-    },
-    transform: jsonSchemaTransform,
-  });
+  await describeApi(app);
   await app.register(async (api) => routes(api.withTypeProvider(), services, options));
   await serveWebApp(app, options.webDir);
   return app;

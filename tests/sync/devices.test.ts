@@ -122,3 +122,25 @@ test('a lost phone drops its downloads on next contact, and keeps its work for i
   expect(await appliedIds(office)).toEqual([note.id]);
   expect(await desk.phonesOf('engineer')).toMatchObject([{ lostAt: null }, { lostAt: null }]);
 });
+
+test('a restore raises one item, which names each phone until it is back', async () => {
+  const world = await setUp();
+  const { phone, make, office, timeline } = world;
+  const desk = await officeDesk(world);
+  const backup = await office.backUp();
+  const driver = await world.signedInPhone('driver');
+  await phone.save(make.note(A, 'After the backup'));
+  await phone.sync();
+  await timeline.finish(desk.session.syncNow());
+  await office.restore(backup);
+  await timeline.finish(desk.session.syncNow());
+  const named = async () => (await desk.items()).map(({ text }) => text.split('Not back yet: ')[1]);
+
+  expect(await named()).toEqual([
+    expect.stringMatching(/^[^,]+'s phone \(Simulated\), any phone of [^,]+$/),
+  ]);
+  await phone.sync();
+  expect(await named()).toEqual([expect.stringMatching(/^any phone of [^,]+$/)]);
+  await driver.signIn();
+  expect(await named()).toEqual([]);
+});

@@ -2,12 +2,19 @@ import type { HealthReply, ListedDevice } from '@field-service/domain';
 import { accountKey, readAccount, writeAccount, type Account } from './account/account';
 import { Caretaker } from './account/caretaker';
 import { beginLeaving, endTokens, type Leaving } from './account/leave';
-import { readLeftAccounts, writeLeftAccount, type LeftAccount } from './account/leftAccounts';
+import {
+  findLeftAccount,
+  readLeftAccounts,
+  writeLeftAccount,
+  type LeftAccount,
+} from './account/leftAccounts';
 import { openAccount, storeSignIn, type OpenAccount } from './account/openAccount';
+import { writeRescueFile, type WritePiece } from './account/rescueFile';
 import { Revocations } from './account/revocations';
 import type { Session } from './account/session';
 import { accountOf, askToSignIn, OtherShop, tidyAddress } from './account/signIn';
 import type { Admission, SignInForm } from './account/signIn';
+import { usingData } from './account/tidyLeft';
 import { Emitter } from './emitter';
 import { blameStorage } from './engine/blameStorage';
 import type { SyncPorts } from './ports';
@@ -84,6 +91,20 @@ export class SyncClient {
     return this.turns.take(() => readLeftAccounts(this.ports.preferences));
   }
 
+  /**
+   * Writes the work of the signed-in account, or of one that has left, for `field-service rescue`.
+   * Returns how many unsent images it had to leave out.
+   */
+  writeRescueFile(account: Account, write: WritePiece): Promise<number> {
+    return this.turns.take(async () => {
+      const { open, ports } = this;
+      if (open?.key === accountKey(account)) return writeRescueFile(open.engine, account, write);
+      const left = await findLeftAccount(ports.preferences, account);
+      if (!left || left.lost) throw new Error('A phone that the office signed out saves no file');
+      return usingData(ports, left, (data) => writeRescueFile(data, left, write));
+    });
+  }
+
   /** Tries now whatever earlier sign-outs could not do for want of a connection or of space. */
   finishSignOuts(): void {
     for (const { lane } of [this.revocations, this.caretaker]) void lane.hurry();
@@ -105,8 +126,7 @@ export class SyncClient {
   }
 
   private async resume(account: Account): Promise<void> {
-    const all = await readLeftAccounts(this.ports.preferences);
-    const left = all.find((each) => accountKey(each) === accountKey(account));
+    const left = await findLeftAccount(this.ports.preferences, account);
     if (left) return this.forget(left);
     this.open = await this.openAccount(account);
     this.announce();

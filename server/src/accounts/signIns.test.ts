@@ -36,6 +36,15 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await shop.login('engineer')).status).toBe(200);
   });
 
+  it('lifts a lockout when the office sets a new password', async () => {
+    const shop = await openShop(engine);
+    for (let guesses = 0; guesses < 10; guesses++) await shop.login('engineer', 'wrong');
+    expect((await shop.login('engineer')).status).toBe(429);
+
+    await shop.office.import({ users: [{ username: 'engineer', password: 'a new password' }] });
+    expect((await shop.login('engineer', 'a new password')).status).toBe(200);
+  });
+
   it('renews an hour-long token for 90 days from the last use', async () => {
     const shop = await openShop(engine);
     const { accessToken, refreshToken } = (await shop.login('engineer')).body;

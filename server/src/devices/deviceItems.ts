@@ -2,6 +2,7 @@ import { derivedId, type Company } from '@field-service/domain';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
 import { requireCompany, selectRecords } from '../storage/records';
+import { awaitedSinceRestore } from './awaited';
 import { selectDevices } from './devices';
 import { localTime } from './localTime';
 import { morningAfter, silences } from './silence';
@@ -56,6 +57,8 @@ const disabledWithWork: Finder = async (services, db, company) => {
     .select('displayName')
     .where('active', '=', 0)
     .where('waiting', '>', 0)
+    // The phone goes on reporting work that it cannot know has been rescued.
+    .where((row) => row('rescuedAt', 'is', null).or('rescuedAt', '<', row.ref('oldestWaitingAt')))
     .execute();
   return devices.map((device) => ({
     id: derivedId('disabled', device.id, device.oldestWaitingAt ?? ''),
@@ -69,40 +72,15 @@ const disabledWithWork: Finder = async (services, db, company) => {
   }));
 };
 
-/** They may have signed in after the backup was made. */
-function fieldStaffWithNoPhone({ query }: Db, companyId: string) {
-  const withPhones = query
-    .selectFrom('devices')
-    .select('userId')
-    .where('companyId', '=', companyId)
-    .where('leftAt', 'is', null)
-    .where('lostAt', 'is', null);
-  return query
-    .selectFrom('users')
-    .select('displayName')
-    .where(({ and }) => and({ companyId, active: 1 }))
-    .where('role', '<>', 'dispatcher')
-    .where('id', 'not in', withPhones)
-    .orderBy('displayName')
-    .execute();
-}
-
 const notBackSinceRestore: Finder = async (services, db, company) => {
-  const devices = await selectDevices(services, db, company.id)
-    .select(['displayName', 'awaitedSince'])
-    .where('awaitedSince', 'is not', null)
-    .where('lostAt', 'is', null)
-    .execute();
-  const restoredAt = devices[0]?.awaitedSince;
-  if (!restoredAt) return [];
-  const others = (await fieldStaffWithNoPhone(db, company.id)).map((user) => user.displayName);
-  const sentences = [
-    'The store was restored from a backup, and work done since then returns as each phone syncs.',
-    `Not back yet: ${someOf(devices.map(phoneOf))}.`,
-    ...(others.length > 0 ? [`The backup knows of no phone for ${someOf(others)}.`] : []),
-  ];
+  const awaited = await awaitedSinceRestore(services, db, company.id);
+  if (!awaited) return [];
+  const { restoredAt, devices, unknownUsers } = awaited;
+  const names = [...devices.map(phoneOf), ...unknownUsers.map((name) => `any phone of ${name}`)];
+  const text =
+    'The store was restored from a backup, and work done since then returns as each phone syncs. ' +
+    `Not back yet: ${someOf(names)}.`;
   const id = derivedId('restored', restoredAt);
-  const text = sentences.join(' ');
   return [{ id, kind: 'restored', username: null, text, createdAt: restoredAt }];
 };
 

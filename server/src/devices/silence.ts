@@ -1,10 +1,12 @@
-import type { Company, Job } from '@field-service/domain';
+import { isFinished, JOB_STATUSES, type Company, type Job } from '@field-service/domain';
 import type { Db } from '../storage/db';
 import { dayStart, localTime } from './localTime';
 
 /** Hours of silence are an ordinary day. From this hour of the next morning they are not. */
 const MORNING_HOUR = 8;
 const LOOK_BACK_DAYS = 30;
+
+export const UNFINISHED = JOB_STATUSES.filter((status) => !isFinished(status));
 
 type DueJob = Pick<Job, 'number' | 'assigneeId' | 'status' | 'scheduledStart' | 'scheduledEnd'>;
 
@@ -53,7 +55,7 @@ export async function silences(db: Db, company: Company, now: string): Promise<S
     .selectFrom('jobs')
     .select(['number', 'assigneeId', 'status', 'scheduledStart', 'scheduledEnd'])
     .where('companyId', '=', company.id)
-    .where('status', 'in', ['scheduled', 'enRoute', 'onSite', 'awaitingParts'])
+    .where('status', 'in', UNFINISHED)
     .where('scheduledEnd', '>', dayStart(now, -LOOK_BACK_DAYS, company.timeZone))
     .where('scheduledEnd', '<=', judgedUntil)
     .orderBy('scheduledEnd')

@@ -37,6 +37,11 @@ export function requireAccess(api: FastifyInstance, services: Services): void {
     if (!ALLOWED[access](request.caller))
       throw new Refusal('forbidden', 'Your role may not do this.');
   });
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    if (reply.statusCode === 401)
+      void reply.header('WWW-Authenticate', 'Bearer realm="field-service"');
+    done();
+  });
 }
 
 export function userOf({ caller }: FastifyRequest): UserCaller {

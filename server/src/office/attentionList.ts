@@ -7,7 +7,7 @@ import { openAttention } from './attention';
 
 /* What a dispatcher sees and does. An item about phones has a row only while it is resolved. */
 
-interface ItemKey {
+export interface ItemKey {
   companyId: string;
   id: string;
 }

@@ -7,6 +7,7 @@ import { readFeed } from '../office/feed';
 import { importRecords } from '../office/import/importRecords';
 import { importBody } from '../office/import/schemas';
 import { officeJob } from '../office/jobs';
+import { feedReply, officeJobReply } from '../openApi/officeReplies';
 import type { Services } from '../services';
 
 const jobParams = z.object({ number: fields.label });
@@ -38,7 +39,13 @@ export function officeRoutes(api: Api, services: Services): void {
   );
   api.get(
     '/office/jobs/:number',
-    { schema: { summary: 'A job, with all its rows and its totals', params: jobParams } },
+    {
+      schema: {
+        summary: 'A job, with all its rows and its totals',
+        params: jobParams,
+        response: { 200: officeJobReply },
+      },
+    },
     ({ caller, params }) => officeJob(services, caller.companyId, params.number),
   );
   api.post(
@@ -70,6 +77,7 @@ export function officeRoutes(api: Api, services: Services): void {
       schema: {
         summary: "The field's changes, in commit order",
         querystring: z.object({ cursor: z.string().optional() }),
+        response: { 200: feedReply },
       },
     },
     ({ caller, query }) => readFeed(services, caller.companyId, query.cursor),

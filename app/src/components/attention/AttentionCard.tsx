@@ -6,13 +6,17 @@ import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useAttentionAction } from '@/hooks/useAttention';
 import { useNameOf } from '@/hooks/useNameOf';
-import { useOpenJob } from '@/hooks/useOpenJob';
+import type { NamedJob } from '@/hooks/useOpenAnyJob';
 import { createStyles } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
 
 const ICONS: Partial<Record<AttentionKind, IconName>> = {
   refused_change: 'close-circle-outline',
   conflict: 'git-compare-outline',
+  phone_silent: 'phone-portrait-outline',
+  disabled_with_work: 'person-remove-outline',
+  restored: 'time-outline',
+  held_work: 'file-tray-outline',
   overpaid: 'cash-outline',
   total_moved: 'cash-outline',
   large_discount: 'gift-outline',
@@ -42,13 +46,18 @@ function describeRefused(change: unknown, currency: string) {
   }
 }
 
-export function AttentionCard({ item, resolved }: { item: AttentionItem; resolved: boolean }) {
+interface Props {
+  item: AttentionItem;
+  resolved: boolean;
+  onOpenJob: (job: NamedJob) => Promise<void>;
+}
+
+export function AttentionCard({ item, resolved, onOpenJob }: Props) {
   const { t } = useTranslation('attention');
   const { formatMoment } = useDates();
   const { company } = useAccount();
   const nameOf = useNameOf();
   const act = useAttentionAction();
-  const openJob = useOpenJob();
   const styles = useStyles();
   const { id, jobId, jobNumber, username, resolvedAt, resolvedBy } = item;
   const kind = knownAttentionKind(item.kind);
@@ -89,8 +98,13 @@ export function AttentionCard({ item, resolved }: { item: AttentionItem; resolve
         </Text>
       )}
       <Wrap style={styles.buttons}>
-        {jobId ? (
-          <Button compact variant="text" {...named(t('openJob'))} onPress={() => openJob(jobId)} />
+        {jobId && jobNumber ? (
+          <Button
+            compact
+            variant="text"
+            {...named(t('openJob'))}
+            onPress={() => onOpenJob({ id: jobId, number: jobNumber })}
+          />
         ) : null}
         {action === 'accept' && (
           <Button

@@ -1,8 +1,8 @@
-import type { JobListing } from '@field-service/sync';
+import { SEARCH_RESULTS, type JobListing } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { NoMatch } from '@/components/sync/NoMatch';
-import { LedgerRow, PageList } from '@/components/ui';
+import { LedgerRow, ListEnd, PageList } from '@/components/ui';
 import { useJobSearch } from '@/hooks/useJobs';
 import { addressLine } from '@/utils/addressLine';
 import { jobTitle } from '@/utils/jobTitle';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function JobMatches({ typed, onPick }: Props) {
-  const { t } = useTranslation('engineers');
+  const { t } = useTranslation(['engineers', 'calendar']);
   const [text] = useDebounce(typed, TYPING_PAUSE_MS);
   const found = useJobSearch(text);
   return (
@@ -23,6 +23,11 @@ export function JobMatches({ typed, onPick }: Props) {
       data={found?.listings}
       keyExtractor={({ job }) => job.id}
       ListEmptyComponent={found && <NoMatch title={t('noMatch')} hint={t('noMatchHint')} />}
+      ListFooterComponent={
+        found?.listings.length === SEARCH_RESULTS ? (
+          <ListEnd text={t('calendar:search.capped', { count: SEARCH_RESULTS })} />
+        ) : null
+      }
       renderItem={({ item }) => (
         <LedgerRow
           icon="location-outline"

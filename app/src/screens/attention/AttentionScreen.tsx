@@ -4,6 +4,7 @@ import { AttentionCard } from '@/components/attention/AttentionCard';
 import { OfficeList } from '@/components/attention/OfficeList';
 import { EmptyState, Segments } from '@/components/ui';
 import { useAttentionItems, type AttentionList } from '@/hooks/useAttention';
+import { useOpenAnyJob } from '@/hooks/useOpenAnyJob';
 
 const LISTS: AttentionList[] = ['open', 'resolved'];
 
@@ -11,6 +12,7 @@ export function AttentionScreen() {
   const { t } = useTranslation('attention');
   const [list, setList] = useState<AttentionList>('open');
   const query = useAttentionItems(list);
+  const openJob = useOpenAnyJob();
   const options = LISTS.map((value) => ({ value, label: t(`${value}.name`) }));
   return (
     <OfficeList
@@ -25,7 +27,9 @@ export function AttentionScreen() {
           hint={t(`${list}.emptyHint`)}
         />
       }
-      renderItem={(item) => <AttentionCard item={item} resolved={list === 'resolved'} />}
+      renderItem={(item) => (
+        <AttentionCard item={item} resolved={list === 'resolved'} onOpenJob={openJob} />
+      )}
     />
   );
 }

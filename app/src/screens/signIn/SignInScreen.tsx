@@ -9,6 +9,7 @@ import { SignInFooter } from '@/components/signIn/SignInFooter';
 import { Banner, IconDisc, Screen, Text } from '@/components/ui';
 import { useLeftAccounts } from '@/hooks/useLeftAccounts';
 import { useLastSignIn, useSignIn } from '@/hooks/useSignIn';
+import { removeHandedOver } from '@/platform/handOver';
 import { watchNetwork } from '@/platform/network';
 import { canChooseServer } from '@/platform/serverAddress';
 import { SplashScreen } from '@/screens/startup/SplashScreen';
@@ -25,6 +26,7 @@ function SignInPage(last: { serverUrl: string; companyCode: string }) {
   const state = useSignIn({ ...last, username: '' });
   const [lastToLeave] = useLeftAccounts().slice(-1);
   const whenUnreachable = last.companyCode ? 'unreachableReturning' : 'unreachable';
+  useEffect(() => removeHandedOver(), []);
   useEffect(() => watchNetwork((connected) => connected && engine.finishSignOuts()), []);
   return (
     <Screen footer={<SignInFooter state={state} whenUnreachable={whenUnreachable} />}>

@@ -33,7 +33,9 @@ export const refreshReply = z.object({ accessToken: secret, serverTime, lineage 
 /** `lost` says that the office signed this phone out, and that it must drop what it downloaded. */
 export const refreshRefusedReply = errorReply.extend({ lost: z.boolean().optional() });
 /** The SHA-256 of a refresh token can end its sign-in, but cannot use it. */
-export const revokeRequest = z.object({ refreshHash: z.hash('sha256') });
+export const revokeRequest = z.object({
+  refreshHash: z.string().regex(/^[0-9a-f]{64}$/, 'must be a SHA-256 in hex'),
+});
 
 export type LoginRequest = z.output<typeof loginRequest>;
 export type LoginReply = z.output<typeof loginReply>;

@@ -19,6 +19,11 @@ export async function readLeftAccounts(preferences: KeyValues): Promise<LeftAcco
   return JSON.parse((await preferences.get(LEFT_KEY)) ?? '[]') as LeftAccount[];
 }
 
+export async function findLeftAccount(preferences: KeyValues, account: Account) {
+  const all = await readLeftAccounts(preferences);
+  return all.find((each) => accountKey(each) === accountKey(account));
+}
+
 /** With null, the account is taken off the list. */
 export async function writeLeftAccount(
   preferences: KeyValues,

@@ -1,15 +1,25 @@
 import {
   attentionReply,
   devicesReply,
+  JOB_TABLES,
+  rowSchema,
   type AttentionItem,
   type ListedDevice,
 } from '@field-service/domain';
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { Records } from '../db/rows';
 import type { Credentials } from './credentials';
 import type { Request } from './http';
 import { expectJson, failureOf } from './replies';
 
 export type AttentionAction = 'resolve' | 'reopen' | 'accept';
+
+const JOB_LISTS = [...JOB_TABLES, 'orders'] as const;
+const jobRecords = z.object({
+  job: rowSchema('jobs'),
+  customer: rowSchema('customers'),
+  ...Object.fromEntries(JOB_LISTS.map((table) => [table, rowSchema(table).array().default([])])),
+});
 
 /** A dispatcher's calls. They need a connection, and reject with a `SyncFailure`. */
 export class OfficeApi {
@@ -24,6 +34,12 @@ export class OfficeApi {
 
   actOnItem(id: string, action: AttentionAction): Promise<void> {
     return this.post(`/office/attention/${encodeURIComponent(id)}/${action}`);
+  }
+
+  async job(number: string): Promise<Records> {
+    const path = `/office/jobs/${encodeURIComponent(number)}`;
+    const { job, customer, ...lists } = await this.get(path, jobRecords);
+    return { jobs: [job], customers: [customer], ...lists };
   }
 
   async devices(): Promise<ListedDevice[]> {

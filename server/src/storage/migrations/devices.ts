@@ -33,6 +33,7 @@ export const devices: Migration = async (db) => {
     oldestWaitingAt: 'text',
     leftAt: 'text',
     lostAt: 'text',
+    rescuedAt: 'text',
     awaitedSince: 'text',
   });
   await createIndex(db, 'devicesByUser', 'devices', ['companyId', 'userId']);

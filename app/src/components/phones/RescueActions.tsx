@@ -1,0 +1,33 @@
+import { areOfOneShop, type LeftAccount } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { LeftWork } from '@/components/signIn/LeftWork';
+import { Button } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useSession } from '@/context/SessionProvider';
+import { useRescueFile } from '@/hooks/useRescueFile';
+
+/** Anyone can save their own work, and a dispatcher what a colleague left on this device. */
+export function RescueActions() {
+  const { t } = useTranslation('phones', { keyPrefix: 'rescue' });
+  const { account } = useSession();
+  const isDispatcher = useAccount().user.role === 'dispatcher';
+  const save = useRescueFile();
+  const actionFor = (left: LeftAccount) =>
+    isDispatcher &&
+    !left.lost &&
+    areOfOneShop(left, account) && (
+      <Button compact variant="text" label={t('theirs')} onPress={() => save(left)} />
+    );
+  return (
+    <>
+      <LeftWork actionFor={actionFor} />
+      <Button
+        compact
+        variant="text"
+        icon="download-outline"
+        label={t('action')}
+        onPress={() => save(account)}
+      />
+    </>
+  );
+}

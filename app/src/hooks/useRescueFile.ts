@@ -1,0 +1,25 @@
+import type { Account } from '@field-service/sync';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { engine } from '@/api/engine';
+import { useConfirm, useToast } from '@/components/ui';
+import { useSession } from '@/context/SessionProvider';
+import { handOverZip } from '@/platform/handOver';
+
+const fileName = ({ username }: Account, nowMs: number) =>
+  `unsent-${username.replace(/\W+/g, '-')}-${dayjs(nowMs).format('YYYY-MM-DD-HHmm')}.zip`;
+
+export function useRescueFile() {
+  const { t } = useTranslation('phones', { keyPrefix: 'rescue' });
+  const session = useSession();
+  const confirm = useConfirm();
+  const toast = useToast();
+  return async (account: Account) => {
+    const count = await handOverZip(fileName(account, session.now()), (write) =>
+      engine.writeRescueFile(account, write),
+    ).catch(() => null);
+    if (count === null) return toast({ tone: 'error', message: t('failed') });
+    const items = count > 0 ? [t('imagesLeftOut', { count })] : [];
+    await confirm({ title: t('title'), message: t('message'), items, cancelLabel: null });
+  };
+}
