@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonPicker } from '@/components/corrections/ReasonPicker';
 import { DraftFooter } from '@/components/drafts/DraftFooter';
+import { StaleNote } from '@/components/drafts/StaleNote';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { photoIntent } from '@/components/photos/pickedPhoto';
 import { Chip, Sheet, TextArea, ToggleRow, Wrap } from '@/components/ui';
@@ -66,6 +67,7 @@ export function NoteSheet({ jobId, initial, onClose }: Props) {
         <DraftFooter failure={failure} isKept={isKept} label={t('note.save')} onSave={submit} />
       }
     >
+      {replacesId ? <StaleNote jobId={jobId} form={form} edit={edit} /> : null}
       <TextArea
         autoFocus
         label={t('note.label')}

@@ -1,16 +1,18 @@
 import type { HistoryEntry } from '@field-service/domain';
-import type { PickedPhoto } from '@/components/photos/pickedPhoto';
-import { startForm, type DraftForm } from '@/hooks/useDrafts';
+import { z } from 'zod';
+import { pickedPhoto } from '@/components/photos/pickedPhoto';
+import { draftFields, startForm } from '@/hooks/useDrafts';
 
-export interface NoteForm extends DraftForm {
-  form: 'note';
-  text: string;
-  customerVisible: boolean;
+export const noteForm = draftFields.extend({
+  form: z.literal('note'),
+  text: z.string(),
+  customerVisible: z.boolean(),
   /** A new photo, which is saved along with the note. */
-  photo?: PickedPhoto | null;
+  photo: pickedPhoto.nullish(),
   /** The photo of the note that is being corrected, which the correction keeps. */
-  attachmentId?: string | null;
-}
+  attachmentId: z.string().nullish(),
+});
+export type NoteForm = z.output<typeof noteForm>;
 
 export const blankNote = (): NoteForm => ({
   ...startForm('note'),

@@ -33,10 +33,10 @@ export function PartsPickerScreen({
   }
   return (
     <JobGate jobId={route.params.jobId}>
-      {({ job }) => (
+      {(detail) => (
         <Screen
           layout="fill"
-          header={<Header title={t('parts.assign')} subtitle={jobTitle(job)} />}
+          header={<Header title={t('parts.assign')} subtitle={jobTitle(detail.job)} />}
         >
           <PageList
             above={
@@ -60,7 +60,7 @@ export function PartsPickerScreen({
           />
           {picked && (
             <AssignPartSheet
-              job={job}
+              detail={detail}
               part={picked}
               onClose={() => setPicked(null)}
               onSaved={finish}
