@@ -5,7 +5,6 @@ import { blankLine } from '@/components/charges/lineForm';
 import { blankNote } from '@/components/notes/noteForm';
 import { NextStatusButton } from '@/components/status/StatusActions';
 import { Button, Wrap } from '@/components/ui';
-import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import { createStyles } from '@/theme';
 
@@ -17,7 +16,6 @@ interface Props {
 /** Sits over the tab bar, under the thumb, whichever tab is open. */
 export function JobActionBar({ detail, withStatus }: Props) {
   const { t } = useTranslation('job');
-  const { company } = useAccount();
   const open = useOpenForm();
   const styles = useStyles();
   const { job } = detail;
@@ -37,7 +35,7 @@ export function JobActionBar({ detail, withStatus }: Props) {
             compact
             style={styles.action}
             label={t('addLine')}
-            onPress={() => open(blankLine(job.billTo, company))}
+            onPress={() => open(blankLine())}
           />
         )}
       </Wrap>
