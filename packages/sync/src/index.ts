@@ -15,7 +15,8 @@ export { jobDetail, type DeviceAttachment, type JobDetail } from './queries/jobD
 export { daysWithJobs, jobsBetween, searchJobs, type JobListing } from './queries/jobList';
 export { jobParts, searchParts, type JobParts, type OrderSummary } from './queries/parts';
 export { people, type People } from './queries/people';
-export { lineChoices, priceGuide } from './queries/prices';
+export { dearestPrice, lineChoices } from './queries/prices';
+export { visitRecords } from './queries/visits';
 export { discardPreview, queueCounts, recentlySent, unsentItems } from './queries/queue';
 export { discardOutcome, lateDiscards, queuePage } from './queries/queue';
 export type { SyncEvent } from './db/eventLog';
