@@ -135,8 +135,8 @@ test('labour, charging on, warranty, discounts, corrections and voids agree with
   await balanceIs('£31.20');
 
   await button(page, 'Add Cost/Charge').click();
-  await expect(onTop(page)).toContainText('Your recent lines');
-  await expect(onTop(page)).not.toContainText('From the clock');
+  await expect(onTop(page)).toContainText('£48.00 per hour');
+  await expect(onTop(page)).not.toContainText('h on site');
   await field(page, 'Description').fill('Hose');
   await field(page, 'Price').fill('6');
   await button(page, 'More options').click();
@@ -148,7 +148,7 @@ test('labour, charging on, warranty, discounts, corrections and voids agree with
   await expect(shown(page, 'covered')).toContainText('£9.00');
 
   await chooseForRow(page, 'Labour, per hour', /^Correct/);
-  await field(page, 'Price each').fill('40');
+  await field(page, 'Price per hour').fill('40');
   await button(page, 'Save Charge').click();
   await expect(onTop(page)).toContainText('Pick or type a reason');
   await button(page, 'Wrong price').click();
@@ -162,11 +162,10 @@ test('labour, charging on, warranty, discounts, corrections and voids agree with
   await button(page, 'Add Cost/Charge').click();
   await page.getByRole('radio', { name: 'Discount' }).click();
   await button(page, 'Late arrival').click();
-  await field(page, 'Amount off').fill('25');
-  await button(page, 'Save Discount').click();
-  await expect(onTop(page)).toContainText('Not saved');
-  await page.getByRole('radio', { name: 'Percentage' }).click();
-  await button(page, 'Save Discount').click();
+  await field(page, 'Percentage or amount off').fill('125');
+  await expect(onTop(page)).toContainText('At most £28.80 can come off');
+  await field(page, 'Percentage or amount off').fill('25');
+  await button(page, 'Take 25% Off').click();
   await balanceIs('£21.60');
   await page.reload();
   await balanceIs('£21.60');

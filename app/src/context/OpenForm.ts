@@ -1,8 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { LineForm } from '@/components/charges/lineForm';
-import type { NoteForm } from '@/components/notes/noteForm';
-
-export type JobForm = NoteForm | LineForm;
+import type { JobForm } from '@/components/drafts/jobForm';
 
 /** Opens a form, or the draft that has its key. With `refusedId`, that change is taken back first. */
 type Open = (form: JobForm, refusedId?: string | null) => Promise<void>;

@@ -1,28 +1,30 @@
 import { jobDrafts, type Draft, type Session } from '@field-service/sync';
 import { useMemo, useRef, useState } from 'react';
+import { z } from 'zod';
 import { newId } from '@/api/engine';
 import { useSession } from '@/context/SessionProvider';
 import { useLocalQuery } from './useLocalQuery';
 
 /** A form that is kept as a draft. Its ids are part of it, so however often it is resumed it saves once. */
-export interface DraftForm {
-  form: 'note' | 'line';
+export const draftFields = z.object({
+  form: z.enum(['note', 'line']),
   /** A job has one draft of a new note or line, and one for each row that is being corrected. */
-  key: string;
-  changeId: string;
-  entityId: string;
-  replacesId: string | null;
-  reason: string;
-}
+  key: z.string(),
+  changeId: z.string(),
+  entityId: z.string(),
+  replacesId: z.string().nullable(),
+  reason: z.string(),
+});
+export type DraftForm = z.output<typeof draftFields>;
 
 export function startForm<Form extends DraftForm['form']>(form: Form, about?: string) {
   const key = about ? `${form} ${about}` : form;
   return { form, key, changeId: newId(), entityId: newId(), replacesId: null, reason: '' };
 }
 
-export function useJobDrafts<Form extends DraftForm>(jobId: string): Form[] {
-  const drafts = useLocalQuery(['drafts', jobId], jobDrafts(jobId), { topics: ['drafts'] });
-  return (drafts ?? []).map(({ body }) => body as Form);
+/** As they are stored: `readDraft` checks one before it is opened. */
+export function useJobDrafts(jobId: string): Draft[] {
+  return useLocalQuery(['drafts', jobId], jobDrafts(jobId), { topics: ['drafts'] }) ?? [];
 }
 
 export function useDraftKeeper(jobId: string) {
@@ -33,15 +35,12 @@ export function useDraftKeeper(jobId: string) {
 function draftKeeper(session: Session, jobId: string) {
   const toDraft = (form: DraftForm): Draft => ({ jobId, key: form.key, body: form });
   return {
-    /** The stored draft under the form's key, or else the form itself. */
-    async resume<Form extends DraftForm>(form: Form): Promise<Form> {
+    async storedUnder(key: string): Promise<unknown> {
       const drafts = await session.read(jobDrafts(jobId));
-      return (drafts.find(({ key }) => key === form.key)?.body as Form | undefined) ?? form;
+      return drafts.find((draft) => draft.key === key)?.body;
     },
     keep: (form: DraftForm) => session.saveDraft(toDraft(form), form.changeId),
-    drop: ({ key }: DraftForm) => session.deleteDraft({ jobId, key }),
-    /** Takes back a refused change and keeps its form as a draft, in one commit. */
-    reopen: (changeId: string, form: DraftForm) => session.discard(changeId, toDraft(form)),
+    drop: ({ key }: { key: string }) => session.deleteDraft({ jobId, key }),
   };
 }
 

@@ -3,6 +3,8 @@ import type { BillFacts, Discount, Rivalry, SubjectFacts } from '@field-service/
 import { i18n } from '@/i18n';
 import { formatTime } from './dates';
 
+const MINUTE_MS = 60_000;
+
 const t = i18n.getFixedT(null, 'money');
 
 interface Vocabulary {
@@ -13,7 +15,8 @@ interface Vocabulary {
 export const discountName = ({ percent }: Pick<Discount, 'percent'>): string =>
   percent === null ? t('discount.name') : t('discount.percentName', { percent });
 
-export function lengthWords(allMinutes: number): string {
+export function lengthWords(ms: number): string {
+  const allMinutes = Math.round(ms / MINUTE_MS);
   const [hours, minutes] = [Math.floor(allMinutes / 60), allMinutes % 60];
   const hoursWords = hours > 0 && t('visits.hours', { hours });
   const minutesWords = (minutes > 0 || hours === 0) && t('visits.minutes', { minutes });
@@ -42,12 +45,12 @@ export function wordBillEntry({ kind, detail }: BillFacts, { currency, nameOf }:
   };
 }
 
-function valueOf(
+export function valueWords(
   { percent, minutes, amount, description }: SubjectFacts,
   currency: string,
 ): string {
   if (percent) return `${percent}%`;
-  if (minutes !== undefined) return lengthWords(minutes);
+  if (minutes !== undefined) return lengthWords(minutes * MINUTE_MS);
   return amount === null ? `“${description}”` : formatMoney(Math.abs(amount), currency);
 }
 
@@ -58,10 +61,10 @@ export function rivalryWords(
 ): string {
   const deed = ({ userId, set }: Rivalry['stands']) =>
     set
-      ? t('conflict.set', { name: nameOf(userId), value: valueOf(set, currency) })
+      ? t('conflict.set', { name: nameOf(userId), value: valueWords(set, currency) })
       : t('conflict.voided', { name: nameOf(userId) });
   const outcome = stands.set
-    ? t('conflict.stands', { value: valueOf(stands.set, currency) })
+    ? t('conflict.stands', { value: valueWords(stands.set, currency) })
     : t('conflict.voidStands');
   return [deed(overruled), deed(stands), outcome].join(' ');
 }

@@ -1,68 +1,75 @@
-import type { ChargeLine } from '@field-service/domain';
+import { chargedCosts, standingPercentage } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MoneyRows } from '@/components/money/MoneyRows';
+import { RefundButton } from '@/components/payments/RefundButton';
 import {
   Button,
-  Card,
   DetailRow,
   EmptyState,
   ListHeading,
   PageList,
   SectionCard,
-  Text,
   Wrap,
 } from '@/components/ui';
+import { DoubtfulVisit } from '@/components/visits/DoubtfulVisit';
+import { VisitsCard } from '@/components/visits/VisitsCard';
+import { useConflicts } from '@/hooks/useConflicts';
 import { useMoney } from '@/hooks/useMoney';
+import { useVisits } from '@/hooks/useVisits';
 import { createStyles } from '@/theme';
+import { billItems } from './billItems';
+import { BillSummary } from './BillSummary';
+import { DiscountRow } from './DiscountRow';
 import { LineRow } from './LineRow';
-
-const SECTIONS = ['charges', 'covered', 'costs'] as const;
-type Section = (typeof SECTIONS)[number];
-
-const sectionOf = ({ kind, billTo }: ChargeLine): Section =>
-  kind === 'cost' ? 'costs' : billTo === 'customer' ? 'charges' : 'covered';
-
-/** Newest first within each section, so that a line that was just saved is in view. */
-function sectioned(lines: readonly ChargeLine[]): (Section | ChargeLine)[] {
-  return SECTIONS.flatMap((section) => {
-    const own = lines.filter((line) => sectionOf(line) === section).reverse();
-    return own.length > 0 ? [section, ...own] : [];
-  });
-}
 
 export function ChargesTab({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('money');
   const navigation = useNavigation();
   const money = useMoney();
   const styles = useStyles();
-  const { job, totals, badges } = detail;
+  const { job, bill, totals, badges } = detail;
+  const visits = useVisits(job) ?? [];
+  const conflicts = useConflicts(job.id);
+  const pairs = chargedCosts(bill.lines, detail.partAssignments);
+
+  function renderItem({ item }: { item: ReturnType<typeof billItems>[number] }) {
+    if (typeof item === 'string') {
+      const hint = item === 'costs' ? t('tab.costsHint') : undefined;
+      return <ListHeading title={t(`tab.${item}`)} aside={money(totals[item])} hint={hint} />;
+    }
+    const state = { badge: badges[item.id], conflict: conflicts[item.id] };
+    if ('worth' in item) {
+      const isBeaten =
+        item.percent !== null && standingPercentage(item.billTo, bill.discounts) !== item;
+      return <DiscountRow {...state} discount={item} isBeaten={isBeaten} />;
+    }
+    const pair = pairs.find(({ cost, charge }) => cost === item || charge === item);
+    return (
+      <LineRow {...state} line={item} partner={item.kind === 'cost' ? pair?.charge : pair?.cost} />
+    );
+  }
   const above = (
-    <Wrap spread>
-      <View accessible>
-        <Text variant="caption" color="muted">
-          {t(totals.balance < 0 ? 'summary.inCredit' : 'payment.due')}
-        </Text>
-        <Text variant="title" color={totals.balance > 0 ? 'owed' : 'success'}>
-          {money(Math.abs(totals.balance))}
-        </Text>
-      </View>
-      <Button
-        compact
-        variant="outline"
-        icon="eye-outline"
-        label={t('tab.showCustomer')}
-        onPress={() => navigation.navigate('CustomerBill', { jobId: job.id })}
-      />
-    </Wrap>
+    <>
+      <BillSummary bill={bill} />
+      <Wrap>
+        <Button
+          compact
+          variant="outline"
+          icon="eye-outline"
+          style={styles.action}
+          label={t('tab.showCustomer')}
+          onPress={() => navigation.navigate('CustomerBill', { jobId: job.id })}
+        />
+        <RefundButton detail={detail} />
+      </Wrap>
+      <DoubtfulVisit job={job} visits={visits} />
+    </>
   );
-  const sums = (
-    <View style={styles.sums}>
-      <Card>
-        <MoneyRows itemised detail={detail} />
-      </Card>
+  const beneath = (
+    <View style={styles.beneath}>
+      <VisitsCard detail={detail} visits={visits} conflicts={conflicts} />
       <SectionCard title={t('summary.internal')} icon="lock-closed-outline" tone="neutral">
         {totals.covered !== 0 && (
           <DetailRow testID="covered" label={t('summary.covered')} value={money(totals.covered)} />
@@ -75,25 +82,18 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
   return (
     <PageList
       above={above}
-      data={sectioned(detail.chargeLines)}
+      data={billItems(bill)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <ListHeading
-            title={t(`tab.${item}`)}
-            aside={money(totals[item])}
-            hint={item === 'costs' ? t('tab.costsHint') : undefined}
-          />
-        ) : (
-          <LineRow line={item} jobBillTo={job.billTo} badge={badges[item.id]} />
-        )
-      }
+      renderItem={renderItem}
       ListEmptyComponent={
         <EmptyState icon="pricetags-outline" title={t('tab.empty')} hint={t('tab.emptyHint')} />
       }
-      ListFooterComponent={sums}
+      ListFooterComponent={beneath}
     />
   );
 }
 
-const useStyles = createStyles(({ space }) => ({ sums: { gap: space.md, marginTop: space.lg } }));
+const useStyles = createStyles(({ space }) => ({
+  action: { flexGrow: 1 },
+  beneath: { gap: space.md, marginTop: space.lg },
+}));

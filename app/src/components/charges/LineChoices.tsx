@@ -1,78 +1,103 @@
-import type { ChargeLine, LineKind, PriceListItem } from '@field-service/domain';
+import { isHourlyLabour, isLive, unchargedHours, unitOf } from '@field-service/domain';
+import type { ChargeLine, LineKind, PriceListItem, SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { LedgerRow, ListHeading } from '@/components/ui';
+import { Keyboard, View } from 'react-native';
+import { Button } from '@/components/ui';
+import { DoubtfulVisit } from '@/components/visits/DoubtfulVisit';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
-import { useLineChoices, usePriceGuide, useUnchargedHours } from '@/hooks/usePrices';
-import { filledFrom, type LineForm } from './lineForm';
-import { CATEGORY_ICONS, taxWords } from './lineWords';
+import { useLineChoices } from '@/hooks/usePrices';
+import { useVisits } from '@/hooks/useVisits';
+import { ChoiceRow } from './ChoiceRow';
+import { pickListed, pickRecent } from './lineEdits';
+import type { EditLine, LineForm } from './lineForm';
 
-const LABOUR_RATES_OFFERED = 3;
+/** About as many as a tall phone shows without scrolling. */
+const LISTED_AT_FIRST = 8;
 
 interface Props {
   detail: JobDetail;
   kind: LineKind;
   typed: string;
-  onPick: (filled: Partial<LineForm>) => void;
+  replacesId: string | null;
+  onPick: EditLine;
+  onPart: (part: SparePart) => void;
 }
 
-/** Time on site, the user's recent lines and the price list. Picking one only fills in the form. */
-export function LineChoices({ detail, kind, typed, onPick }: Props) {
+/** Time on site, the price list, the user's recent lines and spare parts. Picking saves nothing. */
+export function LineChoices({ detail, kind, typed, replacesId, onPick, onPart }: Props) {
   const { t } = useTranslation('money');
-  const { currency, pricesIncludeTax } = useAccount().company;
+  const { company } = useAccount();
   const money = useMoney();
   const choices = useLineChoices(kind, typed);
-  const guide = usePriceGuide();
-  const hours = useUnchargedHours(detail);
-  if (!choices || !guide || hours === undefined) return null;
+  const visits = useVisits(detail.job);
+  const [showsAll, setShowsAll] = useState(false);
+  if (!choices || !visits) return null;
 
-  const rates =
-    kind === 'charge' && hours > 0 && !typed.trim()
-      ? guide.labourRates.slice(0, LABOUR_RATES_OFFERED)
-      : [];
-  const section = (
-    title: string,
-    items: readonly (PriceListItem | ChargeLine)[],
-    quantity?: number,
-  ) =>
-    items.length > 0 && (
-      <View>
-        <ListHeading title={title} />
-        {items.map((each) => {
-          const item = { taxIncluded: pricesIncludeTax, ...each };
-          const price = money(item.unitPrice);
-          return (
-            <LedgerRow
-              key={item.id}
-              icon={CATEGORY_ICONS[item.category]}
-              tone={quantity ? 'onSite' : 'primary'}
-              title={item.description}
-              subtitle={
-                quantity
-                  ? t('line.onSite', { hours: quantity })
-                  : kind === 'charge'
-                    ? taxWords(item)
-                    : undefined
-              }
-              amount={quantity ? t('tab.each', { quantity, price }) : price}
-              onPress={() =>
-                onPick({
-                  ...filledFrom(item, currency),
-                  ...(quantity && { quantity: String(quantity) }),
-                })
-              }
-            />
-          );
-        })}
-      </View>
-    );
+  const { listed, recent, parts, labourRates } = choices;
+  const lines = detail.chargeLines.filter((line) => isLive(line) && line.id !== replacesId);
+  const isOnJob = (item: PriceListItem) =>
+    lines.some((line) => isHourlyLabour(line) && line.description === item.description);
+  const rate = labourRates.find(isOnJob) ?? labourRates[0];
+  const hours = rate ? unchargedHours(visits, lines, rate) : 0;
+  const isMinimum = hours > unchargedHours(visits, lines, { minimumQuantity: null });
+
+  function pick(filled: Partial<LineForm>) {
+    if (filled.quantity) Keyboard.dismiss();
+    onPick(filled);
+  }
+  function priceOf(item: PriceListItem | ChargeLine): string {
+    const [price, unit] = [money(item.unitPrice), unitOf(item)];
+    return unit === 'each' ? price : `${price} ${t(`unit.per.${unit}`)}`;
+  }
   return (
-    <>
-      {section(t('line.clock'), rates, hours)}
-      {section(t('line.recent'), choices.recent)}
-      {section(t('line.listed'), choices.listed)}
-    </>
+    <View>
+      {rate && <DoubtfulVisit job={detail.job} visits={visits} />}
+      {rate && hours > 0 && (
+        <ChoiceRow
+          title={rate.description}
+          note={t(isMinimum ? 'line.clockMinimum' : 'line.onSite', { hours })}
+          price={t('tab.each', { quantity: hours, price: money(rate.unitPrice) })}
+          onPress={() => pick({ ...pickListed(rate, lines, company), quantity: String(hours) })}
+        />
+      )}
+      {listed.slice(0, showsAll ? undefined : LISTED_AT_FIRST).map((item) => (
+        <ChoiceRow
+          key={item.id}
+          title={item.description}
+          price={priceOf(item)}
+          onPress={() => pick(pickListed(item, lines, company))}
+        />
+      ))}
+      {!showsAll && listed.length > LISTED_AT_FIRST && (
+        <Button
+          compact
+          variant="text"
+          label={t('line.moreListed')}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {recent.map((line) => (
+        <ChoiceRow
+          key={line.id}
+          title={line.description}
+          note={t('line.recent')}
+          price={priceOf(line)}
+          onPress={() => pick(pickRecent(line, company))}
+        />
+      ))}
+      {!replacesId &&
+        parts.map((part) => (
+          <ChoiceRow
+            key={part.id}
+            title={part.description}
+            note={t('line.part', { code: part.code, count: part.stockQty })}
+            price={money(part.price)}
+            onPress={() => onPart(part)}
+          />
+        ))}
+    </View>
   );
 }

@@ -1,75 +1,53 @@
+import { MAX_LABEL_CHARS, unitOf } from '@field-service/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AmountField } from '@/components/money/AmountField';
-import { Chip, Field, Segments, Wrap } from '@/components/ui';
-import type { LineForm } from './lineForm';
-import { MAX_DESCRIPTION_CHARS, type ReadLine } from './readLineForm';
+import { Field } from '@/components/ui';
+import { retype } from './lineEdits';
+import type { EditLine, LineForm } from './lineForm';
+import type { ReadLine } from './readLineForm';
 
 interface Props {
   form: LineForm;
   read: ReadLine;
   checked: boolean;
-  edit: (patch: Partial<LineForm>) => void;
+  edit: EditLine;
 }
 
 /** The two things that every line needs: what it is for, and how much. */
 export function LineFields({ form, read, checked, edit }: Props) {
   const { t } = useTranslation('money');
   const priceInput = useRef<TextInput>(null);
-  const { mode, description } = form;
-  const isDiscount = mode === 'discount';
-  const isPercent = isDiscount && form.isPercent;
-  const chargeLabel = read.quantity === 1 ? 'price' : 'unitPrice';
-  const priceLabel = isDiscount
-    ? isPercent
-      ? 'percentOff'
-      : 'amountOff'
-    : mode === 'cost'
-      ? 'cost'
-      : chargeLabel;
+  const { description } = form;
+  const isCost = form.mode === 'cost';
+  const unit = unitOf(form);
+  const isOne = unit === 'each' && read.quantity === 1;
+  const per = t(`unit.per.${unit}`);
   return (
     <>
       <Field
-        label={t(isDiscount ? 'line.discountReason' : 'line.description')}
-        placeholder={isDiscount ? undefined : t('line.searchHint')}
+        // A charge is mostly picked from the list, which the keyboard would hide.
+        autoFocus={isCost && !description}
+        label={t('line.description')}
+        placeholder={t('line.searchHint')}
         value={description}
-        onChangeText={(typed) => edit({ description: typed })}
-        maxLength={MAX_DESCRIPTION_CHARS}
+        onChangeText={(typed) => edit(retype(form, { description: typed }))}
+        maxLength={MAX_LABEL_CHARS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => priceInput.current?.focus()}
         error={checked && !description.trim() ? t('line.descriptionNeeded') : null}
       />
-      {isDiscount && (
-        <>
-          <Wrap>
-            {t('line.discountReasons', { returnObjects: true }).map((reason) => (
-              <Chip
-                key={reason}
-                label={reason}
-                selected={reason === description}
-                onPress={() => edit({ description: reason })}
-              />
-            ))}
-          </Wrap>
-          <Segments
-            label={t('line.discountBy')}
-            options={[
-              { value: false, label: t('line.byAmount') },
-              { value: true, label: t('line.byPercent') },
-            ]}
-            value={isPercent}
-            onChange={(value) => edit({ isPercent: value, quantity: '1' })}
-          />
-        </>
-      )}
       <AmountField
         ref={priceInput}
-        label={t(`line.${priceLabel}`)}
-        {...(isPercent && { prefix: '%' })}
+        label={
+          isOne
+            ? t(isCost ? 'line.cost' : 'line.price')
+            : t(isCost ? 'line.costPer' : 'line.pricePer', { per })
+        }
         value={form.price}
-        onChangeText={(price) => edit({ price })}
+        onChangeText={(price) => edit(retype(form, { price }))}
         amount={read.amount}
         checked={checked}
       />

@@ -1,4 +1,9 @@
-import { jobTotals, taxedAmount, type ChargeLine } from '@field-service/domain';
+import {
+  jobTotals,
+  taxedAmount,
+  withDiscountsFollowed,
+  type ChargeLine,
+} from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,18 +13,17 @@ import { useTheme, type ColorName } from '@/theme';
 
 interface Props {
   detail: JobDetail;
-  lines: readonly ChargeLine[];
+  line: ChargeLine;
 }
 
-/** What the lines in the form come to, and where they would leave the balance. */
-export function LineFigures({ detail, lines }: Props) {
+/** What the line in the form comes to, and where it would leave the balance. */
+export function LineFigures({ detail, line }: Props) {
   const { t } = useTranslation('money');
   const { tightFontScale } = useTheme();
   const money = useMoney();
-  const kept = detail.chargeLines.filter(({ id }) => id !== lines[0]?.replacesId);
-  const { balance } = jobTotals({ ...detail, chargeLines: [...kept, ...lines] });
-  const sum = (part: 'net' | 'tax' | 'gross') =>
-    lines.reduce((total, line) => total + taxedAmount(line)[part], 0);
+  const kept = detail.chargeLines.filter(({ id }) => id !== line.replacesId && id !== line.id);
+  const { balance } = jobTotals(withDiscountsFollowed({ ...detail, chargeLines: [...kept, line] }));
+  const amounts = taxedAmount(line);
 
   const figure = (label: string, minor: number, color: ColorName = 'text') => (
     <View accessible key={label}>
@@ -33,7 +37,7 @@ export function LineFigures({ detail, lines }: Props) {
   );
   return (
     <Wrap spread testID="line-figures">
-      {(['net', 'tax', 'gross'] as const).map((part) => figure(t(`line.${part}`), sum(part)))}
+      {(['net', 'tax', 'gross'] as const).map((part) => figure(t(`line.${part}`), amounts[part]))}
       {figure(
         t(balance < 0 ? 'summary.inCredit' : 'line.newBalance'),
         Math.abs(balance),

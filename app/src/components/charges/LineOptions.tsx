@@ -1,88 +1,100 @@
-import { BILL_TO, CATEGORIES, MAX_QUANTITY } from '@field-service/domain';
+import { CATEGORIES, unitOf } from '@field-service/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Field, Segments, Stepper, Text, ToggleRow, Wrap } from '@/components/ui';
-import { createStyles } from '@/theme';
-import type { LineForm } from './lineForm';
+import { Button, Chip, Text, ToggleRow, Wrap } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import type { EditLine, LineForm } from './lineForm';
+import { taxWords } from './lineWords';
+import { MarkupField } from './MarkupField';
+import { PayerSegments } from './PayerSegments';
+import { PurchaseFields } from './PurchaseFields';
+import { QuantityField } from './QuantityField';
+import { termsToday, type LineJob } from './readLineForm';
 
-const QUARTER_HOUR = 0.25;
+const LINE_CATEGORIES = CATEGORIES.filter((each) => each !== 'discount');
 
 interface Props {
+  detail: LineJob;
   form: LineForm;
   quantity: number | null;
-  edit: (patch: Partial<LineForm>) => void;
+  checked: boolean;
+  edit: EditLine;
 }
 
-/** All that most lines leave as it is. */
-export function LineOptions({ form, quantity, edit }: Props) {
+/** The rest of a line. What most lines leave as it is stays folded, but never a quantity that counts. */
+export function LineOptions({ detail, form, quantity, checked, edit }: Props) {
   const { t } = useTranslation('money');
-  const styles = useStyles();
-  const { mode, category, taxable } = form;
-  const step = category === 'labour' ? QUARTER_HOUR : 1;
-  const isPercent = mode === 'discount' && form.isPercent;
+  const terms = termsToday(form, detail, useAccount().company);
+  const [unfolded, setUnfolded] = useState(false);
+  // Once shown it stays, so that it does not vanish as "1" is typed on the way to "12".
+  const [isCounted, setCounted] = useState(false);
+  if (!isCounted && (quantity !== 1 || unitOf(form) !== 'each')) setCounted(true);
+  const isCost = form.mode === 'cost';
+  const summary = isCost
+    ? [t(`purchase.paidBy.${form.paidBy}`), form.supplier.trim()]
+    : [taxWords(terms), t(`billTo.${terms.billTo}`)];
   return (
     <>
-      {!isPercent && (
-        <Stepper
-          label={t('line.quantity')}
-          value={quantity ?? 1}
-          step={step}
-          min={step}
-          max={MAX_QUANTITY}
-          onChange={(value) => edit({ quantity: String(value) })}
-        >
-          <Field
-            selectTextOnFocus
-            keyboardType="numbers-and-punctuation"
-            style={styles.quantity}
-            label={t('line.quantity')}
-            value={form.quantity}
-            onChangeText={(typed) => edit({ quantity: typed })}
-            error={quantity === null ? t('line.badQuantity') : null}
-          />
-        </Stepper>
+      {form.source && <MarkupField source={form.source} price={form.price} edit={edit} />}
+      {(isCounted || unfolded) && (
+        <QuantityField form={form} quantity={quantity} checked={checked} edit={edit} />
       )}
-      {mode !== 'discount' && (
+      {isCost && (
+        <ToggleRow
+          label={t('purchase.includesTax')}
+          hint={t('purchase.includesTaxHint', { rate: terms.taxRate })}
+          value={form.costIncludesTax}
+          onChange={(costIncludesTax) => edit({ costIncludesTax })}
+        />
+      )}
+      <Wrap spread>
+        <Text variant="caption" color="muted">
+          {summary.filter(Boolean).join(' · ')}
+        </Text>
+        <Button
+          compact
+          variant="text"
+          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={t(unfolded ? 'line.fewer' : 'line.more')}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      </Wrap>
+      {unfolded && isCost && <PurchaseFields jobId={detail.job.id} form={form} edit={edit} />}
+      {unfolded && (
         <Wrap role="group" aria-label={t('category.label')}>
-          {CATEGORIES.filter((each) => each !== 'discount').map((each) => (
+          {LINE_CATEGORIES.map((each) => (
             <Chip
               key={each}
               label={t(`category.${each}`)}
-              selected={each === category}
+              selected={each === form.category}
               onPress={() => edit({ category: each })}
             />
           ))}
         </Wrap>
       )}
-      {mode !== 'cost' && !isPercent && (
+      {unfolded && !isCost && (
         <>
+          {form.category === 'labour' && (
+            <ToggleRow
+              label={t('line.hourly')}
+              value={unitOf(form) === 'hour'}
+              onChange={(isHourly) => edit({ unit: isHourly ? 'hour' : 'each' })}
+            />
+          )}
           <ToggleRow
-            label={t('line.taxable', { rate: form.taxRate })}
-            value={taxable}
-            onChange={(value) => edit({ taxable: value })}
+            label={t('line.taxable', { rate: terms.taxRate })}
+            value={terms.taxable}
+            onChange={(taxable) => edit({ taxable })}
           />
           <ToggleRow
             label={t('line.taxIncluded')}
-            disabled={!taxable}
-            value={form.taxIncluded}
-            onChange={(value) => edit({ taxIncluded: value })}
+            disabled={!terms.taxable}
+            value={terms.taxIncluded}
+            onChange={(taxIncluded) => edit({ taxIncluded })}
           />
-        </>
-      )}
-      {mode !== 'cost' && (
-        <>
-          <Text variant="label">{t('billTo.label')}</Text>
-          <Segments
-            label={t('billTo.label')}
-            options={BILL_TO.map((value) => ({ value, label: t(`billTo.${value}`) }))}
-            value={form.billTo}
-            onChange={(billTo) => edit({ billTo })}
-          />
+          <PayerSegments label={t('billTo.label')} value={terms.billTo} edit={edit} />
         </>
       )}
     </>
   );
 }
-
-const useStyles = createStyles(({ space }) => ({
-  quantity: { flex: 1, marginHorizontal: space.sm },
-}));

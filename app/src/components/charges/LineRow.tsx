@@ -1,51 +1,48 @@
-import { taxedAmount, type ChargeLine, type BillTo } from '@field-service/domain';
-import type { SyncBadge as Badge } from '@field-service/sync';
+import { taxedAmount, type ChargeLine } from '@field-service/domain';
+import type { SyncBadge } from '@field-service/sync';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
-import { VoidReason } from '@/components/corrections/VoidReason';
-import { Byline } from '@/components/job/Byline';
-import { LedgerRow } from '@/components/ui';
+import { AttachedPhoto } from '@/components/photos/AttachedPhoto';
+import { LedgerRow, Tag, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import { useMoney } from '@/hooks/useMoney';
 import { chargeFromCost, lineToCorrect } from './lineForm';
-import { CATEGORY_ICONS, taxWords } from './lineWords';
+import { categoryIcon, termsWords } from './lineWords';
+import { RowStory } from './RowStory';
 
 interface Props {
   line: ChargeLine;
-  /** Not the whole job, which changes with every line and would draw every row again. */
-  jobBillTo: BillTo;
-  badge: Badge | undefined;
+  /** A cost's charge, or a charge's cost. Not the whole job, which would draw every row again. */
+  partner: ChargeLine | undefined;
+  badge: SyncBadge | undefined;
+  conflict: string | undefined;
 }
 
-export const LineRow = memo(function LineRow({ line, jobBillTo, badge }: Props) {
+export const LineRow = memo(function LineRow({ line, partner, badge, conflict }: Props) {
   const { t } = useTranslation('money');
   const { company } = useAccount();
   const open = useOpenForm();
   const money = useMoney();
   const isCost = line.kind === 'cost';
-  const terms = [
-    t('tab.each', { quantity: line.quantity, price: money(line.unitPrice) }),
-    !isCost && taxWords(line),
-    !isCost && line.billTo !== 'customer' && `· ${t(`billTo.${line.billTo}`)}`,
-  ];
+  const receiptId = line.purchase?.receiptId;
   const chargeOn = {
     icon: 'trending-up-outline',
     title: t('tab.chargeOn'),
     subtitle: t('tab.chargeOnHint', { percent: company.markupPercent }),
-    onPress: () => void open(chargeFromCost(line, jobBillTo, company)),
+    onPress: () => void open(chargeFromCost(line, company)),
   } as const;
   const correct = (refusedId: string | null) =>
-    void open(lineToCorrect(line, jobBillTo, company, refusedId !== null), refusedId);
+    void open(lineToCorrect(line, company, refusedId !== null), refusedId);
   return (
     <LedgerRow
       testID="line-row"
-      icon={CATEGORY_ICONS[line.category]}
+      icon={categoryIcon(line.category)}
       tone={isCost ? 'neutral' : 'primary'}
       title={line.description}
-      subtitle={terms.filter(Boolean).join(' ')}
-      amount={money(taxedAmount(line).gross)}
+      subtitle={termsWords(line, company.currency)}
+      amount={money(taxedAmount(line)[isCost ? 'net' : 'gross'])}
       struck={line.voidedAt !== null}
       trailing={
         <RowMenu
@@ -54,12 +51,25 @@ export const LineRow = memo(function LineRow({ line, jobBillTo, badge }: Props) 
           title={line.description}
           badge={badge}
           onCorrect={correct}
-          extra={isCost ? chargeOn : undefined}
+          extra={isCost && !partner ? chargeOn : undefined}
+          // What follows from this line most likely goes with it. What it follows from stays.
+          linked={partner && [{ line: partner, isLikely: line.sourceId === null }]}
         />
       }
     >
-      <Byline authorId={line.authorId} at={line.createdAt} badge={badge} />
-      {line.voidReason ? <VoidReason reason={line.voidReason} /> : null}
+      {isCost && partner && (
+        <Wrap>
+          <Tag
+            tone="success"
+            icon="checkmark"
+            label={t('tab.chargedOn', { amount: money(taxedAmount(partner).gross) })}
+          />
+        </Wrap>
+      )}
+      {receiptId ? (
+        <AttachedPhoto jobId={line.jobId} attachmentId={receiptId} name={t('purchase.receipt')} />
+      ) : null}
+      <RowStory row={line} badge={badge} conflict={conflict} />
     </LedgerRow>
   );
 });

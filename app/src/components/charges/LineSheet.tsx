@@ -1,23 +1,34 @@
+import type { SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ReasonPicker } from '@/components/corrections/ReasonPicker';
-import { DraftFooter } from '@/components/drafts/DraftFooter';
-import { Button, Segments, Sheet, Text, Wrap } from '@/components/ui';
+import { StaleCorrection } from '@/components/drafts/StaleCorrection';
+import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
+import { Segments, Sheet, Text, useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDraftForm } from '@/hooks/useDrafts';
-import { useSaveLines } from '@/hooks/useSaveLines';
+import { useMoney } from '@/hooks/useMoney';
+import { DiscountFields } from './DiscountFields';
+import { DiscountFooter } from './DiscountFooter';
 import { LineChoices } from './LineChoices';
+import { pickPart, switchMode } from './lineEdits';
 import { LineFields } from './LineFields';
-import { LineFigures } from './LineFigures';
-import type { LineForm } from './lineForm';
+import { LineFooter } from './LineFooter';
+import { blankLine, LINE_MODES, type LineForm } from './lineForm';
 import { LineOptions } from './LineOptions';
-import { taxWords } from './lineWords';
+import { readDiscount } from './readDiscount';
 import { readLineForm } from './readLineForm';
 
-const MODES = ['charge', 'cost', 'discount'] as const;
-const isBlank = ({ description, price }: LineForm) => !description.trim() && !price.trim();
+const isBlank = ({ description, price, receipt }: LineForm) =>
+  !description.trim() && !price.trim() && !receipt;
+
+/** A correction can turn a charge into a cost, but neither into a discount. */
+function modesOf({ mode, replacesId, source }: LineForm): readonly LineForm['mode'][] {
+  if (source) return [];
+  if (!replacesId) return LINE_MODES;
+  return mode === 'discount' ? [] : ['charge', 'cost'];
+}
 
 interface Props {
   detail: JobDetail;
@@ -27,49 +38,84 @@ interface Props {
 
 /** The one sheet for charges, costs and discounts, new or corrected. */
 export function LineSheet({ detail, initial, onClose }: Props) {
-  const { t } = useTranslation(['money', 'job']);
-  const { currency } = useAccount().company;
+  const { t } = useTranslation(['money', 'job', 'fieldwork']);
+  const account = useAccount();
+  const money = useMoney();
+  const toast = useToast();
   const { form, edit, isKept } = useDraftForm(detail.job.id, initial, isBlank);
-  const { saveLines, failure } = useSaveLines(detail);
   const [checked, setChecked] = useState(false);
-  const [unfolded, setUnfolded] = useState(false);
+  const [lastSaved, setLastSaved] = useState<string | null>(null);
+  const [part, setPart] = useState<SparePart | null>(null);
   const { mode, replacesId } = form;
-  const read = readLineForm(form, detail, currency);
+  const read = readLineForm(form, detail, account.company);
+  const discount = mode === 'discount' ? readDiscount(form, detail, account) : null;
+  const modes = modesOf(form);
 
-  async function submit() {
+  function check(): boolean {
     setChecked(true);
-    if (read.quantity === null) setUnfolded(true);
-    const isComplete = form.description.trim() && (!replacesId || form.reason.trim());
-    if (isComplete && (await saveLines(form, read.lines))) onClose();
+    return Boolean(form.description.trim() && (!replacesId || form.reason.trim()));
   }
-  function pick(filled: Partial<LineForm>) {
-    Keyboard.dismiss();
-    edit(filled);
+  function startAnother() {
+    setLastSaved(form.description);
+    setChecked(false);
+    edit({ ...blankLine(), mode, onEstimate: form.onEstimate });
   }
-  const folded = [
-    read.quantity !== 1 && `× ${form.quantity}`,
-    mode !== 'cost' && !(mode === 'discount' && form.isPercent) && taxWords(form),
-    mode !== 'cost' && t(`billTo.${form.billTo}`),
-  ];
-  const footer = (
-    <DraftFooter failure={failure} isKept={isKept} label={t(`line.save.${mode}`)} onSave={submit}>
-      {read.lines.length > 0 && <LineFigures detail={detail} lines={read.lines} />}
-    </DraftFooter>
-  );
+  function finishPart() {
+    // What was typed only found the part, so it is no draft.
+    edit({ description: '' });
+    onClose();
+    toast({ message: t('fieldwork:parts.saved') });
+  }
+  if (part) {
+    return (
+      <AssignPartSheet
+        detail={detail}
+        part={part}
+        onClose={() => setPart(null)}
+        onSaved={finishPart}
+      />
+    );
+  }
+
+  const shared = { detail, form, isKept, check, onSaved: onClose };
   return (
     <Sheet
       layout="tall"
       title={t(replacesId ? 'line.correctTitle' : 'job:addLine')}
       onClose={onClose}
-      footer={footer}
+      footer={
+        discount ? (
+          <DiscountFooter {...shared} offers={discount.offers} />
+        ) : (
+          <LineFooter {...shared} ready={read.ready} onAnother={startAnother} />
+        )
+      }
     >
-      <Segments
-        label={t('kind.label')}
-        options={MODES.map((value) => ({ value, label: t(`kind.${value}`) }))}
-        value={mode}
-        onChange={(value) => edit({ mode: value })}
-      />
-      <LineFields form={form} read={read} checked={checked} edit={edit} />
+      <StaleCorrection form={form} rows={[...detail.bill.lines, ...detail.discounts]} edit={edit} />
+      {modes.length > 0 && (
+        <Segments
+          label={t('kind.label')}
+          options={modes.map((value) => ({ value, label: t(`kind.${value}`) }))}
+          value={mode}
+          onChange={(value) => edit(switchMode(form, value))}
+        />
+      )}
+      {lastSaved !== null && isBlank(form) && (
+        <Text role="status" aria-live="polite" variant="caption" color="success">
+          {t('line.savedOne', { description: lastSaved, amount: money(detail.totals.balance) })}
+        </Text>
+      )}
+      {discount ? (
+        <DiscountFields
+          detail={detail}
+          form={form}
+          error={discount.error}
+          checked={checked}
+          edit={edit}
+        />
+      ) : (
+        <LineFields key={mode} form={form} read={read} checked={checked} edit={edit} />
+      )}
       {replacesId ? (
         <ReasonPicker
           choices={t('job:corrections.reasons.line', { returnObjects: true })}
@@ -78,22 +124,25 @@ export function LineSheet({ detail, initial, onClose }: Props) {
           checked={checked}
         />
       ) : null}
-      <Wrap spread>
-        <Text variant="caption" color="muted">
-          {folded.filter(Boolean).join(' · ')}
-        </Text>
-        <Button
-          compact
-          variant="text"
-          icon={unfolded ? 'chevron-up' : 'chevron-down'}
-          label={t(unfolded ? 'line.fewer' : 'line.more')}
-          onPress={() => setUnfolded(!unfolded)}
-        />
-      </Wrap>
-      {unfolded && <LineOptions form={form} quantity={read.quantity} edit={edit} />}
-      {mode !== 'discount' && !form.price.trim() && (
-        <LineChoices detail={detail} kind={mode} typed={form.description} onPick={pick} />
-      )}
+      {mode !== 'discount' &&
+        (form.price.trim() || form.source ? (
+          <LineOptions
+            detail={detail}
+            form={form}
+            quantity={read.quantity}
+            checked={checked}
+            edit={edit}
+          />
+        ) : (
+          <LineChoices
+            detail={detail}
+            kind={mode}
+            typed={form.description}
+            replacesId={replacesId}
+            onPick={edit}
+            onPart={form.onEstimate ? (each) => edit(pickPart(each, account.company)) : setPart}
+          />
+        ))}
     </Sheet>
   );
 }

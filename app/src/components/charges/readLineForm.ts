@@ -1,90 +1,84 @@
-import {
-  parsePercent,
-  parseQuantity,
-  percentageDiscounts,
-  Refusal,
-  toChargeLine,
-} from '@field-service/domain';
-import { MAX_LABEL_CHARS, type ChargeLine, type ChargeLineTerms } from '@field-service/domain';
+import { asPurchase, parseQuantity, Refusal, toChargeLine, unitOf } from '@field-service/domain';
+import type { ChargeLine, Company, PayloadOf, PurchaseTerms } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { readAmount, type ReadAmount } from '@/components/money/readAmount';
 import { i18n } from '@/i18n';
 import type { LineForm } from './lineForm';
 
-const t = i18n.getFixedT(null, 'money');
-/** Leaves room for the percentage that is added to a discount's reason. */
-export const MAX_DESCRIPTION_CHARS = MAX_LABEL_CHARS - 12;
+export type LineJob = Pick<JobDetail, 'job' | 'chargeLines'>;
 
 export interface ReadLine {
   amount: ReadAmount;
+  /** As typed, before any minimum. */
   quantity: number | null;
-  /** The lines as they would be saved; none while the price or the quantity cannot be read. */
-  lines: ChargeLine[];
+  /** Null while the price or the quantity cannot be read. */
+  ready: { line: ChargeLine; payload: PayloadOf<'addChargeLine'> } | null;
 }
 
-type Job = Pick<JobDetail, 'job' | 'chargeLines'>;
-const unreadable = (error: string): ReadAmount => ({ minor: null, error });
-
-function percentTerms(
-  form: LineForm,
-  { chargeLines }: Job,
-): [ReadAmount, Partial<ChargeLineTerms>[]] {
-  const percent = parsePercent(form.price);
-  if (percent === null) return [unreadable(t('line.badPercent')), []];
-  const covered = chargeLines.filter(({ id }) => id !== form.replacesId);
-  const description = t('line.percentLine', { reason: form.description.trim(), percent });
-  const terms = percentageDiscounts(covered, form.billTo, percent).map((price) => ({
-    ...price,
-    description,
-    quantity: 1,
-  }));
-  const minor = terms.reduce((sum, { unitPrice }) => sum - unitPrice, 0);
-  return [
-    terms.length > 0 ? { minor, error: null } : unreadable(t('line.nothingToDiscount')),
-    terms,
-  ];
+/** The payer and tax that the form would be saved with now. */
+export function termsToday(form: LineForm, { job }: LineJob, company: Company) {
+  return {
+    billTo: form.billTo ?? job.billTo,
+    taxable: form.taxable,
+    taxRate: (form.replacesId === null ? null : form.taxRate) ?? company.taxRate,
+    taxIncluded: form.taxIncluded ?? company.pricesIncludeTax,
+  };
 }
 
-function typedTerms(form: LineForm, currency: string): [ReadAmount, Partial<ChargeLineTerms>[]] {
-  const isDiscount = form.mode === 'discount';
-  const amount = readAmount(form.price, currency, { allowZero: !isDiscount });
-  return [
-    amount,
-    amount.minor === null ? [] : [{ unitPrice: isDiscount ? -amount.minor : amount.minor }],
-  ];
+function purchaseOf(form: LineForm, replaced: ChargeLine | undefined): PurchaseTerms | null {
+  const { costIncludesTax: includesTax, paidBy } = form;
+  const supplier = form.supplier.trim() || null;
+  const receiptId = form.receipt?.id ?? form.receiptId;
+  const saysSomething =
+    includesTax || paidBy !== 'shop' || supplier || receiptId || replaced?.purchase;
+  return form.mode === 'cost' && saysSomething
+    ? { includesTax, paidBy, supplier, receiptId }
+    : null;
+}
+
+/** What is left out when it says nothing new, so that a plain line still suits an older server. */
+function extrasOf(form: LineForm, { chargeLines }: LineJob) {
+  const replaced = chargeLines.find(({ id }) => id === form.replacesId);
+  const unit = unitOf(form);
+  const isUnusual = unit !== unitOf({ ...form, unit: null }) || replaced?.unit;
+  const purchase = purchaseOf(form, replaced);
+  return {
+    ...(isUnusual && { unit }),
+    ...(purchase && { purchase }),
+    ...(form.partId && { partId: form.partId }),
+    ...(form.source && { sourceId: form.source.id }),
+  };
 }
 
 /** Works the form out with the same rules that will save it, so what is shown is what is billed. */
-export function readLineForm(form: LineForm, detail: Job, currency: string): ReadLine {
-  const { mode, taxable, taxRate, taxIncluded, billTo } = form;
+export function readLineForm(form: LineForm, detail: LineJob, company: Company): ReadLine {
   const quantity = parseQuantity(form.quantity);
-  const [amount, terms] =
-    mode === 'discount' && form.isPercent ? percentTerms(form, detail) : typedTerms(form, currency);
-  if (quantity === null) return { amount, quantity, lines: [] };
-  const shared: ChargeLineTerms = {
-    kind: mode === 'cost' ? 'cost' : 'charge',
+  const amount = readAmount(form.price, company.currency, { allowZero: true });
+  if (form.mode === 'discount' || quantity === null || amount.minor === null) {
+    return { amount, quantity, ready: null };
+  }
+  const { replacesId } = form;
+  const payload = {
+    jobId: detail.job.id,
+    kind: form.mode,
     description: form.description.trim(),
-    unitPrice: 0,
-    quantity,
-    category: mode === 'discount' ? 'discount' : form.category,
-    taxable,
-    taxRate,
-    taxIncluded,
-    billTo,
+    unitPrice: amount.minor,
+    quantity: Math.max(quantity, form.picked?.leastQuantity ?? 0),
+    category: form.category,
+    ...termsToday(form, detail, company),
+    ...extrasOf(form, detail),
+    ...(replacesId && { replacesId, reason: form.reason.trim() }),
   };
   try {
-    const lines = terms.map((own, index) => {
-      const origin = {
-        id: '',
-        authorId: null,
-        createdAt: '',
-        replacesId: index === 0 ? form.replacesId : null,
-      };
-      return toChargeLine({ ...shared, ...own }, detail.job, origin);
-    });
-    return { amount, quantity, lines };
+    const origin = { id: form.entityId, authorId: null, createdAt: '', replacesId };
+    const line = asPurchase(toChargeLine(payload, detail.job, origin), payload.purchase);
+    return { amount, quantity, ready: { line, payload } };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { amount: unreadable(t('amount.tooLarge')), quantity, lines: [] };
+    return {
+      amount: { minor: null, error: i18n.t('money:amount.tooLarge') },
+      quantity,
+      ready: null,
+    };
   }
 }

@@ -1,5 +1,5 @@
 import type { Intent } from '@field-service/domain';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useFormIds } from '@/hooks/useFormIds';
@@ -12,11 +12,15 @@ interface Props {
   action: string;
   choices: readonly string[];
   toIntent: (id: string, reason: string) => Intent;
+  /** More changes to save with it, which `children` may ask about. */
+  alongside?: (reason: string) => Intent[];
+  children?: ReactNode;
   onClose: () => void;
 }
 
 /** Confirms a change that cannot be taken back, and that needs a reason. */
-export function ReasonSheet({ title, message, action, choices, toIntent, onClose }: Props) {
+export function ReasonSheet(props: Props) {
+  const { title, message, action, choices, toIntent, alongside, children, onClose } = props;
   const idOf = useFormIds();
   const { save, failure } = useSave();
   const [reason, setReason] = useState('');
@@ -24,7 +28,9 @@ export function ReasonSheet({ title, message, action, choices, toIntent, onClose
 
   async function submit() {
     setChecked(true);
-    if (reason.trim() && (await save([toIntent(idOf('change'), reason.trim())]))) onClose();
+    const why = reason.trim();
+    if (!why) return;
+    if (await save([toIntent(idOf('change'), why), ...(alongside?.(why) ?? [])])) onClose();
   }
   const footer = (
     <>
@@ -35,6 +41,7 @@ export function ReasonSheet({ title, message, action, choices, toIntent, onClose
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       <Text color="muted">{message}</Text>
+      {children}
       <ReasonPicker choices={choices} value={reason} onChange={setReason} checked={checked} />
     </Sheet>
   );

@@ -1,12 +1,18 @@
-import { mayVoid, type ChargeLine, type HistoryEntry, type Payment } from '@field-service/domain';
+import { mayVoid } from '@field-service/domain';
+import type { ChargeLine, Discount, HistoryEntry, Payment } from '@field-service/domain';
 import type { SyncBadge } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, LedgerRow, Sheet, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
-import { ReasonSheet } from './ReasonSheet';
+import { VoidSheet, type LinkedLine } from './VoidSheet';
 
-const VOID_KINDS = { note: 'voidNote', line: 'voidChargeLine', payment: 'voidPayment' } as const;
+const VOID_KINDS = {
+  note: 'voidNote',
+  line: 'voidChargeLine',
+  discount: 'voidDiscount',
+  payment: 'voidPayment',
+} as const;
 
 export interface RowAction {
   icon: IconName;
@@ -17,17 +23,18 @@ export interface RowAction {
 
 interface Props {
   of: keyof typeof VOID_KINDS;
-  row: HistoryEntry | ChargeLine | Payment;
+  row: HistoryEntry | ChargeLine | Discount | Payment;
   title: string;
   badge: SyncBadge | undefined;
   /** `refusedId` is set when the row's own change was refused, and so is taken back instead. */
   onCorrect?: (refusedId: string | null) => void;
   /** Offered to anyone, whoever made the row. */
   extra?: RowAction;
+  linked?: readonly LinkedLine[];
 }
 
-/** The button on a note, line or payment that leads to Correct and Void. */
-export function RowMenu({ of, row, title, badge, onCorrect, extra }: Props) {
+/** The button on a note, line, discount or payment that leads to Correct and Void. */
+export function RowMenu({ of, row, title, badge, onCorrect, extra, linked }: Props) {
   const { t } = useTranslation('job');
   const { user } = useAccount();
   const [open, setOpen] = useState<'menu' | 'void' | null>(null);
@@ -78,11 +85,14 @@ export function RowMenu({ of, row, title, badge, onCorrect, extra }: Props) {
         </Sheet>
       )}
       {open === 'void' && (
-        <ReasonSheet
+        <VoidSheet
+          linked={linked}
           title={t('corrections.voidTitle', { title })}
           message={t('corrections.voidHint')}
           action={t('corrections.void')}
-          choices={t(`corrections.reasons.${of}`, { returnObjects: true })}
+          choices={t(`corrections.reasons.${of === 'discount' ? 'line' : of}`, {
+            returnObjects: true,
+          })}
           toIntent={(id, reason) => ({
             kind: VOID_KINDS[of],
             id,

@@ -1,55 +1,62 @@
+import type { Draft } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconButton, useConfirm, Wrap } from '@/components/ui';
-import { useOpenForm, type JobForm } from '@/context/OpenForm';
+import { useOpenForm } from '@/context/OpenForm';
 import { useDraftKeeper, useJobDrafts } from '@/hooks/useDrafts';
+import { draftWords, readDraft } from './jobForm';
 
 const EXCERPT_CHARS = 60;
 
-function excerptOf(form: JobForm): string {
-  const words = Array.from(form.form === 'note' ? form.text : form.description || form.price);
+function excerptOf({ body }: Draft): string {
+  const words = Array.from(draftWords(body));
   return words.slice(0, EXCERPT_CHARS).join('') + (words.length > EXCERPT_CHARS ? '…' : '');
 }
 
 export function DraftCards({ jobId }: { jobId: string }) {
-  const { t } = useTranslation('job');
-  const drafts = useJobDrafts<JobForm>(jobId);
+  const { t } = useTranslation(['job', 'money']);
+  const drafts = useJobDrafts(jobId);
   const { drop } = useDraftKeeper(jobId);
   const open = useOpenForm();
   const confirm = useConfirm();
 
-  async function discard(form: JobForm) {
-    const question = {
+  async function discard(draft: Draft) {
+    const isMeant = await confirm({
       title: t('drafts.discardTitle'),
-      message: excerptOf(form),
+      message: excerptOf(draft),
       destructive: true,
-    };
-    if (
-      await confirm({
-        ...question,
-        confirmLabel: t('drafts.discard'),
-        cancelLabel: t('drafts.keep'),
-      })
-    )
-      await drop(form);
+      confirmLabel: t('drafts.discard'),
+      cancelLabel: t('drafts.keep'),
+    });
+    if (isMeant) await drop(draft);
   }
-  return drafts.map((form) => (
-    <Banner
-      key={form.key}
-      testID="draft"
-      tone="warning"
-      icon="create-outline"
-      title={t(`drafts.${form.form}`)}
-      message={excerptOf(form)}
-      action={
-        <Wrap>
-          <Button compact variant="text" label={t('drafts.resume')} onPress={() => open(form)} />
-          <IconButton
-            icon="trash-outline"
-            label={t('drafts.discard')}
-            onPress={() => void discard(form)}
-          />
-        </Wrap>
-      }
-    />
-  ));
+  return drafts.map((draft) => {
+    const form = readDraft(draft.body);
+    return (
+      <Banner
+        key={draft.key}
+        testID="draft"
+        tone="warning"
+        icon="create-outline"
+        title={form ? t(`drafts.${form.form}`) : t('money:drafts.unreadable')}
+        message={form ? excerptOf(draft) : draftWords(draft.body)}
+        action={
+          <Wrap>
+            {form && (
+              <Button
+                compact
+                variant="text"
+                label={t('drafts.resume')}
+                onPress={() => open(form)}
+              />
+            )}
+            <IconButton
+              icon="trash-outline"
+              label={t('drafts.discard')}
+              onPress={() => void discard(draft)}
+            />
+          </Wrap>
+        }
+      />
+    );
+  });
 }

@@ -1,42 +1,52 @@
 import type { JobDetail } from '@field-service/sync';
-import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { LineSheet } from '@/components/charges/LineSheet';
 import { NoteSheet } from '@/components/notes/NoteSheet';
-import { useToast } from '@/components/ui';
-import { OpenForm, type JobForm } from '@/context/OpenForm';
+import { OpenForm } from '@/context/OpenForm';
+import { ResumedDraft } from '@/context/ResumedDraft';
+import { useDiscard } from '@/hooks/useDiscard';
 import { useDraftKeeper } from '@/hooks/useDrafts';
+import { readDraft, type JobForm } from './jobForm';
 
 interface Props {
   detail: JobDetail;
   children: ReactNode;
 }
 
+interface Opened {
+  form: JobForm;
+  /** What was asked for, while a stored draft is open in its place. */
+  fresh?: JobForm;
+}
+
 /** Holds the job's note or line sheet above its tabs, so that nothing beneath can close it. */
 export function JobForms({ detail, children }: Props) {
-  const { t } = useTranslation('job');
   const jobId = detail.job.id;
   const keeper = useDraftKeeper(jobId);
-  const toast = useToast();
-  const [form, setForm] = useState<JobForm | null>(null);
-  const close = () => setForm(null);
+  const discard = useDiscard();
+  const [opened, setOpened] = useState<Opened | null>(null);
+  const close = () => setOpened(null);
 
-  const open = useCallback(
-    async (fresh: JobForm, refusedId: string | null = null) => {
-      try {
-        if (refusedId) await keeper.reopen(refusedId, fresh);
-      } catch {
-        return toast({ tone: 'error', message: t('corrections.tooLate') });
-      }
-      setForm(await keeper.resume(fresh));
-    },
-    [keeper, t, toast],
-  );
+  async function open(asked: JobForm, refusedId: string | null = null) {
+    const { key } = asked;
+    if (refusedId && !(await discard(refusedId, { jobId, key, body: asked }))) return;
+    const stored = readDraft(await keeper.storedUnder(key));
+    const isUnasked = stored && stored.changeId !== asked.changeId;
+    setOpened(isUnasked ? { form: stored, fresh: asked } : { form: stored ?? asked });
+  }
+  const { form, fresh } = opened ?? {};
+  const resumed = form &&
+    fresh && {
+      startAfresh: () => keeper.drop(form).then(() => setOpened({ form: fresh })),
+      finish: () => setOpened({ form }),
+    };
   return (
     <OpenForm value={open}>
       {children}
-      {form?.form === 'note' && <NoteSheet jobId={jobId} initial={form} onClose={close} />}
-      {form?.form === 'line' && <LineSheet detail={detail} initial={form} onClose={close} />}
+      <ResumedDraft key={form?.changeId} value={resumed ?? null}>
+        {form?.form === 'note' && <NoteSheet jobId={jobId} initial={form} onClose={close} />}
+        {form?.form === 'line' && <LineSheet detail={detail} initial={form} onClose={close} />}
+      </ResumedDraft>
     </OpenForm>
   );
 }

@@ -14,7 +14,7 @@ interface Props {
 export function MoneyRows({ detail: { totals, chargeLines }, itemised }: Props) {
   const { t } = useTranslation('money');
   const money = useMoney();
-  const { net, charges, orderLines, paid, balance } = totals;
+  const { net, total, orderLines, paid, balance } = totals;
   return (
     <>
       {itemised && (
@@ -33,12 +33,7 @@ export function MoneyRows({ detail: { totals, chargeLines }, itemised }: Props) 
           )}
         </>
       )}
-      <DetailRow
-        strong
-        testID="total"
-        label={t('summary.total')}
-        value={money(charges + orderLines)}
-      />
+      <DetailRow strong testID="total" label={t('summary.total')} value={money(total)} />
       <Divider />
       <DetailRow testID="paid" label={t('summary.paid')} value={money(paid)} />
       <DetailRow

@@ -1,59 +1,79 @@
-import {
-  lineAmount,
-  MAX_QUANTITY,
-  PART_TARGETS,
-  taxedAmount,
-  type Job,
-  type SparePart,
-} from '@field-service/domain';
+import { awaitsFitting, MAX_QUANTITY, PART_TARGETS } from '@field-service/domain';
+import type { Intent, PartTarget, SparePart } from '@field-service/domain';
+import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
-import { Banner, Button, Chip, Sheet, Stepper, Text, ToggleRow, Wrap } from '@/components/ui';
+import { Banner, Button, Chip, Sheet, Stepper, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
-import { useMoney } from '@/hooks/useMoney';
-import { useJobParts } from '@/hooks/useParts';
 import { useSave } from '@/hooks/useSave';
-import { orderName } from './orderName';
-import { partCharge, partIntents, type PartChoice } from './partIntents';
+import { FitPartSheet } from './FitPartSheet';
+import { OrderChoices } from './OrderChoices';
+import { PartBilling } from './PartBilling';
+import { partBill, type BillingChoice } from './partFitting';
 
 interface Props {
-  job: Job;
+  detail: JobDetail;
   part: SparePart;
   onClose: () => void;
   onSaved: () => void;
 }
 
-export function AssignPartSheet({ job, part, onClose, onSaved }: Props) {
+export function AssignPartSheet(props: Props) {
+  const { detail, part, onClose, onSaved } = props;
   const { t } = useTranslation('fieldwork');
   const { company } = useAccount();
-  const money = useMoney();
   const idOf = useFormIds();
   const { save, failure } = useSave();
-  const orders = useJobParts(job.id)?.orders ?? [];
-  const [choice, setChoice] = useState<PartChoice>({
-    part,
-    qty: 1,
-    target: 'job',
-    orderId: null,
-    isCharged: job.billTo !== 'warranty',
-  });
-  const choose = (patch: Partial<PartChoice>) => setChoice({ ...choice, ...patch });
-  const { qty, target, orderId } = choice;
-  const lacksOrder = target === 'existingOrder' && !orderId;
-  const { gross } = taxedAmount({
-    ...partCharge(choice, company),
-    amount: lineAmount(qty, part.price),
-  });
+  // On a return visit the part is most likely the ordered one, whose stock must not move twice.
+  const [ordered, setOrdered] = useState(
+    detail.partAssignments.find((each) => each.partId === part.id && awaitsFitting(each)),
+  );
+  const [qty, setQty] = useState(1);
+  const [isCounted, setCounted] = useState(true);
+  const [target, setTarget] = useState<PartTarget>('job');
+  const [chosenOrderId, setOrderId] = useState<string | null>(null);
+  const [choice, setChoice] = useState<BillingChoice>({ payer: null });
+  const [checked, setChecked] = useState(false);
+  if (ordered)
+    return <FitPartSheet {...props} assignment={ordered} onAnother={() => setOrdered(undefined)} />;
 
-  const submit = async () => (await save(partIntents(job.id, choice, company, idOf))) && onSaved();
+  const jobId = detail.job.id;
+  const bill = partBill(part, qty, choice, detail, company);
+
+  async function submit() {
+    setChecked(true);
+    const { fitting } = bill;
+    if (!isCounted || (target === 'job' && !fitting)) return;
+    const ids = (name: string) => ({ id: idOf(`${name} change`), entityId: idOf(name) });
+    const orderId = { job: null, existingOrder: chosenOrderId, newOrder: idOf('order') }[target];
+    const payload = {
+      jobId,
+      partId: part.id,
+      qty,
+      target,
+      orderId,
+      ...(target === 'job' && { fitting }),
+    };
+    const intents: Intent[] = [{ kind: 'assignPart', ...ids('assignment'), payload }];
+    if (target === 'newOrder')
+      intents.unshift({ kind: 'addOrder', ...ids('order'), payload: { jobId } });
+    if (await save(intents)) onSaved();
+  }
   const footer = (
     <>
       <NotSaved failure={failure} />
-      <Button pill label={t('parts.assign')} disabled={lacksOrder} onPress={submit} />
+      <Button
+        pill
+        label={t('parts.assign')}
+        disabled={target === 'existingOrder' && !chosenOrderId}
+        onPress={submit}
+      />
     </>
   );
+  const shortage =
+    part.stockQty > 0 ? t('parts.lowStock', { count: part.stockQty }) : t('parts.outOfStock');
   return (
     <Sheet title={part.description} onClose={onClose} footer={footer}>
       <Text color="muted">{t('parts.stock', { code: part.code, count: part.stockQty })}</Text>
@@ -64,19 +84,12 @@ export function AssignPartSheet({ job, part, onClose, onSaved }: Props) {
           value={qty}
           min={1}
           max={MAX_QUANTITY}
-          onChange={(value) => choose({ qty: value })}
+          onChange={setQty}
+          onValidity={setCounted}
         />
       </Wrap>
       {qty > part.stockQty && (
-        <Banner
-          tone="warning"
-          title={
-            part.stockQty > 0
-              ? t('parts.lowStock', { count: part.stockQty })
-              : t('parts.outOfStock')
-          }
-          message={t('parts.stockHint')}
-        />
+        <Banner tone="warning" title={shortage} message={t('parts.stockHint')} />
       )}
       <Text variant="label">{t('parts.target')}</Text>
       <Wrap>
@@ -85,32 +98,21 @@ export function AssignPartSheet({ job, part, onClose, onSaved }: Props) {
             key={each}
             label={t(`parts.targets.${each}`)}
             selected={each === target}
-            onPress={() => choose({ target: each })}
+            onPress={() => setTarget(each)}
           />
         ))}
       </Wrap>
       {target === 'job' && (
-        <ToggleRow
-          label={t('parts.charge')}
-          hint={t('parts.chargeHint', { amount: money(gross) })}
-          value={choice.isCharged}
-          onChange={(isCharged) => choose({ isCharged })}
+        <PartBilling
+          bill={bill}
+          jobBillTo={detail.job.billTo}
+          choice={choice}
+          checked={checked}
+          onChange={setChoice}
         />
       )}
       {target === 'existingOrder' && (
-        <>
-          <Text color="muted">{t(orders.length > 0 ? 'parts.orderNeeded' : 'parts.noOrders')}</Text>
-          <Wrap>
-            {orders.map((order) => (
-              <Chip
-                key={order.id}
-                label={orderName(order)}
-                selected={order.id === orderId}
-                onPress={() => choose({ orderId: order.id })}
-              />
-            ))}
-          </Wrap>
-        </>
+        <OrderChoices jobId={jobId} value={chosenOrderId} onChange={setOrderId} />
       )}
     </Sheet>
   );

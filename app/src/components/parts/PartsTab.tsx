@@ -1,15 +1,22 @@
+import { entryIds } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SyncBadge } from '@/components/sync/SyncBadge';
-import { Button, EmptyState, LedgerRow, PageList } from '@/components/ui';
+import { Button, EmptyState, PageList } from '@/components/ui';
+import { useConflicts } from '@/hooks/useConflicts';
+import { useHistory } from '@/hooks/useHistory';
 import { useJobParts } from '@/hooks/useParts';
-import { orderName } from './orderName';
+import { AssignedPartRow } from './AssignedPartRow';
 
-export function PartsTab({ detail: { job, badges } }: { detail: JobDetail }) {
+export function PartsTab({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('fieldwork');
   const navigation = useNavigation();
+  const { job } = detail;
   const assigned = useJobParts(job.id)?.assigned;
+  const conflicts = useConflicts(job.id);
+  const entries = useHistory(job.id, { kinds: ['part'] });
+  const assignerOf = (id: string) =>
+    entries?.find((entry) => entry.id === entryIds.ofRow('partAssignments', id))?.authorId ?? null;
   return (
     <PageList
       above={
@@ -22,17 +29,12 @@ export function PartsTab({ detail: { job, badges } }: { detail: JobDetail }) {
       }
       data={assigned}
       keyExtractor={({ assignment }) => assignment.id}
-      renderItem={({ item: { assignment, part, order } }) => (
-        <LedgerRow
-          testID="part-row"
-          icon={assignment.target === 'job' ? 'cog-outline' : 'cube-outline'}
-          title={t('parts.line', {
-            qty: assignment.qty,
-            description: part?.description ?? assignment.partId,
-          })}
-          excerpt={assignment.target === 'job' ? t('parts.onJob') : orderName(order)}
-          subtitle={part ? t('parts.stock', { code: part.code, count: part.stockQty }) : undefined}
-          badge={<SyncBadge state={badges[assignment.id]?.state} />}
+      renderItem={({ item }) => (
+        <AssignedPartRow
+          {...item}
+          detail={detail}
+          assignedBy={assignerOf(item.assignment.id)}
+          conflict={conflicts[item.assignment.id]}
         />
       )}
       ListEmptyComponent={

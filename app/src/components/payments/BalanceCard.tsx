@@ -7,25 +7,26 @@ import { Byline } from '@/components/job/Byline';
 import { Card, LedgerRow, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
-import { methodName } from '@/utils/wordEntry';
-import { METHOD_ICONS } from './methods';
+import { paymentName } from '@/utils/wordEntry';
+import { methodIcon } from './methods';
+import { RefundButton } from './RefundButton';
 
 /** What is owed, and the payments so far. */
 export function BalanceCard({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation(['job', 'money']);
+  const { t } = useTranslation('money');
   const { company } = useAccount();
   const money = useMoney();
   return (
     <Card>
       <MoneyRows detail={detail} />
       {detail.payments.map((payment) => {
-        const title = t('entry.payment', { method: methodName(payment.method) });
+        const title = paymentName(payment);
         const badge = detail.badges[payment.id];
         return (
           <LedgerRow
             key={payment.id}
             testID="payment-row"
-            icon={METHOD_ICONS[payment.method]}
+            icon={methodIcon(payment.method)}
             tone="success"
             title={title}
             excerpt={payment.reference}
@@ -38,7 +39,8 @@ export function BalanceCard({ detail }: { detail: JobDetail }) {
           </LedgerRow>
         );
       })}
-      {!company.paymentsEnabled && <Text color="muted">{t('money:payment.disabled')}</Text>}
+      <RefundButton detail={detail} />
+      {!company.paymentsEnabled && <Text color="muted">{t('payment.disabled')}</Text>}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { createStyles } from '@/theme';
 import { methodName } from '@/utils/wordEntry';
-import { METHOD_ICONS } from './methods';
+import { methodIcon } from './methods';
 
 interface Props {
   value: PaymentMethod | null;
@@ -27,7 +27,7 @@ export function MethodRows({ value, onChange }: Props) {
             onPress={() => onChange(method)}
             style={[styles.row, isChosen && styles.chosen]}
           >
-            <Icon name={METHOD_ICONS[method]} color={color} />
+            <Icon name={methodIcon(method)} color={color} />
             <Text variant="label" color={color} style={styles.name}>
               {methodName(method)}{' '}
               {method === 'card' && (

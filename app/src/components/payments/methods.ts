@@ -1,9 +1,12 @@
 import type { PaymentMethod } from '@field-service/domain';
 import type { IconName } from '@/components/ui';
 
-export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
+const METHOD_ICONS: Partial<Record<PaymentMethod, IconName>> = {
   cash: 'cash-outline',
   card: 'card-outline',
   cheque: 'document-text-outline',
   transfer: 'business-outline',
 };
+
+export const methodIcon = (method: PaymentMethod): IconName =>
+  METHOD_ICONS[method] ?? 'wallet-outline';

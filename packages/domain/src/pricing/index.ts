@@ -1,4 +1,3 @@
-export * from './discount';
 export * from './discountLines';
 export * from './discountShares';
 export * from './doubts';

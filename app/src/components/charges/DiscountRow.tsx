@@ -1,0 +1,58 @@
+import type { Bill } from '@field-service/domain';
+import type { SyncBadge } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import { RowMenu } from '@/components/corrections/RowMenu';
+import { LedgerRow } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useOpenForm } from '@/context/OpenForm';
+import { useMoney } from '@/hooks/useMoney';
+import { discountName } from '@/utils/wordBillEntry';
+import { discountToCorrect } from './lineForm';
+import { categoryIcon } from './lineWords';
+import { RowStory } from './RowStory';
+
+interface Props {
+  discount: Bill['discounts'][number];
+  isBeaten: boolean;
+  badge: SyncBadge | undefined;
+  conflict: string | undefined;
+}
+
+export function DiscountRow({ discount, ...story }: Props) {
+  const { t } = useTranslation('money');
+  const { company } = useAccount();
+  const open = useOpenForm();
+  const money = useMoney();
+  const { amount, billTo, reason, worth } = discount;
+  const title = discountName(discount);
+  const struck = discount.voidedAt !== null || story.isBeaten;
+  const terms = [
+    reason,
+    billTo !== 'customer' && t(`billTo.${billTo}`),
+    amount !== null && !struck && worth < amount && t('discount.capped', { amount: money(amount) }),
+  ];
+  const shown = struck ? amount : worth;
+  const correct = (refusedId: string | null) =>
+    void open(discountToCorrect(discount, company, refusedId !== null), refusedId);
+  return (
+    <LedgerRow
+      testID="line-row"
+      icon={categoryIcon('discount')}
+      title={title}
+      subtitle={terms.filter(Boolean).join(' · ')}
+      amount={shown === null ? undefined : money(0 - shown)}
+      struck={struck}
+      trailing={
+        <RowMenu
+          of="discount"
+          row={discount}
+          title={title}
+          badge={story.badge}
+          onCorrect={correct}
+        />
+      }
+    >
+      <RowStory {...story} row={discount} />
+    </LedgerRow>
+  );
+}

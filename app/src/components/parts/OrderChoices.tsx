@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, Text } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
+import { useJobParts } from '@/hooks/useParts';
+import { orderName } from './orderName';
+
+interface Props {
+  jobId: string;
+  value: string | null;
+  onChange: (orderId: string) => void;
+}
+
+/** The customer's orders, each with what tells it from the others. */
+export function OrderChoices({ jobId, value, onChange }: Props) {
+  const { t } = useTranslation(['fieldwork', 'money']);
+  const { formatMoment } = useDates();
+  const orders = useJobParts(jobId)?.orders;
+  if (!orders) return null;
+  return (
+    <>
+      <Text color="muted">{t(orders.length > 0 ? 'parts.orderNeeded' : 'parts.noOrders')}</Text>
+      {orders.map((order) => {
+        const { id, createdAt, jobNumber: number, parts } = order;
+        const facts = [
+          formatMoment(createdAt),
+          number && t('money:parts.fromJob', { number }),
+          parts.join(', '),
+        ];
+        const label = `${orderName(order)}\n${facts.filter(Boolean).join(' · ')}`;
+        return <Chip key={id} label={label} selected={id === value} onPress={() => onChange(id)} />;
+      })}
+    </>
+  );
+}
