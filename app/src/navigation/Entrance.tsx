@@ -16,7 +16,7 @@ export function Entrance() {
   const { status, session, restart } = useEngine();
 
   if (!fontsReady) return <SplashScreen fontsReady={false} />;
-  if (access === 'otherTab' || access === 'insecure') return <StoppedScreen reason={access} />;
+  if (access !== 'claiming' && access !== 'ready') return <StoppedScreen reason={access} />;
   if (status === 'pending') return <SplashScreen />;
   if (session) {
     const { serverUrl, companyId, userId } = session.account;

@@ -1,6 +1,7 @@
 import type { JobListing } from '@field-service/sync';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BrowserBanners } from '@/components/browser/BrowserBanners';
 import { PersonFilter, useFilteredPerson } from '@/components/calendar/PersonFilter';
 import { JobCard } from '@/components/job/JobCard';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
@@ -71,6 +72,7 @@ export function AgendaPage({ span, first, children }: Props) {
           <PersonFilter />
           <ExpiredBanner />
           <SyncBanner />
+          <BrowserBanners />
           <AttentionBanner />
           <Notices />
         </>
