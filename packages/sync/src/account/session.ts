@@ -9,6 +9,7 @@ import { recordPing, refreshPositions, type Fix } from '../pings/pings';
 import { correctedNowMs } from '../db/correctedClock';
 import { markNotesRead } from '../queries/notes';
 import { dropDraft, putDraft, type Draft, type DraftKey } from '../queue/drafts';
+import { giveUpFile } from '../queue/giveUpFile';
 import { discard, dismissLateDiscard, retry } from '../queue/remedies';
 import { save, type SaveExtras } from '../queue/save';
 import type { DataChange, Query } from '../db/db';
@@ -94,7 +95,8 @@ export class Session {
    * names. It goes once the server agrees, and `reopenAs` then becomes a draft: see `discardOutcome`.
    */
   async discard(changeId: string, reopenAs?: Draft): Promise<void> {
-    await this.engine.database.write((tx) => discard(tx, changeId, reopenAs));
+    const wasOnlyItsFile = await giveUpFile(this.engine, changeId);
+    if (!wasOnlyItsFile) await this.engine.database.write((tx) => discard(tx, changeId, reopenAs));
     void this.syncNow();
   }
 
