@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { engine } from '@/api/engine';
+import { NewBuildBanner } from '@/components/browser/NewBuildBanner';
 import { DemoRoles } from '@/components/signIn/DemoRoles';
 import { LeftWork } from '@/components/signIn/LeftWork';
 import { SignInFields } from '@/components/signIn/SignInFields';
@@ -50,6 +51,7 @@ function SignInPage(last: { serverUrl: string; companyCode: string }) {
         />
       )}
       <LeftWork />
+      <NewBuildBanner />
       <SignInFields state={state} askForServer={canChooseServer} />
       <DemoRoles state={state} />
     </Screen>
