@@ -3,21 +3,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fromColumnTable } from '@field-service/domain';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { openStorage } from '../storage/openStorage';
+import { freshPostgres } from './freshPostgres';
 import { PASSWORD, testServer } from './index';
 
 export const ENGINES = process.env.TEST_POSTGRES_URL ? ['sqlite', 'postgres'] : ['sqlite'];
 
-/** The URL of a schema that nothing else uses. */
-export async function freshPostgres() {
-  const schema = `test_${randomUUID().slice(0, 8)}`;
-  const client = new pg.Client(process.env.TEST_POSTGRES_URL);
-  await client.connect();
-  await client.query(`create schema ${schema}`).finally(() => client.end());
-  return `${process.env.TEST_POSTGRES_URL}?options=-c%20search_path%3D${schema}`;
-}
+export { freshPostgres };
 
 export function form(bytes, fields = {}) {
   const body = new FormData();
