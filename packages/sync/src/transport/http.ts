@@ -4,11 +4,12 @@ import { Pacer } from '../pacing/pacer';
 import type { Clock, SyncPorts } from '../ports';
 import { SyncFailure } from './failure';
 import type { Reply } from './replies';
+import { awaitsZipping, zipped } from './zipping';
 
 const DEADLINE_MS = 20_000;
 /** 32 kbit/s. A body that cannot go in pieces is given the time that it would take at this pace. */
 const SLOWEST_BYTES_PER_MS = 4;
-/** How much smaller JSON travels, for a reply whose own length the platform has taken away. */
+/** How much smaller JSON travels, where the platform zips or unzips it out of our sight. */
 const USUAL_COMPRESSION = 6;
 
 export interface Request {
@@ -34,6 +35,10 @@ function retryAfterMs(header: unknown, now: number): number {
   return waitMs > 0 ? waitMs : 0;
 }
 
+function sentBytes(request: Request): number {
+  return (request.body?.length ?? 0) / (awaitsZipping(request) ? USUAL_COMPRESSION : 1);
+}
+
 function travelledBytes({ headers, body }: Reply): number {
   if (typeof body !== 'string' || body === '') return body.length;
   return Number(headers['content-length'] ?? body.length / USUAL_COMPRESSION);
@@ -49,9 +54,18 @@ export class Http {
   readonly pacer: Pacer;
   private readonly client: AxiosInstance;
   private readonly clock: Clock;
+  private readonly adapterZipsText: boolean;
   private readonly underWay = new Set<(failure: SyncFailure) => void>();
 
-  constructor(baseURL: string, { adapter, clock }: Pick<SyncPorts, 'adapter' | 'clock'>) {
+  constructor(
+    baseURL: string,
+    {
+      adapter,
+      adapterZipsText = false,
+      clock,
+    }: Pick<SyncPorts, 'adapter' | 'adapterZipsText' | 'clock'>,
+  ) {
+    this.adapterZipsText = adapterZipsText;
     this.clock = clock;
     this.pacer = new Pacer(() => clock.now());
     this.client = axios.create({
@@ -66,14 +80,15 @@ export class Http {
   }
 
   /** Every request tells the gauge what the link can carry. */
-  async send(request: Request): Promise<Reply> {
+  async send(given: Request): Promise<Reply> {
+    const request = this.adapterZipsText ? given : zipped(given);
     const { gauge } = this.pacer;
     const sentMs = this.clock.now();
     const tookMs = () => Math.max(0, this.clock.now() - sentMs);
     try {
       const reply = await this.sendInTime(request);
-      gauge.carried({ up: request.body?.length ?? 0, down: travelledBytes(reply) }, tookMs());
-      if (reply.status === 413 && request.body) gauge.refused(request.body.length);
+      gauge.carried({ up: sentBytes(request), down: travelledBytes(reply) }, tookMs());
+      if (reply.status === 413 && request.body) gauge.refused(sentBytes(request));
       return reply;
     } catch (error) {
       gauge.lost(tookMs());
