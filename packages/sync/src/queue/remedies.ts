@@ -37,12 +37,6 @@ export async function withDependents(db: Reader, changeId: string): Promise<Stor
  * Only then does `reopenAs` become a draft: saved any sooner, the work could count twice.
  */
 export async function discard(tx: Transaction, changeId: string, reopenAs?: Draft): Promise<void> {
-  const stuck = 'SELECT changeId FROM uploads WHERE changeId = ? AND stuck = 1';
-  if ((await column(tx, stuck, [changeId])).length > 0) {
-    // The record is at the server. All that can be given up is a file that will never get there.
-    touchQueue(tx, await tx.all('SELECT scope FROM changes WHERE id = ?', [changeId]));
-    return tx.run('DELETE FROM uploads WHERE changeId = ?', [changeId]);
-  }
   const doomed = await withDependents(tx, changeId);
   if (!doomed[0]?.discardable) throw new NotDiscardable();
   await tx.run(`UPDATE changes SET discardOf = ? WHERE id IN ${LIST} AND discardOf IS NOT id`, [

@@ -9,27 +9,15 @@ import {
   toShorthand,
 } from '@field-service/domain';
 import type { Change, Ping } from '@field-service/domain';
-import { gzipSync, strToU8 } from 'fflate';
 import type { z } from 'zod';
 import type { Credentials } from './credentials';
 import { FileApi } from './fileApi';
 import { jsonBody, type Request } from './http';
 import { expectJson, failureOf } from './replies';
 import { ServerSpeech } from './serverSpeech';
+import { toBeZipped } from './zipping';
 
-/** Below about a packet, zipping saves no time on any link. */
-const GZIP_FROM_CHARS = 1400;
-/** Most of a zipped batch is random ids, which no higher level shrinks. */
-const GZIP_LEVEL = 2;
-
-function batchBody(value: object): Pick<Request, 'body' | 'headers'> {
-  const { body, headers } = jsonBody(value);
-  if (typeof body !== 'string' || body.length < GZIP_FROM_CHARS) return { body, headers };
-  return {
-    body: gzipSync(strToU8(body), { level: GZIP_LEVEL, mtime: 0 }),
-    headers: { ...headers, 'Content-Encoding': 'gzip' },
-  };
-}
+const batchBody = (value: object) => toBeZipped(jsonBody(value));
 
 /** Fewer changes than this fit a packet or two as they are. */
 const SHORTHAND_FROM_CHANGES = 20;
