@@ -29,6 +29,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: LAUNCH_COLOUR,
     },
+    // For the notice that is shown while tracking is on.
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
     // Asked for by Expo's template or by a library, for features that this app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -46,6 +48,10 @@ const config: ExpoConfig = {
     hasAndroidMapKey: Boolean(androidMapKey),
   },
   plugins: [
+    // An app built with the iOS 27 SDK does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withIosLaunch',
+    './plugins/withoutBarcodeDownload',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: LAUNCH_COLOUR },
@@ -56,6 +62,7 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
         recordAudioAndroid: false,
+        // Android's prebuilt library ignores this, so package.json has it built from source.
         barcodeScannerEnabled: false,
       },
     ],

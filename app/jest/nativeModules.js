@@ -4,6 +4,7 @@
 jest.mock('expo-sqlite', () => require('./native/sqlite'));
 jest.mock('expo-file-system', () => require('./native/fileSystem'));
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./native/networking'));
+jest.mock('expo/fetch', () => require('./native/fetch'));
 globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 
 jest.mock('@react-native-async-storage/async-storage', () => {

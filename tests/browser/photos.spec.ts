@@ -1,4 +1,5 @@
 import { expect, expectAccessible, serviceJob, test } from './fixtures';
+import { choosePictures, drawPicture } from './fixtures/pictures';
 import { button, jobCards, syncNow } from './fixtures/steps';
 
 const FAKE_CAMERA = ['--use-fake-device-for-media-stream'];
@@ -13,26 +14,7 @@ async function openPhotos({ page, office, device }) {
   await page.getByRole('tab', { name: 'Photos' }).click();
 }
 
-async function choose(page, ...files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'From gallery').click();
-  await (await chooser).setFiles(files);
-}
-
-async function largePicture(page) {
-  const uri = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 4000, height: 3000 });
-    canvas.getContext('2d').fillRect(500, 500, 2000, 1500);
-    return canvas.toDataURL();
-  });
-  return {
-    name: 'plate.png',
-    mimeType: 'image/png',
-    buffer: Buffer.from(uri.split(',')[1], 'base64'),
-  };
-}
-
-test('acceptance check 8: two photos taken offline are pending, upload once online, and open full size', async ({
+test('acceptance check 8: two photos taken offline are pending, upload once online, open full size, and can be voided', async ({
   page,
   context,
   office,
@@ -55,7 +37,14 @@ test('acceptance check 8: two photos taken offline are pending, upload once onli
   await device.goOnline();
   await expect(photos).toHaveText([/Uploaded/, /Uploaded/]);
   await photos.first().click();
-  await expect(page.getByRole('dialog').getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  const fullSize = page.getByRole('dialog').getByRole('img', { name: 'Photo 1' });
+  await button(page, 'Zoom in').click();
+  await expect.poll(() => fullSize.boundingBox()).toMatchObject({ x: -195, width: 780 });
+  await page.mouse.move(100, 400);
+  await page.mouse.down();
+  await page.mouse.move(380, 400, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(() => fullSize.boundingBox(), 'it stops at its edge').toMatchObject({ x: 0 });
   await page.getByLabel('Caption', { exact: true }).fill('Worn <belt>');
   await expectAccessible(page);
   await button(page, 'Save caption').click();
@@ -67,6 +56,15 @@ test('acceptance check 8: two photos taken offline are pending, upload once onli
         expect.objectContaining({ caption: null, remoteKey: expect.any(String) }),
       ]),
     );
+
+  await photos.last().click();
+  await button(page, 'Void photo').click();
+  await page.getByText('Taken twice').click();
+  await button(page, 'Void').click();
+  await expect(photos).toHaveText([/Worn <belt>/]);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByText('Voided a photo')).toBeVisible();
+  await expect(page.getByText('Worn <belt>').filter({ visible: true })).toHaveCount(1);
 });
 
 test('a refused camera leaves the gallery, which shrinks a large picture and names a bad file', async ({
@@ -81,7 +79,13 @@ test('a refused camera leaves the gallery, which shrinks a large picture and nam
   await expect(page.getByRole('alert')).toContainText('You can still add photos from the gallery');
 
   const broken = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') };
-  await choose(page, broken, await largePicture(page));
+  const manual = { name: 'manual.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') };
+  await choosePictures(
+    page,
+    broken,
+    manual,
+    await drawPicture(page, { width: 4000, height: 3000 }),
+  );
   await expect(page.getByRole('alert')).toContainText('could not be read as a picture');
   await expect(page.getByTestId('photo')).toHaveCount(1);
   const image = page.getByTestId('photo').locator('img');

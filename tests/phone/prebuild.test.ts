@@ -9,9 +9,10 @@ const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (...path) => readFileSync(join(...path), 'utf8');
 const androidManifest = () => read(project, 'android/app/src/main/AndroidManifest.xml');
 const infoPlist = () => read(project, 'ios/FieldService/Info.plist');
+const appDelegate = () => read(project, 'ios/FieldService/AppDelegate.swift');
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(join(root, 'app', name), join(project, name), { recursive: true });
   }
   symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction');
@@ -53,6 +54,7 @@ test("Android asks for just the permissions that the app uses, its libraries' in
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'WAKE_LOCK',
   ]);
@@ -81,7 +83,27 @@ test('iOS runs in the background for sync and tracking alone', () => {
   expect(modes.match(/(?<=<string>)\w+/g).sort()).toEqual(['fetch', 'location']);
 });
 
+test('iOS uses scenes, and starts JavaScript also when it is launched with none', () => {
+  expect(infoPlist()).toContain('<string>EXExpoAppSceneDelegate</string>');
+  expect(appDelegate()).not.toContain('startReactNative');
+  expect(appDelegate()).toMatch(/let factory = .*initializeReactHost.*return super/s);
+});
+
+test('iOS keeps the folders of the databases and the images out of backups', () => {
+  const [, databases] = read(root, 'node_modules/expo-sqlite/ios/SQLiteModule.swift').match(
+    /documentDirectory\?\.appendingPathComponent\("(\w+)"/,
+  );
+  const [, images] = read(root, 'app/src/platform/files.ts').match(/Paths\.document, '(\w+)'/);
+  expect(appDelegate()).toContain(`for name in ["${databases}", "${images}"]`);
+  expect(appDelegate()).toContain('isExcludedFromBackup = true');
+});
+
 test("the camera leaves out its vendor's barcode kit", () => {
+  const autolinking = join(root, 'node_modules/expo/bin/autolinking');
+  const command = [autolinking, 'resolve', '--platform', 'android', '--json'];
+  const linked = JSON.parse(execFileSync(process.execPath, command, { cwd: project }));
+  expect(linked.configuration.buildFromSource).toEqual(['expo-camera']);
+  expect(androidManifest()).toContain('"com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"');
   expect(read(project, 'android/gradle.properties')).toContain(
     'expo.camera.barcode-scanner-enabled=false',
   );

@@ -1,5 +1,5 @@
 import { jpeg } from '@field-service/server/testing';
-import { nodePorts } from '@field-service/sync/node';
+import { nodePorts, openNodeDatabase } from '@field-service/sync/node';
 import { mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -150,4 +150,45 @@ test("a signature's image cannot be voided once the office has it", async () => 
   await phone.save(voidOf(make, D, (await phone.job(D)).attachments[0].id));
   await phone.sync();
   expect((await office.job('D')).attachments).toMatchObject([{ voidedAt: null }]);
+});
+
+test('discarding a photo whose file is refused tells the office that it is not coming', async () => {
+  const { phone, link, make, office } = await setUp();
+  const photo = make.photo(A, Buffer.from('no JPEG'));
+  await phone.save(photo);
+  await phone.sync();
+  expect(await phone.queue()).toMatchObject([{ stage: 'file', state: 'failed', canDiscard: true }]);
+  link.drop();
+  await phone.session.discard(photo.id);
+  link.connect();
+  await phone.sync();
+
+  expect(await phone.queue()).toEqual([]);
+  expect((await office.job('A')).attachments).toMatchObject([
+    { remoteKey: null, voidReason: 'Its image could not be sent' },
+  ]);
+});
+
+test('a queue that is restored onto another phone doubles nothing, and undoes nothing', async () => {
+  const { phone, link, make, office, newPhone } = await setUp();
+  const folder = mkdtempSync(join(tmpdir(), 'phone-backup-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  link.drop();
+  const [charge, photo] = [make.charge(A, 5000), make.photo(A, PHOTO)];
+  await phone.save(make.status(A, 'scheduled', 'enRoute'), charge, make.payment(A, 2000), photo);
+  const [[name, database]] = phone.disk.databases;
+  await database.run('VACUUM INTO ?', [join(folder, name)]);
+  link.connect();
+  await phone.save(make.status(A, 'enRoute', 'onSite'));
+  await phone.sync();
+  const before = await office.job('A');
+
+  const other = newPhone('engineer');
+  other.disk.databases.set(name, openNodeDatabase(join(folder, name)));
+  expect(await other.launch().start(), 'nobody is signed in by it').toBeNull();
+  await other.signIn();
+  expect(other.link.to('/sync/changes').flatMap(({ changes }) => changes)).toHaveLength(4);
+  expect(await other.queue()).toEqual([]);
+  expect(await office.job('A')).toEqual(before);
+  expect(await office.attention()).toEqual([]);
 });

@@ -23,8 +23,11 @@ class Entry {
 }
 
 class File extends Entry {
-  write(content) {
-    fs.writeFileSync(this.path, content);
+  write(content, { encoding } = {}) {
+    fs.writeFileSync(this.path, content, encoding);
+  }
+  async base64() {
+    return fs.readFileSync(this.path, 'base64');
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));

@@ -1,6 +1,5 @@
 // The native half of React Native's XMLHttpRequest, over Node's HTTP client.
 const { EventEmitter } = require('node:events');
-const http = require('node:http');
 const { buffer } = require('node:stream/consumers');
 const { gzipSync } = require('node:zlib');
 const { Platform } = require('react-native');
@@ -25,18 +24,18 @@ function encode(data, headers) {
 }
 
 async function exchange(id, { method, url, headers, data, responseType }) {
-  if (!radio.connected) throw new Error('The network is unreachable');
+  const abort = new AbortController();
+  requests.set(id, abort);
   const body = encode(data, headers);
-  radio.sent.push({ url, headers });
-  const response = await new Promise((resolve, reject) => {
-    const request = http
-      .request(url, { method, headers, agent: false }, resolve)
-      .on('error', reject);
-    requests.set(id, request);
-    request.end(body, () => events.emit('didSendNetworkData', [id, body.length, body.length]));
+  const response = await radio.send(url, {
+    method,
+    headers,
+    body,
+    signal: abort.signal,
+    takesBrotli: Platform.OS === 'ios',
   });
-  events.emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, url]);
-  const reply = await buffer(response);
+  events.emit('didReceiveNetworkResponse', [id, response.status, response.headers, url]);
+  const reply = await buffer(response.body);
   events.emit('didReceiveNetworkData', [
     id,
     reply.toString(responseType === 'base64' ? 'base64' : 'utf8'),
@@ -59,5 +58,5 @@ exports.default = {
       .then((error) => events.emit('didCompleteNetworkResponse', [id, error, false]))
       .finally(() => requests.delete(id));
   },
-  abortRequest: (id) => requests.get(id)?.destroy(),
+  abortRequest: (id) => requests.get(id)?.abort(),
 };

@@ -12,6 +12,8 @@ export function PaperView({ html, label }: PaperViewProps) {
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}
+      // Android would follow the system's text size, and break lines that the paper does not.
+      textZoom={100}
       dataDetectorTypes={['none']}
       accessibilityLabel={label}
     />

@@ -1,13 +1,17 @@
 import { getAdapter, type AxiosAdapter } from 'axios';
-import { gunzipSync, strFromU8 } from 'fflate';
 import { Platform } from 'react-native';
 
-/** XHR, because only it reports upload progress in browsers and on phones. */
+import { sendByFetch } from './sendByFetch';
+
+/** React Native's networking zips a text body natively when it is labelled as gzip. */
+export const adapterZipsText: boolean = true;
+
+/**
+ * Text goes by React Native's XHR, which zips and decodes it natively. But that carries bytes as
+ * base64 made in JavaScript, and on Android cannot take brotli. Expo's fetch has neither fault.
+ */
 export const httpAdapter: AxiosAdapter = (config) => {
-  const send = getAdapter('xhr');
-  if (Platform.OS !== 'android' || config.headers.get('Content-Encoding') !== 'gzip')
-    return send(config);
-  // Android's NetworkingModule drops Content-Encoding from a binary body, which the server could
-  // then not read. It keeps the header on a text body, and gzips that itself.
-  return send({ ...config, data: strFromU8(gunzipSync(new Uint8Array(config.data))) });
+  const carriesImage = config.data instanceof ArrayBuffer || config.responseType === 'arraybuffer';
+  const gainsBrotli = Platform.OS === 'android' && config.method === 'get';
+  return carriesImage || gainsBrotli ? sendByFetch(config) : getAdapter('xhr')(config);
 };

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 export type LocationAccess = 'granted' | 'denied' | 'backgroundDenied' | 'switchedOff';
 
@@ -14,6 +15,13 @@ export interface Fix {
 const TASK_NAME = 'field-service-location';
 // A van in town covers 100 m in about this long.
 const FIX_INTERVAL_MS = 10_000;
+const ANDROID_13 = 33;
+
+/** Android hides the tracking notice without this. Tracking works whatever the answer. */
+async function askToShowNotice(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13) return;
+  await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+}
 
 /** With `ask`, shows the system's questions. Neither system checks "always" for us. */
 export async function locationAccess({ ask }: { ask: boolean }): Promise<LocationAccess> {
@@ -25,7 +33,9 @@ export async function locationAccess({ ask }: { ask: boolean }): Promise<Locatio
   const background = await (ask
     ? Location.requestBackgroundPermissionsAsync()
     : Location.getBackgroundPermissionsAsync());
-  return background.granted ? 'granted' : 'backgroundDenied';
+  if (!background.granted) return 'backgroundDenied';
+  if (ask) await askToShowNotice();
+  return 'granted';
 }
 
 /** Call at module scope: the system may start the app only to hand over fixes. */

@@ -1,40 +1,52 @@
 import { useSyncExternalStore } from 'react';
 
 import type * as Phone from './storageAccess';
+import { watched } from './watched';
 
 const LOCK_NAME = 'field-service-storage';
 // After a reload the page before this one still holds the lock for a moment.
 const HANDOVER_MS = 700;
 
-let access: Phone.StorageAccess = window.isSecureContext ? 'claiming' : 'insecure';
-const listeners = new Set<() => void>();
+const access = watched<Phone.StorageAccess>('claiming');
+const evictable = watched(false);
 
-function announce(next: Phone.StorageAccess) {
-  access = next;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export const storageClaimed: typeof Phone.storageClaimed = new Promise((resolve) => {
-  if (access === 'insecure') return;
+function takeLock(): Promise<void> {
   const waiting = setTimeout(async () => {
     const { held = [], pending = [] } = await navigator.locks.query();
     // On a busy page this timer can also run before the answer to a request that was granted.
     const queued = [held, pending].every((locks) => locks.some(({ name }) => name === LOCK_NAME));
-    if (queued && access === 'claiming') announce('otherTab');
+    if (queued && access.get() === 'claiming') access.set('otherTab');
   }, HANDOVER_MS);
-  void navigator.locks.request(LOCK_NAME, () => {
-    clearTimeout(waiting);
-    announce('ready');
-    resolve();
-    // Held until the page closes.
-    return new Promise<never>(() => {});
-  });
+  return new Promise<void>((resolve, reject) => {
+    const holdUntilThePageCloses = () => new Promise<never>(() => resolve());
+    navigator.locks.request(LOCK_NAME, holdUntilThePageCloses).catch(reject);
+  }).finally(() => clearTimeout(waiting));
+}
+
+async function claim(): Promise<Phone.StorageAccess> {
+  if (!window.isSecureContext) return 'insecure';
+  try {
+    // The database's folder. Some private windows refuse it, as does a ban on the site's data.
+    await Promise.all([navigator.storage.getDirectory(), takeLock()]);
+    return 'ready';
+  } catch {
+    return 'noStorage';
+  }
+}
+
+export const storageClaimed: typeof Phone.storageClaimed = claim().then((outcome) => {
+  access.set(outcome);
+  if (outcome !== 'ready') return new Promise<never>(() => {});
 });
 
 export const useStorageAccess: typeof Phone.useStorageAccess = () =>
-  useSyncExternalStore(subscribe, () => access);
+  useSyncExternalStore(access.subscribe, access.get);
+
+export const askToKeepStorage: typeof Phone.askToKeepStorage = async () => {
+  // Firefox puts the question to the user, who may never answer.
+  evictable.set(!(await navigator.storage.persisted()));
+  evictable.set(!(await navigator.storage.persist()));
+};
+
+export const useStorageIsEvictable: typeof Phone.useStorageIsEvictable = () =>
+  useSyncExternalStore(evictable.subscribe, evictable.get);

@@ -6,7 +6,7 @@ import { v7 as uuid } from 'uuid';
 
 import { openDatabase } from './database';
 import { openFiles } from './files';
-import { httpAdapter } from './httpAdapter';
+import { adapterZipsText, httpAdapter } from './httpAdapter';
 import { preferences } from './preferences';
 import { secrets } from './secrets';
 
@@ -30,5 +30,6 @@ export const syncPorts: SyncPorts = {
     return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
   },
   adapter: httpAdapter,
+  adapterZipsText,
   deviceModel: modelName ?? Platform.OS,
 };

@@ -67,5 +67,7 @@ export interface SyncPorts {
   sha256(bytes: Uint8Array): Promise<string>;
   /** Must honour `signal`, and report a reply's progress: the engine times requests on its own clock. */
   adapter: AxiosAdapter;
+  /** The adapter zips a text body that is labelled as gzip. Otherwise the engine does, in JavaScript. */
+  adapterZipsText?: boolean;
   deviceModel: string;
 }

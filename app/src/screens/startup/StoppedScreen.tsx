@@ -5,6 +5,7 @@ import { EmptyState, Screen, type IconName } from '@/components/ui';
 const ICONS = {
   otherTab: 'browsers-outline',
   insecure: 'lock-open-outline',
+  noStorage: 'eye-off-outline',
   unreadable: 'file-tray-full-outline',
   crashed: 'bandage-outline',
 } satisfies Record<string, IconName>;

@@ -23,8 +23,7 @@ export class Upload {
     /** From when the row was read, so that a restore since then is noticed. */
     private readonly state: DeviceState,
   ) {
-    const isUnbegun = row.sentBytes === null && !engine.api.files.lacksResumableUploads;
-    this.offset = isUnbegun ? 0 : null;
+    this.offset = row.sentBytes === null ? 0 : null;
   }
 
   static async open(engine: Engine, row: ReadyUpload, state: DeviceState): Promise<Upload> {
@@ -46,6 +45,7 @@ export class Upload {
 
   /** Asks where the upload stands, or sends the piece that `size` makes of what the link allows. */
   async step(size: PieceSize): Promise<void> {
+    if (this.engine.api.speech.lacks('tus')) return this.sendWhole();
     try {
       await (this.offset === null ? this.ask() : this.sendPiece(this.offset, size));
     } catch (error) {

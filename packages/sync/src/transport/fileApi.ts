@@ -35,9 +35,6 @@ function jpegForm(bytes: Uint8Array, boundary: string): Pick<Request, 'body' | '
 
 /** The calls that move images: tus 1.0 on the way up, and HTTP ranges on the way down. */
 export class FileApi {
-  /** By the last answer. While it is true, a question should go before any piece. */
-  lacksResumableUploads = false;
-
   constructor(private readonly send: (request: Request) => Promise<Reply>) {}
 
   /** The protocol's HEAD, sent as a GET so that a refusal can say why. */
@@ -87,8 +84,8 @@ export class FileApi {
       headers: { ...request.headers, [TUS.versionHeader]: TUS.version },
     });
     const { status, headers } = reply;
-    this.lacksResumableUploads = NO_SUCH_ROUTE.includes(status) && !headers[TUS.versionHeader];
-    if (this.lacksResumableUploads) throw new NoResumableUploads();
+    if (NO_SUCH_ROUTE.includes(status) && !headers[TUS.versionHeader])
+      throw new NoResumableUploads();
     const offset = Number(headers[TUS.offsetHeader]);
     const mark = headers[TUS.markHeader];
     if (!TELLS_STANDING.includes(status) || !mark || !Number.isSafeInteger(offset)) {
