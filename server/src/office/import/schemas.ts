@@ -37,10 +37,14 @@ const jobLine = keyed('ref', {
 });
 const jobCharge = keyed('ref', chargeLineTerms.shape);
 const jobPayment = keyed('ref', {
-  amount: fields.positiveAmount,
+  amount: fields.signedAmount,
   method: z.enum(PAYMENT_METHODS),
   reference: blankableLabel.nullable(),
   takenAt: instant,
+  // Only a refund is below zero. The field makes those, and the office books them back by their id.
+}).refine(({ ref, amount = 1 }) => amount > 0 || z.regexes.guid.test(ref.replace(/:add$/i, '')), {
+  path: ['amount'],
+  error: 'must be more than zero',
 });
 const jobNote = keyed('ref', {
   text: fields.note,
