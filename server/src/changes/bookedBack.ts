@@ -11,8 +11,6 @@ type BookedList = (typeof BOOKED_LISTS)[number];
 /** The tables whose rows the office can book back from an export. */
 export const BOOKED_TABLES: readonly TableName[] = BOOKED_LISTS.map((list) => JOB_PARTS[list]);
 
-const plainId = (ref: string) => ref.toLowerCase().replace(/:add$/, '');
-
 /** The field's rows among these ids, by their own id and by that of the change that made them. */
 async function fieldRowIds({ db, company }: Commit, list: BookedList, ids: readonly string[]) {
   const changes = await db.query
@@ -42,12 +40,12 @@ export async function recogniseBookedBack({ commit, entries }: Chunk<'jobs'>): P
     const lists: { ref: string }[][] = entries.map(({ record }) => record[list] ?? []);
     const ids = lists
       .flat()
-      .flatMap(({ ref }) => (z.regexes.guid.test(plainId(ref)) ? [ref, plainId(ref)] : []));
+      .flatMap(({ ref }) => (z.regexes.guid.test(ref) ? [ref, ref.toLowerCase()] : []));
     if (ids.length === 0) continue;
     const rowIds = await fieldRowIds(commit, list, [...new Set(ids)]);
     for (const records of lists) {
       for (const record of [...records]) {
-        const rowId = rowIds.get(record.ref) ?? rowIds.get(plainId(record.ref));
+        const rowId = rowIds.get(record.ref) ?? rowIds.get(record.ref.toLowerCase());
         if (!rowId || rowId === record.ref) continue;
         if (records.some(({ ref }) => ref === rowId)) records.splice(records.indexOf(record), 1);
         else record.ref = rowId;

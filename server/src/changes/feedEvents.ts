@@ -73,10 +73,15 @@ function opsOf(edit: Edit, mayHaveBeenSeen = false): ChangeOp[] {
 }
 
 function rowEvent(rows: RowSet, origin: Origin, { table, row }: Edit, op: ChangeOp): FeedEvent {
-  const endings = { create: 'add', delete: 'void', update: origin.id };
+  // An addition goes by its row's id, which the office can book it back under, unless the change has it.
+  const endings = {
+    create: row.id === origin.id ? ':add' : '',
+    delete: ':void',
+    update: `:${origin.id}`,
+  };
   const entry = rows.get('history', entryIds.ofRow(table, row.id));
   return toEvent(rows, origin, {
-    id: `${row.id}:${endings[op]}`,
+    id: row.id + endings[op],
     entity: entityOf(table),
     op,
     outcome: 'accepted',
