@@ -71,15 +71,41 @@ test('a paid call-out and then a repair raises nothing, but a charge after the f
 });
 
 test('a dispatcher alone can refund a credit, and no more than it', async () => {
-  const { make, field, dispatch, create, replacing, meet, charge, payInFull } = await withCharge();
+  const { make, field, dispatch, create, replacing, meet, office, charge, payInFull } =
+    await withCharge();
   const refund = (amount) => create('addRefund', { amount, method: 'card' });
   await field(payInFull(), make.charge(A, 3000, replacing(charge)));
   await meet();
 
   await expect(field(refund(1200))).rejects.toThrow('Only a dispatcher');
   await expect(dispatch(refund(1201))).rejects.toThrow('overCredit');
-  await dispatch(refund(1200));
+  const given = refund(1200);
+  await dispatch(given);
+  const booking = (ref) => ({
+    jobs: [{ number: 'A', payments: [{ ref, amount: -1200, method: 'card' }] }],
+  });
+  await office.import(booking(given.entityId));
+  await expect(office.import(booking('R1'))).rejects.toThrow();
   const job = await meet();
   expect(job.payments.map(({ amount }) => amount)).toEqual([4800, -1200]);
   expect(job.job.outstandingBalance).toBe(0);
+});
+
+test('of two corrections to one visit the later stands, as a conflict', async () => {
+  const { field, dispatch, create, meet, phone } = await openBill();
+  const { userId } = phone.session.account;
+  const until = (time) =>
+    create('setVisit', {
+      visitId: 'first',
+      userId,
+      startedAt: '2027-01-11T09:00:00Z',
+      endedAt: `2027-01-11T${time}:00Z`,
+    });
+  await dispatch(until('10:00'));
+  await field(until('10:30'));
+
+  await expect(field(until('08:00'))).rejects.toThrow('must be after the start');
+  expect(conflictsOf(await meet())).toMatchObject([
+    { stands: { set: { minutes: 90 } }, overruled: { set: { minutes: 60 } } },
+  ]);
 });

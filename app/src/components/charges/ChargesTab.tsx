@@ -1,4 +1,4 @@
-import { chargedCosts, standingPercentage } from '@field-service/domain';
+import { chargedCosts } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -40,11 +40,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
       return <ListHeading title={t(`tab.${item}`)} aside={money(totals[item])} hint={hint} />;
     }
     const state = { badge: badges[item.id], conflict: conflicts[item.id] };
-    if ('worth' in item) {
-      const isBeaten =
-        item.percent !== null && standingPercentage(item.billTo, bill.discounts) !== item;
-      return <DiscountRow {...state} discount={item} isBeaten={isBeaten} />;
-    }
+    if ('worth' in item) return <DiscountRow {...state} discount={item} all={bill.discounts} />;
     const pair = pairs.find(({ cost, charge }) => cost === item || charge === item);
     return (
       <LineRow {...state} line={item} partner={item.kind === 'cost' ? pair?.charge : pair?.cost} />

@@ -1,4 +1,4 @@
-import type { Bill } from '@field-service/domain';
+import { standingPercentage, type Bill } from '@field-service/domain';
 import type { SyncBadge } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
@@ -13,19 +13,25 @@ import { RowStory } from './RowStory';
 
 interface Props {
   discount: Bill['discounts'][number];
-  isBeaten: boolean;
+  all: Bill['discounts'];
   badge: SyncBadge | undefined;
   conflict: string | undefined;
 }
 
-export function DiscountRow({ discount, ...story }: Props) {
+export function DiscountRow({ discount, all, badge, conflict }: Props) {
   const { t } = useTranslation('money');
   const { company } = useAccount();
   const open = useOpenForm();
   const money = useMoney();
   const { amount, billTo, reason, worth } = discount;
   const title = discountName(discount);
-  const struck = discount.voidedAt !== null || story.isBeaten;
+  const isPercentage = discount.percent !== null;
+  const isBeaten = isPercentage && standingPercentage(billTo, all) !== discount;
+  const struck = discount.voidedAt !== null || isBeaten;
+  const others = all.filter((each) => each !== discount);
+  const next = isPercentage && !struck ? standingPercentage(billTo, others) : undefined;
+  // A percentage that lost applies again once the other is voided, and its conflict is then over.
+  const isConflictOver = !struck && discount.replacesId === null;
   const terms = [
     reason,
     billTo !== 'customer' && t(`billTo.${billTo}`),
@@ -47,12 +53,18 @@ export function DiscountRow({ discount, ...story }: Props) {
           of="discount"
           row={discount}
           title={title}
-          badge={story.badge}
+          badge={badge}
+          voidHint={next && t('discount.otherApplies', { percent: next.percent })}
           onCorrect={correct}
         />
       }
     >
-      <RowStory {...story} row={discount} />
+      <RowStory
+        row={discount}
+        badge={badge}
+        isBeaten={isBeaten}
+        conflict={isConflictOver ? undefined : conflict}
+      />
     </LedgerRow>
   );
 }

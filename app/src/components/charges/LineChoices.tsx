@@ -15,7 +15,7 @@ import { pickListed, pickRecent } from './lineEdits';
 import type { EditLine, LineForm } from './lineForm';
 
 /** About as many as a tall phone shows without scrolling. */
-const LISTED_AT_FIRST = 8;
+const LISTED_AT_FIRST = 9;
 
 interface Props {
   detail: JobDetail;

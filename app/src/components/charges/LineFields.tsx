@@ -1,9 +1,10 @@
 import { MAX_LABEL_CHARS, unitOf } from '@field-service/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { AmountField } from '@/components/money/AmountField';
 import { Field } from '@/components/ui';
+import { createStyles } from '@/theme';
 import { retype } from './lineEdits';
 import type { EditLine, LineForm } from './lineForm';
 import type { ReadLine } from './readLineForm';
@@ -18,15 +19,20 @@ interface Props {
 /** The two things that every line needs: what it is for, and how much. */
 export function LineFields({ form, read, checked, edit }: Props) {
   const { t } = useTranslation('money');
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const priceInput = useRef<TextInput>(null);
   const { description } = form;
   const isCost = form.mode === 'cost';
   const unit = unitOf(form);
   const isOne = unit === 'each' && read.quantity === 1;
   const per = t(`unit.per.${unit}`);
+  // Until something is typed the two share a row, which leaves more of the price list in view.
+  const sharesRow = !isCost && !description && !form.price && !checked && fontScale <= 1;
   return (
-    <>
+    <View style={[styles.fields, sharesRow && styles.row]}>
       <Field
+        style={sharesRow && styles.description}
         // A charge is mostly picked from the list, which the keyboard would hide.
         autoFocus={isCost && !description}
         label={t('line.description')}
@@ -41,6 +47,7 @@ export function LineFields({ form, read, checked, edit }: Props) {
       />
       <AmountField
         ref={priceInput}
+        style={sharesRow && styles.price}
         label={
           isOne
             ? t(isCost ? 'line.cost' : 'line.price')
@@ -51,6 +58,13 @@ export function LineFields({ form, read, checked, edit }: Props) {
         amount={read.amount}
         checked={checked}
       />
-    </>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ space }) => ({
+  fields: { gap: space.md },
+  row: { flexDirection: 'row' },
+  description: { flex: 2 },
+  price: { flex: 1 },
+}));

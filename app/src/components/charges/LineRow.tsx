@@ -53,7 +53,7 @@ export const LineRow = memo(function LineRow({ line, partner, badge, conflict }:
           onCorrect={correct}
           extra={isCost && !partner ? chargeOn : undefined}
           // What follows from this line most likely goes with it. What it follows from stays.
-          linked={partner && [{ line: partner, isLikely: line.sourceId === null }]}
+          linked={partner && [{ line: partner, isLikely: !line.sourceId && !partner.partId }]}
         />
       }
     >

@@ -58,7 +58,7 @@ export function LineSheet({ detail, initial, onClose }: Props) {
   function startAnother() {
     setLastSaved(form.description);
     setChecked(false);
-    edit({ ...blankLine(), mode, onEstimate: form.onEstimate });
+    edit({ ...blankLine(), key: form.key, mode, onEstimate: form.onEstimate });
   }
   function finishPart() {
     // What was typed only found the part, so it is no draft.
@@ -116,14 +116,6 @@ export function LineSheet({ detail, initial, onClose }: Props) {
       ) : (
         <LineFields key={mode} form={form} read={read} checked={checked} edit={edit} />
       )}
-      {replacesId ? (
-        <ReasonPicker
-          choices={t('job:corrections.reasons.line', { returnObjects: true })}
-          value={form.reason}
-          onChange={(reason) => edit({ reason })}
-          checked={checked}
-        />
-      ) : null}
       {mode !== 'discount' &&
         (form.price.trim() || form.source ? (
           <LineOptions
@@ -143,6 +135,14 @@ export function LineSheet({ detail, initial, onClose }: Props) {
             onPart={form.onEstimate ? (each) => edit(pickPart(each, account.company)) : setPart}
           />
         ))}
+      {replacesId ? (
+        <ReasonPicker
+          choices={t('job:corrections.reasons.line', { returnObjects: true })}
+          value={form.reason}
+          onChange={(reason) => edit({ reason })}
+          checked={checked}
+        />
+      ) : null}
     </Sheet>
   );
 }

@@ -30,11 +30,13 @@ interface Props {
   onCorrect?: (refusedId: string | null) => void;
   /** Offered to anyone, whoever made the row. */
   extra?: RowAction;
+  /** What voiding it will do, where that is more than usual. */
+  voidHint?: string;
   linked?: readonly LinkedLine[];
 }
 
 /** The button on a note, line, discount or payment that leads to Correct and Void. */
-export function RowMenu({ of, row, title, badge, onCorrect, extra, linked }: Props) {
+export function RowMenu({ of, row, title, badge, onCorrect, extra, linked, voidHint }: Props) {
   const { t } = useTranslation('job');
   const { user } = useAccount();
   const [open, setOpen] = useState<'menu' | 'void' | null>(null);
@@ -88,7 +90,7 @@ export function RowMenu({ of, row, title, badge, onCorrect, extra, linked }: Pro
         <VoidSheet
           linked={linked}
           title={t('corrections.voidTitle', { title })}
-          message={t('corrections.voidHint')}
+          message={voidHint ?? t('corrections.voidHint')}
           action={t('corrections.void')}
           choices={t(`corrections.reasons.${of === 'discount' ? 'line' : of}`, {
             returnObjects: true,

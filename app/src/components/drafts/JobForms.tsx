@@ -19,6 +19,14 @@ interface Opened {
   fresh?: JobForm;
 }
 
+function toOpen(asked: JobForm, storedBody: unknown): Opened {
+  if (storedBody === undefined) return { form: asked };
+  const stored = readDraft(storedBody);
+  // A draft that cannot be opened keeps its key, so that its words are not typed over.
+  if (!stored) return { form: { ...asked, key: `${asked.key} ${asked.changeId}` } };
+  return stored.changeId === asked.changeId ? { form: stored } : { form: stored, fresh: asked };
+}
+
 /** Holds the job's note or line sheet above its tabs, so that nothing beneath can close it. */
 export function JobForms({ detail, children }: Props) {
   const jobId = detail.job.id;
@@ -30,9 +38,7 @@ export function JobForms({ detail, children }: Props) {
   async function open(asked: JobForm, refusedId: string | null = null) {
     const { key } = asked;
     if (refusedId && !(await discard(refusedId, { jobId, key, body: asked }))) return;
-    const stored = readDraft(await keeper.storedUnder(key));
-    const isUnasked = stored && stored.changeId !== asked.changeId;
-    setOpened(isUnasked ? { form: stored, fresh: asked } : { form: stored ?? asked });
+    setOpened(toOpen(asked, await keeper.storedUnder(key)));
   }
   const { form, fresh } = opened ?? {};
   const resumed = form &&

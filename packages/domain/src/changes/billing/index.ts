@@ -1,7 +1,7 @@
 export * from '../../history/customerEntries';
 export type * from '../../records/billFacts';
 export * from '../../records/versions';
-export { mayRemovePart } from '../kinds/partFitting';
+export { mayRemovePart } from '../kinds/removePart';
 export {
   DEFAULT_DISCOUNT_LIMIT_PERCENT,
   discountGiven,

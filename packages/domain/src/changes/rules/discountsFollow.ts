@@ -20,11 +20,11 @@ export const discountLimit = ({ discountLimitPercent }: Company): number =>
 export const discountsFollow: JobRule = {
   watches: ['chargeLines', 'orderLines', 'discounts'],
   reads: BILL_TABLES,
-  follow: ({ rows, job, occasion }) => ({
-    writes: discountLineMoves(billRecords(rows, job.id), occasion.at).map((line) =>
-      write('chargeLines', line),
-    ),
-  }),
+  follow({ rows, job, occasion }) {
+    if (rows.ofJob('discounts', job.id).length === 0) return {};
+    const moves = discountLineMoves(billRecords(rows, job.id), occasion.at);
+    return { writes: moves.map((line) => write('chargeLines', line)) };
+  },
 };
 
 /** What people have taken off one payer's bill, all told. The office's own lines are its affair. */
@@ -46,8 +46,9 @@ export function discountGiven(billTo: BillTo, records: BillRecords, company: Com
 export const largeDiscount: JobRule = {
   watches: discountsFollow.watches,
   reads: BILL_TABLES,
-  follow({ rows, before, job, company }) {
-    const [now, earlier] = [billRecords(rows, job.id), billRecords(before, job.id)];
+  follow({ rows, before, job, company, onServer }) {
+    if (!onServer) return {};
+    const now = billRecords(rows, job.id);
     const money = (minor: number) => formatMoney(minor, company.currency);
     const attention = BILL_TO.flatMap((billTo) => {
       const { off, from, isOverLimit } = discountGiven(billTo, now, company);
@@ -55,7 +56,8 @@ export const largeDiscount: JobRule = {
       const isAnother = now.discounts.some(
         (each) => each.billTo === billTo && !before.get('discounts', each.id),
       );
-      if (!isAnother && discountGiven(billTo, earlier, company).isOverLimit) return [];
+      if (!isAnother && discountGiven(billTo, billRecords(before, job.id), company).isOverLimit)
+        return [];
       const text = `Discounts take ${money(off)} off a ${billTo} bill of ${money(from)}, which is over the limit of ${discountLimit(company)}%.`;
       return [{ kind: 'large_discount', jobId: job.id, text } as const];
     });
