@@ -135,6 +135,15 @@ export class BackOffice {
     this.told = copyOf(this.#backup.told);
   }
 
+  /** As the manual says: what the office holds now, without the steps that led to it. */
+  async restoreAndImportAgain() {
+    const { jobs, stock } = this.told;
+    await this.restore();
+    await this.#tell(...Array.from(jobs.values(), ({ record }) => record));
+    const spareParts = Array.from(stock, ([code, { stockQty }]) => ({ code, stockQty }));
+    await this.office.import({ spareParts });
+  }
+
   #ref = () => `R${++this.#refs}`;
   #now = () => new Date(this.timeline.nowMs).toISOString();
   #anyone = () => this.random.pick(this.staff).username;
@@ -182,7 +191,7 @@ export class BackOffice {
     await this.office.import({ jobs });
     for (const job of jobs) {
       this.#books.set(job.number, job);
-      this.told.jobs.set(job.number, { ...job, id: jobIdOf(job.number) });
+      this.told.jobs.set(job.number, { ...job, id: jobIdOf(job.number), record: job });
     }
   }
 }

@@ -1,8 +1,5 @@
+import { pence } from '@field-service/server/testing';
 import assert from 'node:assert/strict';
-import Papa from 'papaparse';
-import { exportFile } from '../../server/src/csv/exportFile';
-
-const pence = (amount) => Math.round(Number(amount) * 100);
 
 /** One kind of export, kept up as the integration guide says: by cursor, and afresh after a restore. */
 class Book {
@@ -13,28 +10,22 @@ class Book {
     this.kind = kind;
   }
 
-  async update({ server, office }) {
-    let csv = '';
-    const request = { kind: this.kind, cursor: this.#cursor };
+  async update({ office }) {
     try {
-      this.#cursor = await exportFile(
-        server.services,
-        office.company,
-        request,
-        (text) => (csv += text),
-      );
-      this.rows.push(...Papa.parse(csv, { header: true, skipEmptyLines: true }).data);
+      const { rows, cursor } = await office.export(this.kind, { cursor: this.#cursor });
+      this.rows.push(...rows);
+      this.#cursor = cursor;
     } catch (error) {
       if (error.code !== 'server_restored') throw error;
       [this.rows, this.#cursor] = [[], undefined];
-      await this.update({ server, office });
+      await this.update({ office });
     }
   }
 
   /** What its rows come to for one record. */
   sumFor(recordId, column) {
     const own = this.rows.filter((row) => row.recordId === recordId);
-    return own.reduce((sum, row) => sum + pence(row[column]), 0);
+    return pence(own, column);
   }
 
   /** How many times over a record stands in it. */
@@ -77,4 +68,21 @@ async function check({ backOffice }, { server }) {
   }
 }
 
-export const books = { officeWork: { exportToBooks: { weight: 8, act: updateBooks } }, check };
+/** However the office names a payment that the server has, importing it must add nothing. */
+async function bookBack(backOffice) {
+  const { random, office } = backOffice;
+  const { payments } = await updateBooks(backOffice);
+  const row = random.pick(payments.rows.filter(({ action }) => action === 'add'));
+  if (!row) return;
+  const ref = random.pick([row.id, row.id.toUpperCase(), row.recordId.toUpperCase()]);
+  const booked = { ref, amount: pence([row], 'amount'), method: row.method };
+  await office.import({ jobs: [{ number: row.jobNumber, payments: [booked] }] });
+}
+
+export const books = {
+  officeWork: {
+    exportToBooks: { weight: 8, act: updateBooks },
+    bookBack: { weight: 4, act: bookBack },
+  },
+  check,
+};

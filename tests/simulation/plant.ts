@@ -41,13 +41,29 @@ const [words = ''] = new Command('npm run soak:planted --')
   .argument('[words]', 'only the faults with these words in their names')
   .parse().args;
 
+function soak(firstSeed, runs) {
+  const options = ['--first-seed', firstSeed, '--runs', runs];
+  return spawnSync(process.execPath, [BUNDLE, ...options], {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+}
+
+const findingSeeds = new Set();
 for (const [name, fault] of Object.entries(PLANTED_FAULTS)) {
   if (!name.includes(words)) continue;
   await buildWith(fault);
-  const { stderr } = spawnSync(process.execPath, [BUNDLE, '--runs', MOST_RUNS], {
-    encoding: 'utf8',
-  });
-  const [finding] = /^Seed \d+ failed: .{0,120}/m.exec(stderr) ?? [];
+  const { stderr } = soak(1, MOST_RUNS);
+  const [finding, seed] = /^Seed (\d+) failed: .{0,160}/m.exec(stderr) ?? [];
   console.log(`${name}\n  ${finding ?? `NOT FOUND in ${MOST_RUNS} runs ${stderr}`}`);
-  if (!finding) process.exitCode = 1;
+  if (finding) findingSeeds.add(seed);
+  else process.exitCode = 1;
+}
+
+// A seed that fails anyway has shown nothing.
+await buildWith({ file: '' });
+for (const seed of findingSeeds) {
+  const { status } = soak(seed, 1);
+  console.log(`With nothing planted, seed ${seed} ${status === 0 ? 'passes' : 'FAILS TOO'}.`);
+  if (status !== 0) process.exitCode = 1;
 }

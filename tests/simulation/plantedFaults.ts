@@ -41,4 +41,39 @@ export const PLANTED_FAULTS = {
     right: 'batch.answers.toRepeat(arrival)',
     wrong: 'null',
   },
+  "a payment booked back by its export's id counts twice": {
+    file: 'server/src/changes/bookedBack.ts',
+    right: 'made.get(id) ?? id',
+    wrong: 'id',
+  },
+  'a payment booked back in capitals counts twice': {
+    file: 'server/src/changes/bookedBack.ts',
+    right: 'record.ref.toLowerCase()',
+    wrong: 'record.ref',
+  },
+  'a finished job is reopened from the field': {
+    file: 'packages/domain/src/status/contest.ts',
+    right: 'ruling && isFinished(ruling.status)',
+    wrong: 'false',
+  },
+  'stock is taken again after a restore': {
+    file: 'server/src/changes/stock.ts',
+    right: 'if (isCounted)',
+    wrong: 'if (false)',
+  },
+  'the last serial to arrive stands': {
+    file: 'packages/domain/src/changes/kinds/setSerials.ts',
+    right: 'overwrites: true',
+    wrong: 'overwrites: false',
+  },
+  "work sent again is refused by today's rights": {
+    file: 'server/src/changes/admit.ts',
+    right: '!isBeforeRestore',
+    wrong: 'true',
+  },
+  'a fast server clock purges kept work': {
+    file: 'packages/sync/src/worker/housekeeping.ts',
+    right: 'Math.min(',
+    wrong: 'Math.max(',
+  },
 };

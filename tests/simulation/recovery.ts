@@ -2,6 +2,7 @@ import { TABLE_NAMES } from '@field-service/domain';
 import dayjs from 'dayjs';
 import assert from 'node:assert/strict';
 import { MINUTE_MS, SECOND_MS } from '../harness';
+import { restoreWeeksLater } from './lateRestore';
 import { checkAgainstModel } from './modelCheck';
 import { checkPhone } from './phoneChecks';
 import { checkOrder, checkOutcomes, sortQueue } from './serverChecks';
@@ -52,6 +53,17 @@ async function drainByThemselves({ people, world: { timeline } }) {
   }
 }
 
+async function heldItemIds(office) {
+  return (await office.attention()).flatMap(({ id, kind }) => (kind === 'held_work' ? id : []));
+}
+
+/** Work that still lacks something stays under its item. */
+async function acceptHeldWork(office) {
+  for (const id of await heldItemIds(office)) {
+    await office.accept(id).catch((error) => assert.equal(error.code, 'invalid', error));
+  }
+}
+
 /** The background task runs on every phone, until a round of it brings the server nothing new. */
 async function converge(run) {
   const { people, world } = run;
@@ -66,6 +78,7 @@ async function converge(run) {
     await timeline.finish(Promise.all(people.map(({ phone }) => phone.session.syncNow())));
     const isAnyoneOut = people.some(({ phone }) => phone.status.needsSignIn);
     await drainByThemselves(run);
+    await acceptHeldWork(office);
     const after = await newest();
     const isRested = people.every(({ phone }) => !phone.status.syncing && !phone.status.failure);
     // The first round corrects wrong clocks, and only the next asks for the right days.
@@ -90,9 +103,8 @@ async function checkEverything(run) {
   return { applied: feed, refused };
 }
 
-/** Stops the faults, and checks all that must then come true. */
-export async function recover(run) {
-  const { timeline } = run.world;
+async function comeToRest(run) {
+  const { office, timeline } = run.world;
   const stoppedMs = timeline.nowMs;
   stopFaults(run);
   await drainByThemselves(run);
@@ -101,11 +113,20 @@ export async function recover(run) {
   const outcome = await checkEverything(run);
   if (outcome.refused === 0) return outcome;
 
+  for (const id of await heldItemIds(office)) await office.resolve(id);
+  await converge(run);
   // With the refused changes discarded, no part of any phone is excused from the comparison.
   for (const person of run.people) {
     for (let left = outcome.refused; left > 0; left--) await person.discard(person.phone.session);
   }
   await converge(run);
   assert.equal((await checkEverything(run)).refused, 0, 'A refused change cannot be discarded');
+  return outcome;
+}
+
+/** Stops the faults, and checks all that must then come true. */
+export async function recover(run) {
+  const outcome = await comeToRest(run);
+  if (run.random.chance(1 / 3)) await restoreWeeksLater(run, converge);
   return outcome;
 }

@@ -1,10 +1,12 @@
 import { discardPreview } from '@field-service/sync';
 import assert from 'node:assert/strict';
 
+const REFUSALS = ['invalid', 'forbidden', 'not_found', 'missing_dependency'];
+
 const describeEntry = ({ kind, id, phone }) => `${kind} ${id} of ${phone.credentials.username}`;
 
 /**
- * Sorts a phone's queue. `refused` is what the server turned down by name, `behind` what cannot go
+ * Sorts a phone's queue. `refused` is what the server turned down or keeps, `behind` what cannot go
  * without one of those, and `pending` all that should still go by itself.
  */
 export async function sortQueue(phone) {
@@ -13,9 +15,8 @@ export async function sortQueue(phone) {
     ({ stage, state, needsAttention, isDiscarding, error }) =>
       !isDiscarding &&
       stage === 'record' &&
-      state === 'failed' &&
-      needsAttention &&
-      ['invalid', 'forbidden', 'not_found', 'missing_dependency', 'held'].includes(error.code),
+      (error?.code === 'held' ||
+        (state === 'failed' && needsAttention && REFUSALS.includes(error.code))),
   );
   const behind = new Set();
   for (const { intent } of refused.filter(({ nextTry }) => nextTry === 'retry')) {
@@ -32,7 +33,11 @@ export async function checkOutcomes({ world, ledger, people, backOffice }, feed)
   const appliedIds = new Set(feed.map(({ id }) => id));
   assert.equal(appliedIds.size, feed.length, 'A change was applied twice');
   const items = (await world.office.attention()).filter(({ kind }) => kind === 'refused_change');
-  const refusedAtOffice = new Set(items.map(({ change }) => change.id));
+  const refusedAtOffice = new Set(
+    [...items.map(({ change }) => change), ...(await world.office.stored('heldChanges'))].map(
+      ({ id }) => id,
+    ),
+  );
   let refusals = 0;
 
   for (const { phone } of people) {

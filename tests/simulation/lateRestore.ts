@@ -1,0 +1,77 @@
+import { DAY_MS, pence } from '@field-service/server/testing';
+import assert from 'node:assert/strict';
+import { MINUTE_MS, OFFLINE } from '../harness';
+import { PART_CODES } from './backOffice';
+
+const BOOKED_COLUMNS = { charges: 'gross', payments: 'amount' };
+
+/** All that must come back the same, however the rows that hold it are arrived at. */
+async function storeOf(office) {
+  const by = async (table, valueOf, isWanted = () => true) =>
+    Object.fromEntries(
+      (await office.rows(table)).filter(isWanted).map((row) => [row.id, valueOf(row)]),
+    );
+  const isLive = ({ voidedAt }) => !voidedAt;
+  return {
+    applied: (await office.feed()).map(({ id }) => id).sort(),
+    jobs: await by('jobs', (job) => [job.status, job.serial, job.claimRef, job.outstandingBalance]),
+    lines: await by('chargeLines', isLive, ({ discountId }) => !discountId),
+    payments: await by('payments', isLive, ({ takenBy }) => takenBy),
+    notes: await by('history', isLive, ({ kind }) => kind === 'note'),
+    parts: await by('partAssignments', isLive),
+    captions: await by(
+      'attachments',
+      ({ caption }) => caption,
+      ({ authorId }) => authorId,
+    ),
+    serials: await by('orderLines', ({ serials }) => serials),
+    stock: await by(
+      'spareParts',
+      ({ stockQty }) => stockQty,
+      ({ id }) => PART_CODES.includes(id),
+    ),
+  };
+}
+
+/** The documented recipe: export with no cursor, and skip the ids that the books have. */
+async function keepBooks(office, books) {
+  const sums = {};
+  for (const [kind, column] of Object.entries(BOOKED_COLUMNS)) {
+    books[kind] ??= new Map();
+    for (const row of (await office.export(kind)).rows)
+      if (!books[kind].has(row.id)) books[kind].set(row.id, row);
+    sums[kind] = pence([...books[kind].values()], column);
+  }
+  return sums;
+}
+
+/** Weeks after all has come to rest the server is restored, and the phones return one by one. */
+export async function restoreWeeksLater(run, converge) {
+  const { random, people, backOffice, world } = run;
+  const { office, timeline } = world;
+  await timeline.pass(random.between(8 * DAY_MS, 18 * DAY_MS));
+  if (random.chance(0.3)) {
+    run.count('fast server clock');
+    office.services.now = () => timeline.nowMs + 31 * DAY_MS;
+    await converge(run);
+    office.services.now = () => timeline.nowMs;
+  }
+  await converge(run);
+  const books = {};
+  const [before, sums] = [await storeOf(office), await keepBooks(office, books)];
+
+  for (const { phone } of people) phone.link.fault = () => OFFLINE;
+  await backOffice.restoreAndImportAgain();
+  for (const away = new Set(people); away.size > 0;) {
+    const person = random.pick([...away]);
+    away.delete(person);
+    person.phone.link.mend();
+    await person.phone.sync();
+    await timeline.pass(MINUTE_MS);
+    await keepBooks(office, books);
+  }
+  await converge(run);
+
+  assert.deepEqual(await storeOf(office), before);
+  assert.deepEqual(await keepBooks(office, books), sums, 'The books no longer sum to the store');
+}
