@@ -4,7 +4,7 @@ import {
   orderLineTotal,
   paymentEntry,
 } from '@field-service/domain';
-import { isDerivedId, Refusal, taxedAmount, toChargeLine, usualTax } from '@field-service/domain';
+import { Refusal, taxedAmount, toChargeLine, usualTax } from '@field-service/domain';
 import type { Company, Job, Row, RowSet } from '@field-service/domain';
 import { z } from 'zod';
 import { officeIds } from '../../storage/records';
@@ -111,10 +111,6 @@ const buildPayment: Builder<'payments'> = ({ id, path, job, now, issues }, recor
     amount: record.amount ?? known?.amount,
     method: record.method ?? known?.method,
   });
-  // An exported refund can be booked back under its own id, like any other payment.
-  if (needed && (needed.amount === 0 || (needed.amount < 0 && isDerivedId(id)))) {
-    issues.add([...path, 'amount'], 'must be more than zero');
-  }
   const reference = given(record.reference, known?.reference) || null;
   const takenAt = record.takenAt ?? known?.takenAt ?? now;
   return (
