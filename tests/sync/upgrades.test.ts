@@ -1,3 +1,4 @@
+import { isInBaseProtocol, toChange } from '@field-service/domain';
 import { jpeg } from '@field-service/server/testing';
 import { NewerDataError } from '@field-service/sync';
 import { expect, onTestFinished, test } from 'vitest';
@@ -37,6 +38,8 @@ async function withFullQueue() {
   ];
   await phone.save(...intents);
   intents.push(...(await deliver(world, D, jpeg('signed'))));
+  const changes = intents.map((intent) => toChange(intent, ''));
+  expect(changes.filter((change) => !isInBaseProtocol(change))).toEqual([]);
   phone.kill();
   link.mend();
 
