@@ -7,6 +7,7 @@ export { UnsentWork } from './account/signOut';
 export type { ImageRef } from './files/fetchFiles';
 export { joinBytes } from './joinBytes';
 export { SyncClient } from './client';
+export { earlierVisits } from './download/earlierVisits';
 export { openNotices, type Notice } from './notices/notices';
 export { cachedPositions, lastFix, type Fix } from './pings/pings';
 export type * from './ports';

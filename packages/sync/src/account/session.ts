@@ -84,6 +84,11 @@ export class Session {
     return this.worker.syncNow();
   }
 
+  /** For a run with a time budget. When `over` resolves it breaks off, keeping all that it has done. */
+  syncUntil(over: Promise<void>): Promise<void> {
+    return this.worker.syncUntil(over);
+  }
+
   /** Sends a refused change again, or with no id all of them, along with whatever else waits. */
   async retry(changeId: string | null = null): Promise<void> {
     await this.engine.database.write((tx) => retry(tx, changeId));
@@ -131,6 +136,7 @@ export class Session {
 
   /** Only a hint: it changes the banner and cuts a wait short, but never stops a sync. */
   hintNetwork(isConnected: boolean): void {
+    this.engine.pacer.hintSignal(isConnected);
     if (isConnected) void this.syncNow();
     else this.engine.status.update({ offline: true });
   }

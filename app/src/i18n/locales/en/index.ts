@@ -11,6 +11,8 @@ export { default as account } from './account.json';
 export { default as attention } from './attention.json';
 export { default as saving } from './saving.json';
 export { default as sync } from './sync.json';
+export { default as notices } from './notices.json';
+export { default as earlierVisits } from './earlierVisits.json';
 export { default as job } from './job.json';
 export { default as money } from './money.json';
 export { default as fieldwork } from './fieldwork.json';

@@ -1,5 +1,6 @@
 import type { SqlDatabase } from '../../ports';
 import { BILL } from './bill';
+import { DOWNLOADS } from './downloads';
 import { FIRST_RELEASE } from './firstRelease';
 import { QUEUE_STATES } from './queueStates';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
@@ -27,6 +28,7 @@ export const MIGRATIONS: readonly string[] = [
   PROOF,
   STATUS_ASIDE,
   IMAGES,
+  DOWNLOADS,
 ];
 
 /** Runs inside one transaction, version number included, so a failure leaves the data as it was. */
