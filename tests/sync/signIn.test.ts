@@ -10,6 +10,7 @@ test('callers that all get a 401 share one refresh', async () => {
   await office.expireAccessTokens();
   const fix = { lat: 1, lng: 1, accuracyM: 5, deviceMs: timeline.nowMs };
   await Promise.all([phone.save(make.note(A, 'Hello')), phone.session.recordPing(fix)]);
+  phone.session.refreshPositions().catch(() => {});
   await timeline.pass(SECOND_MS);
   expect(link.requests.filter(({ reply }) => reply.status === 401)).toHaveLength(2);
   expect(link.to('/auth/refresh')).toHaveLength(1);

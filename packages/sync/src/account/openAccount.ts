@@ -56,7 +56,6 @@ export async function openAccount(
     credentials,
     close() {
       worker.stop();
-      http.abortAll();
       return database.close();
     },
   };
@@ -72,6 +71,8 @@ export async function storeSignIn(
     // With a cursor, downloads keep these two rows current, and may already hold newer ones.
     if (tx.state.cursor === null) await storeRecords(tx, { company: [company], users: [user] });
   });
+  // The sign-in has measured the round trip, which the size of the second page depends on.
+  engine.pacer.gauge.carried({ up: 0, down: 0 }, timing.receivedMs - timing.sentMs);
   await credentials.set({ accessToken, refreshToken });
   engine.status.update({ needsSignIn: false, failure: null, offline: false });
 }

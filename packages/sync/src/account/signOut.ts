@@ -13,7 +13,7 @@ export class UnsentWork extends Error {
   }
 }
 
-const DERIVED_FROM_DOWNLOADS = ['shadows', 'stockPins', 'departures', 'notices'];
+const DERIVED_FROM_DOWNLOADS = ['shadows', 'stockPins', 'departures', 'notices', 'earlierVisits'];
 
 /**
  * Removes the downloaded records. The user's own changes, files, drafts and marks stay, so that

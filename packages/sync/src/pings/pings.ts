@@ -7,6 +7,8 @@ import type { BatchSize } from '../pacing/batchSize';
 
 const LAST_FIX_KEY = 'lastFix';
 const POSITIONS_KEY = 'positions';
+/** About what one weighs in a zipped batch. */
+const PING_BYTES = 35;
 
 /** A position as the device reports it, timed by the device's clock. */
 export interface Fix {
@@ -25,24 +27,26 @@ export function recordPing({ database, ports }: Engine, fix: Fix): Promise<void>
   });
 }
 
-export async function sendPings({ database, api }: Engine, size: BatchSize): Promise<null> {
+export async function sendPings({ database, api, pacer }: Engine, size: BatchSize): Promise<null> {
   for (;;) {
+    const fits = Math.ceil((await pacer.nextPiece('positions', 'up')) / PING_BYTES);
     // Newest first: where someone is now matters more than the trail behind them.
     const pings = await database.read((db) =>
-      db.all<Ping>('SELECT * FROM pings ORDER BY rowid DESC LIMIT ?', [size.limit]),
+      db.all<Ping>('SELECT * FROM pings ORDER BY rowid DESC LIMIT ?', [Math.min(size.limit, fits)]),
     );
     if (pings.length === 0) return null;
     try {
       await api.sendPings(pings);
     } catch (error) {
       const { kind } = toFailure(error);
-      if (kind === 'tooLarge' || kind === 'timeout') size.halve(pings.length);
+      if (kind === 'tooLarge') size.halve(pings.length);
       if (kind === 'tooLarge' && pings.length > 1) continue;
       throw error;
     }
     size.grow();
     const ids = list(pings.map(({ id }) => id));
     await database.write((tx) => tx.run(`DELETE FROM pings WHERE id IN ${LIST}`, [ids]));
+    pacer.keptPiece();
   }
 }
 
