@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { DEFAULT_DAYS_AHEAD, MAX_BATCH_ITEMS, MAX_DAYS_AHEAD, MAX_PAGE_ROWS } from '../limits';
+import { MAX_BATCH_ITEMS } from '../limits';
 import { fields } from '../records/fields';
 import { fromShorthand } from './shorthand';
-import { apiError, opaqueToken, rowSchema, serverTime } from './common';
+import { apiError, opaqueToken, serverTime } from './common';
 
 const record = z.record(z.string(), z.unknown());
 
@@ -49,31 +49,7 @@ export const changesReply = z.object({
   results: z.array(changeResult),
 });
 
-export const downloadQuery = z.object({
-  from: z.iso.date('must be a date such as 2027-01-31'),
-  days: z.coerce.number().int().min(0).max(MAX_DAYS_AHEAD).default(DEFAULT_DAYS_AHEAD),
-  cursor: z.string().max(2000).optional(),
-  /** The size of pages after the first. A phone asks for more the slower its link is. */
-  rows: z.coerce.number().int().min(1).max(MAX_PAGE_ROWS).optional(),
-  mark: z.string().max(2000).optional(),
-});
-
-export const downloadReply = z.object({
-  serverTime,
-  mark: opaqueToken,
-  cursor: opaqueToken,
-  more: z.boolean(),
-  progress: z.object({ done: z.number(), total: z.number() }).nullish(),
-  company: rowSchema('company').nullish(),
-  /** For each table with rows to send, one array per field. See `fromColumnTable`. */
-  records: z.record(z.string(), record),
-  removedJobIds: z.array(z.string()).nullish(),
-  /** Those of the removed jobs that went to someone else, rather than out of the date range. */
-  reassignedJobIds: z.array(z.string()).nullish(),
-});
-
 export const uploadReply = z.object({ remoteKey: z.string().min(1), mark: opaqueToken });
 
 export type ChangeResult = z.output<typeof changeResult>;
 export type ChangesReply = z.output<typeof changesReply>;
-export type DownloadReply = z.output<typeof downloadReply>;

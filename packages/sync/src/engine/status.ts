@@ -1,6 +1,6 @@
 import { readSpeech, type Speech } from '@field-service/domain';
 import { Emitter } from '../emitter';
-import type { Progress } from '../db/state';
+import type { DayRange, Progress } from '../db/state';
 import type { FailureKind } from '../transport/failure';
 
 /** What the engine is doing. What is waiting to go is in the `queueCounts` query. */
@@ -19,6 +19,8 @@ export interface SyncStatus {
   hasJobs: boolean;
   /** Set while a download has more pages to come. */
   progress: Progress | null;
+  /** The days whose jobs have all arrived. */
+  heldRange: DayRange | null;
   /** When the worker tries again after a failure, on the device's clock. */
   retryAtMs: number | null;
   /** The changes in the request that is under way. */
@@ -41,6 +43,7 @@ export class StatusBoard {
     lastSyncAt: null,
     hasJobs: false,
     progress: null,
+    heldRange: null,
     retryAtMs: null,
     sendingIds: NOTHING_SENDING,
     uploadingIds: NOTHING_SENDING,

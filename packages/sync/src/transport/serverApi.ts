@@ -8,7 +8,7 @@ import {
   resolutionsReply,
   toShorthand,
 } from '@field-service/domain';
-import type { Change, Ping } from '@field-service/domain';
+import type { Change, DownloadQuery, Ping } from '@field-service/domain';
 import type { z } from 'zod';
 import type { Credentials } from './credentials';
 import { FileApi } from './fileApi';
@@ -63,7 +63,7 @@ export class ServerApi {
   }
 
   download(
-    range: { from: string; days: number; cursor: string | null; rows?: number },
+    range: Omit<DownloadQuery, 'cursor'> & { cursor: string | null },
     marks: readonly string[],
   ) {
     const query = { ...range, cursor: range.cursor ?? undefined, mark: joined(marks) };
