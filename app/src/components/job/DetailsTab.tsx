@@ -5,6 +5,7 @@ import { DraftCards } from '@/components/drafts/DraftCards';
 import { BalanceCard } from '@/components/payments/BalanceCard';
 import { Notices } from '@/components/sync/Notices';
 import { Banner, FormScroll } from '@/components/ui';
+import { EarlierVisitsCard } from './EarlierVisitsCard';
 import { JobActionTiles } from './JobActionTiles';
 import { JobHeaderCard } from './JobHeaderCard';
 
@@ -22,6 +23,7 @@ export function DetailsTab({ detail }: { detail: JobDetail }) {
       <JobActionTiles detail={detail} />
       {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
       <BalanceCard detail={detail} />
+      <EarlierVisitsCard jobId={job.id} />
     </FormScroll>
   );
 }
