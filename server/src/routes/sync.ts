@@ -62,7 +62,7 @@ export function syncRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const page = await download(services, userOf(request), request.query);
-      return sendPage(reply, page, request.query.rows);
+      return sendPage(reply, page, request.query);
     },
   );
 }
