@@ -1,109 +1,144 @@
-import { fromStoredRow, MAX_PAGE_ROWS, type DownloadReply } from '@field-service/domain';
+import {
+  MAX_PAGE_ROWS,
+  TABLES_TAG,
+  type DownloadQuery,
+  type DownloadReply,
+} from '@field-service/domain';
 import { seesAllJobs, type UserCaller } from '../accounts/callers';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
 import { formatMark, newestMark, parseMarks, requireMarks, restored } from '../storage/marks';
-import { decodeCursor, encodeCursor, type Cursor, type Pass, type View } from './cursor';
+import { requireCompany } from '../storage/records';
+import { decodeCursor, encodeCursor, type Cursor, type Pass } from './cursor';
+import type { Filling } from './filling';
 import { Page } from './page';
-import { departedJobs, touchedJobs, type Move } from './scope';
-import { fillPage, measurePass } from './stages';
+import { advancePass, newPass } from './pass';
+import { planMove } from './placements';
+import { progressAfter } from './progress';
+import { addCatalogues } from './sharedRows';
 import { isSameWindow, midnight, windowOf } from './window';
 
+const USER_TAG_CHARS = 8;
 /** Small, so that the Calendar opens at once. */
 const FIRST_PAGE_ROWS = 400;
-/** A phone stores the first page of an update in one transaction, which its screens wait for. */
+/** A phone stores the first page of a pass in one transaction, which its screens wait for. */
 const FIRST_UPDATE_ROWS = 3000;
 
-export interface DownloadRequest {
-  from: string;
-  days: number;
-  rows?: number | undefined;
-  cursor?: string | undefined;
-  mark?: string | undefined;
-}
+/** A cursor with a pass to make. */
+type Start = Cursor & { pass: Pass };
 
-function newPass(since: View | null, today: number, chained: boolean): Pass {
-  const from = since && { version: since.version, window: since.window };
-  return { since: from, today, stage: 0, after: null, done: 0, total: null, chained };
-}
+const isSameView = (a: Cursor, b: Cursor) =>
+  a.version === b.version && isSameWindow(a.window, b.window);
 
-async function departures(
-  move: Move,
-): Promise<Pick<DownloadReply, 'removedJobIds' | 'reassignedJobIds'>> {
-  const departed = await departedJobs(move);
-  if (departed.length === 0) return {};
-  return {
-    removedJobIds: departed.map(({ jobId }) => jobId),
-    reassignedJobIds: departed.filter(({ reassigned }) => reassigned).map(({ jobId }) => jobId),
-  };
-}
-
-async function readPage(services: Services, db: Db, caller: UserCaller, request: DownloadRequest) {
-  const { companyId, userId } = caller;
-  const given = request.cursor ? decodeCursor(request.cursor, userId) : null;
-  const newest = await newestMark(db, companyId);
-  const older = [...parseMarks(request.mark), ...(given ? [given] : [])].filter(
-    (mark) => formatMark(mark) !== formatMark(newest),
-  );
-  await requireMarks(db, companyId, older);
+/** Where the server stands, and the cursor of a phone that has all of it. */
+async function readLatest(db: Db, caller: UserCaller, query: DownloadQuery) {
+  const { version, token } = await newestMark(db, caller.companyId);
   const company = await db.query
     .selectFrom('company')
-    .selectAll()
-    .where('id', '=', companyId)
+    .select(['timeZone', 'version'])
+    .where('id', '=', caller.companyId)
     .executeTakeFirstOrThrow();
   const latest: Cursor = {
-    ...newest,
-    window: windowOf(request, company.timeZone, seesAllJobs(caller)),
+    user: caller.userId.slice(0, USER_TAG_CHARS),
+    version,
+    token,
+    window: windowOf(query, company.timeZone, seesAllJobs(caller)),
+    tables: query.tables && query.tables + TABLES_TAG,
   };
-  const reply = (cursor: Cursor): DownloadReply => ({
-    serverTime: instantOf(services),
-    mark: formatMark(newest),
-    cursor: encodeCursor(cursor, userId),
-    more: cursor.pass !== undefined,
-    records: {},
-  });
-  const isCurrent = (view: View) =>
-    view.version === latest.version && isSameWindow(view.window, latest.window);
-  if (given && !given.pass && isCurrent(given)) return reply(latest);
-  if (given?.pass && given.window.all !== latest.window.all) throw restored();
+  return {
+    latest,
+    today: midnight(query.from, 0, company.timeZone),
+    companyVersion: company.version,
+  };
+}
 
-  // A pass keeps the view that it set out for, so all its pages agree on which jobs are in it.
-  const until = given?.pass ? given : latest;
-  const today = midnight(request.from, 0, company.timeZone);
-  const pass = given?.pass ?? newPass(given, today, false);
-  const views = { db, companyId, userId, since: pass.since, until };
-  const move = { ...views, onlyJobIds: await touchedJobs(views) };
-  const isOpening = pass.stage === 0 && pass.after === null;
-  const page = new Page();
-  const rowLimit = given?.pass
-    ? (request.rows ?? MAX_PAGE_ROWS)
-    : given
-      ? FIRST_UPDATE_ROWS
-      : FIRST_PAGE_ROWS;
-  const isComplete = await fillPage({ move, pass, page, rowLimit, pause: services.pause });
-  const contents = {
-    ...(isOpening &&
-      company.version > (pass.since?.version ?? 0) && {
-        company: fromStoredRow('company', company),
-      }),
-    ...(isOpening && (await departures(move))),
-    records: await page.records(services.pause),
-  };
-  if (!isComplete) {
-    const total = (pass.total = Math.max(pass.total ?? (await measurePass(move)), pass.done + 1));
-    return { ...reply({ ...until, pass }), progress: { done: pass.done, total }, ...contents };
+/** Null when the phone must start from nothing. */
+function usableCursor(query: DownloadQuery, latest: Cursor): Cursor | null {
+  if (!query.cursor) return null;
+  const given = decodeCursor(query.cursor);
+  const isOwn = given?.user === latest.user && given.tables === latest.tables;
+  const claimsAllJobs = given?.window.all || given?.pass?.since?.window.all;
+  if (isOwn && (latest.window.all || !claimsAllJobs)) return given;
+  // In the base protocol, only this makes a phone drop the rows that are not sent again.
+  if (!query.tables) throw restored();
+  return null;
+}
+
+function rowLimit({ reached, since }: Pass, query: DownloadQuery): number {
+  if (reached) return query.rows ?? MAX_PAGE_ROWS;
+  return since ? FIRST_UPDATE_ROWS : FIRST_PAGE_ROWS;
+}
+
+/** Jobs, and once their pass has ended, catalogues. Returns where that leaves the phone. */
+async function fillPage(filling: Filling, start: Start, query: DownloadQuery): Promise<Cursor> {
+  const pass = await advancePass(filling, start.pass);
+  if (pass) return { ...start, pass };
+  filling.page.limit.rows =
+    query.rows ?? (start.progress ? MAX_PAGE_ROWS : filling.page.limit.rows);
+  const { bookmarks, isDone } = await addCatalogues(filling, start.catalogues);
+  return { ...start, pass, catalogues: isDone ? undefined : bookmarks };
+}
+
+/** What was written during a pass follows at once, but only once, or a busy server would never let go. */
+function hasMore(next: Cursor, latest: Cursor, { chained }: Pass): boolean {
+  if (next.pass || next.catalogues) return true;
+  return chained ? !isSameWindow(next.window, latest.window) : !isSameView(next, latest);
+}
+
+async function readPage(
+  services: Services,
+  db: Db,
+  caller: UserCaller,
+  query: DownloadQuery,
+): Promise<DownloadReply> {
+  const { companyId, userId } = caller;
+  const { latest, today, companyVersion } = await readLatest(db, caller, query);
+  const given = usableCursor(query, latest);
+  const mark = formatMark(latest);
+  const carried = [...parseMarks(query.mark), ...(given ? [given] : [])];
+  await requireMarks(
+    db,
+    companyId,
+    carried.filter((each) => formatMark(each) !== mark),
+  );
+  const head = { serverTime: instantOf(services), mark };
+  if (given && !given.pass && !given.catalogues && isSameView(given, latest)) {
+    return { ...head, cursor: encodeCursor(latest), more: false, records: {} };
   }
 
-  // What was written meanwhile follows at once, but only once, or a busy server would never let go.
-  const goesOn = !isSameWindow(until.window, latest.window) || (!isCurrent(until) && !pass.chained);
-  const total = Math.max(pass.total ?? 0, pass.done);
-  const next = goesOn
-    ? { ...latest, pass: { ...newPass(until, today, true), done: total } }
-    : { ...until, pass: undefined };
+  // A pass keeps the view that it set out for, so all its pages agree on which jobs are in it.
+  const start: Start = given?.pass
+    ? { ...given, pass: given.pass }
+    : { ...given, ...latest, pass: newPass(given, today) };
+  const { since, reached } = start.pass;
+  const page = new Page({ rows: rowLimit(start.pass, query), bytes: query.bytes ?? Infinity });
+  if (!reached && companyVersion > (since?.version ?? 0))
+    page.company = await requireCompany(db, companyId);
+  const move = await planMove({
+    db,
+    companyId,
+    userId,
+    since,
+    until: start,
+    newest: latest.version,
+  });
+  const filling = { move, page, pause: services.pause };
+  const next = await fillPage(filling, start, query);
+
+  const passEnded = !next.pass;
+  const more = hasMore(next, latest, start.pass);
+  next.progress = more ? await progressAfter(filling, start) : undefined;
+  // A base caller stores later pages bit by bit, so one asked for again must bring the same jobs.
+  const isPinned = more && passEnded && !query.tables;
   return {
-    ...reply(next),
-    ...(pass.total !== null && { progress: { done: total, total } }),
-    ...contents,
+    ...head,
+    cursor: encodeCursor(
+      isPinned ? { ...next, ...latest, pass: newPass(next, today, true) } : next,
+    ),
+    more,
+    ...(more && { passEnded, progress: next.progress }),
+    ...(!given && { fresh: true }),
+    ...(await page.contents(services.pause)),
   };
 }
 
@@ -111,7 +146,7 @@ async function readPage(services: Services, db: Db, caller: UserCaller, request:
 export function download(
   services: Services,
   caller: UserCaller,
-  request: DownloadRequest,
+  query: DownloadQuery,
 ): Promise<DownloadReply> {
-  return services.storage.read((db) => readPage(services, db, caller, request));
+  return services.storage.read((db) => readPage(services, db, caller, query));
 }

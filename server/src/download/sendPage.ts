@@ -1,23 +1,52 @@
-import { MAX_PAGE_ROWS, type DownloadReply } from '@field-service/domain';
+import {
+  packTables,
+  type ColumnTable,
+  type DownloadQuery,
+  type DownloadReply,
+} from '@field-service/domain';
 import type { FastifyReply } from 'fastify';
 import { promisify } from 'node:util';
-import { brotliCompress, constants } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { toBaseHistory } from './baseHistory';
 
-const compress = promisify(brotliCompress);
+/** A link that can take more than this at a time carries bytes faster than they can be squeezed. */
+const SLOW_LINK_BYTES = 1536 * 1024;
+/** Below about a packet, compressing saves no time on any link. */
+const COMPRESSED_FROM_CHARS = 1400;
 
-/** Quality 6 makes a page a sixth smaller than quality 1 does, and takes nine times as long. */
-const HIGHEST_QUALITY = 6;
+/** Packed columns are mostly digits, which gain from short blocks and lose by short matches. */
+const TIGHT_GZIP = { memLevel: 5, strategy: constants.Z_FILTERED };
+const TIGHT_BROTLI_QUALITY = 4;
+
+const COMPRESSORS = {
+  br: (json: string, tightly: boolean) =>
+    promisify(brotliCompress)(json, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: tightly ? TIGHT_BROTLI_QUALITY : 1 },
+    }),
+  gzip: (json: string, tightly: boolean) =>
+    promisify(gzip)(json, tightly ? TIGHT_GZIP : { level: 1 }),
+};
 
 /**
- * The larger the pages that a phone asks for, the slower its link, and the more its bytes are worth
- * squeezing. Other requests are left to the server's usual compression.
+ * A phone that says what its link can carry gets packed columns, and the slower the link, the more
+ * time is spent on them. Other requests are left to the server's usual compression.
  */
-export async function sendPage(reply: FastifyReply, page: DownloadReply, rows: number | undefined) {
-  if (!rows || !/\bbr\b(?!;)/.test(String(reply.request.headers['accept-encoding']))) {
-    return reply.send(page);
-  }
-  const quality = Math.max(1, Math.floor((HIGHEST_QUALITY * rows) / MAX_PAGE_ROWS));
-  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
-  const body = await compress(JSON.stringify(page), { params });
-  return reply.type('application/json').header('Content-Encoding', 'br').send(body);
+export async function sendPage(
+  reply: FastifyReply,
+  page: DownloadReply,
+  { bytes, tables }: DownloadQuery,
+) {
+  const columns = page.records as Record<string, ColumnTable>;
+  if (!tables && columns.history) toBaseHistory(columns.history);
+  if (!bytes) return reply.send(page);
+  const tightly = bytes < SLOW_LINK_BYTES;
+  const records = packTables(columns, tightly);
+  const json = JSON.stringify({ ...page, records });
+  const accepted = String(reply.request.headers['accept-encoding']).split(/, */);
+  const encoding = (['br', 'gzip'] as const).find((name) => accepted.includes(name));
+  void reply.type('application/json');
+  if (!encoding || json.length < COMPRESSED_FROM_CHARS) return reply.send(json);
+  return reply
+    .header('Content-Encoding', encoding)
+    .send(await COMPRESSORS[encoding](json, tightly));
 }

@@ -3,13 +3,19 @@ export interface Progress {
   total: number;
 }
 
-/** A download that has more pages to come. */
+/** Jobs from a day, as YYYY-MM-DD, to so many days after it. */
+export interface DayRange {
+  from: string;
+  days: number;
+}
+
+/** A pass brings the phone's jobs up to one version of the server's, in one page or several. */
 export interface Pass {
-  /** Begun without a cursor: at its end, whatever it did not send is removed. */
+  /** Begun from nothing: at its end, whatever it did not send is removed. */
   fresh: boolean;
   /** How many batches had been answered when it began. It confirms those, and no later ones. */
   answers: number;
-  progress: Progress | null;
+  range?: DayRange;
 }
 
 /** The engine's small facts, stored as one row so that they commit along with the records. */
@@ -23,8 +29,15 @@ export interface DeviceState {
   /** How many batches have been answered. */
   answers: number;
   cursor: string | null;
+  /** Set while a pass has more pages to come. */
   pass: Pass | null;
-  /** Stamped on downloaded rows. A download from nothing starts a new one if rows are held. */
+  /** Set while any pages are to come, of jobs or of catalogues. */
+  progress: Progress | null;
+  /** A fresh pass has ended, and the catalogues may still hold rows that the server has lost. */
+  cataloguesToSweep: boolean;
+  /** The range of the last pass that ended. */
+  heldRange: DayRange | null;
+  /** Stamped on downloaded rows. A fresh pass starts a new one if rows are held. */
   generation: number;
   holdsRecords: boolean;
   /** Whether customers or orders may be held that no job needs any more. */
@@ -35,13 +48,16 @@ export interface DeviceState {
   lastServerMs: number;
   /** The `at` of the newest change. */
   lastChangeMs: number;
-  /** When a download last finished, by the server's clock. */
+  /** When the jobs were last up to date, by the server's clock. Null until all has arrived once. */
   lastSyncAt: string | null;
 }
 
 export const NOTHING_DOWNLOADED = {
   cursor: null,
   pass: null,
+  progress: null,
+  cataloguesToSweep: false,
+  heldRange: null,
   generation: 0,
   holdsRecords: false,
   mayHoldOrphans: false,

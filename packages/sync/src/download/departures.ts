@@ -1,12 +1,13 @@
 import { JOB_TABLES } from '@field-service/domain';
+import { noticeDepartures, type Removals } from '../notices/jobNews';
 import { rebase, touchScopes } from '../overlay/overlay';
 import { column, LIST, list, type Reader, type Transaction } from '../db/db';
-import type { Page } from './page';
 
-/** Marks the jobs that the server says have left this user's scope. */
-export async function markDepartures(tx: Transaction, page: Page): Promise<void> {
+/** Marks the jobs that the server says have left this user's list. */
+export async function markDepartures(tx: Transaction, page: Removals): Promise<void> {
   const { removedJobIds, reassignedJobIds } = page;
   if (!removedJobIds?.length) return;
+  await noticeDepartures(tx, page);
   await tx.run(
     `INSERT OR REPLACE INTO departures SELECT id, id IN ${LIST} FROM jobs WHERE id IN ${LIST}`,
     [list(reassignedJobIds ?? []), list(removedJobIds)],
@@ -14,11 +15,14 @@ export async function markDepartures(tx: Transaction, page: Page): Promise<void>
   touchScopes(tx, removedJobIds);
 }
 
-/** Marks the jobs that a download from nothing did not send. */
+/** Marks the jobs that a fresh pass did not send. */
 export async function markUnsentJobs(tx: Transaction): Promise<void> {
-  await tx.run('INSERT OR IGNORE INTO departures SELECT id, 0 FROM jobs WHERE generation < ?', [
-    tx.state.generation,
-  ]);
+  const removedJobIds = await column(
+    tx,
+    'SELECT id FROM jobs WHERE generation < ? AND id NOT IN (SELECT jobId FROM departures)',
+    [tx.state.generation],
+  );
+  await markDepartures(tx, { removedJobIds });
   tx.touch('jobs');
   tx.touchJobs('all');
 }
@@ -35,13 +39,13 @@ export function freeToLeave(db: Reader, openJobIds: Iterable<string>): Promise<s
   );
 }
 
-/** Only for the end of a download: in the middle of one, a customer may be ahead of their job. */
+/** Only for the end of a pass: in the middle of one, a customer may be ahead of their job. */
 export async function removeDeparted(tx: Transaction, openJobIds: Iterable<string>): Promise<void> {
   const jobIds = await freeToLeave(tx, openJobIds);
   if (jobIds.length > 0) {
     const ids = [list(jobIds)];
     await rebase(tx, new Set(jobIds), async () => {
-      for (const table of [...JOB_TABLES, 'departures']) {
+      for (const table of [...JOB_TABLES, 'earlierVisits', 'departures']) {
         await tx.run(`DELETE FROM ${table} WHERE jobId IN ${LIST}`, ids);
       }
       await tx.run(`DELETE FROM jobs WHERE id IN ${LIST}`, ids);

@@ -1,73 +1,116 @@
-import { MAX_PAGE_ROWS } from '@field-service/domain';
+import { MAX_PAGE_ROWS, TABLES_TAG } from '@field-service/domain';
 import dayjs from 'dayjs';
-import type { Engine } from '../engine/engine';
 import { correctedNowMs } from '../db/correctedClock';
 import type { DeviceState } from '../db/state';
+import type { Engine } from '../engine/engine';
 import { exchange } from '../engine/exchange';
-import { readPage } from './page';
-import { storePage, type Fetched } from './storePage';
+import { FIRST_PIECE_BYTES } from '../pacing/gauge';
+import { readPage, type Fetched } from './page';
+import { storePage } from './storePage';
 
+/** Enough for a day's changes of stock to need no request of their own, and too few to delay a job. */
+const CATALOGUE_ROWS_BESIDE_NEWS = 100;
 const LEAST_PAGE_ROWS = 4000;
 const ROWS_PER_ROUND_TRIP_MS = 100;
+/** Keeps pages near their size on a server that counts only rows. */
+const LEAST_BYTES_PER_ROW = 8;
 
-/**
- * Each page costs a round trip. Where that is short, small pages keep the phone and the server both
- * at work; where it is long, large pages keep the link full.
- */
-function pageRows({ sentMs, receivedMs }: Fetched): number {
-  const rows = Math.round((receivedMs - sentMs) * ROWS_PER_ROUND_TRIP_MS);
-  return Math.min(MAX_PAGE_ROWS, Math.max(LEAST_PAGE_ROWS, rows));
+interface PageSize {
+  bytes: number;
+  rows: number;
 }
 
-async function fetchPage(engine: Engine, state: DeviceState, rows?: number): Promise<Fetched> {
+/** The worker's say in a download. */
+export interface Overseer {
+  /** The jobs are up to date. What is left matters less than a photo. */
+  onJobsDone(): void;
+  /** Asked before each further page. The next download goes on from where this one stops. */
+  mustGiveWay(areJobsDone: boolean): boolean;
+}
+
+function pageSize(bytes: number, mostRows: number): PageSize {
+  return {
+    bytes,
+    rows: Math.round(Math.min(bytes / LEAST_BYTES_PER_ROW, mostRows, MAX_PAGE_ROWS)),
+  };
+}
+
+async function fetchPage(engine: Engine, state: DeviceState, size: PageSize): Promise<Fetched> {
   const { api, device, ports } = engine;
   const { cursor, answers } = state;
   const from = dayjs(correctedNowMs(state, ports.clock.now())).format('YYYY-MM-DD');
-  const range = { from, days: device.daysAhead, cursor, rows };
+  const range = { from, days: device.daysAhead };
+  const query = { ...range, ...size, cursor, tables: TABLES_TAG };
   const answered = await exchange(
     engine,
-    async (marks) => readPage(await api.download(range, marks)),
+    async (marks) => readPage(await api.download(query, marks)),
     state,
   );
-  const pass = state.pass ?? { fresh: cursor === null, answers, progress: null };
-  return { ...answered, pass, isFirst: state.pass === null };
+  const fresh = answered.reply.fresh ?? cursor === null;
+  if (state.pass && !fresh) return { ...answered, pass: state.pass, opensPass: false };
+  return { ...answered, pass: { fresh, answers, range }, opensPass: true };
 }
 
-/** The state as it will be once a page is stored, for asking for the next one meanwhile. */
-function stateAfter({ database }: Engine, { reply, pass, restores }: Fetched): DeviceState {
-  const marks = [...new Set([...database.state.marks, reply.mark])];
-  return { ...database.state, cursor: reply.cursor, pass, marks, restores };
+/** Always small: it brings the news, and shows what the link can carry just now. */
+async function fetchFirst(engine: Engine): Promise<Fetched> {
+  const bytes = Math.min(FIRST_PIECE_BYTES, await engine.pacer.nextPiece('jobs', 'down'));
+  const { state } = engine.database;
+  return fetchPage(
+    engine,
+    state,
+    pageSize(bytes, state.pass ? Infinity : CATALOGUE_ROWS_BESIDE_NEWS),
+  );
+}
+
+/** Asks as though `last` were stored already. */
+async function fetchNext(engine: Engine, last: Fetched, mostRows: number): Promise<Fetched> {
+  const bytes = await engine.pacer.nextPiece('jobs', 'down');
+  const { state } = engine.database;
+  const { reply: page, pass, restores } = last;
+  const marks = [...new Set([...state.marks, page.mark])];
+  const ahead = {
+    ...state,
+    cursor: page.cursor,
+    pass: page.endsPass ? null : pass,
+    marks,
+    restores,
+  };
+  return fetchPage(engine, ahead, pageSize(bytes, mostRows));
 }
 
 export function showDownloadState({ database, status }: Engine): void {
-  const { lastSyncAt, holdsRecords, pass } = database.state;
-  status.update({ lastSyncAt, hasJobs: holdsRecords, progress: pass?.progress ?? null });
+  const { lastSyncAt, holdsRecords, progress, heldRange } = database.state;
+  status.update({ lastSyncAt, hasJobs: holdsRecords, progress, heldRange });
 }
 
-/** Storing may never leave the event loop, so the request for the next page is let out first. */
-async function storeAfterATurn(engine: Engine, fetched: Fetched): Promise<void> {
-  await new Promise<void>((resolve) => engine.ports.clock.after(0, resolve));
+async function keepPage(engine: Engine, fetched: Fetched, overseer: Overseer): Promise<void> {
+  const { more, endsPass } = fetched.reply;
   await storePage(engine, fetched);
   showDownloadState(engine);
+  if (more) engine.pacer.keptPiece();
+  if (endsPass) overseer.onJobsDone();
 }
 
-/**
- * Downloads, or resumes, until the server has no more. Each page is fetched while the one before it
- * is stored, and `betweenPages` runs while no page is on its way.
- */
-export async function download(engine: Engine, betweenPages: () => Promise<void>): Promise<void> {
-  let fetched = await fetchPage(engine, engine.database.state);
-  const rows = pageRows(fetched);
+/** Downloads, or resumes, until the server has no more. Each page is fetched while the last is stored. */
+export async function download(engine: Engine, overseer: Overseer): Promise<void> {
+  let fetched = await fetchFirst(engine);
+  // Where a round trip is short, small pages keep the phone and the server both at work.
+  const roundTripMs = fetched.receivedMs - fetched.sentMs;
+  const mostRows = Math.max(LEAST_PAGE_ROWS, roundTripMs * ROWS_PER_ROUND_TRIP_MS);
+  // A pass that is only resumed brings old news, so the jobs are done when a new one has ended.
+  let isPassNew = false;
   while (fetched.reply.more) {
+    const last = fetched;
+    isPassNew ||= last.opensPass;
+    if (overseer.mustGiveWay(isPassNew && last.reply.endsPass)) break;
     const [next, stored] = await Promise.allSettled([
-      fetchPage(engine, stateAfter(engine, fetched), rows),
-      storeAfterATurn(engine, fetched),
+      fetchNext(engine, last, mostRows),
+      // Storing may never leave the event loop, so the request is let out first.
+      engine.ports.pause().then(() => keepPage(engine, last, overseer)),
     ]);
     if (stored.status === 'rejected') throw stored.reason;
     if (next.status === 'rejected') throw next.reason;
     fetched = next.value;
-    await betweenPages();
   }
-  await storePage(engine, fetched);
-  showDownloadState(engine);
+  await keepPage(engine, fetched, overseer);
 }

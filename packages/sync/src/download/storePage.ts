@@ -1,113 +1,86 @@
-import type { Engine } from '../engine/engine';
-import { dropStaleSharedRows, releaseHeldRows } from '../overlay/staleRows';
 import { correctClock, measure } from '../db/correctedClock';
-import type { StoredChange } from '../db/storedChange';
-import { column, type Reader, type Transaction } from '../db/db';
-import type { Pass } from '../db/state';
-import { acceptMark, type Exchange } from '../engine/exchange';
-import { freeToLeave, markDepartures, markUnsentJobs, removeDeparted } from './departures';
-import { noticeNews } from '../notices/notices';
-import { slicesOf, type Page } from './page';
+import type { Transaction } from '../db/db';
 import type { Records } from '../db/rows';
+import type { Engine } from '../engine/engine';
+import { acceptMark } from '../engine/exchange';
+import { logEvent } from '../engine/log';
+import { noticingBills } from '../notices/billNews';
+import { noticeConflicts, noticingJobs } from '../notices/jobNews';
+import { dropUntrueNotices } from '../notices/untrueNotices';
+import { markDepartures, removeDeparted } from './departures';
+import { storeEarlierVisits } from './earlierVisits';
+import { endCatalogues, endPass } from './endings';
+import { isNothingNew } from './nothingNew';
+import { entriesOf, readingOf, type Fetched } from './page';
+import { slicesOf } from './slices';
 import { storeRecords } from './storeRecords';
 
-/** How stale the time of the last sync, and the clock's offset, may be after a restart. */
-const LAST_SYNC_SLACK_MS = 60_000;
-const OFFSET_SLACK_MS = 1000;
-const ANSWERED_BEFORE = 'confirmed = 0 AND answer <= ?';
+const UNMEASURED = { done: 0, total: 1 };
 
-export interface Fetched extends Exchange<Page> {
-  /** The download that the page belongs to. */
-  pass: Pass;
-  isFirst: boolean;
+/** Runs `store`, and tells the user how the rows differ from what the phone showed. */
+async function noticing(
+  tx: Transaction,
+  { pass }: Fetched,
+  records: Records,
+  store: () => Promise<void>,
+): Promise<void> {
+  const isFirstDownload = pass.fresh && tx.state.generation === 0;
+  if (isFirstDownload) return store();
+  const storeJobs = () => noticingJobs(tx, records, store);
+  // A fresh pass brings every old conflict again, and after a restore bills that are still healing.
+  if (pass.fresh) return storeJobs();
+  await noticeConflicts(tx, records);
+  await noticingBills(tx, records, storeJobs);
 }
 
-function confirmable(db: Reader, pass: Pass) {
-  return db.all<Pick<StoredChange, 'scope' | 'needs' | 'partId'>>(
-    `SELECT DISTINCT scope, needs, partId FROM changes WHERE ${ANSWERED_BEFORE}`,
-    [pass.answers],
-  );
-}
-
-/** The usual answer every 30 seconds. It is not worth a sync to disk. */
-async function isNothingNew({ database, openJobs }: Engine, fetched: Fetched): Promise<boolean> {
-  const { reply: page, pass, isFirst } = fetched;
-  const isEmpty = Object.keys(page.records).length === 0 && !page.removedJobIds?.length;
-  if (!isFirst || !isEmpty || page.more || pass.fresh) return false;
-  return database.read(async (db) => {
-    const { state } = db;
-    const { lastServerMs, clockOffsetMs } = measure({ ...fetched, serverTime: page.serverTime });
-    const period = (ms: number) => Math.floor(ms / LAST_SYNC_SLACK_MS);
-    return (
-      state.cursor === page.cursor &&
-      state.marks.join() === page.mark &&
-      state.lastChangeMs <= lastServerMs &&
-      period(state.lastServerMs) === period(lastServerMs) &&
-      Math.abs(state.clockOffsetMs - clockOffsetMs) < OFFSET_SLACK_MS &&
-      (await confirmable(db, pass)).length === 0 &&
-      (await freeToLeave(db, openJobs.keys())).length === 0
-    );
-  });
-}
-
-async function openPage(tx: Transaction, fetched: Fetched): Promise<void> {
-  const { reply: page, pass, isFirst } = fetched;
-  await correctClock(tx, { ...fetched, serverTime: page.serverTime });
-  const { generation, holdsRecords, mayHoldOrphans } = tx.state;
+function moveCursor(tx: Transaction, { reply: page, pass, opensPass }: Fetched): void {
+  const { generation, holdsRecords, mayHoldOrphans, lastSyncAt } = tx.state;
+  const isUpToDate = !page.more || (page.endsPass && lastSyncAt !== null);
   tx.setState({
-    generation: isFirst && pass.fresh && holdsRecords ? generation + 1 : generation,
+    cursor: page.cursor,
+    pass: page.endsPass ? null : pass,
+    progress: page.more ? (page.progress ?? UNMEASURED) : null,
+    lastSyncAt: isUpToDate ? page.serverTime : lastSyncAt,
+    generation: opensPass && pass.fresh && holdsRecords ? generation + 1 : generation,
     holdsRecords: true,
     // A job that changes customer brings the new one, and leaves the old one behind.
-    mayHoldOrphans: mayHoldOrphans || (holdsRecords && !pass.fresh && 'customers' in page.records),
+    mayHoldOrphans: mayHoldOrphans || (!pass.fresh && 'customers' in page.records),
   });
-  await noticeNews(tx, {}, page.reassignedJobIds ?? [], page.serverTime);
+}
+
+/** Commits a page's last rows together with its cursor and all else that it says. */
+async function closePage({ openJobs }: Engine, tx: Transaction, fetched: Fetched, last: Records) {
+  const { reply: page, pass } = fetched;
+  const wasBehind = tx.state.progress !== null;
+  await correctClock(tx, readingOf(fetched));
+  moveCursor(tx, fetched);
   await markDepartures(tx, page);
+  await noticing(tx, fetched, last, () =>
+    page.endsPass ? endPass(tx, last, pass) : storeRecords(tx, last),
+  );
+  await storeEarlierVisits(tx, page);
+  if (page.records.jobs || page.removedJobIds) await dropUntrueNotices(tx);
+  if (page.endsPass) await removeDeparted(tx, openJobs.keys());
+  if (!page.more) await endCatalogues(tx, wasBehind);
 }
 
-/** Stores the last rows of a download, and drops the overlays and the jobs that it has settled. */
-async function finishPass(engine: Engine, tx: Transaction, records: Records, fetched: Fetched) {
-  const { pass, reply: page } = fetched;
-  const confirmed = await confirmable(tx, pass);
-  const isSweeping = pass.fresh && tx.state.generation > 0;
-  const overlaid = isSweeping ? await column(tx, 'SELECT DISTINCT scope FROM shadows') : [];
-  await storeRecords(tx, records, {
-    scopes: [...confirmed.map(({ scope }) => scope), ...overlaid],
-    async run() {
-      await tx.run(`UPDATE changes SET confirmed = 1 WHERE ${ANSWERED_BEFORE}`, [pass.answers]);
-      await releaseHeldRows(tx, confirmed);
-      if (!isSweeping) return;
-      await markUnsentJobs(tx);
-      await dropStaleSharedRows(tx);
-      tx.setState({ mayHoldOrphans: true });
-      tx.touch('catalogue', 'people');
-    },
-  });
-  await removeDeparted(tx, engine.openJobs.keys());
-  tx.setState({ pass: null, lastSyncAt: page.serverTime });
-}
-
-/**
- * The cursor commits with the page's last rows. A later page can go in slices, because asking for
- * it again brings the same jobs. A first page cannot: asked for again, it may tell another story.
- */
 export async function storePage(engine: Engine, fetched: Fetched): Promise<void> {
   const { database } = engine;
-  const { reply: page, pass } = fetched;
   if (await isNothingNew(engine, fetched)) {
-    const reading = { ...fetched, serverTime: page.serverTime };
-    return database.remember({ ...measure(reading), lastSyncAt: page.serverTime });
+    const lastSyncAt = fetched.reply.serverTime;
+    return database.remember({ ...measure(readingOf(fetched)), lastSyncAt });
   }
-  const slices = fetched.isFirst ? [page.records] : slicesOf(page.records);
-  for (const [index, records] of slices.entries()) {
-    await database.write(async (tx) => {
+  const commit = (work: (tx: Transaction) => Promise<void>) =>
+    database.write((tx) => {
       acceptMark(tx, fetched);
-      if (index === 0) await openPage(tx, fetched);
-      if (!pass.fresh) await noticeNews(tx, records, [], page.serverTime);
-      const isLast = index === slices.length - 1;
-      if (isLast && !page.more) await finishPass(engine, tx, records, fetched);
-      else await storeRecords(tx, records);
-      if (isLast) tx.setState({ cursor: page.cursor });
-      if (isLast && page.more) tx.setState({ pass: { ...pass, progress: page.progress ?? null } });
+      return work(tx);
     });
+  const { earlier, last } = slicesOf(fetched);
+  for (const records of earlier) {
+    await commit((tx) => noticing(tx, fetched, records, () => storeRecords(tx, records)));
   }
+  await commit((tx) => closePage(engine, tx, fetched, last));
+  const rows = entriesOf(fetched.reply.records).reduce((sum, [, each]) => sum + each.length, 0);
+  const ms = fetched.receivedMs - fetched.sentMs;
+  if (rows > 0) logEvent(engine, 'download', { rows, ms, fresh: fetched.pass.fresh });
 }

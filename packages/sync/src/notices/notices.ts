@@ -1,64 +1,74 @@
+import type { HistoryEntry } from '@field-service/domain';
+import { toInstant } from '../db/correctedClock';
+import type { Query, Reader, Transaction } from '../db/db';
 import { jobLabels } from '../db/jobLabels';
-import type { Query, Transaction } from '../db/db';
 import { insertMany } from '../db/rows';
-import type { Records } from '../db/rows';
+
+/** What the customer pays, and what warranty and goodwill cover. */
+export interface BillSums {
+  total: number;
+  covered: number;
+}
+
+export type NoticeFacts =
+  | { kind: 'reassigned' }
+  /** It has left the user's list, and the server has not said why. */
+  | { kind: 'removed' }
+  | { kind: 'cancelled'; cancelledAt?: string | null }
+  | { kind: 'added'; startsAt: string }
+  | { kind: 'moved'; startsAt: string; wasAt: string }
+  /** `by` is null for the office. */
+  | { kind: 'bill'; by: string | null; was: BillSums; now: BillSums }
+  /** The entry comes with the download that follows the answer. */
+  | { kind: 'conflict'; entry?: HistoryEntry };
 
 /** Something that happened to one of the user's jobs, which they must not miss. */
-export interface Notice {
+export type Notice = NoticeFacts & {
   id: string;
-  kind: 'reassigned' | 'cancelled' | 'conflict';
   jobId: string;
   jobNumber: string;
   customerName: string;
+  /** When the phone heard of it. */
   at: string;
-}
+};
 
-type News = Pick<Notice, 'id' | 'kind' | 'jobId'>;
+export type News = NoticeFacts & { jobId: string; id?: string };
 
-/** A conflict is heard of twice, in the answer and in the history, under one id. */
+/** News of today and tomorrow is no news after this. */
+const SCHEDULE_NEWS_MS = 48 * 3_600_000;
+
+/** A conflict is heard of twice, in the answer and in the history, and is told only once. */
 export async function addNotices(tx: Transaction, notices: readonly Notice[]): Promise<void> {
   if (notices.length > 0) tx.touch('notices');
   await insertMany(
     tx,
     (values) =>
-      `INSERT OR IGNORE INTO notices (id, kind, jobId, jobNumber, customerName, at) VALUES ${values}`,
+      `INSERT INTO notices (id, kind, jobId, jobNumber, customerName, at, facts) VALUES ${values}
+       ON CONFLICT (id) DO UPDATE SET kind = excluded.kind, facts = excluded.facts, at = excluded.at,
+         customerName = excluded.customerName, dismissed = dismissed AND kind = 'conflict'`,
     notices,
-    (notice) => [
-      notice.id,
-      notice.kind,
-      notice.jobId,
-      notice.jobNumber,
-      notice.customerName,
-      notice.at,
+    ({ id, kind, jobId, jobNumber, customerName, at, ...facts }) => [
+      id,
+      kind,
+      jobId,
+      jobNumber,
+      customerName,
+      at,
+      JSON.stringify(facts),
     ],
   );
 }
 
-/** Compares what has arrived with what the phone shows, so it runs before the rows are stored. */
-export async function noticeNews(
-  tx: Transaction,
-  { jobs = [], history = [] }: Records,
-  reassignedJobIds: readonly string[],
-  at: string,
-): Promise<void> {
-  const { userId } = tx.owner;
-  const about = (kind: News['kind'], jobId: string): News => ({
-    id: `${jobId} ${kind} ${at}`,
-    kind,
-    jobId,
-  });
-  const news: News[] = [
-    ...reassignedJobIds.map((jobId) => about('reassigned', jobId)),
-    ...jobs.filter((job) => job.status === 'cancelled').map(({ id }) => about('cancelled', id)),
-    ...history.flatMap(({ id, kind, jobId }) => (kind === 'conflict' ? [{ id, kind, jobId }] : [])),
-  ];
-  const jobIds = news.map(({ jobId }) => jobId);
-  const labels = await jobLabels(tx, jobIds);
-  const notices = news.flatMap((item) => {
-    const shown = labels.get(item.jobId);
-    if (shown?.assigneeId !== userId) return [];
-    const isOldNews = item.kind !== 'conflict' && shown.status === 'cancelled';
-    return isOldNews ? [] : [{ ...shown, ...item, at }];
+/** For jobs that the phone holds. News with no id of its own replaces the job's last such news. */
+export async function tell(tx: Transaction, news: readonly News[]): Promise<void> {
+  const labels = await jobLabels(
+    tx,
+    news.map(({ jobId }) => jobId),
+  );
+  const at = toInstant(tx.state.lastServerMs);
+  const notices = news.map((item) => {
+    const { jobNumber = '', customerName = '' } = labels.get(item.jobId) ?? {};
+    return { id: item.jobId, jobNumber, customerName, at, ...item };
   });
   await addNotices(tx, notices);
 }
@@ -72,9 +82,23 @@ export async function dismissNotice(tx: Transaction, id: string): Promise<void> 
   tx.touch('notices');
 }
 
-/** Newest first, and one for each kind on a job. The job may have left the phone. Topic: `notices`. */
-export const openNotices: Query<Notice[]> = (db) =>
-  db.all<Notice>(
-    `SELECT id, kind, jobId, jobNumber, customerName, max(at) AS at FROM notices
-       WHERE dismissed = 0 GROUP BY jobId, kind ORDER BY at DESC, rowid DESC`,
+/** Newest first. */
+export async function undismissedNotices(db: Reader): Promise<Notice[]> {
+  const stored = await db.all<{ facts: string }>(
+    `SELECT id, kind, jobId, jobNumber, customerName, at, facts FROM notices
+       WHERE dismissed = 0 ORDER BY at DESC, rowid DESC`,
   );
+  return stored.map(({ facts, ...notice }) => ({ ...JSON.parse(facts), ...notice }) as Notice);
+}
+
+/** Newest first, and one for each kind on a job. The job may have left the phone. Topic: `notices`. */
+export const openNotices: Query<Notice[]> = async (db) => {
+  const stale = toInstant(db.state.lastServerMs - SCHEDULE_NEWS_MS);
+  const newest = new Map<string, Notice>();
+  for (const notice of await undismissedNotices(db)) {
+    const key = notice.jobId + notice.kind;
+    const hasPassed = 'startsAt' in notice && notice.at < stale;
+    if (!hasPassed && !newest.has(key)) newest.set(key, notice);
+  }
+  return [...newest.values()];
+};

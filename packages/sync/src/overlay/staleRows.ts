@@ -1,4 +1,4 @@
-import { JOB_TABLES, TABLE_NAMES, type TableName } from '@field-service/domain';
+import { CATALOGUE_TABLES, JOB_TABLES, TABLE_NAMES, type TableName } from '@field-service/domain';
 import { needsKeys, rowKey, type StoredChange } from '../db/storedChange';
 import { LIST, list, type Transaction } from '../db/db';
 import { unpinSettledStock } from './stockPins';
@@ -30,12 +30,15 @@ export async function dropStaleJobRows(tx: Transaction, jobIds: string[]): Promi
   for (const table of JOB_TABLES) await dropStale(tx, table, `jobId IN ${LIST}`, [list(jobIds)]);
 }
 
-/** For the end of a download from nothing. Jobs leave as departures, and customers with them. */
+/** For the end of a fresh pass. Jobs leave as departures, and customers with them. */
 export async function dropStaleSharedRows(tx: Transaction): Promise<void> {
-  for (const table of ['orders', 'products', 'spareParts', 'priceList'] as const) {
-    await dropStale(tx, table, '1', []);
-  }
+  await dropStale(tx, 'orders', '1', []);
   await dropStale(tx, 'users', 'id <> ?', [tx.owner.userId]);
+}
+
+/** For when the catalogues have been sent again in full. */
+export async function dropStaleCatalogues(tx: Transaction): Promise<void> {
+  for (const table of CATALOGUE_TABLES) await dropStale(tx, table, '1', []);
 }
 
 /** Lets go of what some changes kept in place, now that they are confirmed or discarded. */
@@ -43,7 +46,9 @@ export async function releaseHeldRows(
   tx: Transaction,
   changes: readonly Pick<StoredChange, 'needs' | 'partId'>[],
 ): Promise<void> {
-  if (changes.some(({ partId }) => partId !== null)) await unpinSettledStock(tx);
+  // While catalogue pages are to come, the stock that the phone holds may lack these movements.
+  const isStockCurrent = tx.state.progress === null;
+  if (isStockCurrent && changes.some(({ partId }) => partId !== null)) await unpinSettledStock(tx);
   const keys = changes.flatMap(needsKeys);
   for (const table of TABLE_NAMES.filter((name) => !['jobs', 'company', 'users'].includes(name))) {
     const prefix = rowKey({ table, id: '' });

@@ -2,15 +2,18 @@ export type Direction = 'up' | 'down';
 
 const KB = 1024;
 /** What a link of which nothing is known is given. It fits in 3 s at 100 kbit/s. */
-const FIRST_PIECE_BYTES = 28 * KB;
+export const FIRST_PIECE_BYTES = 28 * KB;
 const LEAST_PIECE_BYTES = 4 * KB;
 const MOST_PIECE_BYTES = 4096 * KB;
 /** The time of a smaller exchange is all round trip, and says nothing about bandwidth. */
 const TELLING_BYTES = 2 * KB;
 
 const SHORTEST_PIECE_MS = 800;
-/** Well within the time-out, so that a link can slow down under a piece and still deliver it. */
-const LONGEST_PIECE_MS = 5000;
+/**
+ * Well within the time-out, so that a link can slow down under a piece and still deliver it. Pages
+ * get longer, since each must wait for the one before it, while the pieces of files overlap.
+ */
+const LONGEST_PIECE_MS = { up: 2500, down: 8000 };
 /** A cut loses the piece under way, so a piece risks only this share of the spell so far. */
 const SHARE_OF_SPELL = 1 / 8;
 /** A van moves on, so older measurements are of another place. */
@@ -18,6 +21,8 @@ const FORGOTTEN_AFTER_MS = 120_000;
 
 const within = (least: number, value: number, most: number) =>
   Math.min(most, Math.max(least, value));
+
+const halved = (bytes: number) => Math.max(LEAST_PIECE_BYTES, Math.round(bytes / 2));
 
 /** Sizes batches, pages and pieces of files from what the link has lately carried. */
 export class Gauge {
@@ -27,18 +32,14 @@ export class Gauge {
   /** When the link came back. Null while it is away; long ago until it is first lost. */
   private spellBeganMs: number | null = -Infinity;
   private measuredMs = -Infinity;
+  private readonly mostBytes = { up: MOST_PIECE_BYTES, down: MOST_PIECE_BYTES };
 
   constructor(private readonly now: () => number) {}
 
   /** How many bytes, as they travel, the next request or its reply should hold. */
   pieceBytes(direction: Direction): number {
     if (Math.abs(this.now() - this.measuredMs) > FORGOTTEN_AFTER_MS) this.startSmall();
-    return Math.min(this.bytes[direction], this.ceiling[direction]);
-  }
-
-  /** Something on the way has a limit on bodies, and this one was over it. */
-  refused(bodyBytes: number): void {
-    this.ceiling.up = within(LEAST_PIECE_BYTES, Math.floor(bodyBytes / 2), this.ceiling.up);
+    return Math.min(this.bytes[direction], this.mostBytes[direction]);
   }
 
   /** Only a request that has been answered counts: bytes in a socket's buffer may never leave. */
@@ -51,8 +52,9 @@ export class Gauge {
     }
     // Round trips vary, so at least a third of the time is put down to the bytes.
     const movingMs = Math.max(tookMs - (this.roundTripMs ?? 0), tookMs / 3, 1);
-    const fits = (sizes[direction] / movingMs) * this.pieceMs(this.now() - this.spellBeganMs);
-    this.bytes[direction] = Math.round(within(LEAST_PIECE_BYTES, fits, MOST_PIECE_BYTES));
+    const fits =
+      (sizes[direction] / movingMs) * this.pieceMs(direction, this.now() - this.spellBeganMs);
+    this.bytes[direction] = Math.max(LEAST_PIECE_BYTES, Math.round(fits));
     this.measuredMs = this.now();
   }
 
@@ -61,14 +63,22 @@ export class Gauge {
     this.spellBeganMs = null;
     this.roundTripMs = null;
     this.startSmall();
-    // One that failed at once met a dead link. One that had its time may have been too large.
-    if (tookMs < 2 * SHORTEST_PIECE_MS) return;
-    this.resize((bytes) => Math.max(LEAST_PIECE_BYTES, Math.round(bytes / 2)));
+    const metDeadLink = tookMs < SHORTEST_PIECE_MS;
+    const followedAPiece = this.now() - tookMs - this.measuredMs < SHORTEST_PIECE_MS;
+    if (metDeadLink || followedAPiece) return;
+    // The spell delivered nothing, so even its first piece may have been too large.
+    this.resize(halved);
+    this.measuredMs = this.now();
   }
 
-  private pieceMs(spellMs: number): number {
+  /** Something on the way, such as a proxy, takes no request of this size. */
+  refused(bytes: number): void {
+    this.mostBytes.up = Math.min(this.mostBytes.up, halved(bytes));
+  }
+
+  private pieceMs(direction: Direction, spellMs: number): number {
     const worthATripMs = Math.max(SHORTEST_PIECE_MS, this.roundTripMs ?? 0);
-    return within(worthATripMs, spellMs * SHARE_OF_SPELL, LONGEST_PIECE_MS);
+    return within(worthATripMs, spellMs * SHARE_OF_SPELL, LONGEST_PIECE_MS[direction]);
   }
 
   private startSmall(): void {

@@ -15,24 +15,31 @@ export class Pacer {
   readonly gauge: Gauge;
   /** How many pieces have moved the work on for good. */
   piecesKept = 0;
-  /** No piece starts from this time on. */
-  stopAtMs = Infinity;
-  private readonly underWay: Cargo[] = [];
+  isHalted = false;
+  private isSignalLost = false;
+  private readonly claims = new Set<{ cargo: Cargo }>();
   private readonly endings = new Emitter<void>();
 
-  constructor(private readonly now: () => number) {
+  constructor(
+    now: () => number,
+    private readonly abortRequests: () => void,
+  ) {
     this.gauge = new Gauge(now);
   }
 
-  /** While `work` runs, no less important work starts a piece. */
-  async carrying<Result>(cargo: Cargo, work: () => Promise<Result>): Promise<Result> {
-    this.underWay.push(cargo);
-    try {
-      return await work();
-    } finally {
-      this.underWay.splice(this.underWay.indexOf(cargo), 1);
-      this.endings.emit();
-    }
+  /** Until the returned function is called, no less important work starts a piece. */
+  claim(cargo: Cargo): () => void {
+    const claim = { cargo };
+    this.claims.add(claim);
+    return () => {
+      if (this.claims.delete(claim)) this.endings.emit();
+    };
+  }
+
+  /** Claims the link for as long as `work` runs. */
+  carrying<Result>(cargo: Cargo, work: () => Promise<Result>): Promise<Result> {
+    const release = this.claim(cargo);
+    return work().finally(release);
   }
 
   /**
@@ -40,14 +47,32 @@ export class Pacer {
    * hold. Let its `OutOfTime` pass up to the worker.
    */
   async nextPiece(cargo: Cargo, direction: Direction): Promise<number> {
-    while (this.underWay.some((other) => RANKS[other] < RANKS[cargo])) await this.nextEnding();
-    if (this.now() >= this.stopAtMs) throw new OutOfTime();
+    while ([...this.claims].some((claim) => RANKS[claim.cargo] < RANKS[cargo]))
+      await this.nextEnding();
+    if (this.isHalted) throw new OutOfTime();
     return this.gauge.pieceBytes(direction);
   }
 
   /** Call it once a piece's result is stored. Progress starts the schedule of waits afresh. */
   keptPiece(): void {
     this.piecesKept += 1;
+  }
+
+  /** Breaks off the requests under way. No piece starts until `resume`. */
+  halt(): void {
+    this.isHalted = true;
+    this.abortRequests();
+  }
+
+  resume(): void {
+    this.isHalted = false;
+  }
+
+  /** A request from before the signal came back would hold the new spell up until it timed out. */
+  hintSignal(isConnected: boolean): void {
+    if (!isConnected) this.gauge.lost();
+    else if (this.isSignalLost) this.abortRequests();
+    this.isSignalLost = !isConnected;
   }
 
   private nextEnding(): Promise<void> {

@@ -67,7 +67,10 @@ export class Http {
   ) {
     this.adapterZipsText = adapterZipsText;
     this.clock = clock;
-    this.pacer = new Pacer(() => clock.now());
+    this.pacer = new Pacer(
+      () => clock.now(),
+      () => this.abortAll(),
+    );
     this.client = axios.create({
       baseURL,
       adapter,

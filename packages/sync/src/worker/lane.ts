@@ -1,8 +1,10 @@
+import type { Pacer } from '../pacing/pacer';
 import type { Clock } from '../ports';
 import { toFailure, type SyncFailure } from '../transport/failure';
 import { waitAfterMs } from '../pacing/schedule';
 
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
+const UNPACED = { isHalted: false, piecesKept: 0 };
 
 export interface LaneState {
   running: boolean;
@@ -24,6 +26,7 @@ export class Lane {
   private current: Promise<void> | null = null;
   private wanted: 'nudged' | 'hurried' | null = null;
   private failures = 0;
+  private piecesKeptAtFailure = 0;
   private stopped = false;
   private cancelTimer = () => {};
 
@@ -31,10 +34,16 @@ export class Lane {
     private readonly clock: Clock,
     private readonly work: LaneWork,
     private readonly onState: () => void = () => {},
+    private readonly pacer: Pick<Pacer, 'isHalted' | 'piecesKept'> = UNPACED,
   ) {}
 
   get isBusy(): boolean {
     return this.current !== null;
+  }
+
+  /** Whether another run is to follow the one under way. */
+  get isWanted(): boolean {
+    return this.wanted !== null;
   }
 
   /** There is new work. It does not cut short a wait after a failure. */
@@ -91,6 +100,11 @@ export class Lane {
       this.failures = 0;
       return [waitMs, null];
     } catch (error) {
+      const { isHalted, piecesKept } = this.pacer;
+      if (isHalted) return [waitAfterMs(1), null];
+      // A link that has moved the work on is worth trying again soon.
+      if (piecesKept !== this.piecesKeptAtFailure) this.failures = 0;
+      this.piecesKeptAtFailure = piecesKept;
       const failure = toFailure(error);
       const askedMs = Math.min(failure.retryAfterMs, LONGEST_RETRY_AFTER_MS);
       return [Math.max(waitAfterMs(++this.failures), askedMs), failure];

@@ -1,12 +1,14 @@
-import { download, showDownloadState } from '../download/download';
+import { showDownloadState } from '../download/download';
 import type { Engine } from '../engine/engine';
 import { ImageFetcher } from '../files/fetchFiles';
 import { followSpeech } from '../engine/followSpeech';
+import { logFailure } from '../engine/log';
 import { uploadFiles } from '../files/uploads';
 import { sendPings } from '../pings/pings';
 import { Sender } from '../queue/sender';
 import { toFailure, type SyncFailure } from '../transport/failure';
 import { BatchSize } from '../pacing/batchSize';
+import { Downloader } from './downloader';
 import { forgetOldWork } from './housekeeping';
 import { Lane, type LaneWork } from './lane';
 import { soonest } from '../pacing/schedule';
@@ -14,39 +16,48 @@ import { soonest } from '../pacing/schedule';
 const POLL_MS = 30_000;
 const HOUSEKEEPING_EVERY_MS = 24 * 3_600_000;
 
-/** After these the server is still there, and has not asked to be left alone. */
-const leavesDownloadsOpen = ({ kind, retryAfterMs }: SyncFailure) =>
-  (kind === 'fault' || kind === 'busy') && retryAfterMs === 0;
+/** A send has failed, as it does during an import, but the server is there and may be asked. */
+const leavesDownloadsOpen = ({ kind, code }: SyncFailure) =>
+  ['fault', 'busy', 'unreadable', 'bug'].includes(kind) && code !== 'rate_limited';
 
-/** Decides what runs when. Files and pings have lanes of their own, so they delay no record. */
+const isSilence = (failure: SyncFailure | null) =>
+  failure?.kind === 'unreachable' || failure?.kind === 'timeout';
+
+/** Decides what runs when. Each kind of work has a lane, and the pacer shares the link among them. */
 export class Worker {
   readonly records: Lane;
   readonly pings: Lane;
   readonly images: ImageFetcher;
   private readonly uploads: Lane;
   private readonly fetches: Lane;
+  /** Keeps the news coming while `records` waits to send again. */
+  private readonly polls: Lane;
   private readonly sender: Sender;
+  private readonly downloader: Downloader;
   private inForeground = true;
+  private hasUploaded = false;
   private tidiedAtMs = 0;
 
   constructor(private readonly engine: Engine) {
-    const { clock } = engine.ports;
-    const { pacer } = engine;
     const pingBatch = new BatchSize();
     this.images = new ImageFetcher(engine);
     this.sender = new Sender(engine);
-    const syncRecords = this.healing((hurried) =>
-      pacer.carrying('jobs', () => this.syncRecords(hurried)),
-    );
-    this.records = new Lane(clock, syncRecords, () => this.showState());
-    const upload = (hurried: boolean) => uploadFiles(engine, hurried, () => this.records.nudge());
-    this.uploads = new Lane(clock, this.healing(upload), () => {
-      // With only a file left to send, no other lane may find out that the sign-in has ended.
-      const { running, failure } = this.uploads.state;
-      if (!running && failure?.kind === 'signIn') engine.status.update({ needsSignIn: true });
+    this.downloader = new Downloader(engine, {
+      hasNewWork: () => this.records.isWanted,
+      areFilesMoving: () => this.uploads.isBusy || this.fetches.isBusy,
+      onJobsDone: () => this.startLesserWork(),
     });
-    this.fetches = new Lane(clock, () => this.images.fetchAhead());
-    this.pings = new Lane(clock, () => sendPings(engine, pingBatch));
+    const syncRecords = this.healing((hurried) => this.syncRecords(hurried));
+    this.records = this.lane('records', syncRecords, () => this.showState());
+    this.polls = this.lane(
+      'download',
+      this.healing((hurried) => this.poll(hurried)),
+    );
+    this.uploads = this.fileLane('uploads', (hurried) =>
+      uploadFiles(engine, hurried, () => (this.hasUploaded = true)),
+    );
+    this.fetches = this.fileLane('fetches', () => this.images.fetchAhead());
+    this.pings = this.lane('positions', () => sendPings(engine, pingBatch));
     showDownloadState(engine);
     followSpeech(engine, () => void this.records.hurry());
   }
@@ -60,13 +71,25 @@ export class Worker {
     }
   }
 
+  /** Syncs until `over` resolves, and then breaks off. What is left goes on after the first wait. */
+  async syncUntil(over: Promise<void>): Promise<void> {
+    const { pacer } = this.engine;
+    const synced = this.syncNow();
+    const isOver = await Promise.race([synced.then(() => false), over.then(() => true)]);
+    if (!isOver) return;
+    pacer.halt();
+    await synced;
+    pacer.resume();
+  }
+
   setForeground(inForeground: boolean): void {
     this.inForeground = inForeground;
     if (inForeground) void this.syncNow();
   }
 
   stop(): void {
-    for (const lane of this.lanes()) lane.stop();
+    for (const lane of [...this.lanes(), this.polls]) lane.stop();
+    this.engine.pacer.halt();
   }
 
   private lanes(): Lane[] {
@@ -83,26 +106,61 @@ export class Worker {
       });
   }
 
+  private lane(name: string, work: LaneWork, onState?: () => void): Lane {
+    const { engine } = this;
+    const logged: LaneWork = (hurried) =>
+      work(hurried).catch((error: unknown) => {
+        if (!engine.pacer.isHalted) logFailure(engine, name, toFailure(error));
+        throw error;
+      });
+    return new Lane(engine.ports.clock, logged, onState, engine.pacer);
+  }
+
+  private fileLane(name: string, work: LaneWork): Lane {
+    const { pacer, status } = this.engine;
+    const carry = this.healing((hurried) => pacer.carrying('photos', () => work(hurried)));
+    const lane = this.lane(name, carry, () => {
+      if (lane.state.running) return;
+      // With only a file left to send, no other lane may find out that the sign-in has ended.
+      if (lane.state.failure?.kind === 'signIn') status.update({ needsSignIn: true });
+      if (this.hasUploaded || this.downloader.isDue) this.records.nudge();
+      this.hasUploaded = false;
+    });
+    return lane;
+  }
+
   private async syncRecords(hurried: boolean): Promise<number | null> {
-    const tried = new Set<string>();
-    const sent = { waitMs: null as number | null, failure: null as SyncFailure | null };
-    const send = async () => {
-      if (sent.failure) return;
-      try {
-        sent.waitMs = await this.sender.drain(hurried, tried);
-      } catch (error) {
-        sent.failure = toFailure(error);
-        if (!leavesDownloadsOpen(sent.failure)) throw error;
-      } finally {
-        this.uploads.nudge();
-      }
-    };
-    await send();
-    await download(this.engine, send);
+    const { pacer } = this.engine;
+    // Claimed from the start, so that no file slips in between the changes and the jobs.
+    const release = pacer.claim('jobs');
+    const send = () => this.sender.drain(hurried, new Set());
+    const [sent] = await Promise.allSettled([pacer.carrying('changes', send)]);
+    this.uploads.nudge();
+    if (sent.status === 'fulfilled') {
+      await this.downloader.run(release);
+      await this.keepHouse();
+      return soonest([sent.value, this.inForeground ? POLL_MS : null]);
+    }
+    release();
+    if (leavesDownloadsOpen(toFailure(sent.reason))) await this.polls.hurry();
+    throw sent.reason;
+  }
+
+  private async poll(isFirst: boolean): Promise<number | null> {
+    const { failure, running } = this.records.state;
+    const isNeeded = !running && failure !== null && leavesDownloadsOpen(failure);
+    if (!isFirst && !isNeeded) return null;
+    await this.downloader.run();
+    return this.inForeground ? POLL_MS : null;
+  }
+
+  /** A link that has come back for the jobs has come back for everything. */
+  private startLesserWork(): void {
     this.fetches.nudge();
-    if (sent.failure) throw sent.failure;
-    await this.keepHouse();
-    return soonest([sent.waitMs, this.inForeground ? POLL_MS : null]);
+    if (!isSilence(this.records.state.failure)) return;
+    for (const lane of [this.uploads, this.fetches, this.pings]) {
+      if (!lane.isBusy && isSilence(lane.state.failure)) void lane.hurry();
+    }
   }
 
   private async keepHouse(): Promise<void> {
@@ -120,7 +178,7 @@ export class Worker {
       syncing: false,
       retryAtMs,
       failure: failure && { kind: failure.kind, message: failure.message },
-      offline: failure?.kind === 'unreachable' || failure?.kind === 'timeout',
+      offline: isSilence(failure),
       needsSignIn: failure?.kind === 'signIn' || (failure !== null && status.current.needsSignIn),
     });
   }
