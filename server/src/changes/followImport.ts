@@ -1,7 +1,7 @@
 import {
   derivedId,
   followUp,
-  followUpTables,
+  FOLLOW_UP_TABLES,
   isFollowed,
   settleBalances,
   type Edit,
@@ -35,7 +35,7 @@ export async function followImport(chunk: Chunk<'jobs'>): Promise<void> {
   const { db, company, now } = commit;
   const edited = editsOfKnownJobs(chunk);
   if (edited.size === 0) return;
-  for (const table of followUpTables()) {
+  for (const table of FOLLOW_UP_TABLES) {
     const stored = await selectRecords(db, company.id, table, {
       by: 'jobId',
       values: edited.keys(),

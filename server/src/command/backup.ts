@@ -49,7 +49,7 @@ function backUp(target: string, options: StorageOptions): void {
       filter: (path) => !path.endsWith('.part'),
     });
   }
-  writeFileSync(join(target, BACKUP_NOTE), '');
+  writeFileSync(join(target, BACKUP_NOTE), '', { mode: 0o600 });
   renameSync(partial, join(target, DATABASE_FILE));
   console.log(`Backed up to ${target}. To restore, copy it and serve the copy with --data.`);
 }

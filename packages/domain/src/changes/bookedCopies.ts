@@ -4,10 +4,10 @@ import { write, type Edit, type RowReader, type Write } from './rowSet';
 
 const REASON = 'The same as a record from the field';
 
-/** The ids, other than its own, under which the office may have booked a row that it exported. */
+/** The further ids under which the office may have booked a row that it exported. */
 export function bookingIds(change: CheckedChange, rowId: string): string[] {
-  const ids = rowId === change.entityId ? [rowId, change.id] : [rowId];
-  return ids.flatMap((id) => [id, id.toUpperCase()]).filter((id) => id !== rowId);
+  const ofChange = rowId === change.entityId ? [change.id, change.id.toUpperCase()] : [];
+  return [rowId.toUpperCase(), ...ofChange];
 }
 
 /**

@@ -2,7 +2,7 @@ import { entryIds } from '../history/entries';
 import type { Company, JobTable, Row, TableName } from '../records/tables';
 import { bookingIds } from './bookedCopies';
 import { needsOf, targetOf, type CheckedChange } from './change';
-import { followUpTables, isFollowed } from './followUp';
+import { FOLLOW_UP_TABLES, isFollowed } from './followUp';
 import type { ChangeKind } from './kind';
 import { RowSet } from './rowSet';
 
@@ -27,7 +27,7 @@ export const tablesWritten = (kind: ChangeKind): TableName[] => [
 
 /** The tables from which a change needs all of its job's rows: for itself, and for what follows it. */
 export function tablesRead({ kind, payload }: CheckedChange): JobTable[] {
-  const following = tablesWritten(kind).some(isFollowed) ? followUpTables() : [];
+  const following = tablesWritten(kind).some(isFollowed) ? FOLLOW_UP_TABLES : [];
   return [...(kind.jobTables ?? []), ...(kind.jobTablesFor?.(payload) ?? []), ...following];
 }
 

@@ -13,8 +13,8 @@ export type Edit = {
 
 export type RowReader = Pick<RowSet, 'get' | 'ofJob' | 'carried'>;
 
-export const isJobTable = (table: TableName): table is JobTable =>
-  (JOB_TABLES as readonly TableName[]).includes(table);
+const jobTables = new Set<TableName>(JOB_TABLES);
+export const isJobTable = (table: TableName): table is JobTable => jobTables.has(table);
 
 function inner<Key, Value>(maps: Map<Key, Map<string, Value>>, key: Key): Map<string, Value> {
   let map = maps.get(key);
@@ -27,7 +27,7 @@ export class RowSet {
   /** By job, what the server's balance has beyond this release's sum. Only a phone fills it. */
   readonly carried = new Map<string, number>();
   private readonly byId = new Map<TableName, Map<string, Row>>();
-  private readonly byJob = new Map<string, Map<string, Row>>();
+  private readonly byJob = new Map<TableName, Map<string, Map<string, Row>>>();
   /** For each written row, what it was before: null when it is new. */
   private readonly originals = new Map<TableName, Map<string, Row | null>>();
 
@@ -37,14 +37,14 @@ export class RowSet {
 
   /** Complete only for tables that were loaded by job. */
   ofJob<Table extends JobTable>(table: Table, jobId: string): Row<Table>[] {
-    return [...(this.byJob.get(`${table} ${jobId}`)?.values() ?? [])] as Row<Table>[];
+    return [...(this.byJob.get(table)?.get(jobId)?.values() ?? [])] as Row<Table>[];
   }
 
   /** Takes in a row as it is stored. */
   hold<Table extends TableName>(table: Table, row: Row<Table>): void {
     inner(this.byId, table).set(row.id, row);
     if (isJobTable(table)) {
-      inner(this.byJob, `${table} ${(row as Row<JobTable>).jobId}`).set(row.id, row);
+      inner(inner(this.byJob, table), (row as Row<JobTable>).jobId).set(row.id, row);
     }
   }
 

@@ -46,7 +46,7 @@ async function slimAnswers(db: Db, companyId: string, rows: readonly WholeRow[])
       recordId: op === 'create' && BOOKED_ENTITIES.includes(entity) ? record.id : null,
     };
   });
-  await db.upsert('appliedChanges', answers, { key: ['companyId', 'id'], update: () => true });
+  await db.upsert('appliedChanges', answers, { key: ['companyId', 'id'], update: () => false });
 }
 
 /** Every event keeps its arrival number, so the cursors that were given out still hold. */
@@ -64,13 +64,32 @@ async function packRuns(db: Db, companyId: string, rows: readonly WholeRow[]) {
 
 async function moveEvents(db: Db, companyId: string) {
   for (let after: number | undefined = -1; after !== undefined;) {
-    const { rows }: { rows: WholeRow[] } = await sql<WholeRow>`select * from "appliedChanges"
+    const { rows }: { rows: WholeRow[] } = await sql<WholeRow>`select * from "wholeChanges"
       where "companyId" = ${companyId} and arrival > ${after}
       order by arrival limit ${ROWS_AT_A_TIME}`.execute(db.query);
     await packRuns(db, companyId, rows);
     await slimAnswers(db, companyId, rows);
     after = rows.at(-1)?.arrival;
   }
+}
+
+/** With a rowid, SQLite would keep each long key twice. */
+async function createAnswersTable(db: Db) {
+  const isSqlite = db.engine === 'sqlite';
+  const text = isSqlite ? 'text' : sql`text collate "C"`;
+  await db.query.schema
+    .createTable('appliedChanges')
+    .addColumn('companyId', text)
+    .addColumn('id', text)
+    .addPrimaryKeyConstraint('appliedChanges_key', ['companyId', 'id'])
+    .modifyEnd(isSqlite ? sql`without rowid` : sql``)
+    .execute();
+  await addColumns(db, 'appliedChanges', {
+    hash: 'text',
+    userId: 'text',
+    result: 'text',
+    recordId: 'text',
+  });
 }
 
 async function splitFeedFromAnswers(db: Db) {
@@ -84,12 +103,11 @@ async function splitFeedFromAnswers(db: Db) {
     .alterTable('feedRuns')
     .addColumn('events', db.engine === 'postgres' ? 'bytea' : 'blob')
     .execute();
-  await addColumns(db, 'appliedChanges', { userId: 'text', recordId: 'text' });
+  await schema.alterTable('appliedChanges').renameTo('wholeChanges').execute();
+  await createAnswersTable(db);
   for (const { id } of await db.query.selectFrom('company').select('id').execute())
     await moveEvents(db, id);
-  await schema.dropIndex('appliedChangesInOrder').execute();
-  for (const column of ['event', 'arrival'])
-    await schema.alterTable('appliedChanges').dropColumn(column).execute();
+  await schema.dropTable('wholeChanges').execute();
 }
 
 export const changeRecords: Migration = async (db) => {
