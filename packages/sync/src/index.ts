@@ -18,10 +18,11 @@ export { jobParts, searchParts, type JobParts, type OrderSummary } from './queri
 export { people, type People } from './queries/people';
 export { dearestPrice, lineChoices } from './queries/prices';
 export { visitRecords } from './queries/visits';
-export { discardPreview, queueCounts, recentlySent, unsentItems } from './queries/queue';
-export { discardOutcome, lateDiscards, queuePage } from './queries/queue';
+export { discardPreview, queueCounts, unsentItems } from './queries/queue';
+export { discardOutcome, lateDiscards } from './queries/queue';
 export type { SyncEvent } from './db/eventLog';
-export type { QueueItem, QueuePage, SyncBadge } from './queries/queue';
+export type { QueueItem, SyncBadge } from './queries/queue';
+export { queuePage, type QueuePage } from './queries/queuePage';
 export { draftCount, jobDrafts, type Draft, type DraftKey } from './queue/drafts';
 export { NotDiscardable } from './queue/remedies';
 export type { SaveExtras } from './queue/save';

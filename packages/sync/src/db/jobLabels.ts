@@ -1,5 +1,6 @@
 import type { JobStatus } from '@field-service/domain';
 import { LIST, list, type Reader } from './db';
+import { packedRows } from './packed';
 
 export interface JobLabel {
   jobId: string;
@@ -15,7 +16,9 @@ export async function jobLabels(
   jobIds: readonly string[],
 ): Promise<Map<string, JobLabel>> {
   if (jobIds.length === 0) return new Map();
-  const labels = await db.all<JobLabel>(
+  const labels = await packedRows<JobLabel>(
+    db,
+    ['jobId', 'jobNumber', 'customerName', 'assigneeId', 'status'],
     `SELECT jobs.id AS jobId, number AS jobNumber, coalesce(name, '') AS customerName, assigneeId,
        status FROM jobs LEFT JOIN customers ON customers.id = customerId WHERE jobs.id IN ${LIST}`,
     [list(jobIds)],
