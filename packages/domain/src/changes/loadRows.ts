@@ -34,7 +34,7 @@ export function tablesRead({ kind, payload }: CheckedChange): JobTable[] {
 /** Reads all that a run of changes declares, in at most two queries a table, all asked at once. */
 export async function loadRows(
   source: RowSource,
-  company: Company,
+  company: Company | Promise<Company>,
   changes: readonly CheckedChange[],
   purpose: Purpose,
 ): Promise<RowSet> {
@@ -57,11 +57,11 @@ export async function loadRows(
   byId.delete('company');
 
   const rows = new RowSet();
-  rows.hold('company', company);
   const found = await Promise.all([
     ...Array.from(byJob, ([table, jobIds]) => source.byJobs(table, [...jobIds])),
     ...Array.from(byId, ([table, ids]) => source.byIds(table, [...ids])),
   ]);
+  rows.hold('company', await company);
   [...byJob.keys(), ...byId.keys()].forEach((table, index) => {
     for (const row of found[index] ?? []) rows.hold(table, row);
   });
