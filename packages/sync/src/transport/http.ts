@@ -35,7 +35,7 @@ function retryAfterMs(header: unknown, now: number): number {
   return waitMs > 0 ? waitMs : 0;
 }
 
-function sentBytes(request: Request): number {
+export function sentBytes(request: Pick<Request, 'body' | 'headers'>): number {
   return (request.body?.length ?? 0) / (awaitsZipping(request) ? USUAL_COMPRESSION : 1);
 }
 
