@@ -1,7 +1,8 @@
-import { queueCounts } from '@field-service/sync';
+import { queueCounts, queuePage } from '@field-service/sync';
 import { expect, test } from 'vitest';
 import { apiError, HOUR_MS, OFFLINE, randomStream } from '../harness';
 import { A, appliedIds, B, C, idsOf, record, setUp } from './setUp';
+import { spoil } from './spoil';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 /** 400 kbit/s. */
@@ -51,4 +52,21 @@ test('batches shrink until they fit a weak link, and grow again on a good one', 
   await phone.sync();
   expect(Math.max(...sizes())).toBeGreaterThan(100_000);
   expect(await appliedIds(office)).toEqual(idsOf(notes));
+});
+
+test('the Sync Queue lists what needs the user first, and then job by job', async () => {
+  const { phone, link, make } = await setUp();
+  const refused = make.note(A, 'refused');
+  link.fault = spoil(refused);
+  await phone.save(make.note(C, 'sent'), refused);
+  await phone.sync();
+  link.fault = () => OFFLINE;
+  await phone.save(...[B, A, B, A, C].map((jobId, index) => make.note(jobId, `${index}`)));
+  const texts = (items) => items.map(({ intent }) => intent.payload.text).join(' ');
+
+  const start = await phone.session.read(queuePage(4));
+  expect([texts(start.unsent), start.sent]).toEqual(['refused 0 2 1', []]);
+  expect(start.waitingByScope).toEqual({ [A]: 2, [B]: 2 });
+  const whole = await phone.session.read(queuePage(6));
+  expect([texts(whole.unsent), texts(whole.sent)]).toEqual(['refused 0 2 1 3 4', 'sent']);
 });

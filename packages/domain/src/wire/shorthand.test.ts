@@ -34,16 +34,27 @@ it('gives back every batch as it was, in any mix and order of ids', () => {
   );
 });
 
+const UUID = seededUuids()();
+const batch = (id: unknown[], order: number[]) => ({
+  groups: [{ envelope: { id }, payload: {} }],
+  order,
+});
+
+it('takes a change that has only an id, to refuse it alone', () => {
+  expect(received(batch([UUID], [0])).data?.changes).toMatchObject([{ id: UUID }]);
+});
+
 it.each([
-  [[null]],
-  [[{ id: 1 }]],
-  [[{ id: -4 }]],
-  [[{ id: 'x' }]],
-  [Array(1001).fill({})],
-  [undefined],
-])('turns away shorthand that does not name each change (%#)', (changes) =>
-  expect(received(changes).success).toBe(false),
-);
+  ['is missing', undefined],
+  ['is a list', [null]],
+  ['counts on from nothing', batch([1], [0])],
+  ['repeats an id that it never gave', batch([-4], [0])],
+  ['has a short column', batch([UUID], [0, 0])],
+  ['names no group', batch([UUID], [0, 1])],
+  ['holds 1,001 changes', batch(Array(1001).fill(UUID), Array<number>(1001).fill(0))],
+])('turns away shorthand that %s', (_, changes) => {
+  expect(received(changes).success).toBe(false);
+});
 
 it('makes valid UUIDs without a repeat, and starts another series when one is used up', () => {
   const ids = take(70_000, idSeries(seededUuids()));

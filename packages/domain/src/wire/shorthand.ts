@@ -1,14 +1,15 @@
 import type { Change } from '../changes/change';
 import { countOf, seriesOf, withCount } from '../ids';
+import { fromColumns, toColumns, type ChangeColumns, type LooseChange } from './changeColumns';
 
 /*
  * A batch is mostly ids and times, which zip badly. In shorthand, each `id`, `entityId` and
  * `payload.jobId` may be a number. Above zero, it counts on from the last id that was of a series.
  * Otherwise it repeats an id that was written out: 0 the first, -1 the second, and so on.
- * Each `at` is the milliseconds since the change before, or since 1970 for the first.
+ * Each `at` is the milliseconds since the change before, or since 1970 for the first. The changes
+ * then travel as columns.
  */
 
-type Loose = Record<string, unknown>;
 /** Only a UUID can be repeated, so a small request cannot stand for a huge one. */
 const UUID_CHARS = 36;
 
@@ -47,39 +48,32 @@ function idReader() {
   };
 }
 
-function withIds(change: Loose, convert: (id: unknown) => unknown, at: unknown): Loose {
-  const converted: Loose = {
-    ...change,
-    id: convert(change.id),
-    entityId: convert(change.entityId),
-    at,
-  };
-  const payload = change.payload as Loose | null | undefined;
-  if (payload?.jobId !== undefined) {
-    converted.payload = { ...payload, jobId: convert(payload.jobId) };
-  }
-  return converted;
+/** In the order that both sides must meet them. */
+function convertIds(change: LooseChange, convert: (id: unknown) => unknown): void {
+  change.id = convert(change.id);
+  change.entityId = convert(change.entityId);
+  if ('jobId' in change.payload) change.payload.jobId = convert(change.payload.jobId);
 }
 
-export function toShorthand(changes: readonly Change[]): Loose[] {
+export function toShorthand(changes: readonly Change[]): ChangeColumns {
   const shorten = idWriter();
   let lastMs = 0;
-  return changes.map((change) => {
-    const sinceMs = Date.parse(change.at) - lastMs;
-    lastMs += sinceMs;
-    return withIds(change, shorten, sinceMs);
+  const shortened = changes.map((change) => {
+    const short = { ...change, at: Date.parse(change.at) - lastMs, payload: { ...change.payload } };
+    lastMs += short.at;
+    convertIds(short, shorten);
+    return short;
   });
+  return toColumns(shortened);
 }
 
-export function fromShorthand(changes: readonly Loose[]): Loose[] {
+export function fromShorthand(columns: ChangeColumns): LooseChange[] {
   const writeOut = idReader();
+  const changes = fromColumns(columns);
   let lastMs = 0;
-  return changes.map((change) => {
-    const { at } = change;
-    return withIds(
-      change,
-      writeOut,
-      typeof at === 'number' ? new Date((lastMs += at)).toJSON() : at,
-    );
-  });
+  for (const change of changes) {
+    if (typeof change.at === 'number') change.at = new Date((lastMs += change.at)).toJSON();
+    convertIds(change, writeOut);
+  }
+  return changes;
 }

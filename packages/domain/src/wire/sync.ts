@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { MAX_BATCH_ITEMS } from '../limits';
 import { fields } from '../records/fields';
+import { changeColumns, type LooseChange } from './changeColumns';
 import { fromShorthand } from './shorthand';
 import { apiError, opaqueToken, serverTime } from './common';
 
 const record = z.record(z.string(), z.unknown());
 
-const isObject = (value: unknown) => typeof value === 'object' && value !== null;
-const isUuid = (id: unknown) => typeof id === 'string' && z.regexes.guid.test(id);
+const hasUuid = (change: LooseChange) =>
+  typeof change.id === 'string' && z.regexes.guid.test(change.id);
 
 /** Only a change's id is checked here, so that one malformed change is refused alone. */
 export const changesRequest = z
@@ -17,14 +18,14 @@ export const changesRequest = z
     mark: opaqueToken.nullish(),
     changes: z.array(z.looseObject({ id: fields.uuid })).optional(),
     /** In place of `changes`. See `shorthand.ts`. */
-    shortChanges: z
-      .array(z.unknown())
-      .max(MAX_BATCH_ITEMS)
-      .refine((changes) => changes.every(isObject), 'must be objects')
-      .transform(
-        (changes) => fromShorthand(changes as Record<string, unknown>[]) as { id: string }[],
+    shortChanges: changeColumns
+      .transform((columns): unknown => fromShorthand(columns))
+      .pipe(
+        z.custom<{ id: string }[]>(
+          (changes) => (changes as LooseChange[]).every(hasUuid),
+          'must each have a UUID',
+        ),
       )
-      .refine((changes) => changes.every(({ id }) => isUuid(id)), 'must each have a UUID')
       .optional(),
   })
   .refine(({ changes, shortChanges }) => !changes !== !shortChanges, {

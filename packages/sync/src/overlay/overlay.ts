@@ -56,7 +56,9 @@ async function rewind(tx: Transaction, scopes: string): Promise<void> {
     const own = shadows.filter(({ tableName }) => tableName === table);
     const madeHere = own.flatMap(({ id, row }) => (row === null ? [id] : []));
     const originals = own.flatMap(({ row }) => (row === null ? [] : [JSON.parse(row) as Row]));
-    await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(madeHere)]);
+    if (madeHere.length > 0) {
+      await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(madeHere)]);
+    }
     await putRows(tx, table, originals, 'device');
   }
   await tx.run(`DELETE FROM shadows WHERE scope IN ${LIST}`, [scopes]);
@@ -83,8 +85,11 @@ async function replay(tx: Transaction, scopes: string): Promise<void> {
   const last = changes[changes.length - 1];
   if (!last) return;
 
-  const company = await ownCompany(tx);
-  const rows = await loadRows(rowSource(tx), company, changes, 'replay');
+  const companyRead = ownCompany(tx);
+  const [company, rows] = await Promise.all([
+    companyRead,
+    loadRows(rowSource(tx), companyRead, changes, 'replay'),
+  ]);
   noteCarried(rows, changes);
   await dropCarriedOfLostRows(tx, rows);
   // Rights were checked at the save. A role that has changed since must not hide unsent work.

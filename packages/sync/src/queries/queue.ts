@@ -11,12 +11,15 @@ const RECENTLY_SENT = 30;
 
 /* Conditions on `changes LEFT JOIN uploads`. A photo's record and its file count as one item. */
 export const UNSENT = "(changes.state <> 'done' OR uploads.state <> 'done')";
-export const NEEDS_ATTENTION = `(changes.discardOf IS NULL AND (changes.state = 'failed'
-  OR uploads.stuck IS 1 OR changes.hold IS 'retry'
-  OR (changes.hold IS 'fault' AND changes.faults >= ${FAULTS_TO_SHOW})))`;
-/** The same set as `UNSENT`, found through the two small indexes rather than by a scan. */
-const ALL_UNSENT = `changes.seq IN (SELECT seq FROM changes WHERE state <> 'done' UNION ALL
-  SELECT seq FROM uploads JOIN changes ON changes.id = changeId WHERE uploads.state <> 'done')`;
+const RECORD_NEEDS_ATTENTION = `(changes.discardOf IS NULL AND (changes.state = 'failed'
+  OR changes.hold IS 'retry' OR (changes.hold IS 'fault' AND changes.faults >= ${FAULTS_TO_SHOW})))`;
+export const NEEDS_ATTENTION = `(${RECORD_NEEDS_ATTENTION} OR uploads.stuck IS 1)`;
+/** The same set as `UNSENT`, in brief. Records come from their index alone, with no row read. */
+export const UNSENT_IN_BRIEF = `(SELECT seq, scope, hold, discardOf, ${RECORD_NEEDS_ATTENTION} AS needy
+    FROM changes WHERE state <> 'done'
+  UNION ALL SELECT seq, scope, NULL, NULL, stuck FROM uploads CROSS JOIN changes ON changes.id = changeId
+    WHERE uploads.state <> 'done' AND changes.state = 'done')`;
+const ALL_UNSENT = `changes.seq IN (SELECT seq FROM ${UNSENT_IN_BRIEF})`;
 const WITH_UPLOADS = 'changes LEFT JOIN uploads ON changeId = changes.id';
 
 export interface QueueItem extends Omit<ChangeSummary, 'kind'> {
@@ -81,7 +84,7 @@ function toItem(change: Joined): QueueItem {
   };
 }
 
-async function selectItems(db: Reader, clauses: string, params: readonly SqlValue[] = []) {
+export async function selectItems(db: Reader, clauses: string, params: readonly SqlValue[] = []) {
   const changes = await db.all<Joined>(
     `SELECT changes.*, ${NEEDS_ATTENTION} AS needsAttention, json_object('state', uploads.state,
        'attempts', uploads.attempts, 'nextTryMs', uploads.nextTryMs, 'stuck', stuck,
@@ -106,9 +109,9 @@ export const queueCounts: Query<QueueCounts> = async (db) => {
   const [counts] = await packedRows<QueueCounts>(
     db,
     ['waiting', 'needAttention', 'outdated'],
-    `SELECT count(*) AS waiting, count(*) FILTER (WHERE ${NEEDS_ATTENTION}) AS needAttention,
+    `SELECT count(*) AS waiting, count(*) FILTER (WHERE needy) AS needAttention,
        count(*) FILTER (WHERE hold = 'outdated' OR (discardOf IS NOT NULL AND ?)) AS outdated
-     FROM ${WITH_UPLOADS} WHERE ${ALL_UNSENT}`,
+     FROM ${UNSENT_IN_BRIEF}`,
     [Number(db.state.serverSpeech === '')],
   );
   return counts ?? { waiting: 0, needAttention: 0, outdated: 0 };
@@ -123,44 +126,6 @@ export function unsentItems(limit = -1): Query<QueueItem[]> {
 /** Newest first. Topic: `queue`. */
 export const recentlySent: Query<QueueItem[]> = (db) =>
   selectItems(db, `WHERE ${UNSENT} IS NOT 1 ORDER BY seq DESC LIMIT ${RECENTLY_SENT}`);
-
-export interface QueuePage {
-  counts: QueueCounts;
-  /** What needs the user, then the rest job by job, the job with the oldest work first. */
-  unsent: QueueItem[];
-  /** How much of the rest each job has, on this page or not. */
-  waitingByScope: Record<string, number>;
-  /** Empty until the page reaches the end of the unsent. */
-  sent: QueueItem[];
-}
-
-/** The start of the Sync Queue. Only the items that it holds are read whole. Topic: `queue`. */
-export function queuePage(limit: number): Query<QueuePage> {
-  return async (db) => {
-    const [counts, places] = await Promise.all([
-      queueCounts(db),
-      packedRows<{ id: string; scope: string; needy: number; size: number }>(
-        db,
-        ['id', 'scope', 'needy', 'size'],
-        `WITH unsent AS MATERIALIZED (SELECT seq, changes.id, scope, ${NEEDS_ATTENTION} AS needy
-           FROM ${WITH_UPLOADS} WHERE ${ALL_UNSENT})
-         SELECT id, scope, needy, size FROM unsent JOIN (SELECT scope, needy, min(seq) AS oldest,
-           count(*) AS size FROM unsent GROUP BY scope, needy) USING (scope, needy)
-         ORDER BY needy DESC, oldest, seq LIMIT ?`,
-        [limit],
-      ),
-    ]);
-    const inPlace = 'JOIN json_each(?) AS place ON place.value = changes.id ORDER BY place.key';
-    return {
-      counts,
-      unsent: await selectItems(db, inPlace, [list(places.map(({ id }) => id))]),
-      waitingByScope: Object.fromEntries(
-        places.filter(({ needy }) => !needy).map(({ scope, size }) => [scope, size]),
-      ),
-      sent: places.length === counts.waiting ? await recentlySent(db) : [],
-    };
-  };
-}
 
 /** The other changes that discarding this one would take with it. */
 export function discardPreview(changeId: string): Query<QueueItem[]> {

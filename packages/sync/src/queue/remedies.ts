@@ -1,4 +1,4 @@
-import { column, LIST, list, type Reader, type Transaction } from '../db/db';
+import { LIST, list, type Reader, type Transaction } from '../db/db';
 import { needsKeys, type StoredChange } from '../db/storedChange';
 import type { Draft } from './drafts';
 import { touchQueue } from './touchQueue';

@@ -6,8 +6,9 @@ import { keepUpload } from '../files/keptImages';
 import { noteCarried } from '../overlay/carried';
 import { touchScopes, writeOverlay } from '../overlay/overlay';
 import { takeStock } from '../overlay/stockPins';
-import { jobLabels } from '../db/jobLabels';
+import { jobLabels, type JobLabel } from '../db/jobLabels';
 import { LIST, list, type Transaction } from '../db/db';
+import { packedRows } from '../db/packed';
 import { insertMany, ownCompany, ownRow, rowSource } from '../db/rows';
 import { nextChangeTime } from '../db/correctedClock';
 import { dropDraft, type DraftKey } from './drafts';
@@ -24,15 +25,32 @@ interface Saved extends Applied {
   change: CheckedChange;
 }
 
+type Known = Pick<StoredChange, 'id' | 'entityId' | 'payload'>;
+
+/** Asked all at once, so that a save makes one trip to the database for all that it reads. */
+async function readFor(tx: Transaction, changes: readonly CheckedChange[]) {
+  const ids = list(changes.map(({ id }) => id));
+  const jobIds = changes.flatMap(({ jobId }) => jobId ?? []);
+  const companyRead = ownCompany(tx);
+  const [company, actor, rows, labels, stored] = await Promise.all([
+    companyRead,
+    ownRow(tx, 'users'),
+    loadRows(rowSource(tx), companyRead, changes, 'entry'),
+    jobLabels(tx, jobIds),
+    packedRows<Known>(
+      tx,
+      ['id', 'entityId', 'payload'],
+      `SELECT * FROM changes WHERE id IN ${LIST}`,
+      [ids],
+    ),
+  ]);
+  return { company, actor, rows, labels, stored };
+}
+
 /** Leaves out what a double tap has saved already. The same id with other content is refused. */
-async function newChanges(tx: Transaction, intents: readonly Intent[], deviceMs: number) {
-  const stored = await tx.all<Pick<StoredChange, 'id' | 'entityId' | 'payload'>>(
-    `SELECT id, entityId, payload FROM changes WHERE id IN ${LIST}`,
-    [list(intents.map(({ id }) => id))],
-  );
+function withoutRepeats(changes: readonly CheckedChange[], stored: readonly Known[]) {
   const known = new Map(stored.map((change) => [change.id, change]));
-  return intents.flatMap((intent) => {
-    const change = checkChange(toChange(intent, nextChangeTime(tx, deviceMs)));
+  return changes.flatMap((change) => {
     const earlier = known.get(change.id);
     if (!earlier) return [change];
     if (
@@ -54,11 +72,7 @@ function factsOf({ change, writes }: Saved): HistoryFacts | null {
   return null;
 }
 
-async function enqueue(tx: Transaction, saved: readonly Saved[]): Promise<void> {
-  const labels = await jobLabels(
-    tx,
-    saved.flatMap(({ change }) => change.jobId ?? []),
-  );
+async function enqueue(tx: Transaction, saved: readonly Saved[], labels: Map<string, JobLabel>) {
   await insertMany(
     tx,
     (values) =>
@@ -107,12 +121,15 @@ export function save(
 ): Promise<void> {
   return engine.database.write(async (tx) => {
     if (extras.clearDraft) await dropDraft(tx, extras.clearDraft);
-    const changes = await newChanges(tx, intents, engine.ports.clock.now());
+    const deviceMs = engine.ports.clock.now();
+    const meant = intents.map((intent) =>
+      checkChange(toChange(intent, nextChangeTime(tx, deviceMs))),
+    );
+    const { company, actor, rows, labels, stored } = await readFor(tx, meant);
+    const changes = withoutRepeats(meant, stored);
     const last = changes[changes.length - 1];
     if (!last) return;
 
-    const [company, actor] = await Promise.all([ownCompany(tx), ownRow(tx, 'users')]);
-    const rows = await loadRows(rowSource(tx), company, changes, 'entry');
     noteCarried(rows, changes);
     const context = { actor, companyId: company.id, purpose: 'entry' } as const;
     const saved = changes.map((change) => ({
@@ -123,7 +140,7 @@ export function save(
     settleBalances(rows, company.currency, last.at);
 
     await writeOverlay(tx, rows);
-    await enqueue(tx, saved);
+    await enqueue(tx, saved, labels);
     for (const each of saved) {
       if (each.stockMove) await takeStock(tx, each.stockMove.partId, each.stockMove.qty);
       await keepFiles(tx, each, extras);

@@ -36,20 +36,20 @@ export class ServerApi {
   ) {}
 
   /**
-   * Makes the request ready, so that its size is known before it is sent. Whatever goes beyond the
-   * base protocol travels in shorthand: should the server turn out to speak only the base, it then
-   * turns the whole request away, rather than applying part of a change.
+   * The body for `sendChanges`. Whatever goes beyond the base protocol travels in shorthand: should
+   * the server turn out to speak only the base, it then turns the whole request away, rather than
+   * applying part of a change.
    */
-  async prepareChanges(changes: readonly Change[], marks: readonly string[]) {
+  changesBody(changes: readonly Change[], marks: readonly string[]) {
     const isShort =
       !this.speech.lacks('strict') &&
       (changes.length >= SHORTHAND_FROM_CHANGES || !changes.every(isInBaseProtocol));
     const batch = isShort ? { shortChanges: toShorthand(changes) } : { changes };
-    const body = batchBody({ ...this.device, mark: joined(marks), ...batch });
-    return {
-      bytes: body.body?.length ?? 0,
-      send: () => this.call({ method: 'POST', path: '/sync/changes', ...body }, changesReply),
-    };
+    return batchBody({ ...this.device, mark: joined(marks), ...batch });
+  }
+
+  sendChanges(body: Pick<Request, 'body' | 'headers'>) {
+    return this.call({ method: 'POST', path: '/sync/changes', ...body }, changesReply);
   }
 
   discard(ids: readonly string[], marks: readonly string[]) {
