@@ -86,6 +86,12 @@ function wording(change: Described, currency: string): Wording {
       return ['image-outline', t('caption'), payload.caption];
     case 'addSignature':
       return ['pencil-outline', t('signature'), payload.signerName];
+    case 'addEstimateLine':
+      return ['reader-outline', i18n.t(`estimate:change.${kind}`), payload.description];
+    case 'removeEstimateLine':
+    case 'acceptEstimate':
+    case 'declineEstimate':
+      return ['reader-outline', i18n.t(`estimate:change.${kind}`)];
     case 'setTracking':
       return ['navigate-outline', t(payload.trackingEnabled ? 'trackingOn' : 'trackingOff')];
     case 'setPayments':

@@ -10,6 +10,7 @@ import type {
 } from '@field-service/domain';
 import { i18n } from '@/i18n';
 import { rivalryWords, wordBillEntry } from './wordBillEntry';
+import { estimateConflictWords, estimateTitle, serialWords } from './wordProofEntry';
 import { plainName } from '@/i18n/plainName';
 
 export interface EntryWords {
@@ -41,7 +42,8 @@ function subjectOf({ of, description }: SubjectFacts): string {
   });
 }
 
-function conflictSentence(facts: ConflictFacts, colleagues: Colleagues): string {
+function conflictSentence(facts: ConflictFacts, currency: string, colleagues: Colleagues): string {
+  if (facts.about === 'estimate') return estimateConflictWords(facts, currency);
   if (facts.about === 'correction')
     return t('entry.correctionConflict', { subject: subjectOf(facts) });
   const who = ({ userId }: StatusSide) =>
@@ -99,12 +101,10 @@ function wordFacts(entry: HistoryEntry, currency: string, colleagues: Colleagues
         detail.to ? i18n.t('notes:claim.set', detail) : i18n.t('notes:claim.cleared'),
         detail.from && i18n.t('notes:claim.was', detail),
       );
-    case 'serial': {
-      const serials = detail.serials.map(({ from, to }) =>
-        from ? t('entry.serialReplaced', { from, to }) : to,
-      );
-      return words(t('entry.serial', { description: detail.description }), serials.join(', '));
-    }
+    case 'serial':
+      return words(t('entry.serial', { description: detail.description }), serialWords(detail));
+    case 'estimate':
+      return words(estimateTitle(detail, currency), 'reason' in detail ? detail.reason : null);
     case 'void': {
       // In the column of amounts it would read as a new one.
       const amount = detail.amount && formatMoney(Math.abs(detail.amount), currency);
@@ -116,7 +116,7 @@ function wordFacts(entry: HistoryEntry, currency: string, colleagues: Colleagues
         const title = t('entry.conflictOver', { subject: subjectOf(detail) });
         return words(title, rivalryWords(detail.sides, vocabulary));
       }
-      return words(t('entry.conflict'), conflictSentence(detail, colleagues));
+      return words(t('entry.conflict'), conflictSentence(detail, currency, colleagues));
   }
 }
 

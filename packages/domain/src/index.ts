@@ -12,6 +12,7 @@ export type { ChangeContext } from './changes/steps';
 export { mayVoid } from './changes/voiding';
 export * from './errors';
 export * from './groupBy';
+export * from './estimates';
 export * from './history/entries';
 export * from './ids';
 export * from './limits';

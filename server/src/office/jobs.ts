@@ -50,6 +50,8 @@ export function officeJob({ storage }: Services, companyId: string, number: stri
       orders: await ofJob('orders'),
       attachments: await ofJob('attachments'),
       signatures: await ofJob('signatures'),
+      estimateLines: await ofJob('estimateLines'),
+      estimateAnswers: await ofJob('estimateAnswers'),
       visitTimes: await ofJob('visitTimes'),
       bill: bill.customer,
       totals: bill.totals,

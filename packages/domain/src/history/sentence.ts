@@ -1,3 +1,4 @@
+import { estimateConflictSentence, estimateSentence } from '../estimates/estimateFacts';
 import { formatMoney } from '../money/currency';
 import type { JobStatus } from '../records/choices';
 import type { HistoryFacts, StatusSide, SubjectFacts } from '../records/historyFacts';
@@ -39,11 +40,14 @@ export function sentence(facts: DerivedFacts, currency: string): string {
       return `Signed by ${detail.signerName}`;
     case 'claim':
       return `Claim reference ${detail.to ?? 'cleared'}${aside(detail.from && `was ${detail.from}`)}`;
+    case 'estimate':
+      return estimateSentence(detail, currency);
     case 'serial':
       return serialSentence(detail);
     case 'void':
       return `Voided ${subject(detail, currency)}${aside(detail.reason)}`;
     case 'conflict':
+      if (detail.about === 'estimate') return estimateConflictSentence(detail, currency);
       if (detail.about === 'correction' && detail.sides)
         return rivalrySentence(detail, detail.sides, currency);
       return detail.about === 'status'

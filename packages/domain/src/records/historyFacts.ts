@@ -1,3 +1,4 @@
+import type { EstimateConflict, EstimateFacts } from '../estimates/estimateFacts';
 import type { BillFacts } from './billFacts';
 import type { BillTo, JobStatus, PartTarget, PaymentMethod } from './choices';
 
@@ -35,6 +36,7 @@ export interface StatusSide {
 
 export type ConflictFacts =
   | { about: 'status'; stands: StatusSide; overruled: StatusSide }
+  | EstimateConflict
   | ({ about: 'correction'; sides?: Rivalry } & SubjectFacts);
 
 export interface SerialChange {
@@ -74,6 +76,7 @@ export type HistoryFacts =
   | { kind: 'photo'; detail: { caption: string | null } }
   | { kind: 'signature'; detail: { signerName: string } }
   | { kind: 'claim'; detail: { from: string | null; to: string | null } }
+  | { kind: 'estimate'; detail: EstimateFacts }
   | { kind: 'serial'; detail: SerialFacts }
   | { kind: 'void'; detail: SubjectFacts & { reason: string } }
   | { kind: 'conflict'; detail: ConflictFacts };

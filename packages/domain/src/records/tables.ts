@@ -2,6 +2,7 @@ import type { SerialStamp } from '../serials/stamp';
 import type * as Choice from './choices';
 import { boolean, choice, instant, integer, json, money, nullable, real, text } from './column';
 import type { Column, RowOf } from './column';
+import { estimateTables } from './estimateTables';
 import type { HistoryFacts, HistoryKind } from './historyFacts';
 import type { Purchase } from './purchase';
 import type { Statement } from './statement';
@@ -196,6 +197,7 @@ export const tables = {
     signedAt: instant,
     statement: nullable(json<Statement>()),
   },
+  ...estimateTables,
   partAssignments: {
     id: text,
     jobId: text,
@@ -249,6 +251,8 @@ export const JOB_TABLES = [
   'history',
   'attachments',
   'signatures',
+  'estimateLines',
+  'estimateAnswers',
   'partAssignments',
 ] as const;
 export type JobTable = (typeof JOB_TABLES)[number];
@@ -270,6 +274,8 @@ export type VisitTime = Row<'visitTimes'>;
 export type Payment = Row<'payments'>;
 export type Attachment = Row<'attachments'>;
 export type Signature = Row<'signatures'>;
+export type EstimateLine = Row<'estimateLines'>;
+export type EstimateAnswer = Row<'estimateAnswers'>;
 export type PartAssignment = Row<'partAssignments'>;
 export type Order = Row<'orders'>;
 export type Product = Row<'products'>;

@@ -25,6 +25,8 @@ export interface JobDetail extends JobListing {
   partAssignments: Domain.PartAssignment[];
   attachments: DeviceAttachment[];
   signatures: Domain.Signature[];
+  estimateLines: Domain.EstimateLine[];
+  estimateAnswers: Domain.EstimateAnswer[];
   bill: Domain.Bill;
   totals: Domain.Totals;
   /** What the server's balance holds by a rule that this release lacks. The totals include it. */
@@ -55,6 +57,8 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       partAssignments,
       attachments,
       signatures,
+      estimateLines,
+      estimateAnswers,
       products,
       uploads,
       badges,
@@ -68,6 +72,8 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
       ofJob('partAssignments', 'createdAt'),
       ofJob('attachments', 'createdAt'),
       ofJob('signatures', 'signedAt'),
+      ofJob('estimateLines', 'createdAt'),
+      ofJob('estimateAnswers', 'createdAt'),
       selectRows(db, 'products', `WHERE id IN (${PRODUCT_IDS})`, [jobId, jobId]),
       packedRows<Upload>(db, ['attachmentId', 'state', 'sentBytes'], UPLOADS, [jobId]),
       syncBadges(db, jobId),
@@ -94,6 +100,8 @@ export function jobDetail(jobId: string): Query<JobDetail | null> {
         };
       }),
       signatures,
+      estimateLines,
+      estimateAnswers,
       bill,
       carried,
       totals: bill.totals,

@@ -7,6 +7,7 @@ import { changeRecords } from './changeRecords';
 import { firstRelease } from './firstRelease';
 import { placements } from './placements';
 import { officeFiles } from './officeFiles';
+import { estimates } from './estimates';
 import { proof } from './proof';
 import { images } from './images';
 
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   changeRecords,
   officeFiles,
   proof,
+  estimates,
   images,
 ];
 const MIGRATION_LOCK = 4_271_903;

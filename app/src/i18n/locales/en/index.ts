@@ -6,6 +6,7 @@ export { default as engineers } from './engineers.json';
 export { default as photos } from './photos.json';
 export { default as print } from './print.json';
 export { default as settings } from './settings.json';
+export { default as estimate } from './estimate.json';
 export { default as signature } from './signature.json';
 export { default as account } from './account.json';
 export { default as attention } from './attention.json';

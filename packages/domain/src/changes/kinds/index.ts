@@ -9,6 +9,8 @@ import { setClaimRef } from './setClaimRef';
 import { addAttachment, setCaption, voidAttachment } from './attachments';
 import { fitPart } from './fitPart';
 import { removePart } from './removePart';
+import { acceptEstimate, declineEstimate } from './estimateAnswers';
+import { addEstimateLine, removeEstimateLine } from './estimateLines';
 import { setJobSerial, setLineSerials } from './setSerials';
 import { setStatus } from './setStatus';
 import { setVisit } from './setVisit';
@@ -39,6 +41,10 @@ export const kinds = {
   setCaption,
   voidAttachment,
   addSignature,
+  addEstimateLine,
+  removeEstimateLine,
+  acceptEstimate,
+  declineEstimate,
   setTracking,
   setPayments,
 };

@@ -4,6 +4,7 @@ import { DOWNLOADS } from './downloads';
 import { FIRST_RELEASE } from './firstRelease';
 import { QUEUE_STATES } from './queueStates';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
+import { ESTIMATES } from './estimates';
 import { PROOF } from './proof';
 import { STATUS_ASIDE } from './statusAside';
 import { IMAGES } from './images';
@@ -26,6 +27,7 @@ export const MIGRATIONS: readonly string[] = [
   BILL,
   SEARCH_AND_NOTES,
   PROOF,
+  ESTIMATES,
   STATUS_ASIDE,
   IMAGES,
   DOWNLOADS,
