@@ -27,7 +27,12 @@ export function RootStack() {
       <Stack.Screen name="Menu" component={MenuDrawer} />
       <Stack.Screen name="ServiceJob" component={JobScreen} />
       <Stack.Screen name="Delivery" component={JobScreen} />
-      <Stack.Screen name="CustomerBill" component={CustomerBillScreen} />
+      {/* Half a swipe would show the customer the Charges tab beneath. */}
+      <Stack.Screen
+        name="CustomerBill"
+        component={CustomerBillScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="SerialEntry" component={SerialEntryScreen} />
       <Stack.Screen name="TakePayment" component={TakePaymentScreen} />
       <Stack.Screen name="PartsPicker" component={PartsPickerScreen} />

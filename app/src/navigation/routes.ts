@@ -25,8 +25,13 @@ export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
   ServiceJob: { jobId: string };
   Delivery: { jobId: string };
-  Signature: { jobId: string };
-  PrintPreview: { jobId: string; document: 'receipt' | 'history' };
+  /** With no `step`, it is for the job's goods or work. `complete` is that, and then Completed. */
+  Signature: { jobId: string; step?: 'estimate' | 'complete' };
+  PrintPreview: {
+    jobId: string;
+    document: 'receipt' | 'history' | 'estimate' | 'signature';
+    rowId?: string;
+  };
   CustomerBill: { jobId: string };
   SerialEntry: { jobId: string };
   TakePayment: { jobId: string };

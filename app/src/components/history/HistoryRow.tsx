@@ -7,6 +7,7 @@ import { VoidReason } from '@/components/corrections/VoidReason';
 import { NewTag } from '@/components/notes/NewTag';
 import { noteToCorrect } from '@/components/notes/noteForm';
 import { NotePhoto } from '@/components/notes/NotePhoto';
+import { OpenSigned } from '@/components/signature/OpenSigned';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { LedgerRow, Tag, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
@@ -27,6 +28,7 @@ const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
   part: { icon: 'cog-outline', tone: 'primary' },
   photo: { icon: 'image-outline', tone: 'info' },
   signature: { icon: 'pencil-outline', tone: 'success' },
+  estimate: { icon: 'reader-outline', tone: 'info' },
   claim: { icon: 'shield-checkmark-outline', tone: 'info' },
   serial: { icon: 'barcode-outline', tone: 'neutral' },
   void: { icon: 'ban-outline', tone: 'error' },
@@ -78,7 +80,9 @@ export const HistoryRow = memo(function HistoryRow({ entry, badge, isNew }: Prop
           )}
           {entry.voidReason ? <VoidReason reason={entry.voidReason} /> : null}
         </>
-      ) : null}
+      ) : (
+        entry.kind === 'signature' && <OpenSigned entry={entry} />
+      )}
     </LedgerRow>
   );
 }, isSame);

@@ -17,7 +17,7 @@ const SEARCH_DELAY_MS = 80;
 const FILTERS = {
   all: undefined,
   notes: ['note'],
-  money: ['charge', 'cost', 'discount', 'payment', 'claim'],
+  money: ['charge', 'cost', 'discount', 'estimate', 'payment', 'claim'],
   status: ['status', 'visit', 'conflict'],
   parts: ['part'],
   proof: ['photo', 'signature', 'serial'],

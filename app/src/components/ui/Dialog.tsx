@@ -16,6 +16,8 @@ export interface Question {
   /** "Cancel" unless given. Null leaves one button, for a plain notice. */
   cancelLabel?: string | null;
   destructive?: boolean;
+  /** A third way on. Taking it answers no. */
+  instead?: { label: string; onPress: () => void };
 }
 
 interface Props extends Question {
@@ -23,7 +25,8 @@ interface Props extends Question {
 }
 
 export function Dialog(props: Props) {
-  const { title, message, items, confirmLabel, cancelLabel, destructive, onAnswer } = props;
+  const { title, message, items, confirmLabel, cancelLabel, destructive, instead, onAnswer } =
+    props;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -47,6 +50,17 @@ export function Dialog(props: Props) {
               </View>
             ))}
           </ScrollView>
+          {instead && (
+            <Button
+              compact
+              variant="outline"
+              label={instead.label}
+              onPress={() => {
+                onAnswer(false);
+                instead.onPress();
+              }}
+            />
+          )}
           <Wrap style={styles.buttons}>
             {cancelLabel !== null && (
               <Button

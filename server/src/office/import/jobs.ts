@@ -162,7 +162,8 @@ export async function importJobs(chunk: Chunk<'jobs'>): Promise<void> {
         else rows.put(each);
       }
     }
-    job = { ...job, outstandingBalance: totalsOf(rows, id).balance };
+    // A known job's balance is settled with what follows the import, which reports a new credit.
+    if (!known) job = { ...job, outstandingBalance: totalsOf(rows, id).balance };
     const tally = compare('jobs', known, job);
     if (tally !== 'unchanged') rows.put(write('jobs', { ...job, updatedAt: now }));
     chunk.count(tally === 'unchanged' && changedParts.length > 0 ? 'updated' : tally);
