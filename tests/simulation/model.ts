@@ -1,6 +1,7 @@
 import { officeId } from '../harness';
 import { balanceOf, partLines, standingIds, stockTaken } from './billModel';
 import { CREATES } from './ledger';
+import { estimateCharges, rebookedVersions } from './signingModel';
 
 /*
  * What the server should hold, worked out from what people meant and what the office imported.
@@ -55,7 +56,7 @@ export function expectedState(told, applied) {
     const refund = kind === 'addRefund' && { amount: -payload.amount };
     return CREATES[kind] ? [{ ...payload, ...refund, id, at, by, table: CREATES[kind] }] : [];
   });
-  for (const row of [...made, ...partLines(done)]) {
+  for (const row of [...made, ...partLines(done), ...estimateCharges(done)]) {
     rows.set(row.id, { ...row, billTo: row.billTo ?? jobs.get(row.jobId).billTo });
   }
 
@@ -71,7 +72,10 @@ export function expectedState(told, applied) {
     const moves = changesAfter(count, applied).map((change) => stockTaken(change, applied));
     return [code, count.stockQty - sum(moves, (move) => (move?.partId === code ? move.qty : 0))];
   });
-  const statuses = Array.from(jobs.values(), (job) => [job.number, latestStatuses(job, applied)]);
+  const statuses = Array.from(jobs.values(), (job) => [
+    job.number,
+    [job, ...rebookedVersions(job, applied)].flatMap((each) => latestStatuses(each, applied)),
+  ]);
   return {
     rows: all,
     statuses: Object.fromEntries(statuses),

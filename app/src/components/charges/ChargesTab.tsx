@@ -3,7 +3,10 @@ import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { EstimateCard } from '@/components/estimates/EstimateCard';
 import { RefundButton } from '@/components/payments/RefundButton';
+import { AgreementBanners } from '@/components/signature/AgreementBanners';
+import { SignOffButton } from '@/components/signature/SignOffButton';
 import {
   Button,
   DetailRow,
@@ -58,9 +61,12 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
           label={t('tab.showCustomer')}
           onPress={() => navigation.navigate('CustomerBill', { jobId: job.id })}
         />
+        <SignOffButton detail={detail} style={styles.action} />
         <RefundButton detail={detail} />
       </Wrap>
+      <AgreementBanners detail={detail} />
       <DoubtfulVisit job={job} visits={visits} />
+      <EstimateCard detail={detail} />
     </>
   );
   const beneath = (

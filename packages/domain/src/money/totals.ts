@@ -29,10 +29,6 @@ export interface Totals {
 
 export const isLive = (row: { voidedAt: string | null }): boolean => row.voidedAt === null;
 
-/** A discount on a warranty or goodwill claim is between the shop and whoever pays it. */
-export const isShownToCustomer = (line: Pick<ChargeLine, 'billTo' | 'amount'>): boolean =>
-  line.billTo === 'customer' || line.amount >= 0;
-
 export const orderLineTotal = (line: JobMoney['orderLines'][number]): number =>
   line.qty * line.unitPrice;
 

@@ -5,6 +5,7 @@ import { withDiscountsFollowed } from '../../pricing/discountLines';
 import { lengthMs } from '../../pricing/visits';
 import type { ChargeLine, Job, Payment } from '../../records/tables';
 import { originalOf, type Version } from '../../records/versions';
+import { changeSinceSigning } from '../../signing/changesSince';
 import { isFinished } from '../../status/moves';
 import { billRecords } from '../billing/billRecords';
 import type { RowReader } from '../rowSet';
@@ -69,10 +70,14 @@ function newlyOutgrown(now: JobState, earlier: JobState | null): number | null {
 /** A total that falls leaves the job in credit, and `settleBalances` reports that. */
 export const totalMoved: JobRule = {
   watches: ['jobs', ...BILL_TABLES],
+  reads: ['signatures'],
   follow({ rows, before, job, company, onServer }) {
     const now = onServer && finishedState(rows, job.id);
     const settled = now && newlyOutgrown(now, finishedState(before, job.id));
     if (!now || !settled) return {};
+    // A signed job has its own item for this.
+    if (changeSinceSigning({ job, signatures: rows.ofJob('signatures', job.id), ...now.records }))
+      return {};
     const money = (minor: number) => formatMoney(minor, company.currency);
     const text = `The customer paid ${money(settled)} in full, but the total is now ${money(now.total)}, so ${money(now.total - now.paid)} is owed.`;
     return { attention: [{ kind: 'total_moved', jobId: job.id, text }] };
