@@ -1,5 +1,6 @@
 import { DAY_MS, jpeg, PASSWORD } from '@field-service/server/testing';
 import { HOUR_MS, jobIdOf } from '../harness';
+import { pastOf } from './signingModel';
 
 export const PART_CODES = ['BELT', 'SEAL', 'VALVE'];
 const CUSTOMERS = ['C1', 'C2', 'C3', 'C4'];
@@ -191,7 +192,8 @@ export class BackOffice {
     await this.office.import({ jobs });
     for (const job of jobs) {
       this.#books.set(job.number, job);
-      this.told.jobs.set(job.number, { ...job, id: jobIdOf(job.number), record: job });
+      const past = pastOf(this.told.jobs.get(job.number), job, this.#now());
+      this.told.jobs.set(job.number, { ...job, ...past, id: jobIdOf(job.number), record: job });
     }
   }
 }

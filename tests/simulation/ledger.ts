@@ -58,4 +58,6 @@ export const CREATES = {
   assignPart: 'partAssignments',
   addAttachment: 'attachments',
   addSignature: 'signatures',
+  acceptEstimate: 'estimateAnswers',
+  declineEstimate: 'estimateAnswers',
 };

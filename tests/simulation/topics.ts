@@ -1,6 +1,7 @@
 import { billing } from './billing';
 import { books } from './books';
 import { rights } from './rights';
+import { signing } from './signing';
 
 /**
  * The subjects that the simulation covers beyond the queue itself. A topic gives any of these:
@@ -12,7 +13,7 @@ import { rights } from './rights';
  * - `check(run, { applied, server })`: what must be true at the end. `applied` is the intents that
  *   the server took, in the order of its feed, and `server` its rows by table.
  */
-export const TOPICS = [billing, books, rights];
+export const TOPICS = [billing, signing, books, rights];
 
 /** One part of every topic, by name. */
 export const ofTopics = (part) => Object.assign({}, ...TOPICS.map((topic) => topic[part]));

@@ -4,6 +4,7 @@ import { JOB_STATUSES, type JobStatus } from '../../records/choices';
 import { fields } from '../../records/fields';
 import { hearStatus } from '../../status/contest';
 import { deliveryGaps } from '../../status/deliveryGaps';
+import { failureAttention, overtakenFailure } from '../../status/failure';
 import { nextStatuses } from '../../status/moves';
 import { statusConflict, statusEntry } from '../../status/statusWrites';
 import { jobChange } from '../kind';
@@ -51,9 +52,11 @@ export const setStatus = jobChange({
     const clashes = job.status !== to && !(won && job.status === from) && !wasUndisputed;
     const writes = [
       ...(heard.job === job ? [] : [write('jobs', { ...heard.job, updatedAt: now })]),
+      ...(to === 'failed' && !won ? overtakenFailure(heard.job, at, now) : []),
       statusEntry(move, occasion),
       ...(clashes ? [statusConflict(job, move, occasion, won)] : []),
     ];
-    return clashes && !won ? { writes, conflict: true, server: job } : { writes };
+    const attention = to === 'failed' && won ? failureAttention(heard.job, move.reason) : [];
+    return clashes && !won ? { writes, conflict: true, server: job } : { writes, attention };
   },
 });
