@@ -2,11 +2,12 @@ import { useImperativeHandle, useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 
+import { isSignature } from './ink';
 import { fromJpegUri } from './jpegUri';
 
 export interface Pad {
   clear(): void;
-  /** The signature as a JPEG on white, cut to its ink. Null while the pad is blank. */
+  /** The signature as a JPEG on white, cut to its ink. Null while the pad is blank or holds only dots. */
   read(): Promise<Uint8Array | null>;
 }
 
@@ -44,7 +45,7 @@ export function SignaturePad({ ref, label, inkColour, onStroke }: SignaturePadPr
     clear: () => canvas.current?.clearSignature(),
     async read() {
       const strokes = JSON.parse(await ask('strokes', () => canvas.current?.getData()));
-      if (strokes.length === 0) return null;
+      if (!isSignature(strokes)) return null;
       // The library wipes its background when a blank pad is resized, as it is on opening, and the
       // JPEG would be black. Drawing the strokes again paints it back.
       canvas.current?.fromData(strokes, false);

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, type CSSProperties } from 'react';
 import Ink from 'signature_pad';
 
+import { isSignature } from './ink';
 import type { SignaturePadProps } from './SignaturePad';
 import { whiteJpeg } from './whiteJpeg';
 
@@ -50,7 +51,8 @@ export function SignaturePad({ ref, label, inkColour, onStroke }: SignaturePadPr
 
   useImperativeHandle(ref, () => ({
     clear: () => ink.current?.clear(),
-    read: async () => (ink.current && !ink.current.isEmpty() ? toJpeg(ink.current) : null),
+    read: async () =>
+      ink.current && isSignature(ink.current.toData()) ? toJpeg(ink.current) : null,
   }));
 
   return <canvas ref={view} role="img" aria-label={label} onPointerDown={onStroke} style={fill} />;
