@@ -1,45 +1,46 @@
-import { missingSerials, movesToFinish, type Intent } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
+import { useTranslation } from 'react-i18next';
+import {
+  movesOnSigning,
+  signingIntents,
+  type Signing,
+} from '@/components/signature/signingIntents';
+import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
 import { useFormIds } from './useFormIds';
 import { useSave } from './useSave';
 
-/** Saves the image, the signature and the steps to Delivered together; without serials, to on site. */
-export function useSaveSignature({ job, orderLines }: JobDetail) {
+/** Saves a signature with all that follows from it, leaves its screen, and says what became of it. */
+export function useSaveSignature(detail: JobDetail, leave: () => void) {
+  const { t } = useTranslation('signature');
   const session = useSession();
+  const confirm = useConfirm();
+  const toast = useToast();
   const idOf = useFormIds();
   const { save, failure } = useSave();
 
-  async function saveSignature(signerName: string, image: Uint8Array) {
-    const toFinish = job.type === 'delivery' ? movesToFinish(job.type, job.status) : [];
-    const missing = toFinish.length > 0 ? missingSerials(orderLines) : [];
-    const moves = missing.length > 0 ? toFinish.slice(0, -1) : toFinish;
-    const jobId = job.id;
-    const attachmentId = idOf('image');
-    const intents: Intent[] = [
-      {
-        kind: 'addAttachment',
-        id: idOf('addImage'),
-        entityId: attachmentId,
-        payload: { jobId, kind: 'signature', ...(await session.describeFile(image)) },
-      },
-      {
-        kind: 'addSignature',
-        id: idOf('addSignature'),
-        entityId: idOf('signature'),
-        payload: { jobId, signerName, attachmentId },
-      },
-      ...moves.map((payload): Intent => ({
-        kind: 'setStatus',
-        id: idOf(payload.status),
-        entityId: jobId,
-        payload,
-      })),
-    ];
-    const saved = await save(intents, { files: { [attachmentId]: image } });
-    return saved
-      ? { missing, delivered: moves.some(({ status }) => status === 'delivered') }
-      : null;
+  function announce(signing: Signing) {
+    const { moves, missing } = movesOnSigning(detail, signing);
+    const { purpose } = signing.statement;
+    if (missing.length === 0) {
+      const hasConcluded = moves.length > 0 || purpose === 'estimate';
+      return toast({ message: t(hasConcluded ? `concluded.${purpose}` : 'saved') });
+    }
+    void confirm({
+      title: t('serialsMissing.title'),
+      message: t('serialsMissing.message'),
+      items: missing.map(({ count, productCode: code, description }) =>
+        t('serialsMissing.line', { count, code, description }),
+      ),
+      cancelLabel: null,
+    });
+  }
+
+  async function saveSignature(signing: Signing, image: Uint8Array) {
+    const intents = signingIntents(detail, signing, await session.describeFile(image), idOf);
+    if (!(await save(intents, { files: { [idOf('image')]: image } }))) return;
+    leave();
+    announce(signing);
   }
 
   return { saveSignature, failure };

@@ -1,21 +1,24 @@
-import { deliveryGaps, isFinished, isLive, type JobStatus } from '@field-service/domain';
-import { jobDrafts, jobHistory, type JobDetail } from '@field-service/sync';
+import { awaitsFitting, changeSinceSigning, deliveryGaps, isFinished } from '@field-service/domain';
+import { isLive, openEstimate, standingSignature, type JobStatus } from '@field-service/domain';
+import { jobDrafts, jobHistory, jobParts, type JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
 import { useFormIds } from './useFormIds';
 import { useMoney } from './useMoney';
+import { useOpenIfGoingAhead } from './useOpenIfGoingAhead';
 import { useSave } from './useSave';
 
 /** Makes a move that needs no reason. Finishing a job asks first, naming what is left open. */
 export function useStatusMove(detail: JobDetail) {
-  const { t } = useTranslation(['fieldwork', 'common']);
+  const { t } = useTranslation(['fieldwork', 'common', 'estimate', 'signature']);
   const session = useSession();
   const confirm = useConfirm();
   const money = useMoney();
   const idOf = useFormIds();
   const { saveOrTell } = useSave();
   const { job, totals, chargeLines } = detail;
+  const { takeSignature } = useOpenIfGoingAhead(job);
 
   async function looseEnds(): Promise<string[]> {
     const drafts = await session.read(jobDrafts(job.id));
@@ -24,11 +27,24 @@ export function useStatusMove(detail: JobDetail) {
       (entry) => isLive(entry) && (entry.kind !== 'status' || entry.detail.to === 'onSite'),
     );
     const hasCharge = chargeLines.some((line) => isLive(line) && line.kind === 'charge');
+    const { assigned } = await session.read(jobParts(job.id));
+    const unfitted = assigned.filter(({ assignment }) => awaitsFitting(assignment));
     return [
       totals.balance > 0 && t('status.owed', { amount: money(totals.balance) }),
       drafts.length > 0 && t('status.draft'),
       job.type !== 'delivery' && hasWork && !hasCharge && t('status.uncharged'),
+      openEstimate(detail).length > 0 && t('estimate:unanswered'),
+      changeSinceSigning(detail) !== null && t('status.changedSinceSigning'),
+      ...unfitted.map(({ assignment: { qty, partId }, part }) =>
+        t('status.unfitted', { qty, description: part?.description ?? partId }),
+      ),
     ].filter((end) => end !== false);
+  }
+
+  function signOffOffer() {
+    const isSignedOff = standingSignature(job, detail.signatures) && !changeSinceSigning(detail);
+    const onPress = () => void takeSignature('complete');
+    return isSignedOff ? undefined : { label: t('signature:signOff'), onPress };
   }
 
   return async (
@@ -44,6 +60,7 @@ export function useStatusMove(detail: JobDetail) {
         message: t('status.final'),
         items: await looseEnds(),
         confirmLabel: t(`status.move.${status}`),
+        instead: status === 'completed' ? signOffOffer() : undefined,
       };
       if (!(await confirm(question))) return;
     }

@@ -1,15 +1,16 @@
-import { markup } from './markup';
+import type { Printout } from '@/platform/printer';
+import { markup, type Markup } from './markup';
+import { stripLengthMm } from './stripLength';
 
 export const PAPERS = {
-  a4: { widthMm: 210, heightMm: 297, marginMm: 16 },
-  // A roll has no pages, but a print dialog needs a height. Its printers reach 72 of the 80 mm.
-  roll80: { widthMm: 80, heightMm: 297, marginMm: 4 },
+  a4: () => ({ widthMm: 210, heightMm: 297, marginMm: 16 }),
+  // A roll's printers reach 72 of the 80 mm.
+  roll80: ({ html }: Markup) => ({ widthMm: 80, heightMm: stripLengthMm(html), marginMm: 4 }),
 };
 export type PaperSize = keyof typeof PAPERS;
 
 /** Black alone, since a receipt printer turns grey into specks. */
-export function styleSheet(size: PaperSize) {
-  const { widthMm, heightMm, marginMm } = PAPERS[size];
+export function styleSheet(size: PaperSize, { widthMm, heightMm, marginMm }: Printout['paper']) {
   const wide = markup`
     body { font-size: 10.5pt }
     header, .parties { display: flex; gap: 2em; justify-content: space-between }
@@ -39,6 +40,7 @@ export function styleSheet(size: PaperSize) {
     .sums td { padding: .2em 0; border: 0 }
     .sums tr:first-child td { padding-top: .6em }
     .strong { font-size: 1.15em; font-weight: 700 }
+    .notice { margin-top: 1.2em }
     .entry { padding: .45em 0; border-top: .5px solid; break-inside: avoid }
     img { display: block; max-width: 60mm; max-height: 28mm; margin-bottom: .4em }
     ${size === 'a4' ? wide : narrow}`;

@@ -1,101 +1,92 @@
-import {
-  formatMoney,
-  isLive,
-  isShownToCustomer,
-  jobTotals,
-  orderLineTotal,
-  taxByRate,
-  taxedAmount,
-  type ChargeLine,
-  type OrderLine,
-  type Payment,
-  type Signature,
-} from '@field-service/domain';
+import { differences, formatMoney } from '@field-service/domain';
+import type { Signature, Statement, StatementLine } from '@field-service/domain';
+import type { JobDetail } from '@field-service/sync';
 import { i18n } from '@/i18n';
-import { methodName } from '@/utils/wordEntry';
-import { paragraphs, printedMoment, t } from './jobPage';
+import { wordBillLine } from '@/utils/wordBillLine';
+import { t } from './jobPage';
 import { markup, type Markup } from './markup';
+import { signatureMarkup, statementMarkup } from './statement';
+import { lineRow, paymentsSection, row, section, strongRow } from './tables';
 
-export interface SignatureOnPaper extends Signature {
-  /** Null when the image is not on this phone. */
+type Records = Pick<JobDetail, 'payments' | 'bill'>;
+
+function changesMarkup(signed: Statement, present: Statement, currency: string): Markup {
+  const { gone, added, lostSerial, filledIn } = differences(signed, present);
+  const titles = (lines: StatementLine[]) =>
+    lines.map((line) => wordBillLine(line, currency).title);
+  const [goneTitles, addedTitles] = [titles(gone), titles(added)];
+  const asGone = (title: string) =>
+    t(addedTitles.includes(title) ? 'changed.was' : 'changed.takenOff', { title });
+  const asAdded = (title: string) =>
+    t(goneTitles.includes(title) ? 'changed.now' : 'changed.added', { title });
+  const notes = (of: Statement, notIn: Statement, label: 'noteAdded' | 'noteWithdrawn') =>
+    of.workDone
+      .filter((text) => !notIn.workDone.includes(text))
+      .map((text) => row(t(`changed.${label}`), [text], ''));
+  const changes = [
+    ...notes(signed, present, 'noteWithdrawn'),
+    ...notes(present, signed, 'noteAdded'),
+    ...(lostSerial === null
+      ? []
+      : [row(t('changed.serial', { from: lostSerial }), [present.serial], '')]),
+    ...gone.map((line) => lineRow(line, currency, asGone)),
+    ...added.map((line) => lineRow(line, currency, asAdded)),
+    ...(present.total === signed.total
+      ? []
+      : [strongRow(t('changed.total'), formatMoney(present.total, currency))]),
+  ];
+  const serials = filledIn.map((each) => row(each.description, [each.serials.join(', ')], ''));
+  return markup`${section(t('changed.heading'), changes)}${section(t('serialsFilledIn'), serials)}`;
+}
+
+function billMarkup(present: Statement, signed: Signed | null, currency: string): Markup {
+  if (!signed) return statementMarkup(present, currency);
+  const { statement } = signed.signature;
+  const signature = signatureMarkup(signed.signature, signed.imageUri);
+  // With no record of what it was given for, it goes above the amounts and so stands under none.
+  if (!statement) return markup`${signature}${statementMarkup(present, currency)}`;
+  return markup`${statementMarkup(statement, currency)}${signature}${changesMarkup(statement, present, currency)}`;
+}
+
+export interface Signed {
+  signature: Signature;
   imageUri: string | null;
 }
 
-interface Records {
-  orderLines: readonly OrderLine[];
-  chargeLines: readonly ChargeLine[];
-  payments: readonly Payment[];
-}
-
-type Money = (minor: number) => string;
-
-function row(title: string, details: (string | null)[], amount: string) {
-  const small = details.filter(Boolean).map((detail) => markup`<small>${detail}</small>`);
-  return markup`<tr><td>${title}${small}</td><td>${amount}</td></tr>`;
-}
-
-const strongRow = (title: string, amount: string) =>
-  markup`<tr class="strong"><td>${title}</td><td>${amount}</td></tr>`;
-
-function goodsRow(line: OrderLine, money: Money) {
-  const serials = line.serials.filter(Boolean).join(', ');
-  const each = t('each', { quantity: line.qty, price: money(line.unitPrice) });
-  const details = [`${line.productCode} · ${each}`, serials && t('serial', { serials })];
-  return row(line.description, details, money(orderLineTotal(line)));
-}
-
-function chargeRow(line: ChargeLine, money: Money) {
-  if (line.billTo !== 'customer')
-    return row(line.description, [t(`covered.${line.billTo}`)], t('noCharge'));
-  const terms = { quantity: line.quantity, price: money(line.unitPrice), rate: line.taxRate };
-  const each = t(line.taxable && !line.taxIncluded ? 'eachPlusTax' : 'each', terms);
-  return row(line.description, [each], money(taxedAmount(line).gross));
-}
-
-function signed({ imageUri, signerName, signedAt }: SignatureOnPaper) {
-  return markup`<div class="whole">
-    <h2>${t('signature')}</h2>
-    ${imageUri !== null && markup`<img src="${imageUri}" alt="${t('signature')}">`}
-    ${paragraphs([
-      t('signedBy', { name: signerName, moment: printedMoment(signedAt) }),
-      imageUri === null ? t('signatureAtOffice') : null,
-    ])}
-  </div>`;
-}
-
-/** Costs and voided rows never reach the customer. */
+/** What was signed, the signature, what has changed since, and then today's payments and balance. */
 export function receipt(
-  records: Records,
-  signature: SignatureOnPaper | null,
+  { payments, bill }: Records,
+  present: Statement,
+  signed: Signed | null,
   currency: string,
 ): Markup {
-  const money: Money = (minor) => formatMoney(minor, currency);
-  const totals = jobTotals(records);
-  const charges = records.chargeLines.filter(
-    (line) => line.kind === 'charge' && isLive(line) && isShownToCustomer(line),
-  );
-  const lines = [
-    ...records.orderLines.map((line) => goodsRow(line, money)),
-    ...charges.map((line) => chargeRow(line, money)),
-  ];
-  const payments = records.payments
-    .filter(isLive)
-    .map(({ method, takenAt, reference, amount }) =>
-      row(methodName(method), [printedMoment(takenAt), reference], money(amount)),
-    );
-
+  const { paid, balance } = bill.customer;
   return markup`
-    <h2>${t('lines')}</h2>
-    ${lines.length > 0 ? markup`<table>${lines}</table>` : paragraphs([t('noLines')])}
+    ${billMarkup(present, signed, currency)}
+    ${paymentsSection(payments, currency)}
     <table class="sums">
-      ${strongRow(t('total'), money(totals.orderLines + totals.charges))}
-      ${taxByRate(charges).map(({ rate, tax }) => row(t('taxIncluded', { rate }), [], money(tax)))}
-      ${records.orderLines.length > 0 && row(t('goodsIncludeTax'), [], '')}
-    </table>
-    ${payments.length > 0 && markup`<h2>${t('payments')}</h2><table>${payments}</table>`}
-    <table class="sums">
-      ${row(t('paid'), [], money(totals.paid))}
-      ${strongRow(totals.balance < 0 ? i18n.t('inCredit') : t('balance'), money(Math.abs(totals.balance)))}
-    </table>
-    ${signature && signed(signature)}`;
+      ${row(t('paid'), [], formatMoney(paid, currency))}
+      ${strongRow(balance < 0 ? i18n.t('inCredit') : t('balance'), formatMoney(Math.abs(balance), currency))}
+    </table>`;
+}
+
+/** Asks for no money for goods that did not arrive, and still accounts for fees and payments. */
+export function notDelivered(
+  { payments, bill }: Records,
+  status: 'failed' | 'cancelled',
+  currency: string,
+): Markup {
+  const { lines, paid } = bill.customer;
+  const goods = lines.flatMap((line) =>
+    line.of === 'goods'
+      ? row(t('each', { quantity: line.quantity, price: line.description }), [line.code], '')
+      : [],
+  );
+  const fees = lines.filter(({ of }) => of !== 'goods').map((line) => lineRow(line, currency));
+  return markup`
+    <p class="strong notice">${t(`notDelivered.${status}`)}</p>
+    ${section(t('notDelivered.goods'), goods)}
+    ${section(t('notDelivered.fees'), fees)}
+    ${paymentsSection(payments, currency)}
+    ${paid !== 0 && markup`<table class="sums">${strongRow(t('paid'), formatMoney(paid, currency))}</table>`}`;
 }

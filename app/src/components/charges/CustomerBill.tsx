@@ -1,81 +1,62 @@
-import { isLive, isShownToCustomer, orderLineTotal, taxedAmount } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MoneyRows } from '@/components/money/MoneyRows';
-import { Card, Header, PageList, Screen, Text } from '@/components/ui';
+import { StatementView } from '@/components/signature/StatementView';
+import { Banner, Card, DetailRow, Header, Loading, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { useHandedOver } from '@/hooks/useHandedOver';
 import { useMoney } from '@/hooks/useMoney';
+import { useStatement } from '@/hooks/useStatement';
 import { createStyles } from '@/theme';
+import { undeliveredStatus } from '@/utils/statements';
 
 /** For turning the phone round: large type, and nothing that is the shop's own business. */
 export function CustomerBill({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('money');
+  const { t } = useTranslation(['signature', 'print', 'common']);
   const { company } = useAccount();
   const money = useMoney();
   const styles = useStyles();
-  const { balance } = detail.totals;
-  const items = [
-    ...detail.orderLines.map((line) => ({
-      ...line,
-      quantity: line.qty,
-      price: money(orderLineTotal(line)),
-    })),
-    ...detail.chargeLines
-      .filter((line) => isLive(line) && line.kind === 'charge' && isShownToCustomer(line))
-      .map((line) => ({
-        ...line,
-        price: line.billTo === 'customer' ? money(taxedAmount(line).gross) : t('tab.noCharge'),
-      })),
-  ];
-  const headline = (
-    <View style={styles.headline}>
-      <Text variant="large" color="muted">
-        {t(balance < 0 ? 'summary.inCredit' : 'payment.due')}
-      </Text>
-      <Text variant="display" color={balance > 0 ? 'owed' : 'success'}>
-        {money(Math.abs(balance))}
-      </Text>
-    </View>
-  );
+  const statement = useStatement(detail, 'bill');
+  useHandedOver(detail.job);
+  const { lines, total, paid, balance } = detail.bill.customer;
+  const undelivered = undeliveredStatus(detail.job);
+  // The amount to pay is stated once, so a lone line does not repeat it, and nor does a total.
+  const isLoneAmount = !undelivered && lines.length === 1 && total > 0;
   return (
-    <Screen
-      layout="fill"
-      header={<Header title={t('tab.customerTitle')} subtitle={company.name} />}
-    >
-      <PageList
-        testID="customer-bill"
-        above={headline}
-        data={items}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <Text variant="heading" weight="regular" style={styles.words}>
-              {item.quantity === 1
-                ? item.description
-                : t('tab.each', { quantity: item.quantity, price: item.description })}
+    <Screen header={<Header title={t('bill.title')} subtitle={company.name} />}>
+      <View testID="customer-bill" style={styles.column}>
+        {undelivered ? (
+          <Banner tone="neutral" title={t(`print:page.notDelivered.${undelivered}`)} />
+        ) : (
+          <View style={styles.headline}>
+            <Text variant="large" color="muted">
+              {t(balance < 0 ? 'common:inCredit' : 'print:page.balance')}
             </Text>
-            <Text variant="heading">{item.price}</Text>
+            <Text variant="display" color={balance > 0 ? 'owed' : 'success'}>
+              {money(Math.abs(balance))}
+            </Text>
           </View>
         )}
-        ListFooterComponent={
-          <Card style={styles.totals}>
-            <MoneyRows itemised detail={detail} />
+        {paid !== 0 && (
+          <Card>
+            {balance !== 0 && <DetailRow label={t('bill.total')} value={money(total)} />}
+            <DetailRow
+              label={t(balance === 0 ? 'bill.paidInFull' : 'print:page.paid')}
+              value={money(paid)}
+            />
           </Card>
-        }
-      />
+        )}
+        {statement ? (
+          <StatementView isLarge hidesAmount={isLoneAmount} statement={statement} />
+        ) : (
+          <Loading />
+        )}
+      </View>
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors, space }) => ({
+const useStyles = createStyles(({ space }) => ({
+  column: { gap: space.md },
   headline: { alignItems: 'center', paddingVertical: space.lg },
-  item: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  words: { flex: 1 },
-  totals: { marginTop: space.md },
 }));

@@ -1,9 +1,11 @@
+import { standingSignature } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChangeStatusTile } from '@/components/status/StatusActions';
 import { ActionTile, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { useOpenIfGoingAhead } from '@/hooks/useOpenIfGoingAhead';
 
 export function JobActionTiles({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation(['job', 'fieldwork', 'money']);
@@ -12,7 +14,8 @@ export function JobActionTiles({ detail }: { detail: JobDetail }) {
   const { job, signatures } = detail;
   const jobId = job.id;
   const isDelivery = job.type === 'delivery';
-  const signer = signatures[signatures.length - 1]?.signerName;
+  const signer = standingSignature(job, signatures)?.signerName;
+  const { takePayment, takeSignature } = useOpenIfGoingAhead(job);
   const print = (document: 'receipt' | 'history') => () =>
     navigation.navigate('PrintPreview', { jobId, document });
   return (
@@ -27,7 +30,7 @@ export function JobActionTiles({ detail }: { detail: JobDetail }) {
           icon="cash-outline"
           tone="success"
           label={t('money:payment.take')}
-          onPress={() => navigation.navigate('TakePayment', { jobId })}
+          onPress={() => void takePayment()}
         />
       )}
       {isDelivery && (
@@ -36,7 +39,7 @@ export function JobActionTiles({ detail }: { detail: JobDetail }) {
           tone="info"
           label={t('fieldwork:delivery.captureSignature')}
           hint={signer && t('fieldwork:delivery.signedBy', { name: signer })}
-          onPress={() => navigation.navigate('Signature', { jobId })}
+          onPress={() => void takeSignature()}
         />
       )}
       <ChangeStatusTile detail={detail} />

@@ -5,10 +5,12 @@ import { Callout, Card, DetailRow, Tag, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { addressLine } from '@/utils/addressLine';
+import { ClaimRefRow } from './ClaimRefRow';
+import { ContactNote } from './ContactNote';
 import { StatusPill } from './StatusPill';
 
 export function JobHeaderCard({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'fieldwork']);
   const { formatSlot } = useDates();
   const { user } = useAccount();
   const { job, customer, assigneeName } = detail;
@@ -25,9 +27,13 @@ export function JobHeaderCard({ detail }: { detail: JobDetail }) {
         </Wrap>
       </Wrap>
       <Text variant="heading">{job.itemDescription}</Text>
-      {job.billTo !== 'customer' && (
+      {/* A payer covers charges alone, so goods on the job must still be paid for. */}
+      {job.billTo !== 'customer' && job.type !== 'delivery' && (
         <Wrap>
           <Tag tone="info" icon="shield-checkmark-outline" label={t(`coveredBy.${job.billTo}`)} />
+          {detail.totals.orderLines > 0 && (
+            <Text color="muted">{t('fieldwork:delivery.goodsNotCovered')}</Text>
+          )}
         </Wrap>
       )}
       {customer && (
@@ -36,7 +42,7 @@ export function JobHeaderCard({ detail }: { detail: JobDetail }) {
           <Text selectable color="mutedStrong">
             {addressLine(customer)}
           </Text>
-          {customer.phoneNote ? <Text selectable>{customer.phoneNote}</Text> : null}
+          {customer.phoneNote ? <ContactNote note={customer.phoneNote} /> : null}
         </Card>
       )}
       {job.faultDescription ? <Callout title={t('fault')} text={job.faultDescription} /> : null}
@@ -53,6 +59,7 @@ export function JobHeaderCard({ detail }: { detail: JobDetail }) {
       {job.type !== 'delivery' && (
         <DetailRow label={t('serial')} value={job.serial ?? t('noSerial')} />
       )}
+      <ClaimRefRow detail={detail} />
       {job.assigneeId !== user.id && assigneeName ? (
         <DetailRow label={t('assignee')} value={assigneeName} />
       ) : null}

@@ -74,7 +74,9 @@ export function ChangeStatusTile({ detail }: { detail: JobDetail }) {
           title={t('status.failTitle')}
           message={t('status.final')}
           action={t('status.move.failed')}
-          choices={t('status.failReasons', { returnObjects: true })}
+          choices={t(`status.failReasons.${job.type === 'delivery' ? 'delivery' : 'service'}`, {
+            returnObjects: true,
+          })}
           toIntent={(id, reason) => ({
             kind: 'setStatus',
             id,

@@ -6,30 +6,32 @@ import { View } from 'react-native';
 import { JobGate } from '@/components/job/JobGate';
 import { PaperSegments } from '@/components/settings/PaperSegments';
 import { Banner, Button, Header, Loading, Screen, Text, Wrap } from '@/components/ui';
-import { usePrintout, type PrintedDocument } from '@/hooks/usePrintout';
+import { usePrintout } from '@/hooks/usePrintout';
 import { useSettings } from '@/hooks/useSettings';
 import type { RootParams } from '@/navigation/routes';
 import { PaperView } from '@/platform/PaperView';
 import { print, sharePdf } from '@/platform/printer';
+import { PRINTED_DOCUMENTS, type Wanted } from '@/printing/documents';
 import { createStyles } from '@/theme';
 
 export function PrintPreviewScreen({
   route: { params },
 }: NativeStackScreenProps<RootParams, 'PrintPreview'>) {
   // An address can hold any word.
-  const document = params.document === 'history' ? 'history' : 'receipt';
+  const document = PRINTED_DOCUMENTS.find((each) => each === params.document) ?? 'receipt';
+  const wanted = { document, rowId: params.rowId };
   return (
     <JobGate jobId={params.jobId}>
-      {(detail) => <Preview detail={detail} document={document} />}
+      {(detail) => <Preview detail={detail} wanted={wanted} />}
     </JobGate>
   );
 }
 
-function Preview({ detail, document }: { detail: JobDetail; document: PrintedDocument }) {
+function Preview({ detail, wanted }: { detail: JobDetail; wanted: Wanted }) {
   const { t } = useTranslation('print');
   const styles = useStyles();
   const { settings, change } = useSettings();
-  const printout = usePrintout(detail, document, settings?.paper ?? 'a4');
+  const printout = usePrintout(detail, wanted, settings?.paper ?? 'a4');
   const [problem, setProblem] = useState<'noPrinter' | 'notShared' | null>(null);
   const header = <Header title={t('title')} subtitle={printout?.title} />;
   if (!settings || !printout)

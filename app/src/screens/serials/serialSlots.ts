@@ -41,8 +41,8 @@ export function serialErrors(slots: readonly SerialSlot[], typed: Typed): Record
   const errors: Record<string, string> = {};
   for (const slot of changedSlots(slots, typed)) {
     const serial = valueOf(slot, typed);
-    if (serial === '') errors[slot.key] = i18n.t('fieldwork:serials.cleared');
-    else if (!fields.serial.safeParse(serial).success)
+    if (serial === '') continue;
+    if (!fields.serial.safeParse(serial).success)
       errors[slot.key] = i18n.t('fieldwork:serials.format');
     else if (keys.indexOf(serialKey(serial)) !== keys.lastIndexOf(serialKey(serial))) {
       errors[slot.key] = i18n.t('saving:duplicateSerial', { serial });

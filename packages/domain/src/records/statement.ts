@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_QUANTITY } from '../limits';
+import { sumOf } from '../money/shareOut';
 import { fields } from './fields';
 
 const MAX_STATEMENT_ROWS = 5000;
@@ -28,9 +29,6 @@ const statementLine = z.discriminatedUnion('of', [
 ]);
 export type StatementLine = z.output<typeof statementLine>;
 
-export const grossOf = (lines: readonly { gross: number }[]): number =>
-  lines.reduce((sum, { gross }) => sum + gross, 0);
-
 /**
  * All that a customer is shown of a job at one moment. A signature keeps its own, so that nothing
  * done later can alter what was signed.
@@ -49,7 +47,7 @@ export const statement = z
     total: z.int(),
     terms: note.nullable(),
   })
-  .refine(({ lines, total }) => grossOf(lines) === total, {
+  .refine(({ lines, total }) => sumOf(lines, ({ gross }) => gross) === total, {
     path: ['total'],
     error: 'must be the sum of the lines',
   });

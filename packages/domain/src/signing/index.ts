@@ -1,2 +1,4 @@
-export { grossOf, type Statement, type StatementLine } from '../records/statement';
+export type { Statement, StatementLine } from '../records/statement';
+export * from './changesSince';
 export * from './standing';
+export * from './statementOf';

@@ -4,7 +4,7 @@ const inOrderOfSigning = (a: Signature, b: Signature) =>
   a.signedAt + a.id < b.signedAt + b.id ? -1 : 1;
 
 /** It was given for an attempt that failed, and the job has been reopened since. */
-export const hasLapsed = ({ reopenedAt }: Pick<Job, 'reopenedAt'>, { signedAt }: Signature) =>
+const hasLapsed = ({ reopenedAt }: Pick<Job, 'reopenedAt'>, { signedAt }: Signature) =>
   reopenedAt !== null && signedAt <= reopenedAt;
 
 /** The latest signature for the goods or the work, as against an estimate, on this attempt. */

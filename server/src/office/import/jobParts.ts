@@ -46,12 +46,6 @@ const voidOf = (known?: { voidedAt: string | null; voidReason: string | null }) 
   voidReason: known?.voidReason ?? null,
 });
 
-/** One place per unit. When units go, the empty places go first. */
-function serialsFor(qty: number, serials: readonly string[]): string[] {
-  const kept = serials.slice(qty).some(Boolean) ? serials.filter(Boolean) : serials;
-  return Array.from({ length: qty }, (_, unit) => kept[unit] ?? '');
-}
-
 const buildLine: Builder<'lines'> = ({ id, path, job, company, rows, issues }, record, known) => {
   const needed = issues.complete(path, {
     product: record.product ?? known?.productCode,
@@ -79,7 +73,8 @@ const buildLine: Builder<'lines'> = ({ id, path, job, company, rows, issues }, r
     unitPrice:
       record.unitPrice ?? same?.unitPrice ?? taxedAmount({ ...terms, amount: product.price }).gross,
     serialRequired: record.serialRequired ?? known?.serialRequired ?? false,
-    serials: serialsFor(needed.qty, known?.serials ?? []),
+    // A follow-up rule fits a known line's serials to its new quantity or product.
+    serials: known?.serials ?? Array<string>(needed.qty).fill(''),
     serialStamps: known?.serialStamps ?? null,
   };
   if (orderLineTotal(line) > MAX_AMOUNT_MINOR)

@@ -1,0 +1,59 @@
+import { stateOfLine, type EstimateAnswer, type Intent } from '@field-service/domain';
+import type { JobDetail } from '@field-service/sync';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Byline } from '@/components/job/Byline';
+import { Button, IconButton, LedgerRow, Wrap } from '@/components/ui';
+import { useFormIds } from '@/hooks/useFormIds';
+import { useMoney } from '@/hooks/useMoney';
+import { useSave } from '@/hooks/useSave';
+
+/** An estimate that has had its answer. A declined one can be offered again. */
+export function AnswerRow({ detail, answer }: { detail: JobDetail; answer: EstimateAnswer }) {
+  const { t } = useTranslation('estimate');
+  const navigation = useNavigation();
+  const money = useMoney();
+  const idOf = useFormIds();
+  const { saveOrTell } = useSave();
+  const { id, jobId, statement, agreedBy } = answer;
+  const isAccepted = answer.outcome === 'accepted';
+  const how = answer.signatureId === null ? 'agreedByPhone' : 'signed';
+  const stillDeclined = detail.estimateLines.filter(
+    (line) => statement.estimatedIds.includes(line.id) && stateOfLine(detail, line) === 'declined',
+  );
+  const offerAgain = () =>
+    saveOrTell(
+      stillDeclined.map((line): Intent => ({
+        kind: 'addEstimateLine',
+        id: idOf(`change ${line.id}`),
+        entityId: idOf(`line ${line.id}`),
+        payload: { ...line.terms, jobId, replacesId: line.id },
+      })),
+    );
+  return (
+    <LedgerRow
+      testID="estimate-answer"
+      icon={isAccepted ? 'checkmark' : 'close'}
+      tone={isAccepted ? 'success' : 'neutral'}
+      title={t(`answer.${isAccepted ? how : 'declined'}`, { agreedBy })}
+      excerpt={answer.reason}
+      amount={money(statement.total)}
+      trailing={
+        <IconButton
+          icon="print-outline"
+          label={t(`printAnswered.${answer.outcome}`)}
+          onPress={() =>
+            navigation.navigate('PrintPreview', { jobId, document: 'estimate', rowId: id })
+          }
+        />
+      }
+    >
+      <Byline authorId={answer.authorId} at={answer.createdAt} badge={detail.badges[id]} />
+      {stillDeclined.length > 0 && (
+        <Wrap>
+          <Button compact variant="text" label={t('offerAgain')} onPress={offerAgain} />
+        </Wrap>
+      )}
+    </LedgerRow>
+  );
+}

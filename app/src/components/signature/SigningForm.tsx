@@ -1,0 +1,125 @@
+import { MAX_LABEL_CHARS, type Statement } from '@field-service/domain';
+import type { JobDetail } from '@field-service/sync';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NotSaved } from '@/components/sync/NotSaved';
+import {
+  Button,
+  DetailRow,
+  EmptyState,
+  Field,
+  FormScroll,
+  Header,
+  Screen,
+  Wrap,
+} from '@/components/ui';
+import { useHandedOver } from '@/hooks/useHandedOver';
+import { useMoney } from '@/hooks/useMoney';
+import { useSaveSignature } from '@/hooks/useSaveSignature';
+import type { Pad } from '@/platform/SignaturePad';
+import { createStyles } from '@/theme';
+import { jobTitle } from '@/utils/jobTitle';
+import { DeliveryWarnings } from './DeliveryWarnings';
+import { SigningArea } from './SigningArea';
+import { StatementView } from './StatementView';
+
+interface Props {
+  detail: JobDetail;
+  present: Statement;
+  completes: boolean;
+}
+
+export function SigningForm({ detail, present, completes }: Props) {
+  const { t } = useTranslation(['signature', 'print']);
+  const money = useMoney();
+  const styles = useStyles();
+  const pad = useRef<Pad>(null);
+  const [name, setName] = useState('');
+  const [checked, setChecked] = useState(false);
+  // From the first stroke, a download must not change what the ink stands under.
+  const [underInk, setUnderInk] = useState<Statement | null>(null);
+  const [padProblem, setPadProblem] = useState<'blank' | 'dot' | 'unreadable' | null>(null);
+  const leave = useHandedOver(detail.job, underInk !== null);
+  const { saveSignature, failure } = useSaveSignature(detail, leave);
+  const statement = underInk ?? present;
+  const { purpose } = statement;
+  const signerName = name.trim();
+
+  async function accept() {
+    setChecked(true);
+    const image = await pad.current?.read().catch(() => undefined);
+    if (image === undefined) return setPadProblem('unreadable');
+    if (image === null) return setPadProblem(underInk ? 'dot' : 'blank');
+    if (signerName !== '') await saveSignature({ signerName, statement, completes }, image);
+  }
+  function noteStroke() {
+    setUnderInk(statement);
+    setPadProblem(null);
+  }
+  function clear() {
+    pad.current?.clear();
+    setUnderInk(null);
+    setPadProblem(null);
+  }
+
+  const header = <Header title={t(`title.${purpose}`)} subtitle={jobTitle(detail.job)} />;
+  if (purpose === 'estimate' && statement.estimatedIds.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon="reader-outline" title={t('answered.title')} hint={t('answered.hint')} />
+      </Screen>
+    );
+  }
+  const footer = (
+    <>
+      <NotSaved failure={failure} />
+      <Wrap>
+        <Button pill variant="outline" label={t('clear')} onPress={clear} style={styles.button} />
+        <Button pill icon="checkmark" label={t('accept')} onPress={accept} style={styles.button} />
+      </Wrap>
+    </>
+  );
+  return (
+    <Screen layout="fill" header={header} footer={footer}>
+      <View testID="statement" style={styles.above}>
+        <FormScroll>
+          <DeliveryWarnings detail={detail} />
+          <Field
+            label={t('signer')}
+            value={name}
+            onChangeText={setName}
+            error={checked && signerName === '' ? t('nameMissing') : null}
+            maxLength={MAX_LABEL_CHARS}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+          <StatementView statement={statement} />
+        </FormScroll>
+      </View>
+      <View style={styles.below}>
+        <DetailRow
+          strong
+          testID="signed-total"
+          label={t(`print:page.total.${purpose}`)}
+          value={money(statement.total)}
+        />
+        <SigningArea ref={pad} error={padProblem && t(padProblem)} onStroke={noteStroke} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, space }) => ({
+  above: { flex: 3 },
+  below: {
+    flex: 2,
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  button: { flexGrow: 1 },
+}));

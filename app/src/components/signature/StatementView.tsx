@@ -1,0 +1,79 @@
+import type { Statement, StatementLine } from '@field-service/domain';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListHeading, Text } from '@/components/ui';
+import { useAccount } from '@/context/AccountProvider';
+import { useMoney } from '@/hooks/useMoney';
+import { createStyles } from '@/theme';
+import { billSections, wordBillLine } from '@/utils/wordBillLine';
+
+interface LineProps {
+  line: StatementLine;
+  isLarge?: boolean;
+  hidesAmount?: boolean;
+}
+
+function Line({ line, isLarge, hidesAmount }: LineProps) {
+  const styles = useStyles();
+  const { title, details, amount } = wordBillLine(line, useAccount().company.currency);
+  const variant = isLarge ? 'heading' : 'label';
+  return (
+    <View style={styles.line}>
+      <View style={styles.words}>
+        <Text variant={variant} weight="regular">
+          {title}
+        </Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="muted">
+            {detail}
+          </Text>
+        ))}
+      </View>
+      {!hidesAmount && <Text variant={variant}>{amount}</Text>}
+    </View>
+  );
+}
+
+/** All of a statement but its total, which its screen keeps in view. For a column with gaps. */
+export function StatementView({
+  statement,
+  ...look
+}: { statement: Statement } & Omit<LineProps, 'line'>) {
+  const { t } = useTranslation('print', { keyPrefix: 'page' });
+  const money = useMoney();
+  const { purpose, workDone, lines, taxes, terms } = statement;
+  return (
+    <>
+      {workDone.length > 0 && <ListHeading flush title={t(`workDone.${purpose}`)} />}
+      {workDone.map((text, index) => (
+        <Text key={index}>{text}</Text>
+      ))}
+      {lines.length === 0 && <Text color="muted">{t('noLines')}</Text>}
+      {billSections(statement).map((section) => (
+        <Fragment key={section.heading}>
+          <ListHeading flush title={section.heading} />
+          {section.lines.map((line) => (
+            <Line key={line.id} line={line} {...look} />
+          ))}
+        </Fragment>
+      ))}
+      {taxes.map(({ rate, tax }) => (
+        <Text key={rate} variant="caption" color="muted">
+          {`${t('taxIncluded', { rate })}: ${money(tax)}`}
+        </Text>
+      ))}
+      {terms !== null && (
+        <>
+          <ListHeading flush title={t('terms')} />
+          <Text variant="caption">{terms}</Text>
+        </>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ space }) => ({
+  line: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1 },
+}));

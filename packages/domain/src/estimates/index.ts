@@ -1,0 +1,3 @@
+export * from './agreedTotal';
+export { asCharge, billIfAccepted, openEstimate, stateOfLine } from './estimate';
+export type * from './estimateFacts';
