@@ -37,6 +37,7 @@ describe.each(ENGINES)('a file imported on %s', (engine) => {
     await expect(load('parts', part('731'))).rejects.toThrow(
       /Line 2, column code: 731.*00731.*leading zeros.*--allow-similar-keys/,
     );
+    await expect(load('parts', part('731.0'))).rejects.toThrow('differs from 00731');
     expect(await load('parts', part('731'), { allowSimilarKeys: true })).toMatchObject({
       created: 1,
     });
