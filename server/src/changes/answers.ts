@@ -71,9 +71,13 @@ export class Answers {
     throw new Refusal('id_reused', 'Another change was already sent under this id.');
   }
 
-  add({ op, kind, entityId }: CheckedChange, hash: string, { id, ...said }: Taken): void {
+  add(
+    { op, kind, entityId }: CheckedChange,
+    hash: string,
+    { id, outcome, server, memo }: Taken,
+  ): void {
     const { companyId, userId } = this.author;
-    const result = JSON.stringify(said);
+    const result = JSON.stringify({ outcome, server, memo });
     const recordId = op === 'create' && BOOKED_TABLES.includes(kind.table) ? entityId : null;
     const answer = {
       companyId,

@@ -83,8 +83,8 @@ export function carryOut(rows: RowSet, { change, step, effect }: Plan): Applied 
   const followed = followUp(rows, step, [...own, ...copies]);
   put(voidBookedCopies(rows, change, followed.edits, step.company.currency));
   const writes = [...own, ...followed.edits];
-  return {
-    ...effect,
+  // Spreading an effect, whose shape differs from kind to kind, is slow.
+  return Object.assign(effect, {
     writes,
     attention: [
       ...attention,
@@ -93,7 +93,7 @@ export function carryOut(rows: RowSet, { change, step, effect }: Plan): Applied 
       ...lateWork(step),
     ],
     settled: followed.settled,
-  };
+  });
 }
 
 /**
