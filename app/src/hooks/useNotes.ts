@@ -1,4 +1,5 @@
 import type { JobDetail } from '@field-service/sync';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '@/context/SessionProvider';
 
@@ -16,7 +17,8 @@ export function useReadOnLeaving({ job, notes }: JobDetail): void {
   const leave = useEffectEvent(() =>
     markRead(notes.latest.map(({ id }) => id).filter((id) => notes.unreadIds.includes(id))),
   );
-  useEffect(() => () => leave(), []);
+  const isInFront = useIsFocused();
+  useEffect(() => (isInFront ? () => leave() : undefined), [isInFront]);
 }
 
 /** Marks every note as read at once. Gives the ids of those that it found unread. */

@@ -1,16 +1,17 @@
 import type { JobDetail } from '@field-service/sync';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ComponentType } from 'react';
+import { createContext, useContext, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 import { ChargesTab } from '@/components/charges/ChargesTab';
 import { HistoryTab } from '@/components/history/HistoryTab';
 import { DetailsTab } from '@/components/job/DetailsTab';
 import { JobActionBar } from '@/components/job/JobActionBar';
 import { PartsTab } from '@/components/parts/PartsTab';
 import { PhotosPanel } from '@/components/photos/PhotosPanel';
-import { FormScroll, TabBar } from '@/components/ui';
+import { Box, FormScroll, TabBar } from '@/components/ui';
 import type { JobTabParams } from './routes';
-import { WhileChosen } from './WhileChosen';
+import { useIsChosen } from './WhileChosen';
 
 type TabName = keyof JobTabParams;
 const Tabs = createBottomTabNavigator<JobTabParams>();
@@ -47,10 +48,16 @@ const TAB_SETS = {
 /** Carries the job past the navigator, which would otherwise be drawn again after every save. */
 const Detail = createContext<JobDetail | null>(null);
 
+/** A tab stays built, with its place and its search. Behind another it keeps the job as it last was. */
 function TabPage({ route }: { route: { name: TabName } }) {
   const detail = useContext(Detail);
+  const isChosen = useIsChosen();
+  const [shown, setShown] = useState(detail);
+  if (isChosen && shown !== detail) setShown(detail);
   const Page = PAGES[route.name];
-  return <WhileChosen>{detail && <Page detail={detail} />}</WhileChosen>;
+  return (
+    <Box style={[styles.page, !isChosen && styles.behind]}>{shown && <Page detail={shown} />}</Box>
+  );
 }
 
 function Bars(bar: BottomTabBarProps) {
@@ -98,3 +105,9 @@ export function JobTabs({ detail }: { detail: JobDetail }) {
     </Detail>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  // A phone detaches it. A browser would only cover it, and leave it within a keyboard's reach.
+  behind: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
+});

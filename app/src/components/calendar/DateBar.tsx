@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, Icon, IconButton, Text, Wrap } from '@/components/ui';
+import { Box, Chip, Icon, IconButton, Text, Wrap } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { DayPicker } from '@/platform/DayPicker';
 import { createStyles } from '@/theme';
 import { addDays, mondayOf } from '@/utils/dates';
-
-export interface DayChoice {
-  day: string;
-  onPick: (day: string) => void;
-}
+import type { DayChoice } from './ChosenDay';
 
 interface Props extends DayChoice {
   span: 'day' | 'week';
@@ -24,22 +19,22 @@ export function DateBar({ span, day, title, subtitle, onPick }: Props) {
   const showsToday = span === 'day' ? day === today : mondayOf(day) === mondayOf(today);
   return (
     <Wrap style={styles.bar}>
-      <View style={styles.picker}>
+      <Box style={styles.picker}>
         <DayPicker day={day} onPick={onPick} label={t('pickDay')}>
-          <View style={styles.face}>
-            <View style={styles.row}>
+          <Box style={styles.face}>
+            <Box style={styles.row}>
               <Text variant="title" weight="heavy" style={styles.title}>
                 {title}
               </Text>
               <Icon name="chevron-down" size={18} color="muted" />
-            </View>
+            </Box>
             <Text variant="caption" color="muted">
               {subtitle}
             </Text>
-          </View>
+          </Box>
         </DayPicker>
-      </View>
-      <View style={styles.row}>
+      </Box>
+      <Box style={styles.row}>
         {!showsToday && <Chip label={t('common:date.today')} onPress={() => onPick(today)} />}
         {span === 'week' && (
           <>
@@ -59,7 +54,7 @@ export function DateBar({ span, day, title, subtitle, onPick }: Props) {
             />
           </>
         )}
-      </View>
+      </Box>
     </Wrap>
   );
 }

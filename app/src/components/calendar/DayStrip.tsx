@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useBusyDays } from '@/hooks/useJobs';
 import { createStyles, useTheme } from '@/theme';
 import { addDays, daysFrom } from '@/utils/dates';
-import type { DayChoice } from './DateBar';
+import type { DayChoice } from './ChosenDay';
 import { DayTile } from './DayTile';
 import { useFilteredPerson } from './PersonFilter';
 

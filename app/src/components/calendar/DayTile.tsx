@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { chosenState, Text, Touchable } from '@/components/ui';
+import { Box, chosenState, Text, Touchable } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
+import { i18n } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = i18n.getFixedT(null, 'calendar');
 
 interface Props {
   day: string;
@@ -16,7 +17,6 @@ interface Props {
 }
 
 export const DayTile = memo(function DayTile({ day, selected, busy, width, onPick }: Props) {
-  const { t } = useTranslation('calendar');
   const { today, formatDate } = useDates();
   const styles = useStyles();
   return (
@@ -32,7 +32,7 @@ export const DayTile = memo(function DayTile({ day, selected, busy, width, onPic
       <Text variant="heading" color={selected ? 'onPrimary' : 'text'}>
         {dayjs(day).format('D')}
       </Text>
-      <View style={[styles.dot, busy && (selected ? styles.dotOnGreen : styles.dotOnWhite)]} />
+      <Box style={[styles.dot, busy && (selected ? styles.dotOnGreen : styles.dotOnWhite)]} />
     </Touchable>
   );
 });

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Text, Wrap } from '@/components/ui';
+import { i18n } from '@/i18n';
 
 const FOLDED_CHARS = 400;
 const FOLDED_LINES = 6;
 
 /** Somebody's own words. Long ones are folded until they are asked for. */
 export function FoldedText({ text, struck }: { text: string; struck?: boolean }) {
-  const { t } = useTranslation('job');
   const [unfolded, setUnfolded] = useState(false);
   const isLong = text.length > FOLDED_CHARS;
   return (
@@ -25,7 +24,7 @@ export function FoldedText({ text, struck }: { text: string; struck?: boolean })
           <Button
             compact
             variant="text"
-            label={t(unfolded ? 'history.readLess' : 'history.readAll')}
+            label={i18n.t(unfolded ? 'job:history.readLess' : 'job:history.readAll')}
             onPress={() => setUnfolded(!unfolded)}
           />
         </Wrap>

@@ -1,7 +1,6 @@
 import type { HistoryEntry, HistoryKind } from '@field-service/domain';
 import type { SyncBadge as Badge } from '@field-service/sync';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { NewTag } from '@/components/notes/NewTag';
@@ -12,10 +11,13 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { LedgerRow, Tag, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
+import { i18n } from '@/i18n';
 import type { Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { authorName, wordEntry } from '@/utils/wordEntry';
 import { FoldedText } from './FoldedText';
+
+const t = i18n.getFixedT(null, 'job');
 
 const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
   note: { icon: 'chatbox-ellipses-outline', tone: 'info' },
@@ -45,7 +47,6 @@ interface Props {
 const isSame = (a: Props, b: Props) => JSON.stringify(a) === JSON.stringify(b);
 
 export const HistoryRow = memo(function HistoryRow({ entry, badge, isNew }: Props) {
-  const { t } = useTranslation('job');
   const { company, colleagues } = useAccount();
   const open = useOpenForm();
   const { title, body, amount } = wordEntry(entry, company.currency, colleagues);

@@ -1,7 +1,7 @@
 import { splitAtPhoneNumbers } from '@field-service/domain';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
-import { IconButton, Text, useToast } from '@/components/ui';
+import { Linking } from 'react-native';
+import { Box, IconButton, Text, useToast } from '@/components/ui';
 import { createStyles } from '@/theme';
 
 /** A customer's contact note. Any phone number in it can be tapped, and the first has a button. */
@@ -16,7 +16,7 @@ export function ContactNote({ note }: { note: string }) {
       toast({ tone: 'error', message: t('cannotCall') }),
     );
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text selectable style={styles.note}>
         {pieces.map(({ text, dial }, index) =>
           dial === null ? (
@@ -44,7 +44,7 @@ export function ContactNote({ note }: { note: string }) {
           onPress={() => call(first.dial)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,17 +1,18 @@
 import type { JobListing } from '@field-service/sync';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { Card, Divider, Icon, Tag, Text, Wrap, type IconName } from '@/components/ui';
+import { Box, Card, Divider, Icon, Tag, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useMoney } from '@/hooks/useMoney';
 import { useOpenJob } from '@/hooks/useOpenJob';
+import { i18n } from '@/i18n';
 import { createStyles } from '@/theme';
 import { addressLine } from '@/utils/addressLine';
 import { JobTag } from './JobTag';
 import { StatusPill } from './StatusPill';
+
+const t = i18n.getFixedT(null, ['calendar', 'sync', 'notes']);
 
 interface Props {
   listing: JobListing;
@@ -20,7 +21,6 @@ interface Props {
 }
 
 export const JobCard = memo(function JobCard({ listing, day }: Props) {
-  const { t } = useTranslation(['calendar', 'sync', 'notes']);
   const { formatSlot } = useDates();
   const { role } = useAccount().user;
   const money = useMoney();
@@ -37,7 +37,7 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
         </Text>
         <JobTag job={job} />
       </Wrap>
-      <View style={styles.facts}>
+      <Box style={styles.facts}>
         <Text variant="subheading" numberOfLines={2}>
           {customer?.name}
         </Text>
@@ -46,7 +46,7 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
         {role === 'dispatcher' && assigneeName ? (
           <Fact icon="person-outline" text={t('card.assignee', { name: assigneeName })} />
         ) : null}
-      </View>
+      </Box>
       <Divider />
       <Wrap spread>
         <Wrap style={styles.slot}>
@@ -74,12 +74,12 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
 function Fact({ icon, text }: { icon: IconName; text: string }) {
   const styles = useStyles();
   return (
-    <View style={styles.fact}>
+    <Box style={styles.fact}>
       <Icon name={icon} size={14} color="muted" />
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.factText}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

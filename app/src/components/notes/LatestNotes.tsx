@@ -1,9 +1,8 @@
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FoldedText } from '@/components/history/FoldedText';
 import { Byline } from '@/components/job/Byline';
-import { SectionCard, Text, Wrap } from '@/components/ui';
+import { Box, SectionCard, Text, Wrap } from '@/components/ui';
 import { useReadOnLeaving } from '@/hooks/useNotes';
 import { NewTag } from './NewTag';
 import { NotePhoto } from './NotePhoto';
@@ -23,14 +22,14 @@ export function LatestNotes({ detail }: { detail: JobDetail }) {
       title={t('latest')}
     >
       {latest.map((note) => (
-        <View key={note.id}>
+        <Box key={note.id}>
           <FoldedText text={note.text} />
           <NotePhoto {...note} />
           <Wrap spread>
             <Byline authorId={note.authorId} at={note.createdAt} badge={undefined} />
             {unreadIds.includes(note.id) && <NewTag />}
           </Wrap>
-        </View>
+        </Box>
       ))}
       {notShown.length > 0 && (
         <Text variant="label" tone="warning">

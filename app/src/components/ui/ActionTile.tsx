@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { createStyles, type Tone } from '@/theme';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,14 +22,14 @@ export function ActionTile({ label, icon, hint, tone, ...rest }: Props) {
   return (
     <Touchable {...rest} style={[styles.tile, fontScale > 1.2 && styles.alone]}>
       <IconDisc icon={icon} tone={tone} size={32} tile />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label">{label}</Text>
         {hint ? (
           <Text variant="caption" color="muted">
             {hint}
           </Text>
         ) : null}
-      </View>
+      </Box>
     </Touchable>
   );
 }

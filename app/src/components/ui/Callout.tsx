@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -11,14 +11,14 @@ interface Props {
 export function Callout({ title, text, numberOfLines }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.callout}>
+    <Box style={styles.callout}>
       {title ? (
         <Text variant="caption" weight="bold" tone="warning">
           {title}
         </Text>
       ) : null}
       <Text numberOfLines={numberOfLines}>{text}</Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -17,7 +18,7 @@ export function Card({ onPress, inset, style, ...rest }: Props) {
   const styles = useStyles();
   const look = [inset ? styles.inset : styles.card, style];
   if (onPress) return <Touchable {...rest} onPress={onPress} style={look} />;
-  return <View {...rest} style={look} />;
+  return <Box {...rest} style={look} />;
 }
 
 const useStyles = createStyles(({ colors, radius, shadow, space }) => ({

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
 import { chosenState } from './chosenState';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,12 +18,12 @@ export function Chip({ label, onPress, selected, icon }: Props) {
   const ink = selected ? 'onPrimary' : 'primary';
   return (
     <Touchable {...chosenState(selected)} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, selected && styles.selected]}>
+      <Box style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} color={ink} size={16} />}
         <Text variant="label" color={ink} style={styles.label}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 const MAX_SHOWN = 99;
@@ -14,11 +15,11 @@ export function CountBadge({ count, style }: Props) {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, style]}>
+    <Box aria-hidden style={[styles.badge, style]}>
       <Text variant="caption" weight="bold" maxFontSizeMultiplier={1.2}>
         {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
       </Text>
-    </View>
+    </Box>
   );
 }
 

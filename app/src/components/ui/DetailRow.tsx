@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createStyles, type ColorName } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -17,7 +17,7 @@ export function DetailRow({ label, value, color, strong, testID }: Props) {
   const styles = useStyles();
   const isText = typeof value === 'string' || typeof value === 'number';
   return (
-    <View style={styles.row} testID={testID}>
+    <Box style={styles.row} testID={testID}>
       <Text
         variant={strong ? 'subheading' : 'body'}
         color={strong ? 'text' : 'muted'}
@@ -25,7 +25,7 @@ export function DetailRow({ label, value, color, strong, testID }: Props) {
       >
         {label}
       </Text>
-      <View style={styles.value}>
+      <Box style={styles.value}>
         {isText ? (
           <Text
             variant={strong ? 'heading' : 'label'}
@@ -38,8 +38,8 @@ export function DetailRow({ label, value, color, strong, testID }: Props) {
         ) : (
           value
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { createStyles } from '@/theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
 
@@ -31,8 +32,8 @@ export function Dialog(props: Props) {
   const styles = useStyles();
   return (
     <Overlay label={title} onClose={() => onAnswer(false)}>
-      <View style={styles.centre}>
-        <View style={styles.dialog}>
+      <Box style={styles.centre}>
+        <Box style={styles.dialog}>
           <ScrollView
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             style={styles.scroller}
@@ -43,11 +44,11 @@ export function Dialog(props: Props) {
             </Text>
             {message ? <Text color="mutedStrong">{message}</Text> : null}
             {items?.map((item, index) => (
-              <View key={index} style={styles.item}>
+              <Box key={index} style={styles.item}>
                 <Text variant="label" numberOfLines={3}>
                   {item}
                 </Text>
-              </View>
+              </Box>
             ))}
           </ScrollView>
           {instead && (
@@ -78,8 +79,8 @@ export function Dialog(props: Props) {
               style={styles.confirm}
             />
           </Wrap>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Overlay>
   );
 }

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 
 export function Divider() {
-  return <View style={useStyles().line} />;
+  return <Box style={useStyles().line} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

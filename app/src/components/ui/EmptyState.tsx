@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createStyles, type Tone } from '@/theme';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -18,9 +18,9 @@ interface Props {
 export function EmptyState({ icon, title, hint, tone = 'neutral', children }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.area}>
+    <Box style={styles.area}>
       <IconDisc icon={icon} tone={tone} size={64} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="subheading" weight="bold" align="center">
           {title}
         </Text>
@@ -29,9 +29,9 @@ export function EmptyState({ icon, title, hint, tone = 'neutral', children }: Pr
             {hint}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

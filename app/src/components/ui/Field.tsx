@@ -1,15 +1,10 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import {
-  View,
-  type StyleProp,
-  type TextInput,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme';
 import { FieldLabel } from './FieldLabel';
 import { FormError } from './FormError';
 import { Input } from './Input';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -33,8 +28,8 @@ export function Field({ label, error, hint, prefix, trailing, style, ...input }:
   const note = error || hint;
   const described = { 'aria-invalid': Boolean(error), 'aria-describedby': note && noteId };
   return (
-    <View style={[styles.field, style]}>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+    <Box style={[styles.field, style]}>
+      <Box style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         {prefix && raised ? (
           <Text aria-hidden variant="large" color="muted" style={styles.prefix}>
             {prefix}
@@ -66,7 +61,7 @@ export function Field({ label, error, hint, prefix, trailing, style, ...input }:
           raised={raised}
           color={error ? 'danger' : focused ? 'primary' : 'muted'}
         />
-      </View>
+      </Box>
       {error ? (
         <FormError id={noteId} style={styles.note}>
           {error}
@@ -77,7 +72,7 @@ export function Field({ label, error, hint, prefix, trailing, style, ...input }:
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { createStyles, useTheme, type ColorName } from '@/theme';
+import { Posed } from './Posed';
 import { Text } from './Text';
-
-const RISE_MS = 120;
 
 interface Props {
   label: string;
@@ -16,33 +14,17 @@ export function FieldLabel({ label, raised, color }: Props) {
   const { size, type, tightFontScale } = useTheme();
   const styles = useStyles();
   const scale = Math.min(useWindowDimensions().fontScale, tightFontScale);
-  const [rise] = useState(() => new Animated.Value(raised ? 1 : 0));
-
-  useEffect(() => {
-    const motion = Animated.timing(rise, {
-      toValue: raised ? 1 : 0,
-      duration: RISE_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    motion.start();
-    return () => motion.stop();
-  }, [raised, rise]);
-
-  const between = (from: number, to: number) =>
-    rise.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
-  const place = {
-    top: (-type.large.lineHeight * scale) / 2,
-    transform: [
-      { translateY: between(size.field / 2, 0) },
-      { scale: between(1, type.caption.fontSize / type.large.fontSize) },
-    ],
-  };
   return (
-    <Animated.View aria-hidden style={[styles.label, place]}>
+    <Posed
+      aria-hidden
+      translateY={raised ? 0 : size.field / 2}
+      scale={raised ? type.caption.fontSize / type.large.fontSize : 1}
+      style={[styles.label, { top: (-type.large.lineHeight * scale) / 2 }]}
+    >
       <Text variant="large" color={color} numberOfLines={1} maxFontSizeMultiplier={tightFontScale}>
         {label}
       </Text>
-    </Animated.View>
+    </Posed>
   );
 }
 

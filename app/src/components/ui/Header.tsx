@@ -1,9 +1,9 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -25,7 +25,7 @@ export function Header({ title, subtitle, leading = 'back', action }: Props) {
     maxFontSizeMultiplier: tightFontScale,
   } as const;
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       {leading === 'menu' ? (
         <IconButton
           icon="menu"
@@ -35,7 +35,7 @@ export function Header({ title, subtitle, leading = 'back', action }: Props) {
       ) : (
         <IconButton icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />
       )}
-      <View style={styles.titles}>
+      <Box style={styles.titles}>
         <Text role="heading" variant="heading" {...line}>
           {title}
         </Text>
@@ -44,9 +44,9 @@ export function Header({ title, subtitle, leading = 'back', action }: Props) {
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      <View style={styles.action}>{action && <IconButton {...action} />}</View>
-    </View>
+      </Box>
+      <Box style={styles.action}>{action && <IconButton {...action} />}</Box>
+    </Box>
   );
 }
 

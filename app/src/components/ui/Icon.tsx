@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Text } from 'react-native';
 import { createStyles, type ColorName, type Tone } from '@/theme';
+import { Words } from './primitives';
 import { useInk } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -21,9 +21,9 @@ export function Icon({ name = 'ellipse-outline', size = 20, color = 'primary', t
   const styles = useStyles();
   const ink = useInk(color, tone);
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, ink, { fontSize: size }]}>
+    <Words aria-hidden allowFontScaling={false} style={[styles.glyph, ink, { fontSize: size }]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </Words>
   );
 }
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { i18n } from '@/i18n';
 import { createStyles, type ColorName } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -19,14 +19,13 @@ interface Props {
 }
 
 export function IconButton({ icon, label, color = 'text', filled, count = 0, ...rest }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const name = count > 0 ? t('withCount', { label, count }) : label;
+  const name = count > 0 ? i18n.t('withCount', { label, count }) : label;
   return (
     <Touchable {...rest} aria-label={name} style={styles.centre}>
-      <View style={[styles.centre, filled && styles.disc]}>
+      <Box style={[styles.centre, filled && styles.disc]}>
         <Icon name={icon} color={color} size={filled ? 20 : 24} />
-      </View>
+      </Box>
       <CountBadge count={count} style={styles.badge} />
     </Touchable>
   );

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { createStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 
 interface Props {
   icon: IconName;
@@ -15,9 +15,9 @@ export function IconDisc({ icon, tone = 'primary', size = 40, tile }: Props) {
   const styles = useStyles();
   const shape = { width: size, height: size, borderRadius: tile ? size * 0.3 : size / 2 };
   return (
-    <View style={[styles.disc, shape, { backgroundColor: tones[tone].fill }]}>
+    <Box style={[styles.disc, shape, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} tone={tone} size={Math.round(size * 0.5)} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { createStyles, type Tone } from '@/theme';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,14 +34,14 @@ export function LedgerRow(props: Props) {
   const { icon, tone, title, subtitle, amount, badge, struck, onPress } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const Main = onPress ? Touchable : View;
+  const Main = onPress ? Touchable : Box;
   return (
-    <View testID={props.testID} style={styles.row}>
-      <View style={styles.line}>
+    <Box testID={props.testID} style={styles.row}>
+      <Box style={styles.line}>
         <Main {...(onPress && { onPress })} style={styles.main}>
           <IconDisc icon={icon} tone={struck ? 'neutral' : tone} />
-          <View style={styles.columns}>
-            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+          <Box style={styles.columns}>
+            <Box style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
               <Text variant="label" struck={struck} color={struck ? 'muted' : 'text'}>
                 {title}
               </Text>
@@ -50,21 +51,21 @@ export function LedgerRow(props: Props) {
                   {subtitle}
                 </Text>
               ) : null}
-            </View>
-            <View style={styles.figures}>
+            </Box>
+            <Box style={styles.figures}>
               {amount ? (
                 <Text weight="bold" struck={struck} color={struck ? 'muted' : 'text'}>
                   {amount}
                 </Text>
               ) : null}
               {badge}
-            </View>
-          </View>
+            </Box>
+          </Box>
         </Main>
         {props.trailing}
-      </View>
-      {props.children ? <View style={styles.more}>{props.children}</View> : null}
-    </View>
+      </Box>
+      {props.children ? <Box style={styles.more}>{props.children}</Box> : null}
+    </Box>
   );
 }
 

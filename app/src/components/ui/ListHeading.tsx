@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
 
@@ -15,7 +15,7 @@ interface Props {
 export function ListHeading({ title, aside, hint, flush }: Props) {
   const styles = useStyles();
   return (
-    <View style={!flush && styles.heading}>
+    <Box style={!flush && styles.heading}>
       <Wrap spread>
         <Text role="heading" aria-level={2} variant="subheading" weight="bold" style={styles.title}>
           {title}
@@ -27,7 +27,7 @@ export function ListHeading({ title, aside, hint, flush }: Props) {
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

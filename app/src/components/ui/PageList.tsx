@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { FlatList, Platform, RefreshControl, View, type FlatListProps } from 'react-native';
+import { FlatList, Platform, RefreshControl, type FlatListProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
+import { Box } from './primitives';
 
 interface Props<Item> extends FlatListProps<Item> {
   /** Scrolls away with the list, so that large text never squeezes the rows out. */
@@ -31,7 +32,7 @@ export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={spaced ? Gap : undefined}
-      ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}
+      ListHeaderComponent={above ? <Box style={styles.above}>{above}</Box> : null}
       refreshControl={
         onRefresh ? (
           <RefreshControl
@@ -48,7 +49,7 @@ export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }
 }
 
 function Gap() {
-  return <View style={useStyles().gap} />;
+  return <Box style={useStyles().gap} />;
 }
 
 const useStyles = createStyles(({ space }) => ({

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { createStyles, useTheme, type Tone } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -12,12 +12,12 @@ export function Pill({ label, tone }: Props) {
   const { fill, text } = useTheme().tones[tone];
   const styles = useStyles();
   return (
-    <View style={[styles.pill, { backgroundColor: fill }]}>
-      <View style={[styles.dot, { backgroundColor: text }]} />
+    <Box style={[styles.pill, { backgroundColor: fill }]}>
+      <Box style={[styles.dot, { backgroundColor: text }]} />
       <Text variant="caption" weight="bold" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

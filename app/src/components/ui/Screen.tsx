@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
 import { FormScroll } from './FormScroll';
 import { KeyboardSafe } from './KeyboardSafe';
+import { Box } from './primitives';
 
 interface Props {
   header?: ReactNode;
@@ -29,13 +29,13 @@ export function Screen({ header, children, footer, layout = 'scroll' }: Props) {
   };
   return (
     <KeyboardSafe style={styles.page}>
-      <View role="main" style={[styles.fill, layout !== 'wide' && styles.column, insets]}>
+      <Box role="main" style={[styles.fill, layout !== 'wide' && styles.column, insets]}>
         {header}
-        <View style={styles.fill}>
+        <Box style={styles.fill}>
           {layout === 'scroll' ? <FormScroll>{children}</FormScroll> : children}
-        </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+        </Box>
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+      </Box>
     </KeyboardSafe>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { type TextInput, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
+import { Box } from './primitives';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The accessible name, and the placeholder unless one is given. */
@@ -20,7 +21,7 @@ export function SearchField({ label, ...input }: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <Box style={[styles.box, focused && styles.focused]}>
       <Icon name="search" color="muted" />
       <Input
         role="searchbox"
@@ -43,7 +44,7 @@ export function SearchField({ label, ...input }: Props) {
           onPress={() => input.onChangeText('')}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

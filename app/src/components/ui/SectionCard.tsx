@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createStyles, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -20,13 +20,13 @@ export function SectionCard({ title, icon, tone, trailing, children, testID }: P
   const styles = useStyles();
   return (
     <Card testID={testID}>
-      <View style={styles.head}>
+      <Box style={styles.head}>
         <IconDisc icon={icon} tone={tone} size={30} tile />
         <Text role="heading" aria-level={2} weight="bold" style={styles.title}>
           {title}
         </Text>
         {trailing}
-      </View>
+      </Box>
       <Divider />
       {children}
     </Card>

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +14,7 @@ interface Props<T> {
 export function Segments<T extends string | number | boolean>(props: Props<T>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+    <Box role="radiogroup" aria-label={props.label} style={styles.track}>
       {props.options.map(({ value, label }) => {
         const active = value === props.value;
         return (
@@ -25,15 +25,15 @@ export function Segments<T extends string | number | boolean>(props: Props<T>) {
             onPress={() => props.onChange(value)}
             style={styles.target}
           >
-            <View style={[styles.segment, active && styles.active]}>
+            <Box style={[styles.segment, active && styles.active]}>
               <Text variant="label" align="center" color={active ? 'primary' : 'mutedStrong'}>
                 {label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

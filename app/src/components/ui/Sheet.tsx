@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '@/theme';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Box } from './primitives';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
@@ -31,13 +31,13 @@ export function Sheet({ title, onClose, children, footer, layout = 'fit' }: Prop
   const styles = useStyles();
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={[styles.above, { minHeight: top }]} />
+      <Box style={[styles.above, { minHeight: top }]} />
       <SlideIn
         from={size.textArea}
         style={[styles.sheet, layout !== 'fit' && styles.tall, { paddingBottom: bottom }]}
       >
-        <View style={styles.handle} />
-        <View style={styles.head}>
+        <Box style={styles.handle} />
+        <Box style={styles.head}>
           <Text
             role="heading"
             variant="heading"
@@ -49,13 +49,13 @@ export function Sheet({ title, onClose, children, footer, layout = 'fit' }: Prop
             {title}
           </Text>
           <IconButton filled icon="close" label={t('close')} onPress={onClose} />
-        </View>
+        </Box>
         {layout === 'fill' ? (
-          <View style={styles.fill}>{children}</View>
+          <Box style={styles.fill}>{children}</Box>
         ) : (
           <FormScroll>{children}</FormScroll>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
       </SlideIn>
     </Overlay>
   );

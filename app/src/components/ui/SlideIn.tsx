@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewProps } from 'react-native';
-
-const SLIDE_MS = 160;
+import { Animated, Easing, type ViewProps } from 'react-native';
+import { useTheme } from '@/theme';
 
 /** Settles into place from `from` dp below, or above if negative. Usable from its first frame. */
 export function SlideIn({ from, style, ...rest }: ViewProps & { from: number }) {
+  const duration = useTheme().motionMs.slide;
   const [translateY] = useState(() => new Animated.Value(from));
   useEffect(() => {
     const motion = Animated.timing(translateY, {
       toValue: 0,
-      duration: SLIDE_MS,
+      duration,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     });
     motion.start();
     return () => motion.stop();
-  }, [translateY]);
+  }, [translateY, duration]);
   return <Animated.View {...rest} style={[style, { transform: [{ translateY }] }]} />;
 }

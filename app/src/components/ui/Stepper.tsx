@@ -1,11 +1,11 @@
 import { parseWholeNumber } from '@field-service/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
 import { FormError } from './FormError';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -46,8 +46,8 @@ export function Stepper(props: Props) {
   const isInvalid = typed !== null && read(typed) === null;
 
   return (
-    <View>
-      <View style={styles.row}>
+    <Box>
+      <Box style={styles.row}>
         <IconButton
           filled
           repeats
@@ -77,9 +77,9 @@ export function Stepper(props: Props) {
           disabled={value >= max && !isInvalid}
           onPress={() => move(step)}
         />
-      </View>
+      </Box>
       {isInvalid && <FormError>{t('typing:wholeNumber', { min, max })}</FormError>}
-    </View>
+    </Box>
   );
 }
 

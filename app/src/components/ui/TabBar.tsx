@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +19,7 @@ interface Props extends BottomTabBarProps {
 export function TabBar({ state, descriptors, navigation, insets, icons, counts }: Props) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name, params }, index) => {
         const active = index === state.index;
         const color = active ? 'primary' : 'muted';
@@ -49,7 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons, counts }
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

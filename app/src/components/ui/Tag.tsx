@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { createStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -14,12 +14,12 @@ export function Tag({ label, tone = 'primary', icon }: Props) {
   const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
+    <Box style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
       <Text variant="caption" weight="semibold" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import type { Text as NativeText, TextProps, TextStyle } from 'react-native';
 import { createStyles, type ColorName, type Theme, type Tone } from '@/theme';
+import { Words } from './primitives';
 
 interface Props extends TextProps {
   variant?: keyof Theme['type'];
@@ -19,7 +20,7 @@ export function Text(props: Props) {
   const ink = useInk(color ?? 'text', tone);
   const weights = useWeights();
   return (
-    <NativeText
+    <Words
       {...rest}
       style={[
         styles[variant],

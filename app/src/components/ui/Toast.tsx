@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,12 +21,12 @@ export function Toast({ message, tone = 'success', action, onDone }: Props) {
   const styles = useStyles();
   return (
     <SlideIn from={space.md} style={[styles.toast, tone === 'error' && styles.error]}>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />
         <Text color="onPrimary" style={styles.message}>
           {message}
         </Text>
-      </View>
+      </Box>
       {action && (
         <Touchable
           style={styles.action}

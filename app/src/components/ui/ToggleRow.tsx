@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,17 +22,17 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label">{label}</Text>
         {hint ? (
           <Text variant="caption" color="muted">
             {hint}
           </Text>
         ) : null}
-      </View>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.knob, value && styles.knobOn]} />
-      </View>
+      </Box>
+      <Box style={[styles.track, value && styles.trackOn]}>
+        <Box style={[styles.knob, value && styles.knobOn]} />
+      </Box>
     </Touchable>
   );
 }

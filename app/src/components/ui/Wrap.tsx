@@ -1,7 +1,7 @@
-import { View, type ViewProps } from 'react-native';
 import { createStyles } from '@/theme';
+import { Box, type BoxProps } from './primitives';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   /** Pushes the first and last child to the two ends. */
   spread?: boolean;
 }
@@ -9,7 +9,7 @@ interface Props extends ViewProps {
 /** A row that wraps when the screen is narrow or the text is large: chips, tags, tiles, buttons. */
 export function Wrap({ spread, style, ...rest }: Props) {
   const styles = useStyles();
-  return <View {...rest} style={[styles.row, spread && styles.spread, style]} />;
+  return <Box {...rest} style={[styles.row, spread && styles.spread, style]} />;
 }
 
 const useStyles = createStyles(({ space }) => ({

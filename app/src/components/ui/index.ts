@@ -40,3 +40,4 @@ export { PageList } from './PageList';
 export { FormError } from './FormError';
 export { useFailedTry } from './formErrors';
 export { ListEnd } from './ListEnd';
+export { Box } from './primitives';

@@ -8,11 +8,12 @@ import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { AttentionBanner } from '@/components/sync/AttentionBanner';
 import { Notices } from '@/components/sync/Notices';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { EmptyState, ListHeading, Loading, PageList } from '@/components/ui';
+import { ListHeading, Loading, PageList } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
+import { useHeldDays } from '@/hooks/useHeldDays';
 import { useAgenda } from '@/hooks/useJobs';
 import { useSyncNow } from '@/hooks/useSyncNow';
-import { useHasDownloaded } from '@/hooks/useSyncStatus';
+import { NoJobs } from './NoJobs';
 
 /** As many as a phone shows. A new day draws these first, and the rest after its first frame. */
 const FIRST_ENTRIES = 3;
@@ -31,7 +32,7 @@ export function AgendaPage({ span, first, children }: Props) {
   const { t } = useTranslation('calendar');
   const { formatDay } = useDates();
   const agenda = useAgenda(first, span === 'day' ? 1 : 7, useFilteredPerson());
-  const isWhole = useHasDownloaded();
+  const held = useHeldDays();
   const { syncNow, syncing } = useSyncNow();
 
   const hasJobs = agenda?.some(({ listings }) => listings.length > 0);
@@ -41,17 +42,14 @@ export function AgendaPage({ span, first, children }: Props) {
   ]);
   const shownDay = agenda?.[0]?.day;
   const isSettled = useDeferredValue(shownDay) === shownDay;
-  const empty = isWhole ? (
-    <EmptyState icon="calendar-clear-outline" title={t(`empty.${span}`)} hint={t('empty.hint')} />
-  ) : (
-    <EmptyState icon="cloud-download-outline" title={t('empty.downloading')} />
-  );
+  const isHeld = (day: string) => !held || (day >= held.first && day <= held.last);
 
   return (
     <PageList
       spaced
       data={isSettled ? entries : entries.slice(0, FIRST_ENTRIES)}
-      keyExtractor={(entry) => `${entry.day} ${'listing' in entry ? entry.listing.job.id : ''}`}
+      // By place, so that a new day fills in the cards that are there instead of building others.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) =>
         'listing' in item ? (
           <JobCard listing={item.listing} day={item.day} />
@@ -59,11 +57,17 @@ export function AgendaPage({ span, first, children }: Props) {
           <ListHeading
             flush
             title={formatDay(item.day)}
-            aside={t('jobCount', { count: item.count })}
+            aside={
+              item.count > 0 || isHeld(item.day)
+                ? t('jobCount', { count: item.count })
+                : t('notDownloaded')
+            }
           />
         )
       }
-      ListEmptyComponent={agenda ? empty : <Loading />}
+      ListEmptyComponent={
+        agenda ? <NoJobs span={span} days={agenda.map(({ day }) => day)} /> : <Loading />
+      }
       onRefresh={syncNow}
       refreshing={syncing}
       above={

@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { DateBar, type DayChoice } from '@/components/calendar/DateBar';
+import { useChosenDay } from '@/components/calendar/ChosenDay';
+import { DateBar } from '@/components/calendar/DateBar';
 import { DayStrip } from '@/components/calendar/DayStrip';
 import { useDates } from '@/context/DatesProvider';
 import { AgendaPage } from './AgendaPage';
 
-export function DayScreen(choice: DayChoice) {
+export function DayScreen() {
+  const choice = useChosenDay();
   const { t } = useTranslation();
   const { formatDay } = useDates();
   const { day } = choice;

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { DateBar, type DayChoice } from '@/components/calendar/DateBar';
+import { useChosenDay } from '@/components/calendar/ChosenDay';
+import { DateBar } from '@/components/calendar/DateBar';
 import { useDates } from '@/context/DatesProvider';
 import { addDays, mondayOf } from '@/utils/dates';
 import { AgendaPage } from './AgendaPage';
 
-export function WeekScreen(choice: DayChoice) {
+export function WeekScreen() {
+  const choice = useChosenDay();
   const { t } = useTranslation(['calendar', 'common']);
   const { today, formatDate } = useDates();
   const monday = mondayOf(choice.day);
