@@ -5,17 +5,24 @@ import { useConfirm } from '@/components/ui';
 
 /**
  * Asks before a screen with unsaved input is left. The returned function leaves without asking.
- * With `exit`, every way of leaving goes there instead.
+ * With `exit`, every way of leaving is replaced by that one.
  */
-export function useLeaveGuard(hasInput: boolean, exit?: NavigationAction): () => void {
+export function useLeaveGuard(hasInput: boolean, exit?: () => void): () => void {
   const { t } = useTranslation('job');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isDone = useRef(false);
-  const isExiting = useRef(false);
-  usePreventRemove(hasInput || exit !== undefined, ({ data }) => {
-    // The exit removes this screen too, and so comes back through here.
-    if (isExiting.current) return navigation.dispatch(data.action);
+
+  function leave(action?: NavigationAction) {
+    // Leaving comes back through the guard, which then lets it by.
+    isDone.current = true;
+    if (exit) exit();
+    else if (action) navigation.dispatch(action);
+    else navigation.goBack();
+  }
+  usePreventRemove(hasInput || exit !== undefined, ({ data: { action } }) => {
+    if (isDone.current) return navigation.dispatch(action);
+    if (!hasInput) return leave(action);
     const question = {
       title: t('leave.title'),
       message: t('leave.message'),
@@ -23,14 +30,7 @@ export function useLeaveGuard(hasInput: boolean, exit?: NavigationAction): () =>
       cancelLabel: t('leave.stay'),
       destructive: true,
     };
-    const answer = isDone.current || !hasInput ? Promise.resolve(true) : confirm(question);
-    void answer.then((leaves) => {
-      isExiting.current = leaves;
-      if (leaves) navigation.dispatch(exit ?? data.action);
-    });
+    void confirm(question).then((leaves) => leaves && leave(action));
   });
-  return () => {
-    isDone.current = true;
-    navigation.goBack();
-  };
+  return () => leave();
 }
