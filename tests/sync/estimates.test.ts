@@ -71,6 +71,15 @@ test("an estimate's total allows for a percentage discount", async () => {
   expect((await meet()).job.outstandingBalance).toBe(15_120);
 });
 
+test("a listed item's cost comes with its charge, and is never in the statement", async () => {
+  const { field, make, jobId, accept, meet } = await openQuote();
+  const detail = await field(estimateLine(make, jobId, 1000, { quantity: 2, unitCost: 377 }));
+  expect(detail.totals.costs).toBe(0);
+  expect(JSON.stringify(estimateOf(detail))).not.toMatch(/:(377|754)\b/);
+  await field(await accept());
+  expect((await meet()).totals).toMatchObject({ costs: 754, balance: 19_200 });
+});
+
 test('two devices that accept charge it once', async () => {
   const { field, dispatch, desk, accept, meet, items } = await openQuote();
   await field(await accept());

@@ -17,7 +17,7 @@ export function CustomerBill({ detail }: { detail: JobDetail }) {
   const money = useMoney();
   const styles = useStyles();
   const statement = useStatement(detail, 'bill');
-  useHandedOver(detail.job);
+  useHandedOver();
   const { lines, total, paid, balance } = detail.bill.customer;
   const undelivered = undeliveredStatus(detail.job);
   // The amount to pay is stated once, so a lone line does not repeat it, and nor does a total.

@@ -40,7 +40,7 @@ export function SigningForm({ detail, present, completes }: Props) {
   // From the first stroke, a download must not change what the ink stands under.
   const [underInk, setUnderInk] = useState<Statement | null>(null);
   const [padProblem, setPadProblem] = useState<'blank' | 'dot' | 'unreadable' | null>(null);
-  const leave = useHandedOver(detail.job, underInk !== null);
+  const leave = useHandedOver(underInk !== null);
   const { saveSignature, failure } = useSaveSignature(detail, leave);
   const statement = underInk ?? present;
   const { purpose } = statement;

@@ -15,6 +15,8 @@ export interface EstimateTerms {
   category?: Category | null;
   billTo: BillTo;
   partId?: string | null;
+  /** What a listed item costs the shop. It becomes a cost line beside the charge. */
+  unitCost?: number | null;
 }
 
 export const estimateTables = {

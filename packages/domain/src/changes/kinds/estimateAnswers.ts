@@ -11,11 +11,13 @@ import type { EstimateFacts } from '../../estimates/estimateFacts';
 import { estimateConflict, estimateEntry, estimateRecords } from '../../estimates/estimateWrites';
 import { Refusal } from '../../errors';
 import { chargeLineEntry, entryIds } from '../../history/entries';
+import { derivedId } from '../../ids';
 import { isLive } from '../../money/totals';
 import { fields } from '../../records/fields';
 import { oldestFirst } from '../../records/order';
 import { statement } from '../../records/statement';
-import type { ChargeLine, EstimateAnswer, EstimateLine } from '../../records/tables';
+import type { ChargeLine, EstimateAnswer, EstimateLine, Job } from '../../records/tables';
+import { toChargeLine } from '../billing/lineTerms';
 import { dependency, jobChange, type JobStep, type RowRef } from '../kind';
 import { write, type Write } from '../rowSet';
 
@@ -64,6 +66,21 @@ function answerWrites(
   ];
 }
 
+function costOf({ id, terms }: EstimateLine, charge: ChargeLine, job: Job): ChargeLine[] {
+  if (!terms.unitCost) return [];
+  const price = {
+    kind: 'cost',
+    unitPrice: terms.unitCost,
+    taxRate: 0,
+    taxIncluded: false,
+  } as const;
+  const cost = toChargeLine({ ...terms, ...price }, job, {
+    ...charge,
+    id: derivedId('estimate', id, 'cost'),
+  });
+  return [{ ...cost, sourceId: charge.id }];
+}
+
 /** When two versions of one line are both accepted, only the newer one's charge is left live. */
 function chargesFor(
   step: JobStep<unknown>,
@@ -81,7 +98,7 @@ function chargesFor(
   if (rows.get('chargeLines', charge.id) || isBilledAlready(records, line)) return [];
 
   const rivalCharge = rival && rows.get('chargeLines', chargeIdOf(rival));
-  if (!rivalCharge) return [charge];
+  if (!rivalCharge) return [charge, ...costOf(line, charge, job)];
   const outdated = { voidedAt: at, voidReason: OUTDATED_REASON };
   const takesOver = isLive(rivalCharge) && oldestFirst(rival, line) < 0;
   return takesOver ? [{ ...rivalCharge, ...outdated }, charge] : [{ ...charge, ...outdated }];

@@ -39,7 +39,11 @@ export const addEstimateLine = jobChange({
   entity: 'estimateLine',
   op: 'create',
   table: 'estimateLines',
-  payload: chargeLineTerms.extend({ jobId: fields.label, replacesId: fields.label.nullish() }),
+  payload: chargeLineTerms.extend({
+    jobId: fields.label,
+    replacesId: fields.label.nullish(),
+    unitCost: fields.price.nullish(),
+  }),
   reads: ({ replacesId }) => (replacesId ? [{ table: 'estimateLines', id: replacesId }] : []),
   jobTables: ESTIMATE_TABLES,
   apply(step) {
