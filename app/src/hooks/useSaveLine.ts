@@ -10,12 +10,13 @@ import type { ChargeLine, Intent, PayloadOf } from '@field-service/domain';
 import { dearestPrice, type JobDetail } from '@field-service/sync';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LineForm } from '@/components/charges/lineForm';
+import { isForEstimate, type LineForm } from '@/components/charges/lineForm';
 import {
   atSameMarkup,
   correctionOf,
   costOfListed,
   followerOf,
+  quotedCost,
 } from '@/components/charges/linkedLines';
 import type { ReadLine } from '@/components/charges/readLineForm';
 import { photoIntent } from '@/components/photos/pickedPhoto';
@@ -125,8 +126,11 @@ export function useSaveLine(detail: JobDetail) {
     { line, payload }: NonNullable<ReadLine['ready']>,
   ): Promise<boolean> {
     if (!(await isMeant(form, line))) return false;
-    const own: Intent = { kind: 'addChargeLine', id: form.changeId, entityId: line.id, payload };
-    const intents = [own, ...(await consequences(form, line))];
+    const isEstimate = isForEstimate(form);
+    const ids = { id: form.changeId, entityId: line.id };
+    const intents: Intent[] = isEstimate
+      ? [{ kind: 'addEstimateLine', ...ids, payload: { ...payload, ...quotedCost(form, detail) } }]
+      : [{ kind: 'addChargeLine', ...ids, payload }, ...(await consequences(form, line))];
     const receipt =
       form.receipt && line.purchase ? [photoIntent(jobId, form.receipt, 'document')] : [];
     if (!(await save([...receipt, ...intents], { clearDraft: { jobId, key: form.key } })))
@@ -134,7 +138,8 @@ export function useSaveLine(detail: JobDetail) {
     resumed?.finish();
     // Voiding a replacement would not bring the original back, so a correction has no Undo.
     const undoable = form.replacesId ? [] : intents.map(({ entityId }) => entityId);
-    offerUndo(t(`line.saved.${line.kind}`), 'voidChargeLine', undoable);
+    if (isEstimate) offerUndo(t('line.saved.estimate'), 'removeEstimateLine', undoable);
+    else offerUndo(t(`line.saved.${line.kind}`), 'voidChargeLine', undoable);
     return true;
   }
   return { saveLine, failure };

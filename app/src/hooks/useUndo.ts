@@ -3,7 +3,7 @@ import { newId } from '@/api/engine';
 import { useToast } from '@/components/ui';
 import { useSave } from './useSave';
 
-type VoidKind = 'voidNote' | 'voidChargeLine' | 'voidDiscount';
+type VoidKind = 'voidNote' | 'voidChargeLine' | 'voidDiscount' | 'removeEstimateLine';
 
 /** Says that rows were saved, and offers to void them again. With no rows it only says so. */
 export function useUndo(jobId: string) {

@@ -1,28 +1,26 @@
-import {
-  jobTotals,
-  taxedAmount,
-  withDiscountsFollowed,
-  type ChargeLine,
-} from '@field-service/domain';
+import { taxedAmount, type ChargeLine } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OverAgreed } from '@/components/estimates/OverAgreed';
 import { Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import { useTheme, type ColorName } from '@/theme';
+import { totalsWith } from './totalsWith';
 
 interface Props {
   detail: JobDetail;
   line: ChargeLine;
+  /** An estimate's line moves no balance. */
+  isEstimate: boolean;
 }
 
 /** What the line in the form comes to, and where it would leave the balance. */
-export function LineFigures({ detail, line }: Props) {
+export function LineFigures({ detail, line, isEstimate }: Props) {
   const { t } = useTranslation('money');
   const { tightFontScale } = useTheme();
   const money = useMoney();
-  const kept = detail.chargeLines.filter(({ id }) => id !== line.replacesId && id !== line.id);
-  const { balance } = jobTotals(withDiscountsFollowed({ ...detail, chargeLines: [...kept, line] }));
+  const { balance, total } = totalsWith(detail, line);
   const amounts = taxedAmount(line);
 
   const figure = (label: string, minor: number, color: ColorName = 'text') => (
@@ -36,13 +34,17 @@ export function LineFigures({ detail, line }: Props) {
     </View>
   );
   return (
-    <Wrap spread testID="line-figures">
-      {(['net', 'tax', 'gross'] as const).map((part) => figure(t(`line.${part}`), amounts[part]))}
-      {figure(
-        t(balance < 0 ? 'summary.inCredit' : 'line.newBalance'),
-        Math.abs(balance),
-        balance > 0 ? 'owed' : 'success',
-      )}
-    </Wrap>
+    <>
+      {!isEstimate && line.kind === 'charge' && <OverAgreed detail={detail} total={total} />}
+      <Wrap spread testID="line-figures">
+        {(['net', 'tax', 'gross'] as const).map((part) => figure(t(`line.${part}`), amounts[part]))}
+        {!isEstimate &&
+          figure(
+            t(balance < 0 ? 'summary.inCredit' : 'line.newBalance'),
+            Math.abs(balance),
+            balance > 0 ? 'owed' : 'success',
+          )}
+      </Wrap>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { Button, Wrap } from '@/components/ui';
 import { useSaveLine } from '@/hooks/useSaveLine';
 import { createStyles } from '@/theme';
 import { LineFigures } from './LineFigures';
-import type { LineForm } from './lineForm';
+import { isForEstimate, type LineForm } from './lineForm';
 import type { ReadLine } from './readLineForm';
 
 interface Props {
@@ -31,7 +31,7 @@ export function LineFooter({ detail, form, ready, isKept, check, onSaved, onAnot
   return (
     <>
       <DraftState failure={failure} isKept={isKept} />
-      {ready && <LineFigures detail={detail} line={ready.line} />}
+      {ready && <LineFigures detail={detail} line={ready.line} isEstimate={isForEstimate(form)} />}
       <Wrap>
         {mayGoOn && (
           <Button
@@ -47,7 +47,7 @@ export function LineFooter({ detail, form, ready, isKept, check, onSaved, onAnot
           pill
           compact={mayGoOn}
           style={styles.button}
-          label={t(`line.save.${form.mode}`)}
+          label={t(`line.save.${isForEstimate(form) ? 'estimate' : form.mode}`)}
           onPress={() => submit(onSaved)}
         />
       </Wrap>

@@ -47,6 +47,14 @@ export function LineOptions({ detail, form, quantity, checked, edit }: Props) {
           onChange={(costIncludesTax) => edit({ costIncludesTax })}
         />
       )}
+      {!isCost && !form.replacesId && !form.source && (
+        <ToggleRow
+          label={t('line.onEstimate')}
+          hint={t('line.onEstimateHint')}
+          value={form.onEstimate}
+          onChange={(onEstimate) => edit({ onEstimate })}
+        />
+      )}
       <Wrap spread>
         <Text variant="caption" color="muted">
           {summary.filter(Boolean).join(' · ')}

@@ -15,7 +15,7 @@ import { LineChoices } from './LineChoices';
 import { pickPart, switchMode } from './lineEdits';
 import { LineFields } from './LineFields';
 import { LineFooter } from './LineFooter';
-import { blankLine, LINE_MODES, type LineForm } from './lineForm';
+import { blankLine, isForEstimate, LINE_MODES, type LineForm } from './lineForm';
 import { LineOptions } from './LineOptions';
 import { readDiscount } from './readDiscount';
 import { readLineForm } from './readLineForm';
@@ -24,10 +24,10 @@ const isBlank = ({ description, price, receipt }: LineForm) =>
   !description.trim() && !price.trim() && !receipt;
 
 /** A correction can turn a charge into a cost, but neither into a discount. */
-function modesOf({ mode, replacesId, source }: LineForm): readonly LineForm['mode'][] {
+function modesOf({ mode, replacesId, source, onEstimate }: LineForm): readonly LineForm['mode'][] {
   if (source) return [];
   if (!replacesId) return LINE_MODES;
-  return mode === 'discount' ? [] : ['charge', 'cost'];
+  return mode === 'discount' || onEstimate ? [] : ['charge', 'cost'];
 }
 
 interface Props {
@@ -49,16 +49,21 @@ export function LineSheet({ detail, initial, onClose }: Props) {
   const { mode, replacesId } = form;
   const read = readLineForm(form, detail, account.company);
   const discount = mode === 'discount' ? readDiscount(form, detail, account) : null;
+  const needsReason = replacesId !== null && !isForEstimate(form);
   const modes = modesOf(form);
 
   function check(): boolean {
     setChecked(true);
-    return Boolean(form.description.trim() && (!replacesId || form.reason.trim()));
+    return Boolean(form.description.trim() && (!needsReason || form.reason.trim()));
   }
   function startAnother() {
     setLastSaved(form.description);
     setChecked(false);
     edit({ ...blankLine(), key: form.key, mode, onEstimate: form.onEstimate });
+  }
+  function quotePart(quoted: SparePart) {
+    setPart(null);
+    edit({ ...pickPart(quoted, account.company), onEstimate: true });
   }
   function finishPart() {
     // What was typed only found the part, so it is no draft.
@@ -73,6 +78,7 @@ export function LineSheet({ detail, initial, onClose }: Props) {
         part={part}
         onClose={() => setPart(null)}
         onSaved={finishPart}
+        onEstimate={() => quotePart(part)}
       />
     );
   }
@@ -132,10 +138,10 @@ export function LineSheet({ detail, initial, onClose }: Props) {
             typed={form.description}
             replacesId={replacesId}
             onPick={edit}
-            onPart={form.onEstimate ? (each) => edit(pickPart(each, account.company)) : setPart}
+            onPart={form.onEstimate ? quotePart : setPart}
           />
         ))}
-      {replacesId ? (
+      {needsReason ? (
         <ReasonPicker
           choices={t('job:corrections.reasons.line', { returnObjects: true })}
           value={form.reason}

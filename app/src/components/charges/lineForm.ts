@@ -1,5 +1,13 @@
-import { BILL_TO, CATEGORIES, PURCHASERS, UNITS } from '@field-service/domain';
-import { formatPlainAmount, markedUp, netTerms, taxedAmount } from '@field-service/domain';
+import {
+  BILL_TO,
+  CATEGORIES,
+  PURCHASERS,
+  UNITS,
+  formatPlainAmount,
+  markedUp,
+  netTerms,
+  taxedAmount,
+} from '@field-service/domain';
 import type { ChargeLine, Company, Discount } from '@field-service/domain';
 import { z } from 'zod';
 import { pickedPhoto } from '@/components/photos/pickedPhoto';
@@ -50,6 +58,9 @@ export const lineForm = draftFields.extend({
 });
 export type LineForm = z.output<typeof lineForm>;
 export type EditLine = (patch: Partial<LineForm>) => void;
+
+export const isForEstimate = ({ mode, onEstimate }: LineForm): boolean =>
+  mode === 'charge' && onEstimate;
 
 export const blankLine = (about?: string): LineForm => lineForm.parse(startForm('line', about));
 

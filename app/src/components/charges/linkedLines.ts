@@ -55,3 +55,9 @@ export function costOfListed({ picked }: LineForm, charge: ChargeLine): LinePayl
     sourceId,
   };
 }
+
+/** The cost that an estimate's line will add if it is accepted: a pick's, or else the one it had. */
+export function quotedCost({ picked, replacesId }: LineForm, { estimateLines }: JobDetail) {
+  const { unitCost } = picked ?? estimateLines.find(({ id }) => id === replacesId)?.terms ?? {};
+  return unitCost ? { unitCost } : {};
+}

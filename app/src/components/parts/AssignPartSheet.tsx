@@ -18,11 +18,13 @@ interface Props {
   part: SparePart;
   onClose: () => void;
   onSaved: () => void;
+  /** Offers to quote for the part in place of assigning it. */
+  onEstimate?: () => void;
 }
 
 export function AssignPartSheet(props: Props) {
-  const { detail, part, onClose, onSaved } = props;
-  const { t } = useTranslation('fieldwork');
+  const { detail, part, onClose, onSaved, onEstimate } = props;
+  const { t } = useTranslation(['fieldwork', 'money']);
   const { company } = useAccount();
   const idOf = useFormIds();
   const { save, failure } = useSave();
@@ -105,7 +107,7 @@ export function AssignPartSheet(props: Props) {
       {target === 'job' && (
         <PartBilling
           bill={bill}
-          jobBillTo={detail.job.billTo}
+          detail={detail}
           choice={choice}
           checked={checked}
           onChange={setChoice}
@@ -113,6 +115,9 @@ export function AssignPartSheet(props: Props) {
       )}
       {target === 'existingOrder' && (
         <OrderChoices jobId={jobId} value={chosenOrderId} onChange={setOrderId} />
+      )}
+      {onEstimate && (
+        <Button compact variant="text" label={t('money:parts.quoteInstead')} onPress={onEstimate} />
       )}
     </Sheet>
   );

@@ -50,7 +50,7 @@ export function FitPartSheet({ detail, assignment, part, onClose, onSaved, onAno
       <Text color="muted">{t(target === 'job' ? 'unlinked' : 'wasOrdered', { qty })}</Text>
       <PartBilling
         bill={bill}
-        jobBillTo={detail.job.billTo}
+        detail={detail}
         choice={choice}
         checked={checked}
         onChange={setChoice}

@@ -1,5 +1,8 @@
-import { BILL_TO, taxedAmount, type BillTo, type ChargeLine } from '@field-service/domain';
+import { BILL_TO, taxedAmount, type ChargeLine } from '@field-service/domain';
+import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
+import { totalsWith } from '@/components/charges/totalsWith';
+import { OverAgreed } from '@/components/estimates/OverAgreed';
 import { Chip, FormError, Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import type { BillingChoice, PartBill } from './partFitting';
@@ -8,18 +11,18 @@ const PAYERS = [...BILL_TO, 'included'] as const;
 
 interface Props {
   bill: PartBill;
-  jobBillTo: BillTo;
+  detail: JobDetail;
   choice: BillingChoice;
   checked: boolean;
   onChange: (choice: BillingChoice) => void;
 }
 
 /** Who pays for a part that is being fitted, once it is clear that nobody has been charged for it. */
-export function PartBilling({ bill, jobBillTo, choice, checked, onChange }: Props) {
+export function PartBilling({ bill, detail, choice, checked, onChange }: Props) {
   const { t } = useTranslation('money');
   const money = useMoney();
-  const { candidates, existing, quantity, gross, fitting } = bill;
-  const payer = choice.payer ?? jobBillTo;
+  const { candidates, existing, charge, fitting } = bill;
+  const payer = choice.payer ?? detail.job.billTo;
   const nameOf = (line: ChargeLine) => `${line.description}, ${money(taxedAmount(line).gross)}`;
   return (
     <>
@@ -40,7 +43,7 @@ export function PartBilling({ bill, jobBillTo, choice, checked, onChange }: Prop
         </>
       )}
       {existing && <Text color="muted">{t('parts.covered', { line: nameOf(existing) })}</Text>}
-      {fitting && quantity > 0 && (
+      {fitting && charge.quantity > 0 && (
         <>
           <Text variant="label">{t('billTo.label')}</Text>
           <Wrap role="group" aria-label={t('billTo.label')}>
@@ -53,7 +56,12 @@ export function PartBilling({ bill, jobBillTo, choice, checked, onChange }: Prop
               />
             ))}
           </Wrap>
-          <Text color="muted">{t(`parts.bills.${payer}`, { amount: money(gross) })}</Text>
+          <Text color="muted">
+            {t(`parts.bills.${payer}`, { amount: money(taxedAmount(charge).gross) })}
+          </Text>
+          {payer === 'customer' && (
+            <OverAgreed detail={detail} total={totalsWith(detail, charge).total} />
+          )}
         </>
       )}
     </>

@@ -2,7 +2,7 @@ import {
   chargeAwaiting,
   lineAmount,
   possibleCharges,
-  taxedAmount,
+  toChargeLine,
   usualTax,
 } from '@field-service/domain';
 import type { BillTo, ChargeLine, Company, FittingTerms, SparePart } from '@field-service/domain';
@@ -20,9 +20,8 @@ export interface PartBill {
   candidates: ChargeLine[];
   /** The charge that the job has for it already. */
   existing: ChargeLine | undefined;
-  /** How many are left to charge, and what they come to. */
-  quantity: number;
-  gross: number;
+  /** What is left to charge, as the customer's line. */
+  charge: ChargeLine;
   /** Null until the user has answered. */
   fitting: FittingTerms | null;
 }
@@ -40,11 +39,11 @@ export function partBill(
   const existing = awaiting?.line ?? named;
   const quantity = named ? 0 : Math.max(0, qty - Math.ceil(awaiting?.quantity ?? 0));
   const price = { ...usualTax(company), unitPrice: part.price, quantity };
-  const { gross } = taxedAmount({
-    ...price,
-    kind: 'charge',
-    amount: lineAmount(quantity, part.price),
-  });
+  const charge = toChargeLine(
+    { ...price, kind: 'charge', description: part.description, billTo: 'customer', quantity: 1 },
+    detail.job,
+    { id: '', authorId: null, createdAt: '', replacesId: null },
+  );
   const billTo = choice.payer ?? detail.job.billTo;
   const fitting = {
     description: part.description,
@@ -53,5 +52,10 @@ export function partBill(
     ...(part.cost !== null && { unitCost: part.cost }),
   };
   const isUnanswered = candidates.length > 0 && choice.chargeId === undefined;
-  return { candidates, existing, quantity, gross, fitting: isUnanswered ? null : fitting };
+  return {
+    candidates,
+    existing,
+    charge: { ...charge, quantity, amount: lineAmount(quantity, part.price) },
+    fitting: isUnanswered ? null : fitting,
+  };
 }
