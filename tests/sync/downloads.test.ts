@@ -145,3 +145,30 @@ test('a month-old job that is assigned, and one that enters the window, each arr
   await phone.sync();
   await expectWhole('far');
 });
+
+test('a cursor that the server cannot use brings a fresh download, and the queue is kept, not resent', async () => {
+  const { phone, link, make, office } = await setUp();
+  await phone.save(make.note(A, 'Sent'));
+  await phone.sync();
+  link.fault = () => OFFLINE;
+  const waiting = make.note(A, 'Waiting');
+  await phone.save(waiting);
+  await office.import({ jobs: [{ number: 'B', assignee: 'colleague' }] });
+  phone.kill();
+  const [database] = phone.disk.databases.values();
+  await database.exec(`DELETE FROM spareParts;
+    UPDATE facts SET value = json_set(value, '$.cursor', 'unreadable') WHERE key = 'state'`);
+  link.mend();
+  link.requests.length = 0;
+
+  await phone.restart();
+  await phone.sync();
+
+  expect(link.requests.flatMap(({ changes }) => changes)).toMatchObject([{ id: waiting.id }]);
+  expect(await phone.history(A)).toHaveLength(2);
+  expect(await jobNumbers(phone)).toEqual(['A', 'C']);
+  expect(await phone.select('SELECT id FROM spareParts')).toEqual([{ id: 'PUMP' }]);
+  expect(await phone.session.read(openNotices)).toMatchObject([
+    { kind: 'removed', jobNumber: 'B' },
+  ]);
+});

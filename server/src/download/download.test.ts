@@ -178,6 +178,21 @@ describe.each(ENGINES)('downloading on %s', (engine) => {
     },
   );
 
+  it('gives a caller of the base protocol a newer kind of entry as an internal note', async () => {
+    const shop = await openShop(engine);
+    const jobId = await shop.add(serviceJob('J'));
+    const engineer = await shop.as('engineer');
+    const discount = { jobId, percent: 10, billTo: 'customer', description: 'Regular' };
+    await engineer.send(shop.change('discount', 'create', discount));
+
+    const [entry] = (await engineer.download({ tables: 'app' })).rows.history;
+
+    expect(entry.kind).toBe('discount');
+    expect((await engineer.download()).rows.history).toEqual([
+      { ...entry, kind: 'note', detail: null, customerVisible: false },
+    ]);
+  });
+
   it('loses nothing when write A starts, B tries to commit, the phone syncs, and A commits', async () => {
     const shop = await openShop(engine);
     const engineer = await shop.as('engineer');

@@ -17,8 +17,8 @@ function isTodayOrTomorrow(state: DeviceState, { scheduledStart, scheduledEnd }:
 }
 
 /** With a short download range, tomorrow's jobs arrive at midnight without anyone adding them. */
-function cameIntoRange({ heldRange }: DeviceState, job: Job): boolean {
-  if (!heldRange) return true;
+function cameIntoRange({ heldRange, lastSyncAt }: DeviceState, job: Job): boolean {
+  if (!heldRange) return lastSyncAt === null;
   return (
     job.scheduledStart >=
     dayjs(heldRange.from)
