@@ -7,7 +7,14 @@ import {
 import { seesAllJobs, type UserCaller } from '../accounts/callers';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
-import { formatMark, newestMark, parseMarks, requireMarks, restored } from '../storage/marks';
+import {
+  formatMark,
+  newestMark,
+  parseMarks,
+  requireMarks,
+  restored,
+  type Mark,
+} from '../storage/marks';
 import { requireCompany } from '../storage/records';
 import { decodeCursor, encodeCursor, type Cursor, type Pass } from './cursor';
 import type { Filling } from './filling';
@@ -15,6 +22,7 @@ import { Page } from './page';
 import { advancePass, newPass } from './pass';
 import { planMove } from './placements';
 import { progressAfter } from './progress';
+import { newestIfQuiet } from './quietPoll';
 import { addCatalogues } from './sharedRows';
 import { isSameWindow, midnight, windowOf } from './window';
 
@@ -30,23 +38,30 @@ type Start = Cursor & { pass: Pass };
 const isSameView = (a: Cursor, b: Cursor) =>
   a.version === b.version && isSameWindow(a.window, b.window);
 
+function cursorAt(
+  at: Mark & { timeZone: string },
+  caller: UserCaller,
+  query: DownloadQuery,
+): Cursor {
+  return {
+    user: caller.userId.slice(0, USER_TAG_CHARS),
+    version: at.version,
+    token: at.token,
+    window: windowOf(query, at.timeZone, seesAllJobs(caller)),
+    tables: query.tables && query.tables + TABLES_TAG,
+  };
+}
+
 /** Where the server stands, and the cursor of a phone that has all of it. */
 async function readLatest(db: Db, caller: UserCaller, query: DownloadQuery) {
-  const { version, token } = await newestMark(db, caller.companyId);
+  const newest = await newestMark(db, caller.companyId);
   const company = await db.query
     .selectFrom('company')
     .select(['timeZone', 'version'])
     .where('id', '=', caller.companyId)
     .executeTakeFirstOrThrow();
-  const latest: Cursor = {
-    user: caller.userId.slice(0, USER_TAG_CHARS),
-    version,
-    token,
-    window: windowOf(query, company.timeZone, seesAllJobs(caller)),
-    tables: query.tables && query.tables + TABLES_TAG,
-  };
   return {
-    latest,
+    latest: cursorAt({ ...newest, timeZone: company.timeZone }, caller, query),
     today: midnight(query.from, 0, company.timeZone),
     companyVersion: company.version,
   };
@@ -102,9 +117,6 @@ async function readPage(
     carried.filter((each) => formatMark(each) !== mark),
   );
   const head = { serverTime: instantOf(services), mark };
-  if (given && !given.pass && !given.catalogues && isSameView(given, latest)) {
-    return { ...head, cursor: encodeCursor(latest), more: false, records: {} };
-  }
 
   // A pass keeps the view that it set out for, so all its pages agree on which jobs are in it.
   const start: Start = given?.pass
@@ -142,11 +154,26 @@ async function readPage(
   };
 }
 
+/** The phone's next cursor, when there is nothing to send it. */
+async function cursorIfQuiet({ storage }: Services, caller: UserCaller, query: DownloadQuery) {
+  const given = query.cursor && decodeCursor(query.cursor);
+  if (!given || given.pass || given.catalogues) return null;
+  if (query.mark && query.mark !== formatMark(given)) return null;
+  const newest = await storage.glance((db) => newestIfQuiet(db, caller, given));
+  const latest = newest && cursorAt(newest, caller, query);
+  return latest && usableCursor(query, latest) && isSameWindow(given.window, latest.window)
+    ? latest
+    : null;
+}
+
 /** One page, from one snapshot. It writes nothing, so any instance can serve the next. */
-export function download(
+export async function download(
   services: Services,
   caller: UserCaller,
   query: DownloadQuery,
 ): Promise<DownloadReply> {
-  return services.storage.read((db) => readPage(services, db, caller, query));
+  const quiet = await cursorIfQuiet(services, caller, query);
+  if (!quiet) return services.storage.read((db) => readPage(services, db, caller, query));
+  const head = { serverTime: instantOf(services), mark: formatMark(quiet) };
+  return { ...head, cursor: encodeCursor(quiet), more: false, records: {} };
 }
