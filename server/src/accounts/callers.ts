@@ -40,7 +40,7 @@ export const seesAllJobs = (caller: Caller): boolean =>
 /** Only reads, so that a download never waits for a writer. */
 export async function identify(services: Services, token: string): Promise<Caller> {
   const hash = sha256(token);
-  const caller = await services.storage.read(async ({ query }): Promise<Caller | undefined> => {
+  const caller = await services.storage.glance(async ({ query }): Promise<Caller | undefined> => {
     if (token.startsWith(KEY_PREFIX)) {
       const key = await query
         .selectFrom('apiKeys')
