@@ -76,6 +76,8 @@ export interface WriteOptions {
 export interface Database {
   /** Sees one snapshot throughout, and never waits for a writer. */
   read<Result>(work: Work<Result>): Promise<Result>;
+  /** A read of one statement that runs very often: it needs no transaction, and is planned once. */
+  glance<Result>(work: Work<Result>): Promise<Result>;
   /** Resolves once the work is on disk. A throw rolls it all back. */
   write<Result>(work: Work<Result>, options?: WriteOptions): Promise<Result>;
   close(): Promise<void>;

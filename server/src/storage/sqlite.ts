@@ -81,6 +81,7 @@ function database(connections: Sqlite.Database[]): Database {
         else free.push(reader);
       }
     },
+    glance: (work) => opened.read(work),
     write: (work, { kind } = {}) =>
       line.join(kind === 'send' ? SEND_PATIENCE_MS : LOCK_WAIT_MS, (leftMs) =>
         transact(writer, 'sqlite', (run) => beginWhenFree(run, leftMs), work),

@@ -9,6 +9,7 @@ export async function restorableStorage() {
   await migrate(database);
   return {
     read: (work) => database.read(work),
+    glance: (work) => database.glance(work),
     write: (work) => database.write(work),
     close: () => database.close(),
     get files() {
