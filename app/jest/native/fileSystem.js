@@ -29,6 +29,16 @@ class File extends Entry {
   async base64() {
     return fs.readFileSync(this.path, 'base64');
   }
+  create() {
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
+  open() {
+    const handle = fs.openSync(this.path, 'r+');
+    return {
+      writeBytes: (bytes) => fs.writeSync(handle, bytes),
+      close: () => fs.closeSync(handle),
+    };
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
