@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, serviceJob, test } from './fixtures';
-import { button, chooseFromMenu } from './fixtures/steps';
+import { button, chooseFromMenu, syncNow } from './fixtures/steps';
 
 test('acceptance check 9: tracking warns about the battery, and goes back off with a message when denied', async ({
   page,
@@ -44,6 +44,20 @@ test('acceptance check 9: tracking warns about the battery, and goes back off wi
   await expect(page.getByLabel('Tracking interval', { exact: true })).toHaveValue('3');
   await expect(page.getByLabel('Download range', { exact: true })).toHaveValue('13');
   await expect(tracking).toBeChecked();
+
+  // Switched off here, it stays off when the other device is switched on.
+  const switches = async () => (await office.call('GET', '/office/feed')).events.length;
+  await tracking.click();
+  await expect.poll(switches).toBe(2);
+  await otherDevice.page.context().grantPermissions(['geolocation']);
+  await otherDevice.page.context().setGeolocation({ latitude: 54, longitude: -1 });
+  await otherDevice.page.getByRole('switch', { name: 'Share my location' }).click();
+  await button(otherDevice.page, 'Turn on').click();
+  await expect.poll(switches).toBe(3);
+  await chooseFromMenu(page, 'Calendar');
+  await syncNow(page);
+  await chooseFromMenu(page, 'Settings');
+  await expect(tracking).not.toBeChecked();
 });
 
 test('acceptance check 10: a dispatcher searches a job and gets engineers by distance, with last-seen times', async ({

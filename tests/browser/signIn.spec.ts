@@ -93,6 +93,8 @@ test('blank fields, a wrong password and an unreachable server each say so, and 
   await submit(page, office.companyCode, 'not the password');
   await expect(page.getByRole('alert')).toContainText('Wrong company code, username or password');
   await expect(page.getByLabel('Username')).toHaveValue('engineer');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await expect(page.getByRole('alert')).toBeHidden();
 
   await device.goOffline();
   await page.reload();
@@ -122,9 +124,10 @@ test('signing out is blocked until the work is sent, and leaves nothing for the 
 
   await chooseFromMenu(page, 'Sign out');
   await expect(page.getByRole('dialog')).toContainText('1 change has not reached the office');
+  await expect(page.getByRole('dialog')).toContainText('You also have a draft');
   await expectAccessible(page);
   await button(page, 'Open Sync Queue').click();
-  await expect(page.getByTestId('queue-row')).toContainText('Note, job S-1');
+  await expect(page.getByTestId('queue-row')).toContainText('Pump is blocked');
 
   await device.goOnline();
   await expect(page.getByText('Everything has reached the office')).toBeVisible();
@@ -133,6 +136,10 @@ test('signing out is blocked until the work is sent, and leaves nothing for the 
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('Company code')).toHaveValue(office.companyCode);
 
+  await device.goOffline();
+  await submit(page, office.companyCode, PASSWORD);
+  await expect(page.getByText('Connect to sign in', { exact: true })).toBeVisible();
+  await device.goOnline();
   await device.signIn('driver');
   await expect(jobCards(page)).toHaveText([/Delivery D-1/]);
   await expect(page.getByRole('tab', { name: 'Day', selected: true })).toBeVisible();

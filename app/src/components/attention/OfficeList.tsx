@@ -1,3 +1,4 @@
+import { SyncFailure } from '@field-service/sync';
 import { useFocusEffect } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
@@ -18,15 +19,17 @@ interface Props<Item> {
 export function OfficeList<Item extends { id: string }>(props: Props<Item>) {
   const { t } = useTranslation(['attention', 'common']);
   const { formatWhen } = useDates();
-  const { data: items, dataUpdatedAt, isError, refetch } = props.query;
+  const { data: items, dataUpdatedAt, error, isError, refetch } = props.query;
   const refresh = useCallback(() => void refetch(), [refetch]);
   useFocusEffect(refresh);
 
   function renderEmpty() {
     if (items) return props.empty;
     if (!isError) return <Loading />;
+    const isUnknownToServer = error instanceof SyncFailure && error.code === 'not_found';
+    const hint = t(isUnknownToServer ? 'olderServerHint' : 'unavailableHint');
     return (
-      <EmptyState icon="cloud-offline-outline" title={t('unavailable')} hint={t('unavailableHint')}>
+      <EmptyState icon="cloud-offline-outline" title={t('unavailable')} hint={hint}>
         <Button label={t('common:tryAgain')} onPress={() => refetch()} />
       </EmptyState>
     );
