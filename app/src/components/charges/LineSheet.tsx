@@ -15,7 +15,7 @@ import { LineChoices } from './LineChoices';
 import { pickPart, switchMode } from './lineEdits';
 import { LineFields } from './LineFields';
 import { LineFooter } from './LineFooter';
-import { blankLine, isForEstimate, LINE_MODES, type LineForm } from './lineForm';
+import { blankLine, LINE_MODES, needsReason, type LineForm } from './lineForm';
 import { LineOptions } from './LineOptions';
 import { readDiscount } from './readDiscount';
 import { readLineForm } from './readLineForm';
@@ -49,12 +49,11 @@ export function LineSheet({ detail, initial, onClose }: Props) {
   const { mode, replacesId } = form;
   const read = readLineForm(form, detail, account.company);
   const discount = mode === 'discount' ? readDiscount(form, detail, account) : null;
-  const needsReason = replacesId !== null && !isForEstimate(form);
   const modes = modesOf(form);
 
   function check(): boolean {
     setChecked(true);
-    return Boolean(form.description.trim() && (!needsReason || form.reason.trim()));
+    return Boolean(form.description.trim() && (!needsReason(form) || form.reason.trim()));
   }
   function startAnother() {
     setLastSaved(form.description);
@@ -141,7 +140,7 @@ export function LineSheet({ detail, initial, onClose }: Props) {
             onPart={form.onEstimate ? quotePart : setPart}
           />
         ))}
-      {needsReason ? (
+      {needsReason(form) ? (
         <ReasonPicker
           choices={t('job:corrections.reasons.line', { returnObjects: true })}
           value={form.reason}

@@ -1,3 +1,4 @@
+import { checkChange, toChange } from '@field-service/domain';
 import { pickListed, retype } from './lineEdits';
 import { blankLine, discountToCorrect } from './lineForm';
 import { readLineForm } from './readLineForm';
@@ -52,6 +53,18 @@ describe('the line form', () => {
     ]);
     expect(mileage.quantity).toBe('');
     expect(netOf(pick(blankLine(), { ...LABOUR, unit: 'each' }))).toBe(4800);
+  });
+
+  it("changes an estimate's line with nothing that its kind does not know", () => {
+    const form = { ...clockLabour(), onEstimate: true, replacesId: 'quoted' };
+    const { payload } = readLineForm(form, detail, company).ready;
+    const id = '00000000-0000-4000-8000-000000000001';
+    const change = toChange(
+      { kind: 'addEstimateLine', id, entityId: id, payload },
+      '2027-01-12T09:00:00Z',
+    );
+
+    expect(checkChange(change).payload).toEqual(payload);
   });
 
   it('reopens a percentage as that percentage', () => {

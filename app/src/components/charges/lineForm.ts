@@ -62,6 +62,10 @@ export type EditLine = (patch: Partial<LineForm>) => void;
 export const isForEstimate = ({ mode, onEstimate }: LineForm): boolean =>
   mode === 'charge' && onEstimate;
 
+/** An estimate's line is not yet a fact, so it is changed without a reason. */
+export const needsReason = (form: LineForm): boolean =>
+  form.replacesId !== null && !isForEstimate(form);
+
 export const blankLine = (about?: string): LineForm => lineForm.parse(startForm('line', about));
 
 type Priced = Pick<ChargeLine, 'description' | 'unitPrice' | 'category' | 'taxable' | 'unit'>;

@@ -3,7 +3,7 @@ import type { ChargeLine, Company, PayloadOf, PurchaseTerms } from '@field-servi
 import type { JobDetail } from '@field-service/sync';
 import { readAmount, type ReadAmount } from '@/components/money/readAmount';
 import { i18n } from '@/i18n';
-import type { LineForm } from './lineForm';
+import { needsReason, type LineForm } from './lineForm';
 
 export type LineJob = Pick<JobDetail, 'job' | 'chargeLines'>;
 
@@ -67,7 +67,8 @@ export function readLineForm(form: LineForm, detail: LineJob, company: Company):
     category: form.category,
     ...termsToday(form, detail, company),
     ...extrasOf(form, detail),
-    ...(replacesId && { replacesId, reason: form.reason.trim() }),
+    ...(replacesId && { replacesId }),
+    ...(needsReason(form) && { reason: form.reason.trim() }),
   };
   try {
     const origin = { id: form.entityId, authorId: null, createdAt: '', replacesId };
