@@ -31,5 +31,6 @@ export async function othersNotes(db: Reader, jobId: string): Promise<OthersNote
 /** Reading stays on this device: it is no change, and is not sent. */
 export async function markNotesRead(tx: Transaction, jobId: string, ids: readonly string[]) {
   await tx.run(`UPDATE history SET readText = text WHERE id IN ${LIST}`, [list(ids)]);
+  tx.touch('jobs');
   tx.touchJobs([jobId]);
 }
