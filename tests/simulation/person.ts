@@ -31,7 +31,7 @@ const HABITS = {
 };
 /** The ways in which the engine says no. Anything else that it throws is a defect. */
 const TOLD = [EntryRefusal, Refusal, SyncFailure, UnsentWork, NotDiscardable];
-const DEVICE_TROUBLE = /disk is full|interaction is not allowed/;
+const DEVICE_TROUBLE = /disk is full|interaction is not allowed|has been closed/;
 
 /** Someone with a phone. They do one thing at a time, and put up with whatever the phone says. */
 export class Person {

@@ -2,6 +2,7 @@ import { billing } from './billing';
 import { books } from './books';
 import { rights } from './rights';
 import { signing } from './signing';
+import { phoneMishaps } from './phoneMishaps';
 
 /**
  * The subjects that the simulation covers beyond the queue itself. A topic gives any of these:
@@ -13,7 +14,7 @@ import { signing } from './signing';
  * - `check(run, { applied, server })`: what must be true at the end. `applied` is the intents that
  *   the server took, in the order of its feed, and `server` its rows by table.
  */
-export const TOPICS = [billing, signing, books, rights];
+export const TOPICS = [billing, signing, books, rights, phoneMishaps];
 
 /** One part of every topic, by name. */
 export const ofTopics = (part) => Object.assign({}, ...TOPICS.map((topic) => topic[part]));
