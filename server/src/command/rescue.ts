@@ -18,10 +18,11 @@ function readFile(path: string): Buffer {
 function report(outcome: RescueOutcome): string {
   const { username, doubt, applied, repeated, held, refusals, images, imagesMissing } = outcome;
   const lines = [
-    `Rescued ${counted(applied, 'change')} and ${counted(images, 'image')} by ${username}.`,
+    doubt
+      ? `${doubt} No change was applied.`
+      : `Rescued ${counted(applied, 'change')} and ${counted(images, 'image')} by ${username}.`,
     repeated > 0 && `Dealt with before: ${counted(repeated, 'change')}.`,
     held > 0 && `Kept in Needs attention for a dispatcher to accept: ${counted(held, 'change')}.`,
-    held > 0 && doubt,
     ...refusals.map((message) => `Refused: ${message}`),
     imagesMissing > 0 && `Missing from the file, or altered: ${counted(imagesMissing, 'image')}.`,
   ];

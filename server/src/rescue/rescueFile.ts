@@ -1,5 +1,10 @@
 import { MAX_FILE_BYTES, Refusal, RESCUE_ENTRIES, RESCUE_FORMAT } from '@field-service/domain';
-import { MAX_RESCUE_BYTES, rescueWorkSchema, type RescueWork } from '@field-service/domain';
+import {
+  describeIssues,
+  MAX_RESCUE_BYTES,
+  rescueWorkSchema,
+  type RescueWork,
+} from '@field-service/domain';
 import AdmZip from 'adm-zip';
 import { sha256 } from '../services';
 
@@ -13,15 +18,35 @@ export interface RescueFile {
   image(attachmentId: string): Buffer | undefined;
 }
 
-function orDamaged<Result>(read: () => Result): Result {
+const damaged = (cause: string) =>
+  new Refusal(
+    'invalid',
+    `The file is damaged, or is not a file of unsent work (${cause}). Save it from the phone again.`,
+  );
+
+function orDamaged<Result>(cause: string, read: () => Result): Result {
   try {
     return read();
   } catch {
+    throw damaged(cause);
+  }
+}
+
+function readWork(bytes: Buffer): RescueWork {
+  const json = orDamaged(
+    'its work is not JSON',
+    () => JSON.parse(new TextDecoder().decode(bytes)) as unknown,
+  );
+  const { format = 0 } = rescueWorkSchema.pick({ format: true }).safeParse(json).data ?? {};
+  if (format > RESCUE_FORMAT) {
     throw new Refusal(
       'invalid',
-      'The file is damaged, or is not a file of unsent work. Save it from the phone again.',
+      'The file was saved by a newer app. Upgrade the server to read it.',
     );
   }
+  const work = rescueWorkSchema.safeParse(json);
+  if (!work.success) throw damaged(describeIssues(work.error));
+  return work.data;
 }
 
 function requireWithinLimits(entries: readonly AdmZip.IZipEntry[]): void {
@@ -35,25 +60,18 @@ function requireWithinLimits(entries: readonly AdmZip.IZipEntry[]): void {
 
 /** Checks the whole file first, so that a damaged one changes nothing. */
 export function readRescueFile(bytes: Buffer): RescueFile {
-  const entries = orDamaged(() => new AdmZip(bytes).getEntries());
+  const entries = orDamaged('it is not a whole zip', () => new AdmZip(bytes).getEntries());
   requireWithinLimits(entries);
   // Reading an entry checks its CRC.
-  for (const entry of entries) orDamaged(() => entry.getData());
+  for (const entry of entries) orDamaged('an entry fails its check', () => entry.getData());
   // Folders are ignored: some browsers unpack a download, and people then zip its folder.
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
   const read = (name: string) => byName.get(name)?.getData();
 
-  const workBytes = read(RESCUE_ENTRIES.work) ?? Buffer.alloc(0);
-  const json = orDamaged(() => JSON.parse(new TextDecoder().decode(workBytes)) as unknown);
-  const { format } = orDamaged(() => rescueWorkSchema.pick({ format: true }).parse(json));
-  if (format > RESCUE_FORMAT) {
-    throw new Refusal(
-      'invalid',
-      'The file was saved by a newer app. Upgrade the server to read it.',
-    );
-  }
+  const workBytes = read(RESCUE_ENTRIES.work);
+  if (!workBytes) throw damaged(`it has no ${RESCUE_ENTRIES.work}`);
   return {
-    work: orDamaged(() => rescueWorkSchema.parse(json)),
+    work: readWork(workBytes),
     workSha256: sha256(workBytes),
     signature: String(read(RESCUE_ENTRIES.signature) ?? '').trim(),
     image: (attachmentId) => read(RESCUE_ENTRIES.image(attachmentId)),
