@@ -19,7 +19,7 @@ function JobPage({ detail }: { detail: JobDetail }) {
   const { job, customer } = detail;
   return (
     <Screen layout="tabs" header={<Header title={jobTitle(job)} subtitle={customer?.name} />}>
-      {detail.carried !== 0 && <UpdateApp />}
+      {detail.carried !== 0 && <UpdateApp carried={detail.carried} />}
       <JobForms key={job.id} detail={detail}>
         <JobTabs detail={detail} />
       </JobForms>
