@@ -12,7 +12,7 @@ type Problem = 'wrong' | 'locked' | 'unreachable' | 'server' | 'device' | 'other
 
 function problemOf(error: unknown): Problem {
   if (error instanceof OtherShop) return 'otherShop';
-  if (!(error instanceof SyncFailure)) return 'device';
+  if (!(error instanceof SyncFailure) || error.kind === 'device') return 'device';
   // A value that is too long to be valid is nobody's code, name or password either.
   if (error.code === 'bad_credentials' || error.code === 'invalid') return 'wrong';
   if (error.code === 'rate_limited') return 'locked';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { engine } from '@/api/engine';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { describeThrown } from '@/utils/describeFailure';
 
 export function useSignOut() {
   const { t } = useTranslation('account');
@@ -39,6 +40,6 @@ export function useSignOut() {
     askAndSignOut().catch((error: unknown) =>
       error instanceof UnsentWork
         ? leadToQueue(error.waiting)
-        : toast({ tone: 'error', message: t('signOut.failed') }),
+        : toast({ tone: 'error', message: `${t('signOut.failed')} ${describeThrown(error)}` }),
     );
 }
