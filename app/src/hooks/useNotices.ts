@@ -1,15 +1,16 @@
 import { openNotices } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { describeThrown } from '@/utils/describeFailure';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useNotices() {
-  const { t } = useTranslation('sync');
   const session = useSession();
   const toast = useToast();
   const notices = useLocalQuery(['notices'], openNotices, { topics: ['notices'] }) ?? [];
   const dismiss = (id: string) =>
-    session.dismissNotice(id).catch(() => toast({ tone: 'error', message: t('problem.device') }));
+    session
+      .dismissNotice(id)
+      .catch((error: unknown) => toast({ tone: 'error', message: describeThrown(error) }));
   return { notices, dismiss };
 }
