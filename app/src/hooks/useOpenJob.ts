@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
+import { describeThrown } from '@/utils/describeFailure';
 import { useReadAhead } from './useJob';
 
 /** The job may turn out not to be on the device. */
 export function useOpenJob() {
-  const { t } = useTranslation(['common', 'sync']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const readAhead = useReadAhead();
   const toast = useToast();
   return async (jobId: string) => {
-    const detail = await readAhead(jobId).catch(() => undefined);
-    if (!detail) {
-      const message = t(detail === null ? 'jobGone.title' : 'sync:problem.device');
-      return toast({ tone: 'error', message });
-    }
+    const tell = (message: string) => void toast({ tone: 'error', message });
+    const detail = await readAhead(jobId).catch((error: unknown) => tell(describeThrown(error)));
+    if (detail === null) tell(t('jobGone.title'));
+    if (!detail) return;
     // Field calls share the Service Job screen.
     navigation.navigate(detail.job.type === 'delivery' ? 'Delivery' : 'ServiceJob', { jobId });
   };
