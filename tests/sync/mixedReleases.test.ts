@@ -78,6 +78,16 @@ describe('this app with a later server', () => {
     expect((await phone.job(B)).carried).toBe(0);
   });
 
+  test('saves a line with values copied from it, but never under another payer', async () => {
+    const { phone, make } = await setUp();
+    await [...phone.disk.databases.values()][0].exec("UPDATE jobs SET billTo = 'insurer'");
+    await phone.save(
+      make.charge(A, 900, { category: 'recycling', unit: 'kilo', billTo: 'insurer' }),
+    );
+    expect((await phone.job(A)).chargeLines).toMatchObject([{ amount: 900, billTo: 'insurer' }]);
+    await expect(phone.save(make.charge(A, 900, { billTo: 'landlord' }))).rejects.toThrow();
+  });
+
   test('shows an error code that it does not know as a refusal', async () => {
     const { phone, link, make } = await setUp();
     link.once(

@@ -42,6 +42,8 @@ export interface StoredChange {
   scope: string;
   /** The key of the row that it makes or alters. */
   target: string;
+  /** JSON of the keys of the other rows that it makes, history aside; null when there are none. */
+  alsoMakes: string | null;
   needs: string;
   rowIds: string;
   summary: string;
@@ -89,6 +91,7 @@ export const SENDING_COLUMNS = [
   'payload',
   'scope',
   'target',
+  'alsoMakes',
   'needs',
   'hold',
   'faults',
@@ -108,3 +111,9 @@ export function toWire({ id, entity, entityId, op, at, payload, earlier }: WireC
 
 export const rowKey = ({ table, id }: RowRef): string => `${table} ${id}`;
 export const needsKeys = ({ needs }: Pick<StoredChange, 'needs'>) => JSON.parse(needs) as string[];
+
+/** The keys of the rows that exist only if the change applies. */
+export function madeKeys({ op, target, alsoMakes }: Unsent): string[] {
+  const others = JSON.parse(alsoMakes ?? '[]') as string[];
+  return op === 'create' ? [target, ...others] : others;
+}

@@ -13,7 +13,7 @@ function choose(changes: Record<string, Partial<Unsent>>, moment: Partial<Moment
   const unsent = Object.entries(changes).map(([id, change], index): Unsent => ({
     ...{ seq: index + 1, id, entity: 'note', entityId: id, op: 'create', at: '', payload: '{}' },
     ...{ scope: 'A', target: id, needs: '[]', hold: null, faults: 0, nextTryMs: null },
-    ...{ discardOf: null, earlier: null },
+    ...{ discardOf: null, earlier: null, alsoMakes: null },
     ...change,
   }));
   const usual = { nowMs: NOW_MS, limit: 1000, hurried: false, tried: new Set<string>() };
@@ -65,6 +65,11 @@ describe('a change that stays behind', () => {
   ])('because it is %s holds back just what builds on its row', (_, order) => {
     const changes = { order, part: needing('order'), undo: needing('part'), note: {} };
     expect(choose(changes).ids).toBe('note');
+  });
+
+  it('holds back what builds on a row that it makes beside its own', () => {
+    const fitting = { ...updating('part'), hold: 'refused', alsoMakes: '["charge"]' } as const;
+    expect(choose({ fitting, correction: needing('charge'), note: {} }).ids).toBe('note');
   });
 
   it('holds back no later update if it was refused', () => {

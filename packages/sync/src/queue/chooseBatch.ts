@@ -1,5 +1,5 @@
 import { MAX_BATCH_BYTES } from '@field-service/domain';
-import { needsKeys, type Unsent } from '../db/storedChange';
+import { madeKeys, needsKeys, type Unsent } from '../db/storedChange';
 import { msUntil, soonest } from '../pacing/schedule';
 
 /** A character is at most three bytes of UTF-8; the fourth quarter is left for the envelopes. */
@@ -37,9 +37,9 @@ type Standing =
 class Obstacles {
   private readonly keys = new Set<string>();
 
-  /** Holds back whatever needs the change's row. */
-  addRowOf({ target }: Unsent): void {
-    this.keys.add(target);
+  /** Holds back whatever needs one of these rows. */
+  addRows(keys: readonly string[]): void {
+    for (const key of keys) this.keys.add(key);
   }
 
   /** Holds back only changes of the same kind to the same row. */
@@ -69,12 +69,12 @@ function addObstacle(obstacles: Obstacles, change: Unsent, standing: Standing): 
   if (standing === 'due' || standing === 'rider') return;
   // What it lacks may come from elsewhere at any time, so later work is left to the server.
   if (standing === 'resting' && change.hold === 'awaiting') return;
-  if (change.op === 'create') return obstacles.addRowOf(change);
-  // The row exists without it. A parked change may never go, so nothing waits for it.
+  obstacles.addRows(madeKeys(change));
+  // It may never go, so nothing that can stand without it waits for it.
   if (standing === 'parked') return;
   // It may wait for weeks, so only what it could undo by arriving late waits with it.
   if (change.hold === 'outdated' || standing === 'blocked') return obstacles.addKindOf(change);
-  obstacles.addRowOf(change);
+  obstacles.addRows([change.target]);
 }
 
 /** Walks the queue in order, since each change's standing depends on those before it. */

@@ -1,5 +1,5 @@
 import { LIST, list, type Reader, type Transaction } from '../db/db';
-import { needsKeys, type StoredChange } from '../db/storedChange';
+import { madeKeys, needsKeys, type StoredChange } from '../db/storedChange';
 import type { Draft } from './drafts';
 import { touchQueue } from './touchQueue';
 
@@ -26,7 +26,7 @@ export async function withDependents(db: Reader, changeId: string): Promise<Stor
   const doomedRows = new Set<string>();
   return later.filter((change) => {
     const isDoomed = change.id === changeId || needsKeys(change).some((key) => doomedRows.has(key));
-    if (isDoomed && change.op === 'create') doomedRows.add(change.target);
+    if (isDoomed) for (const key of madeKeys(change)) doomedRows.add(key);
     return isDoomed;
   });
 }

@@ -1,5 +1,5 @@
-import { applyChange, checkChange, loadRows, needsOf, Refusal } from '@field-service/domain';
-import { checkSaved, settleBalances, targetOf, toChange } from '@field-service/domain';
+import { applyChange, loadRows, needsOf, Refusal } from '@field-service/domain';
+import { checkSaved, settleBalances, targetOf } from '@field-service/domain';
 import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
 import { keepUpload } from '../files/keptImages';
@@ -11,6 +11,7 @@ import { LIST, list, type Transaction } from '../db/db';
 import { packedRows } from '../db/packed';
 import { insertMany, ownCompany, ownRow, rowSource } from '../db/rows';
 import { nextChangeTime } from '../db/correctedClock';
+import { checkIntent } from './checkIntent';
 import { dropDraft, type DraftKey } from './drafts';
 import { ACCOUNT_SCOPE, rowKey, type ChangeSummary, type StoredChange } from '../db/storedChange';
 
@@ -72,12 +73,19 @@ function factsOf({ change, writes }: Saved): HistoryFacts | null {
   return null;
 }
 
+function alsoMadeBy({ change, writes }: Saved): string | null {
+  const made = writes.filter(
+    ({ table, row, before }) => !before && table !== 'history' && row.id !== change.entityId,
+  );
+  return made.length > 0 ? list(made.map(({ table, row }) => rowKey({ table, id: row.id }))) : null;
+}
+
 async function enqueue(tx: Transaction, saved: readonly Saved[], labels: Map<string, JobLabel>) {
   await insertMany(
     tx,
     (values) =>
-      `INSERT INTO changes (id, entity, entityId, op, at, payload, scope, target, needs, rowIds,
-         summary, partId, partQty) VALUES ${values}`,
+      `INSERT INTO changes (id, entity, entityId, op, at, payload, scope, target, alsoMakes, needs,
+         rowIds, summary, partId, partQty) VALUES ${values}`,
     saved,
     (each) => {
       const { change, writes, stockMove } = each;
@@ -97,6 +105,7 @@ async function enqueue(tx: Transaction, saved: readonly Saved[], labels: Map<str
         JSON.stringify(change.payload),
         change.jobId ?? ACCOUNT_SCOPE,
         rowKey(targetOf(change)),
+        alsoMadeBy(each),
         list(needsOf(change).map(rowKey)),
         list(writes.map(({ row }) => row.id)),
         JSON.stringify(summary),
@@ -122,9 +131,10 @@ export function save(
   return engine.database.write(async (tx) => {
     if (extras.clearDraft) await dropDraft(tx, extras.clearDraft);
     const deviceMs = engine.ports.clock.now();
-    const meant = intents.map((intent) =>
-      checkChange(toChange(intent, nextChangeTime(tx, deviceMs))),
-    );
+    const meant: CheckedChange[] = [];
+    for (const intent of intents) {
+      meant.push(await checkIntent(tx, intent, nextChangeTime(tx, deviceMs)));
+    }
     const { company, actor, rows, labels, stored } = await readFor(tx, meant);
     const changes = withoutRepeats(meant, stored);
     const last = changes[changes.length - 1];

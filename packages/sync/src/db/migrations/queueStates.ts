@@ -1,4 +1,5 @@
 export const QUEUE_STATES = `
+ALTER TABLE changes ADD COLUMN alsoMakes TEXT;
 ALTER TABLE changes ADD COLUMN earlier TEXT;
 ALTER TABLE changes ADD COLUMN refusedBy TEXT;
 ALTER TABLE changes ADD COLUMN resolved INTEGER NOT NULL DEFAULT 0;
