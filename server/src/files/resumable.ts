@@ -87,8 +87,9 @@ export async function storePiece(
     return { ...file, received, mark: await finish(services, caller, whole, file), isTaken: true };
   }
   const expiresAt = instantOf(services, PARTIAL_KEPT_MS);
-  const isTaken = await services.storage.write((db) =>
-    appendPiece(db, file, bytes, { now: instantOf(services), expiresAt }),
+  const isTaken = await services.storage.write(
+    (db) => appendPiece(db, file, bytes, { now: instantOf(services), expiresAt }),
+    { kind: 'send' },
   );
   if (!isTaken) return { ...(await uploadStanding(services, caller, target)), isTaken };
   return { ...file, received, expiresAt, mark, isTaken };
