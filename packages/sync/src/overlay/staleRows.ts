@@ -50,7 +50,14 @@ export async function releaseHeldRows(
   const isStockCurrent = tx.state.progress === null;
   if (isStockCurrent && changes.some(({ partId }) => partId !== null)) await unpinSettledStock(tx);
   const keys = changes.flatMap(needsKeys);
-  for (const table of TABLE_NAMES.filter((name) => !['jobs', 'company', 'users'].includes(name))) {
+  // A catalogue row is not known to be lost until its catalogue has been sent again in full.
+  const spared: string[] = [
+    'jobs',
+    'company',
+    'users',
+    ...(tx.state.cataloguesToSweep ? CATALOGUE_TABLES : []),
+  ];
+  for (const table of TABLE_NAMES.filter((name) => !spared.includes(name))) {
     const prefix = rowKey({ table, id: '' });
     const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     if (ids.length > 0) await dropStale(tx, table, `id IN ${LIST}`, [list(ids)]);
