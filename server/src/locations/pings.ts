@@ -16,10 +16,13 @@ export async function storePings(
     const { data: ping } = pingSchema.safeParse(raw);
     return ping && ping.at <= latest ? [{ companyId, userId, ...ping }] : [];
   });
-  await services.storage.write(async (db) => {
-    await db.upsert('pings', rows, { key: ['companyId', 'userId', 'id'], update: () => false });
-    await db.query.deleteFrom('pings').where('at', '<', instantOf(services, -KEPT_MS)).execute();
-  });
+  await services.storage.write(
+    async (db) => {
+      await db.upsert('pings', rows, { key: ['companyId', 'userId', 'id'], update: () => false });
+      await db.query.deleteFrom('pings').where('at', '<', instantOf(services, -KEPT_MS)).execute();
+    },
+    { kind: 'send' },
+  );
   return { accepted: rows.length, skipped: pings.length - rows.length };
 }
 

@@ -53,6 +53,7 @@ const feedEvent = {
   record,
   entry: record.nullable(),
   voided: record.nullable(),
+  addId: z.string().optional(),
   voidId: optionalText,
   causeId: optionalText,
   rescued: z.boolean(),
