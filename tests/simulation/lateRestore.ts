@@ -52,6 +52,8 @@ export async function restoreWeeksLater(run, converge) {
   await timeline.pass(random.between(8 * DAY_MS, 18 * DAY_MS));
   if (random.chance(0.3)) {
     run.count('fast server clock');
+    // If both clocks are fast, nothing is left to tell the time by.
+    for (const { phone } of people) phone.skewMs = 0;
     office.services.now = () => timeline.nowMs + 31 * DAY_MS;
     await converge(run);
     office.services.now = () => timeline.nowMs;
@@ -61,6 +63,7 @@ export async function restoreWeeksLater(run, converge) {
   const [before, sums] = [await storeOf(office), await keepBooks(office, books)];
 
   for (const { phone } of people) phone.link.fault = () => OFFLINE;
+  run.ledger.noteRestore();
   await backOffice.restoreAndImportAgain();
   for (const away = new Set(people); away.size > 0;) {
     const person = random.pick([...away]);

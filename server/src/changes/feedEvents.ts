@@ -149,7 +149,10 @@ export function changeEvents(
   const further = writes.filter(isRecord).flatMap((edit) =>
     opsOf(edit, wasAccepted || isTold(edit, 'create'))
       .filter((each) => !isTold(edit, each))
-      .map((each) => rowEvent(rows, origin, edit, each)),
+      .map((each) => ({
+        ...rowEvent(rows, origin, edit, each),
+        ...(edit === named && { addId: id }),
+      })),
   );
   return [event, ...further, ...entryEvents(rows, origin, moreEntries)];
 }

@@ -41,7 +41,7 @@ function movements<Table extends TableName>(
     found.push({ id: voidId, action: 'void', sign: -1, row: voided, reason: voided.voidReason });
   }
   if (op === 'create' && outcome === 'accepted')
-    found.push({ id, action: 'add', sign: 1, row: record, reason: null });
+    found.push({ id: event.addId ?? id, action: 'add', sign: 1, row: record, reason: null });
   return found as Movement<Row<Table>>[];
 }
 

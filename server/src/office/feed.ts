@@ -27,6 +27,8 @@ export interface FeedEvent {
   voided: Row | null;
   /** The id that an export gives that void. */
   voidId: string | null;
+  /** The id that an export gives this addition, where it is not the event's own. */
+  addId?: string;
   /** Null for a change itself. For a further row that it wrote, the change or the import. */
   causeId: string | null;
   /** It came from a file of unsent work, rather than from the phone. */
