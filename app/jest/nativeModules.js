@@ -73,6 +73,7 @@ jest.mock('expo-camera', () => ({
 jest.mock('react-native-webview', () => ({
   WebView: require('./native/view')('WebView', ['injectJavaScript']),
 }));
+jest.mock('react-native-signature-canvas', () => require('./native/signatureCanvas'));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: require('./native/view')('MapView', ['fitToCoordinates']),

@@ -2,7 +2,7 @@ const http = require('node:http');
 const { pipeline } = require('node:stream');
 const { createBrotliDecompress } = require('node:zlib');
 
-/** The phone's connection, and the requests that went over it. Like the disk, it outlives a restart. */
+/** The phone's connection, and the requests that were put to it. Like the disk, it outlives a restart. */
 globalThis.phoneRadio ??= {
   connected: true,
   /** Picks the requests that leave, and are never answered. */
@@ -20,8 +20,8 @@ globalThis.phoneRadio ??= {
 
   request(url, { method, headers, body, signal }) {
     return new Promise((resolve, reject) => {
-      if (!this.connected) throw new Error('The network is unreachable');
       this.sent.push({ url, headers, signal });
+      if (!this.connected) throw new Error('The network is unreachable');
       signal?.addEventListener('abort', () => reject(new Error('Aborted')));
       if (this.swallows(url)) return;
       const request = http.request(url, { method, headers, agent: false }, resolve);

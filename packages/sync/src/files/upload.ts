@@ -1,6 +1,7 @@
 import type { DeviceState } from '../db/state';
 import type { Engine } from '../engine/engine';
 import { acceptMark, exchange, type Exchange } from '../engine/exchange';
+import { OutOfTime } from '../pacing/pacer';
 import { notOurApi, SyncFailure, toFailure } from '../transport/failure';
 import { NoResumableUploads, type Standing } from '../transport/fileApi';
 import { fileName } from './fileName';
@@ -56,6 +57,7 @@ export class Upload {
 
   /** A question is too small to delay anything, so it does not wait its turn. */
   private async ask(): Promise<void> {
+    if (this.engine.pacer.isHalted) throw new OutOfTime();
     const { files } = this.engine.api;
     await this.store(await this.call((marks) => files.askStanding(this.row.attachmentId, marks)));
   }
