@@ -1,5 +1,5 @@
 import { at, expect, expectAccessible, serviceJob, test } from './fixtures';
-import { jobCards, syncNow } from './fixtures/steps';
+import { button, jobCards, syncNow } from './fixtures/steps';
 
 const slot = (day, hour) => ({
   scheduledStart: at(`${hour}:00`, day),
@@ -24,9 +24,12 @@ test("a repeat call shows a colleague's earlier visit offline, and the office's 
   });
   await device.signIn('engineer');
 
-  await office.import({ jobs: [{ number: 'S-2', ...slot(1, 11) }] });
+  const added = ['S-3', 'S-4'].map((number) => serviceJob({ number, ...slot(1, 14) }));
+  await office.import({ jobs: [{ number: 'S-2', ...slot(1, 11) }, ...added] });
   await syncNow(page);
   await expect(page.getByText('Now Tomorrow, 11:00. It was Today, 15:00.')).toBeVisible();
+  await button(page, 'Got it: 2 jobs were added').click();
+  await expect(page.getByText(/added/)).toHaveCount(0);
 
   await device.goOffline();
   await jobCards(page).click();

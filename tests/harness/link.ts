@@ -36,7 +36,7 @@ function toRequest(config, sentMs) {
  * The network between one phone and the server. `fault` sees each request, and may return its fate:
  *
  * - `requestMs`, `replyMs`: how long each way takes. `Infinity` is silence.
- * - `isMoving`: bytes move all that while, and the phone hears of the progress.
+ * - `isMoving`: the reply's bytes arrive all that while, and the phone hears of them.
  * - `cut`: the connection breaks on the way out (`request`) or back (`reply`).
  * - `answer`: a reply from something else. The server never sees the request.
  * - `body`: what the server gets in place of the request's own.
@@ -137,7 +137,6 @@ export class Link {
         });
         const tell = (listener) => (value) => life.isOver || request.abortedMs || listener?.(value);
         this.#route(request, {
-          onSent: tell(config.onUploadProgress),
           onReceived: tell(config.onDownloadProgress),
           fail: tell(() => reject(new Error('Network Error'))),
           deliver: tell(({ status, headers = {}, body }) => {
@@ -176,8 +175,6 @@ export class Link {
         if (!isDead()) phone.deliver(reply);
       });
     };
-    // The socket's buffer takes the whole body at once.
-    phone.onSent({ progress: 1 });
     travel(this.up, request, () => {}, answer);
   }
 
@@ -189,15 +186,19 @@ export class Link {
       }
       if (durationMs < Infinity) this.timeline.after(durationMs, arrive);
     };
-    travel(requestMs, phone.onSent, async () => {
-      if (cut === 'request') return phone.fail();
-      const reply = fate.answer ?? (await this.#serve(request, fate.body ?? request.body));
-      travel(replyMs, phone.onReceived, () => {
-        if (cut === 'reply') return phone.fail();
-        phone.deliver(fate.alter?.(reply) ?? reply);
-        fate.onReply?.();
-      });
-    });
+    travel(
+      requestMs,
+      () => {},
+      async () => {
+        if (cut === 'request') return phone.fail();
+        const reply = fate.answer ?? (await this.#serve(request, fate.body ?? request.body));
+        travel(replyMs, phone.onReceived, () => {
+          if (cut === 'reply') return phone.fail();
+          phone.deliver(fate.alter?.(reply) ?? reply);
+          fate.onReply?.();
+        });
+      },
+    );
   }
 
   async #serve(request, payload, addedHeaders = {}) {

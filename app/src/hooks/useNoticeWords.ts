@@ -6,8 +6,8 @@ import { dayOf, formatTime } from '@/utils/dates';
 import { authorName, wordEntry } from '@/utils/wordEntry';
 import { useMoney } from './useMoney';
 
-/** Says what happened, in a sentence or two. */
-export function useNoticeWords(): (notice: Notice) => string {
+/** Says what happened, in a sentence or two. Several notices together are of added jobs. */
+export function useNoticeWords() {
   const { t } = useTranslation('notices');
   const { company, colleagues } = useAccount();
   const { today, formatDate, formatMoment } = useDates();
@@ -19,7 +19,7 @@ export function useNoticeWords(): (notice: Notice) => string {
     return t(dayOf(at) === today ? 'what.cancelledAt' : 'what.cancelledOn', when);
   }
 
-  return (notice) => {
+  function whatHappened(notice: Notice): string {
     switch (notice.kind) {
       case 'reassigned':
       case 'removed':
@@ -45,5 +45,15 @@ export function useNoticeWords(): (notice: Notice) => string {
           t('what.conflict')
         );
     }
+  }
+
+  return (notice: Notice, ...more: Notice[]) => {
+    const { kind, jobNumber, customerName } = notice;
+    if (more.length > 0)
+      return { title: t('addedMany', { count: more.length + 1 }), message: t('what.addedMany') };
+    return {
+      title: t(kind, { jobNumber }),
+      message: t('message', { customerName, what: whatHappened(notice) }),
+    };
   };
 }

@@ -1,11 +1,5 @@
 import { toColumnTable } from '@field-service/domain';
-import type {
-  ColumnTable,
-  Company,
-  DownloadReply,
-  EarlierVisit,
-  StoredValue,
-} from '@field-service/domain';
+import type { ColumnTable, DownloadReply, EarlierVisit, StoredValue } from '@field-service/domain';
 import type { RecordTable } from '../storage/schema';
 import type { Departure } from './placements';
 import { rowBytes, visitsBytes } from './weights';
@@ -25,13 +19,10 @@ export interface Size {
   bytes: number;
 }
 
-type Contents = Omit<DownloadReply, 'serverTime' | 'mark' | 'cursor' | 'more'>;
-
 /** One reply as it is filled. However small its limit, it takes one row or job. */
 export class Page {
   readonly size: Size = { rows: 0, bytes: 0 };
   jobCount = 0;
-  company: Company | undefined;
   departures: Departure[] = [];
   private readonly tables = new Map<RecordTable, StoredValue[][]>();
   private readonly earlierVisits: [jobId: string, EarlierVisit[]][] = [];
@@ -74,15 +65,18 @@ export class Page {
   }
 
   /** Other requests get their turn after each table. */
-  async contents(pause: () => Promise<void>): Promise<Contents> {
+  async records(pause: () => Promise<void>): Promise<Record<string, ColumnTable>> {
     const records: Record<string, ColumnTable> = {};
     for (const [table, rows] of this.tables) {
       records[table] = toColumnTable(table, rows);
       await pause();
     }
+    return records;
+  }
+
+  /** What the reply says of jobs besides their rows. */
+  jobNews(): Partial<DownloadReply> {
     return {
-      company: this.company,
-      records,
       ...(this.earlierVisits.length > 0 && {
         earlierVisits: Object.fromEntries(this.earlierVisits),
       }),

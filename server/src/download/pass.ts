@@ -4,7 +4,7 @@ import { parcelsOf } from './jobParcels';
 import { departedJobs, nextJobs } from './placements';
 import { addSharedRows } from './sharedRows';
 
-const MIN_JOBS_PER_READ = 20;
+const MIN_JOBS_PER_READ = 12;
 /** A small first page grows up to this to hold all of today. */
 const TODAY_ROWS = 5000;
 const DAY_MS = 24 * 3_600_000;

@@ -1,13 +1,9 @@
-import {
-  packTables,
-  type ColumnTable,
-  type DownloadQuery,
-  type DownloadReply,
-} from '@field-service/domain';
+import { packTable, type DownloadQuery, type DownloadReply } from '@field-service/domain';
 import type { FastifyReply } from 'fastify';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { toBaseHistory } from './baseHistory';
+import type { Filling } from './filling';
 
 /** A link that can take more than this at a time carries bytes faster than they can be squeezed. */
 const SLOW_LINK_BYTES = 1536 * 1024;
@@ -18,6 +14,8 @@ const COMPRESSED_FROM_CHARS = 1400;
 const TIGHT_GZIP = { memLevel: 5, strategy: constants.Z_FILTERED };
 const TIGHT_BROTLI_QUALITY = 4;
 
+const isSlow = (bytes: number) => bytes < SLOW_LINK_BYTES;
+
 const COMPRESSORS = {
   br: (json: string, tightly: boolean) =>
     promisify(brotliCompress)(json, {
@@ -27,26 +25,32 @@ const COMPRESSORS = {
     promisify(gzip)(json, tightly ? TIGHT_GZIP : { level: 1 }),
 };
 
-/**
- * A phone that says what its link can carry gets packed columns, and the slower the link, the more
- * time is spent on them. Other requests are left to the server's usual compression.
- */
-export async function sendPage(
-  reply: FastifyReply,
-  page: DownloadReply,
+/** A phone that says what its link can carry gets packed columns: the slower the link, the tighter. */
+export async function recordsFor(
   { bytes, tables }: DownloadQuery,
-) {
-  const columns = page.records as Record<string, ColumnTable>;
-  if (!tables && columns.history) toBaseHistory(columns.history);
+  { page, pause }: Filling,
+  companyCode: string,
+): Promise<DownloadReply['records']> {
+  const records = await page.records(pause);
+  if (!tables && records.history) toBaseHistory(records.history);
+  if (!bytes) return records;
+  const packed: DownloadReply['records'] = {};
+  for (const table of Object.keys(records)) {
+    packed[table] = packTable(table, records, { tightly: isSlow(bytes), companyCode });
+    await pause();
+  }
+  return packed;
+}
+
+/** Compresses to suit the link. A caller that says nothing of it is left to the server's usual compression. */
+export async function sendPage(reply: FastifyReply, page: DownloadReply, { bytes }: DownloadQuery) {
   if (!bytes) return reply.send(page);
-  const tightly = bytes < SLOW_LINK_BYTES;
-  const records = packTables(columns, tightly);
-  const json = JSON.stringify({ ...page, records });
+  const json = JSON.stringify(page);
   const accepted = String(reply.request.headers['accept-encoding']).split(/, */);
   const encoding = (['br', 'gzip'] as const).find((name) => accepted.includes(name));
   void reply.type('application/json');
   if (!encoding || json.length < COMPRESSED_FROM_CHARS) return reply.send(json);
   return reply
     .header('Content-Encoding', encoding)
-    .send(await COMPRESSORS[encoding](json, tightly));
+    .send(await COMPRESSORS[encoding](json, isSlow(bytes)));
 }

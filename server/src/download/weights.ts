@@ -8,15 +8,15 @@ const NUMBER_BYTES = 1.5;
 const CHARS_PER_BYTE = 5;
 const PROSE_CHARS_PER_BYTE = 3;
 
-export function rowBytes(row: readonly StoredValue[]): number {
-  // A row's own id is random. The ids that it refers to are repeats, and cost no more than text.
-  let bytes = String(row[0]).length === UUID_CHARS ? UUID_BYTES - UUID_CHARS / CHARS_PER_BYTE : 0;
-  for (const value of row) {
-    if (typeof value === 'string') bytes += value.length / CHARS_PER_BYTE;
-    else if (value !== null && value > 1) bytes += NUMBER_BYTES;
-  }
-  return bytes;
+function valueBytes(value: StoredValue, column: number): number {
+  if (typeof value !== 'string') return value !== null && value > 1 ? NUMBER_BYTES : 0;
+  if (value.length !== UUID_CHARS) return value.length / CHARS_PER_BYTE;
+  // A row's own id is random. One that it refers to is a repeat.
+  return column === 0 ? UUID_BYTES : NUMBER_BYTES;
 }
+
+export const rowBytes = (row: readonly StoredValue[]): number =>
+  row.reduce<number>((sum, value, column) => sum + valueBytes(value, column), 0);
 
 export const visitsBytes = (visits: readonly EarlierVisit[] | undefined): number =>
   visits ? UUID_BYTES + JSON.stringify(visits).length / PROSE_CHARS_PER_BYTE : 0;

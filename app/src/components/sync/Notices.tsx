@@ -1,3 +1,4 @@
+import type { Notice } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Text } from '@/components/ui';
 import { useNotices } from '@/hooks/useNotices';
@@ -5,11 +6,21 @@ import { useNoticeWords } from '@/hooks/useNoticeWords';
 import { useOpenJob } from '@/hooks/useOpenJob';
 
 const MAX_SHOWN = 3;
-const WORTH_OPENING = ['conflict', 'bill', 'added'];
+const WORTH_OPENING = ['conflict', 'bill'];
 
 interface Props {
   /** On a job's own screen: only that job's notices. */
   jobId?: string;
+}
+
+type Group = [Notice, ...Notice[]];
+
+/** An office that plans a day adds many jobs at once, so those are one notice, after the rest. */
+function toGroups(notices: readonly Notice[], jobId: string | undefined): Group[] {
+  const others = notices.filter(({ kind }) => kind !== 'added').map((notice): Group => [notice]);
+  if (jobId) return others.filter(([notice]) => notice.jobId === jobId);
+  const [added, ...moreAdded] = notices.filter(({ kind }) => kind === 'added');
+  return added ? [...others, [added, ...moreAdded]] : others;
 }
 
 /** What others have done to the user's jobs. Each stays until it is dismissed or no longer true. */
@@ -18,14 +29,12 @@ export function Notices({ jobId }: Props) {
   const { notices, dismiss } = useNotices();
   const wordsOf = useNoticeWords();
   const openJob = useOpenJob();
-  const open = notices.filter(
-    (notice) => jobId === undefined || (notice.jobId === jobId && notice.kind !== 'added'),
-  );
+  const groups = toGroups(notices, jobId);
   return (
     <>
-      {open.slice(0, MAX_SHOWN).map((notice) => {
-        const { id, kind, jobNumber, customerName, jobId: about } = notice;
-        const title = t(kind, { jobNumber });
+      {groups.slice(0, MAX_SHOWN).map((group) => {
+        const [{ id, kind, jobId: about }] = group;
+        const { title, message } = wordsOf(...group);
         const button = (label: string, onPress: () => unknown) => (
           <Button
             compact
@@ -41,19 +50,19 @@ export function Notices({ jobId }: Props) {
             tone={kind === 'added' ? 'info' : 'warning'}
             icon="notifications"
             title={title}
-            message={t('message', { customerName, what: wordsOf(notice) })}
+            message={message}
             action={
               <>
                 {WORTH_OPENING.includes(kind) && !jobId && button(t('open'), () => openJob(about))}
-                {button(t('dismiss'), () => dismiss(id))}
+                {button(t('dismiss'), () => Promise.all(group.map((each) => dismiss(each.id))))}
               </>
             }
           />
         );
       })}
-      {open.length > MAX_SHOWN && (
+      {groups.length > MAX_SHOWN && (
         <Text variant="caption" color="muted" align="center">
-          {t('more', { count: open.length - MAX_SHOWN })}
+          {t('more', { count: groups.length - MAX_SHOWN })}
         </Text>
       )}
     </>

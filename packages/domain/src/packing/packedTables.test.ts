@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { packTables, unpackTables } from './packedTables';
+import { derivedId } from '../ids';
+import { packTable, unpackTables } from './packedTables';
 
 const ROWS = 40;
 const column = (value) => fc.array(value, { minLength: ROWS, maxLength: ROWS });
@@ -33,8 +34,15 @@ it('gives back exactly what was packed, in every form', () => {
         text: columns.capitals,
         jobId: columns.id.toReversed(),
       };
-      const tables = overTheWire({ history, jobs: columns });
-      const packed = overTheWire(packTables(tables, tightly));
+      const ids = columns.capitals.map((ref) => derivedId('shop', 'customers', ref));
+      const customers = { id: ids, ref: columns.capitals };
+      const tables = overTheWire({
+        history,
+        customers,
+        jobs: { ...columns, number: columns.codes },
+      });
+      const pack = (name) => [name, packTable(name, tables, { tightly, companyCode: 'shop' })];
+      const packed = overTheWire(Object.fromEntries(Object.keys(tables).map(pack)));
       for (const sent of Object.values(packed).flatMap(Object.values)) {
         if (!Array.isArray(sent)) forms.add(Object.keys(sent)[0]);
       }
@@ -42,7 +50,9 @@ it('gives back exactly what was packed, in every form', () => {
     }),
     { seed: 1, numRuns: 40 },
   );
-  expect([...forms].sort().join()).toBe('all,codes,instants,like,numbers,of,phrases,uuids');
+  expect([...forms].sort().join()).toBe(
+    'all,codes,derivedFrom,instants,like,numbers,of,phrases,uuids',
+  );
 });
 
 it.each([

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { ColumnTable } from '../records/columnTable';
+import { asDerivedIds, derivedIds, deriveIds } from './derivedIds';
 import { squeeze, squeezed, unsqueeze } from './squeeze';
 
 /** A shorter table is no larger as it is. */
-const LEAST_ROWS = 16;
+const LEAST_ROWS = { toPack: 4, toSqueeze: 16 };
 /** The columns that name a row of another table, which is usually in the same page. */
 const PARENTS: Record<string, string | undefined> = { jobId: 'jobs', customerId: 'customers' };
 
@@ -15,9 +16,10 @@ const packedColumn = z.union([
   z.object({ of: z.string(), rows: z.custom<number[]>(Array.isArray) }),
   squeezed,
 ]);
+const packedIds = z.union([derivedIds, squeezed]);
 
 type Tables = Record<string, ColumnTable>;
-export type PackedTables = Record<string, Record<string, unknown>>;
+type PackedTable = Record<string, unknown>;
 
 function mapValues<From, To>(from: Record<string, From>, by: (value: From, key: string) => To) {
   return Object.fromEntries(Object.entries(from).map(([key, value]) => [key, by(value, key)]));
@@ -40,20 +42,34 @@ function asRepeat(name: string, table: ColumnTable, tables: Tables) {
 }
 
 /** Leaving out repeats saves time as well as bytes. Packing `tightly` trades time for bytes. */
-export function packTables(tables: Tables, tightly: boolean): PackedTables {
-  return mapValues(tables, (table) =>
-    mapValues(table, (values, name) => {
-      if (values.length < LEAST_ROWS) return values;
-      return asRepeat(name, table, tables) ?? (tightly ? squeeze(values) : null) ?? values;
-    }),
-  );
+export function packTable(
+  tableName: string,
+  tables: Tables,
+  { tightly, companyCode }: { tightly: boolean; companyCode: string },
+): PackedTable {
+  const table = tables[tableName] ?? {};
+  return mapValues(table, (values, name) => {
+    if (values.length < LEAST_ROWS.toPack) return values;
+    const repeat = asRepeat(name, table, tables);
+    if (repeat || !tightly || values.length < LEAST_ROWS.toSqueeze) return repeat ?? values;
+    const derived = name === 'id' ? asDerivedIds(tableName, table, companyCode) : null;
+    return derived ?? squeeze(values) ?? values;
+  });
+}
+
+/** Ids come first, since other columns and tables refer to them. */
+function unpackIds(table: PackedTable, name = 'id'): unknown[] {
+  const sent = table[name];
+  if (Array.isArray(sent)) return sent;
+  const column = packedIds.parse(sent);
+  return 'derivedFrom' in column
+    ? deriveIds(column, unpackIds(table, column.derivedFrom))
+    : unsqueeze(column);
 }
 
 /** Plain columns pass through. Throws for one that is neither plain nor packed. */
-export function unpackTables(tables: PackedTables): Tables {
-  const ids = mapValues(tables, ({ id }) =>
-    Array.isArray(id) ? id : unsqueeze(squeezed.parse(id)),
-  );
+export function unpackTables(tables: Record<string, PackedTable>): Tables {
+  const ids = mapValues(tables, (table) => unpackIds(table));
   return mapValues(tables, (packed, tableName) => {
     const id: unknown[] = ids[tableName] ?? [];
     const table: ColumnTable = { id };

@@ -5,7 +5,7 @@ import type { DeviceState } from '../db/state';
 import type { Engine } from '../engine/engine';
 import { exchange } from '../engine/exchange';
 import { FIRST_PIECE_BYTES } from '../pacing/gauge';
-import { readPage, type Fetched } from './page';
+import { readPage, type Unread } from './page';
 import { storePage } from './storePage';
 
 /** Enough for a day's changes of stock to need no request of their own, and too few to delay a job. */
@@ -35,24 +35,21 @@ function pageSize(bytes: number, mostRows: number): PageSize {
   };
 }
 
-async function fetchPage(engine: Engine, state: DeviceState, size: PageSize): Promise<Fetched> {
+async function fetchPage(engine: Engine, state: DeviceState, size: PageSize): Promise<Unread> {
   const { api, device, ports } = engine;
   const { cursor, answers } = state;
   const from = dayjs(correctedNowMs(state, ports.clock.now())).format('YYYY-MM-DD');
   const range = { from, days: device.daysAhead };
   const query = { ...range, ...size, cursor, tables: TABLES_TAG };
-  const answered = await exchange(
-    engine,
-    async (marks) => readPage(await api.download(query, marks)),
-    state,
-  );
+  const answered = await exchange(engine, (marks) => api.download(query, marks), state);
   const fresh = answered.reply.fresh ?? cursor === null;
-  if (state.pass && !fresh) return { ...answered, pass: state.pass, opensPass: false };
-  return { ...answered, pass: { fresh, answers, range }, opensPass: true };
+  const endsPass = answered.reply.passEnded ?? !answered.reply.more;
+  if (state.pass && !fresh) return { ...answered, endsPass, pass: state.pass, opensPass: false };
+  return { ...answered, endsPass, pass: { fresh, answers, range }, opensPass: true };
 }
 
 /** Always small: it brings the news, and shows what the link can carry just now. */
-async function fetchFirst(engine: Engine): Promise<Fetched> {
+async function fetchFirst(engine: Engine): Promise<Unread> {
   const bytes = Math.min(FIRST_PIECE_BYTES, await engine.pacer.nextPiece('jobs', 'down'));
   const { state } = engine.database;
   return fetchPage(
@@ -63,7 +60,7 @@ async function fetchFirst(engine: Engine): Promise<Fetched> {
 }
 
 /** Asks as though `last` were stored already. */
-async function fetchNext(engine: Engine, last: Fetched, mostRows: number): Promise<Fetched> {
+async function fetchNext(engine: Engine, last: Unread, mostRows: number): Promise<Unread> {
   const bytes = await engine.pacer.nextPiece('jobs', 'down');
   const { state } = engine.database;
   const { reply: page, pass, restores } = last;
@@ -71,7 +68,7 @@ async function fetchNext(engine: Engine, last: Fetched, mostRows: number): Promi
   const ahead = {
     ...state,
     cursor: page.cursor,
-    pass: page.endsPass ? null : pass,
+    pass: last.endsPass ? null : pass,
     marks,
     restores,
   };
@@ -83,12 +80,11 @@ export function showDownloadState({ database, status }: Engine): void {
   status.update({ lastSyncAt, hasJobs: holdsRecords, progress, heldRange });
 }
 
-async function keepPage(engine: Engine, fetched: Fetched, overseer: Overseer): Promise<void> {
-  const { more, endsPass } = fetched.reply;
-  await storePage(engine, fetched);
+async function keepPage(engine: Engine, fetched: Unread, overseer: Overseer): Promise<void> {
+  await storePage(engine, readPage(fetched));
   showDownloadState(engine);
-  if (more) engine.pacer.keptPiece();
-  if (endsPass) overseer.onJobsDone();
+  if (fetched.reply.more) engine.pacer.keptPiece();
+  if (fetched.endsPass) overseer.onJobsDone();
 }
 
 /** Downloads, or resumes, until the server has no more. Each page is fetched while the last is stored. */
@@ -102,7 +98,7 @@ export async function download(engine: Engine, overseer: Overseer): Promise<void
   while (fetched.reply.more) {
     const last = fetched;
     isPassNew ||= last.opensPass;
-    if (overseer.mustGiveWay(isPassNew && last.reply.endsPass)) break;
+    if (overseer.mustGiveWay(isPassNew && last.endsPass)) break;
     const [next, stored] = await Promise.allSettled([
       fetchNext(engine, last, mostRows),
       // Storing may never leave the event loop, so the request is let out first.

@@ -6,16 +6,17 @@ import type { Pass } from '../db/state';
 import type { Exchange } from '../engine/exchange';
 import { unreadableReply } from '../transport/failure';
 
-export type Page = Omit<DownloadReply, 'records' | 'company' | 'passEnded'> & {
-  records: Records;
-  endsPass: boolean;
-};
+export type Page = Omit<DownloadReply, 'records' | 'company'> & { records: Records };
 
-export interface Fetched extends Exchange<Page> {
-  /** The pass that the page belongs to. */
+/** A page, and its place in a pass. */
+export interface Fetched<Reply = Page> extends Exchange<Reply> {
   pass: Pass;
   opensPass: boolean;
+  endsPass: boolean;
 }
+
+/** Enough to ask for the next page with, before any time is spent on the rows. */
+export type Unread = Fetched<DownloadReply>;
 
 export const readingOf = (fetched: Fetched): TimeReading => ({
   ...fetched,
@@ -40,9 +41,9 @@ function readRecords({ records: packed, company }: DownloadReply): Records {
   return records as Records;
 }
 
-export function readPage(reply: DownloadReply): Page {
+export function readPage({ reply, ...fetched }: Unread): Fetched {
   try {
-    return { ...reply, records: readRecords(reply), endsPass: reply.passEnded ?? !reply.more };
+    return { ...fetched, reply: { ...reply, records: readRecords(reply) } };
   } catch (cause) {
     throw unreadableReply(cause);
   }

@@ -33,12 +33,12 @@ async function noticing(
   await noticingBills(tx, records, storeJobs);
 }
 
-function moveCursor(tx: Transaction, { reply: page, pass, opensPass }: Fetched): void {
+function moveCursor(tx: Transaction, { reply: page, pass, opensPass, endsPass }: Fetched): void {
   const { generation, holdsRecords, mayHoldOrphans, lastSyncAt } = tx.state;
-  const isUpToDate = !page.more || (page.endsPass && lastSyncAt !== null);
+  const isUpToDate = !page.more || (endsPass && lastSyncAt !== null);
   tx.setState({
     cursor: page.cursor,
-    pass: page.endsPass ? null : pass,
+    pass: endsPass ? null : pass,
     progress: page.more ? (page.progress ?? UNMEASURED) : null,
     lastSyncAt: isUpToDate ? page.serverTime : lastSyncAt,
     generation: opensPass && pass.fresh && holdsRecords ? generation + 1 : generation,
@@ -50,17 +50,17 @@ function moveCursor(tx: Transaction, { reply: page, pass, opensPass }: Fetched):
 
 /** Commits a page's last rows together with its cursor and all else that it says. */
 async function closePage({ openJobs }: Engine, tx: Transaction, fetched: Fetched, last: Records) {
-  const { reply: page, pass } = fetched;
+  const { reply: page, pass, endsPass } = fetched;
   const wasBehind = tx.state.progress !== null;
   await correctClock(tx, readingOf(fetched));
   moveCursor(tx, fetched);
   await markDepartures(tx, page);
   await noticing(tx, fetched, last, () =>
-    page.endsPass ? endPass(tx, last, pass) : storeRecords(tx, last),
+    endsPass ? endPass(tx, last, pass) : storeRecords(tx, last),
   );
   await storeEarlierVisits(tx, page);
   if (page.records.jobs || page.removedJobIds) await dropUntrueNotices(tx);
-  if (page.endsPass) await removeDeparted(tx, openJobs.keys());
+  if (endsPass) await removeDeparted(tx, openJobs.keys());
   if (!page.more) await endCatalogues(tx, wasBehind);
 }
 

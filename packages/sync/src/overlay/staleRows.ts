@@ -46,17 +46,11 @@ export async function releaseHeldRows(
   tx: Transaction,
   changes: readonly Pick<StoredChange, 'needs' | 'partId'>[],
 ): Promise<void> {
-  // While catalogue pages are to come, the stock that the phone holds may lack these movements.
-  const isStockCurrent = tx.state.progress === null;
-  if (isStockCurrent && changes.some(({ partId }) => partId !== null)) await unpinSettledStock(tx);
+  // While pages are to come, the stock may lack these movements, and no part is known to be lost.
+  const isBehind = tx.state.progress !== null;
+  if (!isBehind && changes.some(({ partId }) => partId !== null)) await unpinSettledStock(tx);
   const keys = changes.flatMap(needsKeys);
-  // A catalogue row is not known to be lost until its catalogue has been sent again in full.
-  const spared: string[] = [
-    'jobs',
-    'company',
-    'users',
-    ...(tx.state.cataloguesToSweep ? CATALOGUE_TABLES : []),
-  ];
+  const spared = ['jobs', 'company', 'users', ...(isBehind ? CATALOGUE_TABLES : [])];
   for (const table of TABLE_NAMES.filter((name) => !spared.includes(name))) {
     const prefix = rowKey({ table, id: '' });
     const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));

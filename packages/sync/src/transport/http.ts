@@ -1,5 +1,5 @@
 import { OWN_SPEECH, SPEECH_HEADER } from '@field-service/domain';
-import axios, { type AxiosInstance, type AxiosProgressEvent } from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 import { Pacer } from '../pacing/pacer';
 import type { Clock, SyncPorts } from '../ports';
 import { SyncFailure } from './failure';
@@ -21,8 +21,6 @@ export interface Request {
   wantsBytes?: boolean;
   /** For a body or reply that may outlast the deadline on a slow link, and must still finish. */
   patient?: boolean;
-  /** How much the platform has taken. It may still lie in a buffer, so it proves nothing. */
-  onSent?(fraction: number): void;
 }
 
 export function jsonBody(value: object): Pick<Request, 'body' | 'headers'> {
@@ -133,10 +131,6 @@ export class Http {
 
   private async exchange(request: Request, signal: AbortSignal, onMoved: () => void) {
     const { body, patient } = request;
-    const onUploadProgress = ({ progress }: AxiosProgressEvent) => {
-      onMoved();
-      request.onSent?.(progress ?? 0);
-    };
     const response = await this.client.request<string | ArrayBuffer>({
       method: request.method,
       url: request.path,
@@ -147,7 +141,7 @@ export class Http {
       data: body instanceof Uint8Array ? body.slice().buffer : body,
       responseType: request.wantsBytes ? 'arraybuffer' : 'text',
       signal,
-      ...(patient && (body ? { onUploadProgress } : { onDownloadProgress: onMoved })),
+      ...(patient && { onDownloadProgress: onMoved }),
     });
     const { data, status, headers } = response;
     return {
