@@ -72,7 +72,10 @@ export class Person {
 
   async getIn() {
     const { phone, run } = this;
-    if (!phone.client) phone.launch().onSession((session) => session && this.#keepAnEyeOn(session));
+    if (!phone.client)
+      phone
+        .launch()
+        .onSession((session) => (session ? this.#keepAnEyeOn(session) : this.#noteSignOut()));
     const { client } = phone;
     const session = await client.start();
     if (!session || session.getStatus().needsSignIn) await client.signIn(phone.credentials);
@@ -158,6 +161,12 @@ export class Person {
     const notes = await phone.history(this.#jobId, { kinds: ['note'], limit: 5 });
     const { orders } = await session.read(jobParts(this.#jobId));
     return { ...detail, notes, orders, user, random, make: run.world.make };
+  }
+
+  /** A phone that is signed out as lost drops its jobs even from under unsent work. */
+  #noteSignOut() {
+    for (const entry of this.run.ledger.of(this.phone, 'saving', 'saved', 'discarding'))
+      entry.outlivedItsJob = true;
   }
 
   #keepAnEyeOn(session) {

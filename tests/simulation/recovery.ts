@@ -76,7 +76,7 @@ async function converge(run) {
     if (untilMidnightMs < MINUTE_MS) await timeline.pass(MINUTE_MS);
     before ??= await newest();
     await timeline.finish(Promise.all(people.map(({ phone }) => phone.session.syncNow())));
-    const isAnyoneOut = people.some(({ phone }) => phone.status.needsSignIn);
+    const isAnyoneOut = people.some(({ phone }) => !phone.session || phone.status.needsSignIn);
     await drainByThemselves(run);
     await acceptHeldWork(office);
     const after = await newest();

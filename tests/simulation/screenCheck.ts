@@ -23,7 +23,10 @@ export async function checkScreen(db, saved, touchedJobIds) {
     if (jobId === null || !isTouched(jobId) || entry.mayBeLost) continue;
     const job = jobs.get(jobId);
     const what = `${entry.kind} ${entry.id}`;
-    assert(job || entry.wasTaken, `A job left the phone with ${what} unsent`);
+    assert(
+      job || entry.wasTaken || entry.outlivedItsJob,
+      `A job left the phone with ${what} unsent`,
+    );
     if (job && CREATES[entry.kind]) {
       const sql = `SELECT 1 FROM ${CREATES[entry.kind]} WHERE id = ?`;
       assert((await db.all(sql, [entry.entityId])).length, `The row of ${what} is not shown`);
