@@ -1,17 +1,13 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { engine } from '@/api/engine';
 import { NewBuildBanner } from '@/components/browser/NewBuildBanner';
 import { DemoRoles } from '@/components/signIn/DemoRoles';
 import { LeftWork } from '@/components/signIn/LeftWork';
 import { SignInFields } from '@/components/signIn/SignInFields';
 import { SignInFooter } from '@/components/signIn/SignInFooter';
 import { Banner, IconDisc, Screen, Text } from '@/components/ui';
-import { useLeftAccounts } from '@/hooks/useLeftAccounts';
+import { useFinishSignOuts, useLeftAccounts } from '@/hooks/useLeftAccounts';
 import { useLastSignIn, useSignIn } from '@/hooks/useSignIn';
-import { removeHandedOver } from '@/platform/handOver';
-import { watchNetwork } from '@/platform/network';
 import { canChooseServer } from '@/platform/serverAddress';
 import { SplashScreen } from '@/screens/startup/SplashScreen';
 import { createStyles } from '@/theme';
@@ -27,8 +23,7 @@ function SignInPage(last: { serverUrl: string; companyCode: string }) {
   const state = useSignIn({ ...last, username: '' });
   const [lastToLeave] = useLeftAccounts().slice(-1);
   const whenUnreachable = last.companyCode ? 'unreachableReturning' : 'unreachable';
-  useEffect(() => removeHandedOver(), []);
-  useEffect(() => watchNetwork((connected) => connected && engine.finishSignOuts()), []);
+  useFinishSignOuts();
   return (
     <Screen footer={<SignInFooter state={state} whenUnreachable={whenUnreachable} />}>
       <View style={styles.brand}>
