@@ -1,6 +1,6 @@
 import { DAY_MS, pence, serviceJob } from '@field-service/server/testing';
 import { describe, expect, test } from 'vitest';
-import { jobIdOf, MINUTE_MS, OFFLINE } from '../harness';
+import { jobIdOf, MINUTE_MS, officeId, OFFLINE, withResults } from '../harness';
 import { A, appliedIds, attentionKinds, D, setUp } from './setUp';
 
 /** A shop that has just been backed up, with a second phone, the dispatcher's. */
@@ -20,6 +20,13 @@ async function backedUp(options = {}) {
   return { ...world, desk, inTurn, work, restore: () => world.office.restore(backup) };
 }
 
+const serials = (make, serial) => [
+  make.of('setLineSerials', officeId('orderLines', 'D', '1'), {
+    jobId: D,
+    serials: [{ unit: 0, serial }],
+  }),
+  make.of('setJobSerial', D, { serial }),
+];
 const heldItems = async (office) =>
   (await office.attention()).filter(({ kind }) => kind === 'held_work');
 const stockOf = async (office) => (await office.rows('spareParts'))[0].stockQty;
@@ -32,14 +39,9 @@ describe.each([
     const { phone, desk, make, office, inTurn, work, restore } = await backedUp({
       username: 'driver',
     });
-    const [line] = (await phone.job(D)).orderLines;
-    const serials = (serial) => [
-      make.of('setLineSerials', line.id, { jobId: D, serials: [{ unit: 0, serial }] }),
-      make.of('setJobSerial', D, { serial }),
-    ];
-    await work(phone, ...serials('TYPO-111'));
+    await work(phone, ...serials(make, 'TYPO-111'));
     await inTurn(desk);
-    await work(desk, ...serials('RIGHT-222'));
+    await work(desk, ...serials(make, 'RIGHT-222'));
 
     await inTurn(restore, ...ordered(phone, desk));
 
@@ -234,4 +236,28 @@ test('a server clock that is briefly 31 days fast costs no kept work, and sticks
   expect((await office.job('A')).job.status).toBe('scheduled');
   await inTurn(restore, phone);
   expect(await appliedIds(office)).toContain(note.id);
+});
+
+test('retrying an old refused serial leaves a newer one standing', async () => {
+  const { phone, link, make, office, inTurn, work, timeline } = await backedUp({
+    username: 'driver',
+  });
+  const old = serials(make, 'OLD-111');
+  const error = { code: 'invalid', message: 'Not now.' };
+  link.once('/sync/changes', {
+    body: JSON.stringify({ deviceId: 'd', deviceModel: '', changes: [] }),
+    ...withResults(() => old.map(({ id }) => ({ id, outcome: 'refused', error }))),
+  });
+  await work(phone, ...old);
+  await work(phone, ...serials(make, 'NEW-222'));
+  expect(await phone.queue()).toMatchObject([{ error }, { error }]);
+
+  await inTurn(() => timeline.finish(phone.session.retry()), phone);
+
+  const newer = { job: { serial: 'NEW-222' }, orderLines: [{ serials: ['NEW-222'] }] };
+  expect([await phone.queue(), await office.job('D'), await phone.job(D)]).toMatchObject([
+    [],
+    newer,
+    newer,
+  ]);
 });
