@@ -52,9 +52,12 @@ export class Gauge {
     }
     // Round trips vary, so at least a third of the time is put down to the bytes.
     const movingMs = Math.max(tookMs - (this.roundTripMs ?? 0), tookMs / 3, 1);
-    const fits =
-      (sizes[direction] / movingMs) * this.pieceMs(direction, this.now() - this.spellBeganMs);
-    this.bytes[direction] = Math.max(LEAST_PIECE_BYTES, Math.round(fits));
+    const aimMs = this.pieceMs(direction, this.now() - this.spellBeganMs);
+    const fits = Math.round((sizes[direction] / movingMs) * aimMs);
+    // A send's time includes the server's work, so shrinking after a near miss would feed on itself.
+    const wasNearMiss = direction === 'up' && movingMs < 2 * aimMs;
+    const least = wasNearMiss ? Math.min(this.bytes.up, FIRST_PIECE_BYTES) : LEAST_PIECE_BYTES;
+    this.bytes[direction] = Math.max(least, fits);
     this.measuredMs = this.now();
   }
 
