@@ -12,6 +12,7 @@ export type EntryProblem =
   | { kind: 'deliveryIncomplete'; gaps: DeliveryGaps }
   | { kind: 'statusChanged'; status: JobStatus }
   | { kind: 'tooManyPhotos'; max: number }
+  | { kind: 'alreadyAccepted' }
   | { kind: 'alreadyVoid' };
 
 /**
