@@ -23,8 +23,9 @@ export type JobTabParams = Record<
 
 export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
-  ServiceJob: { jobId: string };
-  Delivery: { jobId: string };
+  /** `handedOver` is set by a screen that a customer held, as it is left. */
+  ServiceJob: { jobId: string; handedOver?: true };
+  Delivery: { jobId: string; handedOver?: true };
   /** With no `step`, it is for the job's goods or work. `complete` is that, and then Completed. */
   Signature: { jobId: string; step?: 'estimate' | 'complete' };
   PrintPreview: {
