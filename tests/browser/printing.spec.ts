@@ -1,8 +1,7 @@
 import { delivery, expect, expectAccessible, serviceJob, test } from './fixtures';
+import { openOffline } from './fixtures/job';
+import { preview, previewFrame } from './fixtures/print';
 import { button, jobCards, sign } from './fixtures/steps';
-
-const preview = (page) =>
-  page.locator('iframe:not([name=printout])').contentFrame().locator('body');
 
 /** Stands in for the print dialog: it keeps what it was given, or throws while `noPrinter` is set. */
 const replacePrintDialog = (page) =>
@@ -74,7 +73,7 @@ test('a signature given before the serials is kept, says what is missing, and is
   await button(page, 'Print Receipt').click();
   await page.getByRole('radio', { name: '80 mm' }).click();
   await expect(preview(page)).toContainText(
-    /Test Appliances.*D-1.*Total£120\.00.*Paid£20\.00.*Balance due£100\.00.*Signed by Margaret Okafor/s,
+    /Test Appliances.*D-1.*Total£120\.00.*Signed by Margaret Okafor.*Paid£20\.00.*Balance due£100\.00/s,
   );
   await expect(preview(page).getByRole('img', { name: 'Signature' })).toBeVisible();
   await page.reload();
@@ -89,4 +88,43 @@ test('a signature given before the serials is kept, says what is missing, and is
       signatures: [{ signerName: 'Margaret Okafor' }],
       attachments: [{ kind: 'signature', remoteKey: expect.any(String) }],
     });
+});
+
+test('a long receipt or history on 80 mm is one strip, with little paper to spare', async ({
+  page,
+  office,
+  device,
+}) => {
+  const descriptions = [
+    'Hose',
+    'WASHING MACHINE WITH MAXIMUM WOOL PROGRAMME, WHITE',
+    'Washing machine, 8 kg',
+  ];
+  const many = (make) =>
+    Array.from({ length: 14 }, (_, index) => ({
+      ref: `${index}`,
+      ...make(descriptions[index % 3]),
+    }));
+  const job = serviceJob({
+    lines: many((description) => ({ product: 'WM-8', qty: 12, description })),
+    notes: many((words) => ({ text: `${words} was tested.\nIt works.`, customerVisible: true })),
+  });
+  await openOffline({ page, office, device }, job, {
+    company: { terms: 'Goods remain ours until paid for. '.repeat(9) },
+  });
+  const paper = await page.context().newPage();
+
+  for (const action of ['Print Receipt', 'Print History']) {
+    await button(page, action).click();
+    await page.getByRole('radio', { name: '80 mm' }).click();
+    await expect(previewFrame(page)).toHaveAttribute('srcdoc', /size: 80mm/);
+    const html = await previewFrame(page).getAttribute('srcdoc');
+    const pagesAt = async (share) => {
+      await paper.setContent(html.replace(/(?<=size: 80mm )\d+/, (length) => length * share));
+      const pdf = await paper.pdf({ preferCSSPageSize: true });
+      return pdf.toString('latin1').match(/\/Type\s*\/Page\b/g).length;
+    };
+    expect([await pagesAt(1), await pagesAt(0.7)]).toEqual([1, 2]);
+    await button(page, 'Back').click();
+  }
 });

@@ -80,6 +80,12 @@ test("a listed item's cost comes with its charge, and is never in the statement"
   expect((await meet()).totals).toMatchObject({ costs: 754, balance: 19_200 });
 });
 
+test('a line that its own phone has accepted can no longer be changed on the estimate', async () => {
+  const { field, accept, reprice } = await openQuote();
+  await field(await accept());
+  await expect(field(reprice(1))).rejects.toThrow('alreadyAccepted');
+});
+
 test('two devices that accept charge it once', async () => {
   const { field, dispatch, desk, accept, meet, items } = await openQuote();
   await field(await accept());

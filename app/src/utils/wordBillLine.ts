@@ -50,6 +50,9 @@ export function wordBillLine(line: StatementLine, currency: string): BillLineWor
         amount,
       };
     }
+    default:
+      // A signature's statement may come from a later release, with a sort of line that is new.
+      return { title: (line as { description?: string }).description ?? '', details: [], amount };
   }
 }
 

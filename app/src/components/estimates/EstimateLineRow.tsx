@@ -46,7 +46,13 @@ export function EstimateLineRow({
       title={title}
       subtitle={details.join(' · ')}
       amount={amount}
-      onPress={() => void open({ ...lineToCorrect(charge, company, false), onEstimate: true })}
+      onPress={() =>
+        void open({
+          ...lineToCorrect(charge, company, false),
+          partId: charge.partId,
+          onEstimate: true,
+        })
+      }
       trailing={
         <IconButton icon="trash-outline" label={t('remove.action', { title })} onPress={remove} />
       }

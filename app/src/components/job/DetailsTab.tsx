@@ -1,5 +1,6 @@
 import { isFinished } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderLinesCard } from '@/components/delivery/OrderLinesCard';
 import { DraftCards } from '@/components/drafts/DraftCards';
@@ -8,13 +9,16 @@ import { BalanceCard } from '@/components/payments/BalanceCard';
 import { AgreementBanners } from '@/components/signature/AgreementBanners';
 import { FailureNote } from '@/components/status/FailureNote';
 import { Notices } from '@/components/sync/Notices';
-import { Banner, FormScroll } from '@/components/ui';
+import { Banner, Button, FormScroll } from '@/components/ui';
+import { HandedOver } from '@/context/HandedOver';
 import { EarlierVisitsCard } from './EarlierVisitsCard';
 import { JobActionTiles } from './JobActionTiles';
 import { JobHeaderCard } from './JobHeaderCard';
 
 export function DetailsTab({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'signature']);
+  const takeBack = useContext(HandedOver);
+  const isPrivate = takeBack === null;
   const { job, departed, orderLines } = detail;
   const isNewAttempt = job.reopenedAt !== null && !isFinished(job.status);
   return (
@@ -23,15 +27,24 @@ export function DetailsTab({ detail }: { detail: JobDetail }) {
       {departed && (
         <Banner tone="warning" title={t(`departed.${departed}`)} message={t('departed.hint')} />
       )}
-      <DraftCards jobId={job.id} />
+      {isPrivate && <DraftCards jobId={job.id} />}
       <JobHeaderCard detail={detail} />
       {(job.status === 'failed' || isNewAttempt) && <FailureNote job={job} />}
-      <LatestNotes detail={detail} />
       <AgreementBanners detail={detail} />
+      {isPrivate && <LatestNotes detail={detail} />}
       <JobActionTiles detail={detail} />
+      {takeBack && (
+        <Button
+          compact
+          variant="text"
+          icon="eye-outline"
+          label={t('signature:showNotes')}
+          onPress={takeBack}
+        />
+      )}
       {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
       <BalanceCard detail={detail} />
-      <EarlierVisitsCard jobId={job.id} />
+      {isPrivate && <EarlierVisitsCard jobId={job.id} />}
     </FormScroll>
   );
 }

@@ -22,12 +22,7 @@ export function AgreementBanners({ detail }: { detail: JobDetail }) {
       title={t('changed.title')}
       message={t(total === signedTotal ? 'changed.goods' : 'changed.total', words)}
       action={
-        <Button
-          compact
-          variant="outline"
-          label={t('changed.again')}
-          onPress={() => takeSignature()}
-        />
+        <Button compact variant="text" label={t('changed.again')} onPress={() => takeSignature()} />
       }
     />
   );

@@ -19,7 +19,7 @@ export function DeliveryWarnings({ detail: { job, totals } }: { detail: JobDetai
   const takePayment = (
     <Button
       compact
-      variant="outline"
+      variant="text"
       label={t('money:payment.take')}
       onPress={() => navigation.navigate('TakePayment', { jobId: job.id })}
     />

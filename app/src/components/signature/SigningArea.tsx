@@ -7,11 +7,12 @@ import { createStyles, useTheme } from '@/theme';
 
 interface Props {
   ref: Ref<Pad>;
+  hasTerms: boolean;
   error: string | null;
   onStroke: () => void;
 }
 
-export function SigningArea({ ref, error, onStroke }: Props) {
+export function SigningArea({ ref, hasTerms, error, onStroke }: Props) {
   const { t } = useTranslation('signature');
   const { colors } = useTheme();
   const styles = useStyles();
@@ -30,7 +31,7 @@ export function SigningArea({ ref, error, onStroke }: Props) {
       </View>
       <View style={styles.prompt}>
         <Text role={error ? 'alert' : undefined} align="center" color={error ? 'danger' : 'muted'}>
-          {error ?? t('prompt')}
+          {error ?? t(hasTerms ? 'promptWithTerms' : 'prompt')}
         </Text>
       </View>
     </View>

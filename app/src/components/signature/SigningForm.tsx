@@ -105,7 +105,12 @@ export function SigningForm({ detail, present, completes }: Props) {
           label={t(`print:page.total.${purpose}`)}
           value={money(statement.total)}
         />
-        <SigningArea ref={pad} error={padProblem && t(padProblem)} onStroke={noteStroke} />
+        <SigningArea
+          ref={pad}
+          hasTerms={statement.terms !== null}
+          error={padProblem && t(padProblem)}
+          onStroke={noteStroke}
+        />
       </View>
     </Screen>
   );

@@ -42,9 +42,14 @@ export function StatementView({
 }: { statement: Statement } & Omit<LineProps, 'line'>) {
   const { t } = useTranslation('print', { keyPrefix: 'page' });
   const money = useMoney();
-  const { purpose, workDone, lines, taxes, terms } = statement;
+  const { purpose, item, serial, workDone, lines, taxes, terms } = statement;
   return (
     <>
+      {purpose !== 'delivery' && (
+        <Text color="muted">
+          {[item, serial && t('serial', { serials: serial })].filter(Boolean).join(' · ')}
+        </Text>
+      )}
       {workDone.length > 0 && <ListHeading flush title={t(`workDone.${purpose}`)} />}
       {workDone.map((text, index) => (
         <Text key={index}>{text}</Text>

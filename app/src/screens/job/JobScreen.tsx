@@ -4,15 +4,22 @@ import { JobForms } from '@/components/drafts/JobForms';
 import { JobGate } from '@/components/job/JobGate';
 import { UpdateApp } from '@/components/sync/UpdateApp';
 import { Header, Screen } from '@/components/ui';
+import { HandedOver } from '@/context/HandedOver';
 import { JobTabs } from '@/navigation/JobTabs';
 import type { RootParams } from '@/navigation/routes';
 import { jobTitle } from '@/utils/jobTitle';
 
 /** A service job, a field call or a delivery: they differ in their tabs and actions. */
 export function JobScreen({
-  route,
+  route: { params },
+  navigation,
 }: NativeStackScreenProps<RootParams, 'ServiceJob' | 'Delivery'>) {
-  return <JobGate jobId={route.params.jobId}>{(detail) => <JobPage detail={detail} />}</JobGate>;
+  const takeBack = () => navigation.setParams({ handedOver: undefined });
+  return (
+    <HandedOver value={params.handedOver ? takeBack : null}>
+      <JobGate jobId={params.jobId}>{(detail) => <JobPage detail={detail} />}</JobGate>
+    </HandedOver>
+  );
 }
 
 function JobPage({ detail }: { detail: JobDetail }) {

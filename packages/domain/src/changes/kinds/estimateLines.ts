@@ -12,10 +12,20 @@ import { fields } from '../../records/fields';
 import { oldestFirst } from '../../records/order';
 import type { EstimateLine } from '../../records/tables';
 import { chargeLineTerms } from '../billing/lineTerms';
+import type { EntryProblem } from '../entryProblem';
 import { dependency, jobChange, type Effect, type JobStep } from '../kind';
 import { write, type Write } from '../rowSet';
 
 const NOUN = "estimate's line";
+
+/** An accepted line is a charge, and is corrected or voided as one. */
+function checkNotAccepted(
+  step: JobStep<unknown>,
+  id: string | null | undefined,
+): EntryProblem | null {
+  const line = id && step.rows.get('estimateLines', id);
+  return line && acceptedVersion(estimateRecords(step), line) ? { kind: 'alreadyAccepted' } : null;
+}
 
 /** Tells of it when someone else has accepted or changed the line that this change was made to. */
 function withAnyClash(
@@ -46,6 +56,7 @@ export const addEstimateLine = jobChange({
   }),
   reads: ({ replacesId }) => (replacesId ? [{ table: 'estimateLines', id: replacesId }] : []),
   jobTables: ESTIMATE_TABLES,
+  checkEntry: (step) => checkNotAccepted(step, step.payload.replacesId),
   apply(step) {
     const { entityId: id, job, actor, at } = step;
     const { jobId, replacesId, ...terms } = step.payload;
@@ -77,6 +88,7 @@ export const removeEstimateLine = jobChange({
   table: 'estimateLines',
   payload: z.object({ jobId: fields.label, reason: fields.label.nullish() }),
   jobTables: ESTIMATE_TABLES,
+  checkEntry: (step) => checkNotAccepted(step, step.entityId),
   apply(step) {
     const line = dependency(step, 'estimateLines', step.entityId, NOUN);
     if (line.removedAt !== null) return { writes: [] };
