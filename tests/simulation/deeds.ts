@@ -83,6 +83,15 @@ export const DEEDS = {
     const photo = random.pick(attachments);
     return photo && [make.of('setCaption', photo.id, { jobId: job.id, caption: random.uuid() })];
   },
+  voidPhoto: (scene) =>
+    voidOne(
+      scene,
+      'voidAttachment',
+      scene.attachments.filter(({ kind }) => kind === 'photo'),
+    ),
+  claimRef: ({ make, random, job }) => [
+    make.of('setClaimRef', job.id, { jobId: job.id, claimRef: `W${random.between(1, 1e6)}` }),
+  ],
   deliver(scene) {
     const { make, job, orderLines } = scene;
     if (job.type !== 'delivery') return undefined;

@@ -12,8 +12,13 @@ async function storeOf(office) {
       (await office.rows(table)).filter(isWanted).map((row) => [row.id, valueOf(row)]),
     );
   const isLive = ({ voidedAt }) => !voidedAt;
+  // The office does not send its own photos again.
+  const canReturn = ({ entity, record }) => entity !== 'attachment' || record.authorId;
   return {
-    applied: (await office.feed()).map(({ id }) => id).sort(),
+    applied: (await office.feed())
+      .filter(canReturn)
+      .map(({ id }) => id)
+      .sort(),
     jobs: await by('jobs', (job) => [job.status, job.serial, job.claimRef, job.outstandingBalance]),
     lines: await by('chargeLines', isLive, ({ discountId }) => !discountId),
     payments: await by('payments', isLive, ({ takenBy }) => takenBy),

@@ -55,7 +55,9 @@ for (const [name, fault] of Object.entries(PLANTED_FAULTS)) {
   await buildWith(fault);
   const { stderr } = soak(1, MOST_RUNS);
   const [finding, seed] = /^Seed (\d+) failed: .{0,160}/m.exec(stderr) ?? [];
+  const difference = stderr.match(/^[+-] {2}.{0,100}/gm)?.slice(0, 2) ?? [];
   console.log(`${name}\n  ${finding ?? `NOT FOUND in ${MOST_RUNS} runs ${stderr}`}`);
+  for (const line of difference) console.log(`  ${line}`);
   if (finding) findingSeeds.add(seed);
   else process.exitCode = 1;
 }
