@@ -1,9 +1,10 @@
-import { MAX_LABEL_CHARS, type Statement } from '@field-service/domain';
+import { type Statement } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NameField } from '@/components/signature/NameField';
 import { NotSaved } from '@/components/sync/NotSaved';
-import { Button, Field, Sheet, Text, useToast } from '@/components/ui';
+import { Button, Sheet, Text, useToast } from '@/components/ui';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
@@ -42,14 +43,11 @@ export function PhoneAgreementSheet({ detail: { job, customer }, statement, onCl
   return (
     <Sheet title={t('phone.action')} onClose={onClose} footer={footer}>
       <Text color="muted">{t('phone.message', { total: money(statement.total) })}</Text>
-      <Field
+      <NameField
         label={t('phone.who')}
         value={name}
         onChangeText={setName}
         error={checked && agreedBy === '' ? t('phone.whoMissing') : null}
-        maxLength={MAX_LABEL_CHARS}
-        autoCapitalize="words"
-        autoCorrect={false}
         selectTextOnFocus
       />
     </Sheet>

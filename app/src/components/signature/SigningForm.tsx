@@ -1,19 +1,10 @@
-import { MAX_LABEL_CHARS, type Statement } from '@field-service/domain';
+import { type Statement } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NotSaved } from '@/components/sync/NotSaved';
-import {
-  Button,
-  DetailRow,
-  EmptyState,
-  Field,
-  FormScroll,
-  Header,
-  Screen,
-  Wrap,
-} from '@/components/ui';
+import { Button, DetailRow, EmptyState, FormScroll, Header, Screen, Wrap } from '@/components/ui';
 import { useHandedOver } from '@/hooks/useHandedOver';
 import { useMoney } from '@/hooks/useMoney';
 import { useSaveSignature } from '@/hooks/useSaveSignature';
@@ -21,6 +12,7 @@ import type { Pad } from '@/platform/SignaturePad';
 import { createStyles } from '@/theme';
 import { jobTitle } from '@/utils/jobTitle';
 import { DeliveryWarnings } from './DeliveryWarnings';
+import { NameField } from './NameField';
 import { SigningArea } from './SigningArea';
 import { StatementView } from './StatementView';
 
@@ -85,15 +77,11 @@ export function SigningForm({ detail, present, completes }: Props) {
       <View testID="statement" style={styles.above}>
         <FormScroll>
           <DeliveryWarnings detail={detail} />
-          <Field
+          <NameField
             label={t('signer')}
             value={name}
             onChangeText={setName}
             error={checked && signerName === '' ? t('nameMissing') : null}
-            maxLength={MAX_LABEL_CHARS}
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
           />
           <StatementView statement={statement} />
         </FormScroll>
