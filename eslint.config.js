@@ -95,7 +95,7 @@ export default defineConfig(
   },
   // These hand functions to a page.
   {
-    files: ['bench/screens.js', 'scripts/screenshots.js'],
+    files: ['bench/screens.js', 'bench/screens/*.js', 'scripts/screenshots.js'],
     languageOptions: { globals: globals.browser },
   },
   { files: ['app/**/*.js'], languageOptions: { globals: globals.jest } },
