@@ -22,10 +22,10 @@ export function useReadOnLeaving({ job, notes }: JobDetail): void {
 }
 
 /** Marks every note as read at once. Gives the ids of those that it found unread. */
-export function useReadAllNotes({ job, notes: { unreadIds } }: JobDetail): readonly string[] {
+export function useReadAllNotes({ job, notes: { unreadIds } }: JobDetail): ReadonlySet<string> {
   const markRead = useEffectEvent(useMarkRead(job.id));
-  const [newIds, setNewIds] = useState(unreadIds);
-  if (unreadIds.some((id) => !newIds.includes(id))) setNewIds([...newIds, ...unreadIds]);
+  const [newIds, setNewIds] = useState(() => new Set(unreadIds));
+  if (unreadIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unreadIds]));
   useEffect(() => markRead(unreadIds), [unreadIds]);
   return newIds;
 }

@@ -29,8 +29,7 @@ function readPercent(text: string): number {
   return Number(number.replace(',', '.'));
 }
 
-const readText = (text: string) => text;
-const readOptionalText = (text: string) => text.trim() || null;
+const readText = (text: string) => text.trim();
 const readList = (text: string, earlier: unknown) => [earlier ?? [], text.trim() || []].flat();
 
 /** Every setting that an import takes has a flag: the type sees to that. */
@@ -64,13 +63,13 @@ const SETTINGS: Record<keyof CompanySettings, Setting> = {
     help: 'as on receipts; repeat it for each line',
     read: readList,
   },
-  taxNumber: { flags: '--tax-number <number>', help: 'as on receipts', read: readOptionalText },
+  taxNumber: { flags: '--tax-number <number>', help: 'as on receipts', read: readText },
   notePhrases: {
     flags: '--note-phrase <text>',
     help: 'offered when writing a note; repeat it for each',
     read: readList,
   },
-  terms: { flags: '--terms <text>', help: 'what a customer signs under', read: readOptionalText },
+  terms: { flags: '--terms <text>', help: 'what a customer signs under', read: readText },
 };
 
 const NAMES = Object.keys(SETTINGS) as (keyof CompanySettings)[];
@@ -91,7 +90,10 @@ export function givenSettings(command: Command): CompanySettings {
     name,
     command.getOptionValue(optionOf(name).attributeName()) as unknown,
   ]);
-  return Object.fromEntries(all.filter(([, value]) => value !== undefined)) as CompanySettings;
+  const given = all.filter(([, value]) => value !== undefined);
+  return Object.fromEntries(
+    given.map(([name, value]) => [name, value === '' ? null : value]),
+  ) as CompanySettings;
 }
 
 function shown(value: Company[keyof CompanySettings], unset = '(none)'): string[] {

@@ -79,11 +79,7 @@ export function HistoryTab({ detail }: { detail: JobDetail }) {
         typeof item === 'string' ? (
           <ListHeading title={formatDay(item)} />
         ) : (
-          <HistoryRow
-            entry={item}
-            badge={detail.badges[item.id]}
-            isNew={newIds.includes(item.id)}
-          />
+          <HistoryRow entry={item} badge={detail.badges[item.id]} isNew={newIds.has(item.id)} />
         )
       }
       maintainVisibleContentPosition={KEEP_PLACE}

@@ -17,7 +17,10 @@ const SHOWN_WITH_ACTION_MS = 8000;
 
 const Show = createContext<Dispatch<SetStateAction<ToastContent | null>> | null>(null);
 
-/** Toasts float just above a screen's own buttons, so that a thumb can reach Undo. */
+/**
+ * Toasts float just above a screen's own buttons, so that a thumb can reach Undo.
+ * They keep to the left, since amounts are on the right.
+ */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { size, space } = useTheme();
   // Larger text makes the buttons taller, and stacks them.
@@ -38,7 +41,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <Show value={setToast}>
       {children}
       <View role="status" aria-live="polite" style={[styles.area, { bottom }]}>
-        {toast && <Toast {...toast} onDone={() => setToast(null)} />}
+        {toast && (
+          <View style={styles.column}>
+            <Toast {...toast} onDone={() => setToast(null)} />
+          </View>
+        )}
       </View>
     </Show>
   );
@@ -64,7 +71,14 @@ export function ToastScope() {
   return null;
 }
 
-const useStyles = createStyles(({ space }) => ({
+const useStyles = createStyles(({ size, space }) => ({
+  column: {
+    width: '100%',
+    maxWidth: size.column - 2 * space.gutter,
+    alignItems: 'flex-start',
+    paddingRight: 2 * size.touch + space.gutter,
+    pointerEvents: 'box-none',
+  },
   area: {
     position: 'absolute',
     left: space.gutter,
