@@ -2,7 +2,7 @@ import type { EarlierVisit } from '@field-service/domain';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Divider, Icon, SectionCard, Text, type IconName } from '@/components/ui';
+import { Divider, Icon, SectionCard, Text, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useEarlierVisits } from '@/hooks/useEarlierVisits';
