@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   name: 'Field Service',
   slug: 'field-service-retail',
   scheme: 'fieldservice',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: appId, infoPlist: { NSLocalNetworkUsageDescription: NETWORK_REASON } },
