@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { freshPostgres } from '../../server/src/testing/freshPostgres';
 import { signInToApi } from '../command/testing/api';
-import { createCompany, PASSWORD, serve } from '../command/testing/command';
+import { createCompany, serve } from '../command/testing/command';
 import { startPostgres } from '../setup/postgres.js';
 import { openDevice } from './fixtures/device';
 import { openHttpsProxy } from './fixtures/httpsProxy';

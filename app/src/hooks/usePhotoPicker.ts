@@ -1,4 +1,7 @@
 import { useState } from 'react';
+import { newId } from '@/api/engine';
+import type { PickedPhoto } from '@/components/photos/pickedPhoto';
+import { useSession } from '@/context/SessionProvider';
 import { askForCamera } from '@/platform/camera';
 import { compressPhoto } from '@/platform/compressPhoto';
 import { pickFromGallery } from '@/platform/gallery';
@@ -8,16 +11,23 @@ export const LARGEST_PICTURE = { megabytes: 50, megapixels: 120 };
 
 export type PhotoProblem = 'denied' | 'missing' | 'unreadable' | 'tooLarge';
 
+/** Resolves to whether the photo was kept. */
+export type KeepPhoto = (photo: PickedPhoto, jpeg: Uint8Array) => Promise<boolean>;
+
 /** Gets JPEGs from the camera or the gallery. Once `keep` answers false, the rest are left. */
-export function usePhotoPicker(keep: (jpeg: Uint8Array) => Promise<boolean>) {
+export function usePhotoPicker(keep: KeepPhoto) {
+  const session = useSession();
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [isCameraOpen, setCameraOpen] = useState(false);
 
   async function take(uri: string): Promise<'kept' | 'unreadable' | 'notKept'> {
     const jpeg = await compressPhoto(uri).catch(() => null);
-    if (jpeg) return (await keep(jpeg)) ? 'kept' : 'notKept';
-    setProblem('unreadable');
-    return 'unreadable';
+    if (!jpeg) {
+      setProblem('unreadable');
+      return 'unreadable';
+    }
+    const photo = { id: newId(), changeId: newId(), ...(await session.describeFile(jpeg)) };
+    return (await keep(photo, jpeg)) ? 'kept' : 'notKept';
   }
 
   async function openCamera() {

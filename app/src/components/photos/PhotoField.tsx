@@ -6,7 +6,7 @@ import { useSession } from '@/context/SessionProvider';
 import { createStyles } from '@/theme';
 import { describeFailure } from '@/utils/describeFailure';
 import { PhotoSources } from './PhotoSources';
-import { describePhoto, type PickedPhoto } from './pickedPhoto';
+import type { PickedPhoto } from './pickedPhoto';
 import { Thumbnail } from './Thumbnail';
 
 interface Props {
@@ -23,8 +23,7 @@ export function PhotoField({ label, photo, onChange }: Props) {
   const confirm = useConfirm();
   const styles = useStyles();
 
-  async function keep(jpeg: Uint8Array) {
-    const picked = await describePhoto(session, jpeg);
+  async function keep(picked: PickedPhoto, jpeg: Uint8Array) {
     try {
       await session.keepImage(picked.id, jpeg);
     } catch (error) {
@@ -44,7 +43,7 @@ export function PhotoField({ label, photo, onChange }: Props) {
           <Button compact variant="dangerText" label={t('remove')} onPress={() => onChange(null)} />
         </View>
       ) : (
-        <PhotoSources quiet room={1} onJpeg={keep} />
+        <PhotoSources quiet room={1} onPhoto={keep} />
       )}
     </View>
   );

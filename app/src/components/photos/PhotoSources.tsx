@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Wrap } from '@/components/ui';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoPicker, type KeepPhoto } from '@/hooks/usePhotoPicker';
 import { CameraSheet } from './CameraSheet';
 import { PhotoProblemBanner } from './PhotoProblemBanner';
 
 interface Props {
   /** How many more photos may be added. */
   room: number;
-  /** Resolves to whether the photo was kept. */
-  onJpeg: (jpeg: Uint8Array) => Promise<boolean>;
+  onPhoto: KeepPhoto;
   /** In a form, whose own Save is the main action. */
   quiet?: boolean;
 }
 
 /** The buttons for the camera and the gallery, and what went wrong with either. */
-export function PhotoSources({ room, onJpeg, quiet }: Props) {
+export function PhotoSources({ room, onPhoto, quiet }: Props) {
   const { t } = useTranslation('photos');
-  const { openCamera, openGallery, problem, camera } = usePhotoPicker(onJpeg);
+  const { openCamera, openGallery, problem, camera } = usePhotoPicker(onPhoto);
   const shared = { compact: true, disabled: room <= 0, style: styles.button };
   return (
     <>

@@ -10,7 +10,7 @@ import { createStyles } from '@/theme';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoSources } from './PhotoSources';
 import { PhotoThumb } from './PhotoThumb';
-import { describePhoto, photoIntent } from './pickedPhoto';
+import { photoIntent, type PickedPhoto } from './pickedPhoto';
 
 /** A job's photos and the ways to add one. It neither scrolls nor pads itself. */
 export function PhotosPanel({ detail }: { detail: JobDetail }) {
@@ -26,8 +26,7 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
   const viewed = photos.find(({ photo }) => photo.id === viewedId);
   const room = MAX_PHOTOS_PER_JOB - photos.length;
 
-  async function add(jpeg: Uint8Array) {
-    const photo = await describePhoto(session, jpeg);
+  function add(photo: PickedPhoto, jpeg: Uint8Array) {
     return saveOrTell([photoIntent(detail.job.id, photo, 'photo')], {
       files: { [photo.id]: jpeg },
     });
@@ -35,7 +34,7 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
 
   return (
     <View style={styles.panel}>
-      <PhotoSources room={room} onJpeg={add} />
+      <PhotoSources room={room} onPhoto={add} />
       {photos.length === 0 ? (
         <EmptyState icon="images-outline" title={t('empty.title')} hint={t('empty.hint')} />
       ) : (

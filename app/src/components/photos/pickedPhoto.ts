@@ -1,7 +1,5 @@
 import type { Intent } from '@field-service/domain';
-import type { Session } from '@field-service/sync';
 import { z } from 'zod';
-import { newId } from '@/api/engine';
 
 /** A photo that is not on the job yet. Its ids are part of it, so it saves once. */
 export const pickedPhoto = z.object({
@@ -11,10 +9,6 @@ export const pickedPhoto = z.object({
   sha256: z.string(),
 });
 export type PickedPhoto = z.output<typeof pickedPhoto>;
-
-export async function describePhoto(session: Session, jpeg: Uint8Array): Promise<PickedPhoto> {
-  return { id: newId(), changeId: newId(), ...(await session.describeFile(jpeg)) };
-}
 
 /** A `document`, such as a till receipt, is internal, and is not among the job's photos. */
 export function photoIntent(
