@@ -29,6 +29,8 @@ export async function checkAgainstModel({ world: { office }, backOffice }, appli
   const taken = new Map(applied.flatMap(({ entityId, file }) => (file ? [[entityId, file]] : [])));
   for (const attachment of server.attachments) {
     const bytes = await office.file(attachment);
+    // Voiding a photo gives up sending it.
+    if (!bytes && attachment.voidedAt) continue;
     assert(bytes, `The file of attachment ${attachment.id} never arrived`);
     const original = taken.get(attachment.id);
     assert.equal(sha256(bytes), original ? sha256(original) : attachment.sha256);
