@@ -55,7 +55,7 @@ test("a later server's values are shown plainly, and the job can be worked on", 
   await button(page, 'Add Cost/Charge').click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('button', { name: /^Fuse/ }).click();
-  await sheet.getByRole('textbox', { name: 'Quantity' }).fill('2');
+  await sheet.getByRole('textbox', { name: 'Kilo', exact: true }).fill('2');
   await sheet.getByRole('button', { name: /^Save/ }).first().click();
   await expect.poll(async () => (await office.job('S-1')).chargeLines).toHaveLength(2);
   await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -86,6 +86,16 @@ describe('Discard', () => {
     expect([await phone.history(A), await office.attention()]).toEqual([[], []]);
   });
 
+  test('that is not yet confirmed lets nothing be built on its row', async () => {
+    const { phone, link, make, note } = await refusedNote();
+    link.fault = () => OFFLINE;
+    await phone.session.discard(note.id);
+    const correction = make.note(A, 'Better', { replacesId: note.entityId, reason: 'Typo' });
+    await expect(phone.save(correction)).rejects.toMatchObject({ code: 'discarded' });
+    await phone.save(make.note(A, 'Unrelated'));
+    expect(await phone.queue()).toHaveLength(2);
+  });
+
   test('while a Retry is on its way tells the user that it had applied', async () => {
     const { phone, link, office, timeline, note } = await refusedNote();
     link.once('/sync/changes', { replyMs: 5000 });

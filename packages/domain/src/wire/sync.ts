@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { MAX_BATCH_ITEMS } from '../limits';
 import { fields } from '../records/fields';
 import { changeColumns, type LooseChange } from './changeColumns';
 import { fromShorthand } from './shorthand';

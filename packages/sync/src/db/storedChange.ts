@@ -112,8 +112,10 @@ export function toWire({ id, entity, entityId, op, at, payload, earlier }: WireC
 export const rowKey = ({ table, id }: RowRef): string => `${table} ${id}`;
 export const needsKeys = ({ needs }: Pick<StoredChange, 'needs'>) => JSON.parse(needs) as string[];
 
+export type Maker = Pick<StoredChange, 'op' | 'target' | 'alsoMakes'>;
+
 /** The keys of the rows that exist only if the change applies. */
-export function madeKeys({ op, target, alsoMakes }: Unsent): string[] {
+export function madeKeys({ op, target, alsoMakes }: Maker): string[] {
   const others = JSON.parse(alsoMakes ?? '[]') as string[];
   return op === 'create' ? [target, ...others] : others;
 }

@@ -13,7 +13,8 @@ import { insertMany, ownCompany, ownRow, rowSource } from '../db/rows';
 import { nextChangeTime } from '../db/correctedClock';
 import { checkIntent } from './checkIntent';
 import { dropDraft, type DraftKey } from './drafts';
-import { ACCOUNT_SCOPE, rowKey, type ChangeSummary, type StoredChange } from '../db/storedChange';
+import { ACCOUNT_SCOPE, madeKeys, rowKey } from '../db/storedChange';
+import type { ChangeSummary, Maker, StoredChange } from '../db/storedChange';
 
 export interface SaveExtras {
   /** The JPEG of each new attachment, by the attachment's id. */
@@ -26,6 +27,8 @@ interface Saved extends Applied {
   change: CheckedChange;
 }
 
+const DISCARDING = 'SELECT * FROM changes WHERE discardOf IS NOT NULL';
+
 type Known = Pick<StoredChange, 'id' | 'entityId' | 'payload'>;
 
 /** Asked all at once, so that a save makes one trip to the database for all that it reads. */
@@ -33,7 +36,7 @@ async function readFor(tx: Transaction, changes: readonly CheckedChange[]) {
   const ids = list(changes.map(({ id }) => id));
   const jobIds = changes.flatMap(({ jobId }) => jobId ?? []);
   const companyRead = ownCompany(tx);
-  const [company, actor, rows, labels, stored] = await Promise.all([
+  const [company, actor, rows, labels, stored, discarding] = await Promise.all([
     companyRead,
     ownRow(tx, 'users'),
     loadRows(rowSource(tx), companyRead, changes, 'entry'),
@@ -44,8 +47,9 @@ async function readFor(tx: Transaction, changes: readonly CheckedChange[]) {
       `SELECT * FROM changes WHERE id IN ${LIST}`,
       [ids],
     ),
+    packedRows<Maker>(tx, ['op', 'target', 'alsoMakes'], DISCARDING),
   ]);
-  return { company, actor, rows, labels, stored };
+  return { company, actor, rows, labels, stored, discarding };
 }
 
 /** Leaves out what a double tap has saved already. The same id with other content is refused. */
@@ -62,6 +66,14 @@ function withoutRepeats(changes: readonly CheckedChange[], stored: readonly Know
     }
     throw new Refusal('id_reused', 'This form has already been saved with other details.');
   });
+}
+
+/** A row stays on screen until its Discard is confirmed, but work built on it would be stranded. */
+function requireStandingRows(changes: readonly CheckedChange[], discarding: readonly Maker[]) {
+  const going = new Set(discarding.flatMap(madeKeys));
+  if (changes.flatMap(needsOf).some((row) => going.has(rowKey(row)))) {
+    throw new Refusal('discarded', 'It builds on an entry that is being discarded.');
+  }
 }
 
 function factsOf({ change, writes }: Saved): HistoryFacts | null {
@@ -135,11 +147,12 @@ export function save(
     for (const intent of intents) {
       meant.push(await checkIntent(tx, intent, nextChangeTime(tx, deviceMs)));
     }
-    const { company, actor, rows, labels, stored } = await readFor(tx, meant);
+    const { company, actor, rows, labels, stored, discarding } = await readFor(tx, meant);
     const changes = withoutRepeats(meant, stored);
     const last = changes[changes.length - 1];
     if (!last) return;
 
+    requireStandingRows(changes, discarding);
     noteCarried(rows, changes);
     const context = { actor, companyId: company.id, purpose: 'entry' } as const;
     const saved = changes.map((change) => ({

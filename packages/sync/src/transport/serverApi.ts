@@ -13,7 +13,7 @@ import type { z } from 'zod';
 import type { Credentials } from './credentials';
 import { FileApi } from './fileApi';
 import { jsonBody, type Request } from './http';
-import { expectJson, failureOf } from './replies';
+import { expectJson } from './replies';
 import { ServerSpeech } from './serverSpeech';
 import { toBeZipped } from './zipping';
 
