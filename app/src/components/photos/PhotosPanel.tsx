@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Text } from '@/components/ui';
-import { useSession } from '@/context/SessionProvider';
 import { useSave } from '@/hooks/useSave';
 import { createStyles } from '@/theme';
 import { PhotoSheet } from './PhotoSheet';
@@ -16,7 +15,6 @@ import { photoIntent, type PickedPhoto } from './pickedPhoto';
 export function PhotosPanel({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation('photos');
   const styles = useStyles();
-  const session = useSession();
   const { saveOrTell } = useSave();
   const [viewedId, setViewedId] = useState<string | null>(null);
 
