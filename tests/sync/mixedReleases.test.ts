@@ -1,8 +1,9 @@
 import { FEATURES, OWN_SPEECH } from '@field-service/domain';
-import { serviceJob } from '@field-service/server/testing';
+import { jpeg, serviceJob } from '@field-service/server/testing';
 import { queueCounts } from '@field-service/sync';
 import { describe, expect, test } from 'vitest';
 import { apiError, MINUTE_MS, OFFLINE } from '../harness';
+import { billOf, signatureUnder } from '../harness/signing';
 import { A, appliedIds, B, idsOf, jobNumbers, setUp } from './setUp';
 import { editChanges, spoil } from './spoil';
 
@@ -78,14 +79,27 @@ describe('this app with a later server', () => {
     expect((await phone.job(B)).carried).toBe(0);
   });
 
-  test('saves a line with values copied from it, but never under another payer', async () => {
-    const { phone, make } = await setUp();
-    await [...phone.disk.databases.values()][0].exec("UPDATE jobs SET billTo = 'insurer'");
-    await phone.save(
-      make.charge(A, 900, { category: 'recycling', unit: 'kilo', billTo: 'insurer' }),
-    );
-    expect((await phone.job(A)).chargeLines).toMatchObject([{ amount: 900, billTo: 'insurer' }]);
-    await expect(phone.save(make.charge(A, 900, { billTo: 'landlord' }))).rejects.toThrow();
+  test('keeps its values in a line and a signed bill, through a download and on the wire', async () => {
+    const { phone, link, make, office } = await setUp();
+    const theirs = { category: 'recycling', unit: 'kilo', billTo: 'insurer' };
+    const download = async (itemDescription) => {
+      await office.import({ jobs: [{ number: 'A', itemDescription }] });
+      await phone.sync();
+    };
+    link.fault = (request) =>
+      request.changes.length > 0 ? apiError('unavailable') : laterServer(request);
+    await download('Dryer');
+    await phone.save(make.charge(A, 900, theirs));
+    await phone.save(...signatureUnder(make, A, billOf(await phone.job(A)), jpeg('signed')));
+    await download('Washer');
+
+    const { job, chargeLines, signatures } = await phone.job(A);
+    expect(job.itemDescription).toBe('Washer');
+    expect(chargeLines).toMatchObject([{ amount: 900, ...theirs }]);
+    const [{ statement }] = signatures;
+    expect([statement.lines[0].by, statement.total]).toEqual(['insurer', LEVY]);
+    const sent = link.requests.findLast(({ changes }) => changes.length > 0).changes;
+    expect(sent.map(({ payload }) => payload)).toMatchObject([theirs, {}, { statement }]);
   });
 
   test('shows an error code that it does not know as a refusal', async () => {

@@ -1,10 +1,11 @@
-import { applyChange, checkChange, hasArrived, loadRows, Refusal } from '@field-service/domain';
+import { applyChange, hasArrived, loadRows, Refusal } from '@field-service/domain';
 import { settleBalances } from '@field-service/domain';
 import type { CheckedChange, Row, RowSet, TableName } from '@field-service/domain';
 import { ACCOUNT_SCOPE, toWire, WIRE_COLUMNS, type WireColumns } from '../db/storedChange';
 import { LIST, list, type Transaction } from '../db/db';
 import { insertMany, ownCompany, putRows, rowSource } from '../db/rows';
 import { dropCarriedOfLostRows, noteCarried } from './carried';
+import { checkOwnChange } from './checkOwnChange';
 
 /*
  * The record tables hold what the screen shows: the server's rows with unconfirmed changes on top.
@@ -67,7 +68,7 @@ async function rewind(tx: Transaction, scopes: string): Promise<void> {
 /** A change that this release's schema rejects stays in the queue, where the server will judge it. */
 function readable(change: WireColumns): CheckedChange[] {
   try {
-    return [checkChange(toWire(change))];
+    return [checkOwnChange(toWire(change))];
   } catch (error) {
     if (error instanceof Refusal) return [];
     throw error;

@@ -1,9 +1,10 @@
 import { applyChange, loadRows, needsOf, Refusal } from '@field-service/domain';
-import { checkSaved, settleBalances, targetOf } from '@field-service/domain';
+import { checkSaved, settleBalances, targetOf, toChange } from '@field-service/domain';
 import type { Applied, CheckedChange, HistoryFacts, Intent } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
 import { keepUpload } from '../files/keptImages';
 import { noteCarried } from '../overlay/carried';
+import { checkOwnChange } from '../overlay/checkOwnChange';
 import { touchScopes, writeOverlay } from '../overlay/overlay';
 import { takeStock } from '../overlay/stockPins';
 import { jobLabels, type JobLabel } from '../db/jobLabels';
@@ -11,7 +12,6 @@ import { LIST, list, type Transaction } from '../db/db';
 import { packedRows } from '../db/packed';
 import { insertMany, ownCompany, ownRow, rowSource } from '../db/rows';
 import { nextChangeTime } from '../db/correctedClock';
-import { checkIntent } from './checkIntent';
 import { dropDraft, type DraftKey } from './drafts';
 import { ACCOUNT_SCOPE, madeKeys, rowKey } from '../db/storedChange';
 import type { ChangeSummary, Maker, StoredChange } from '../db/storedChange';
@@ -143,10 +143,9 @@ export function save(
   return engine.database.write(async (tx) => {
     if (extras.clearDraft) await dropDraft(tx, extras.clearDraft);
     const deviceMs = engine.ports.clock.now();
-    const meant: CheckedChange[] = [];
-    for (const intent of intents) {
-      meant.push(await checkIntent(tx, intent, nextChangeTime(tx, deviceMs)));
-    }
+    const meant = intents.map((intent) =>
+      checkOwnChange(toChange(intent, nextChangeTime(tx, deviceMs))),
+    );
     const { company, actor, rows, labels, stored, discarding } = await readFor(tx, meant);
     const changes = withoutRepeats(meant, stored);
     const last = changes[changes.length - 1];
