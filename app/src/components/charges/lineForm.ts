@@ -1,14 +1,13 @@
-import {
-  BILL_TO,
-  CATEGORIES,
-  PURCHASERS,
-  UNITS,
-  formatPlainAmount,
-  markedUp,
-  netTerms,
-  taxedAmount,
+import { formatPlainAmount, markedUp, netTerms, taxedAmount } from '@field-service/domain';
+import type {
+  BillTo,
+  Category,
+  ChargeLine,
+  Company,
+  Discount,
+  Purchaser,
+  Unit,
 } from '@field-service/domain';
-import type { ChargeLine, Company, Discount } from '@field-service/domain';
 import { z } from 'zod';
 import { pickedPhoto } from '@/components/photos/pickedPhoto';
 import { draftFields, startForm } from '@/hooks/useDrafts';
@@ -16,6 +15,8 @@ import { draftFields, startForm } from '@/hooks/useDrafts';
 export const LINE_MODES = ['charge', 'cost', 'discount'] as const;
 
 const unset = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
+/** It may have been copied from a later server's row, so any word is kept. */
+const choice = <Value extends string>() => z.custom<Value>((value) => typeof value === 'string');
 
 /**
  * Numbers are kept as they were typed, and a discount's has no minus sign. What the user has not
@@ -27,13 +28,13 @@ export const lineForm = draftFields.extend({
   description: z.string().default(''),
   price: z.string().default(''),
   quantity: z.string().default('1'),
-  unit: unset(z.enum(UNITS)),
-  category: z.enum(CATEGORIES).default('other'),
+  unit: unset(choice<Unit>()),
+  category: choice<Category>().default('other'),
   taxable: z.boolean().default(true),
   /** A correction keeps its line's rate. A new line ignores this. */
   taxRate: unset(z.number()),
   taxIncluded: unset(z.boolean()),
-  billTo: unset(z.enum(BILL_TO)),
+  billTo: unset(choice<BillTo>()),
   /** Whether a discount's `price` is a percentage. While null, the button that saves it says. */
   isPercent: unset(z.boolean()),
   /** What was picked from a list, and what came with it that no field shows. */
@@ -50,7 +51,7 @@ export const lineForm = draftFields.extend({
   /** The cost that is being charged on. */
   source: unset(z.object({ id: z.string(), unitCost: z.number(), markup: z.string() })),
   costIncludesTax: z.boolean().default(false),
-  paidBy: z.enum(PURCHASERS).default('shop'),
+  paidBy: choice<Purchaser>().default('shop'),
   supplier: z.string().default(''),
   /** The till receipt: one that the job holds already, or a new picture. */
   receiptId: unset(z.string()),

@@ -40,6 +40,11 @@ describe('a stored draft', () => {
     expect(savedAs({ ...FIRST_RELEASE_LINE, replacesId: 'old' }).taxRate).toBe(20);
   });
 
+  it("keeps choices that were copied from a later server's line", () => {
+    const theirs = { category: 'recycling', unit: 'kilo', billTo: 'insurer' };
+    expect(savedAs({ ...FIRST_RELEASE_LINE, ...theirs })).toMatchObject(theirs);
+  });
+
   it('that cannot be opened still gives up its words', () => {
     const later = { ...FIRST_RELEASE_LINE, mode: 'voucher' };
     expect([later, null, { form: 'line' }].map(readDraft)).toEqual([null, null, null]);
