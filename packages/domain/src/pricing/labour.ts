@@ -3,7 +3,7 @@ import { sumOf } from '../money/shareOut';
 import { isLive } from '../money/totals';
 import type { Unit } from '../records/choices';
 import type { ChargeLine, PriceListItem } from '../records/tables';
-import type { Visit } from './visits';
+import { workedMs, type Visit } from './visits';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
 
@@ -32,7 +32,7 @@ export function unchargedHours(
   { minimumQuantity }: Pick<PriceListItem, 'minimumQuantity'>,
 ): number {
   if (visits.length === 0 || visits.some(({ isDoubtful }) => isDoubtful)) return 0;
-  const quarters = Math.ceil(sumOf(visits, ({ lengthMs }) => lengthMs) / QUARTER_HOUR_MS);
+  const quarters = Math.ceil(workedMs(visits) / QUARTER_HOUR_MS);
   const due = Math.max(quarters / 4, minimumQuantity ?? 0);
   return Math.max(0, thousandths(due) - chargedThousandths(lines)) / 1000;
 }

@@ -39,6 +39,19 @@ describe('time on site', () => {
     moved(500, 'onSite'),
   ];
 
+  it("counts one person's overlapping visits once, and two people's twice", () => {
+    const hoursWith = (userId) => {
+      const times = [
+        said('a', 'a', 0, 80),
+        said('b', 'b', 30, 90, { userId }),
+        said('c', 'c', 40, 50),
+      ];
+      return unchargedHours(visitsOf(ON_SITE, [], times, at(100)), [], RATE);
+    };
+
+    expect(['sam', 'eli'].map(hoursWith)).toEqual([1.5, 2.5]);
+  });
+
   it('offers every visit, rounded up, less the hours that are charged', () => {
     const visits = visitsOf(ON_SITE, history, [], at(521));
     const others = [

@@ -69,3 +69,17 @@ export function visitsOf(
   });
   return visits.sort((a, b) => lengthMs(b.startedAt, a.startedAt));
 }
+
+/** Time that one person's visits share counts once, as when two people add the same visit. `visits` is oldest first. */
+export function workedMs(visits: readonly Visit[]): number {
+  const countedUntil = new Map<string, number>();
+  let total = 0;
+  for (const visit of visits) {
+    const start = Date.parse(visit.startedAt);
+    const from = Math.max(start, countedUntil.get(visit.userId) ?? start);
+    const until = Math.max(from, start + visit.lengthMs);
+    total += until - from;
+    countedUntil.set(visit.userId, until);
+  }
+  return total;
+}
