@@ -23,7 +23,11 @@ export function customerEntries(
 ): HistoryEntry[] {
   const voided = [...bill.lines, ...payments].filter((row) => !isLive(row));
   const voidedIds = new Set<string | null>(voided.map(({ id }) => id));
+  const isOfNote = ({ kind, subjectId }: HistoryEntry) =>
+    kind === 'photo' &&
+    entries.some((note) => note.kind === 'note' && note.subjectId === subjectId);
   return entries
     .filter((entry) => entry.customerVisible && isLive(entry) && !voidedIds.has(entry.subjectId))
+    .filter((entry) => !isOfNote(entry))
     .flatMap((entry) => withoutReasons(entry, bill));
 }

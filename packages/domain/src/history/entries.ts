@@ -4,7 +4,7 @@ import type { Attachment, ChargeLine, Discount, HistoryEntry, Payment } from '..
 import { sentence, type DerivedFacts } from './sentence';
 
 const NOTE_EXCERPT_CHARS = 80;
-const INTERNAL_KINDS: readonly string[] = ['cost', 'visit', 'void', 'conflict'];
+const INTERNAL_KINDS: readonly string[] = ['cost', 'visit', 'void', 'conflict', 'claim'];
 
 /** Who did something, when, and in which currency it is told. */
 export interface Occasion {
