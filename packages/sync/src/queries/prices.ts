@@ -64,7 +64,7 @@ export function lineChoices(kind: LineKind, untrimmed: string): Query<LineChoice
     const [listed, recent, parts, labour] = await Promise.all([
       isCharge ? listedPrices(db, typed) : [],
       recentLines(db, kind, typed),
-      isCharge && typed.length >= LEAST_PART_CHARS ? searchParts(typed, PARTS_SHOWN)(db) : [],
+      typed.length >= LEAST_PART_CHARS ? searchParts(typed, PARTS_SHOWN)(db) : [],
       isCharge && !typed ? mostUsed(db, "category = 'labour'") : [],
     ]);
     return { listed, recent, parts, labourRates: labour.filter(isHourlyLabour) };
