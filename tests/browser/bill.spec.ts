@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { at, expect, expectAccessible, serviceJob, test } from './fixtures';
-import { addLine, chooseForRow, field, fillLine, onTop, openTab, shown } from './fixtures/job';
+import {
+  addLine,
+  chooseForRow,
+  field,
+  fillLine,
+  onTop,
+  openOffline,
+  openTab,
+  shown,
+} from './fixtures/job';
 import { button, jobCards } from './fixtures/steps';
 
 const PRICES = {
@@ -222,4 +231,44 @@ test('a dispatcher refunds a credit', async ({ page, office, device }) => {
   await expect(shown(page, 'payment-row').last()).toContainText('Refund: Cash');
   await expect.poll(async () => (await office.job('S-1')).totals.balance).toBe(0);
   expect((await office.command('export', 'payments')).stdout).toContain(',-20.00,');
+});
+
+test('a quoted part keeps its quantity, and its agreed charge goes when its order is removed', async ({
+  page,
+  office,
+  device,
+}) => {
+  await openOffline({ page, office, device }, serviceJob(), PRICES);
+  async function findTwoPumps() {
+    await button(page, 'Add Cost/Charge').click();
+    await field(page, 'Description').fill('pump');
+    await choose(page, /Drain pump/);
+    await page.getByRole('textbox', { name: 'Quantity' }).fill('2');
+  }
+  await openTab(page, 'Charges');
+  await findTwoPumps();
+  await choose(page, 'Put it on the estimate instead');
+  await button(page, 'Save and Add More').click();
+  await expect(onTop(page)).toContainText('Drain pump is on the estimate');
+  await button(page, 'Done').click();
+  await shown(page, 'estimate-line').getByText('Drain pump').click();
+  await field(page, 'Price each').fill('20');
+  await button(page, 'Close').click();
+  await button(page, 'Agreed by phone').click();
+  await button(page, 'Accept Estimate').click();
+  await expect(shown(page, 'total')).toContainText('£60.00');
+  await openTab(page, 'Details');
+  await button(page, 'Continue').click();
+  await expect(onTop(page)).toContainText('has since accepted this line');
+  await button(page, 'Close').click();
+
+  await findTwoPumps();
+  await button(page, 'New order').click();
+  await choose(page, 'Assign Part');
+  await openTab(page, 'Parts');
+  await button(page, 'Remove: Drain pump').click();
+  await button(page, 'Wrong part').click();
+  await button(page, 'Remove').click();
+  await openTab(page, 'Charges');
+  await expect(shown(page, 'total')).toContainText('£0.00');
 });

@@ -110,3 +110,13 @@ test('a till total counts at its net, and stays linked to its charge through cor
     },
   ]);
 });
+
+test('a quote in other words is asked about when its part is fitted', async () => {
+  const { make, field } = await openBill();
+  const typed = ['Supply and fit new pump', 'Call-out', 'Door seal'];
+  const job = await field(...typed.map((description) => make.charge(A, 9000, { description })));
+
+  expect(possibleCharges({ code: 'P1', description: 'Drain pump, 30 W' }, job)).toMatchObject([
+    { description: typed[0] },
+  ]);
+});

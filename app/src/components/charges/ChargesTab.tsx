@@ -1,4 +1,4 @@
-import { chargedCosts } from '@field-service/domain';
+import { chargedCosts, openEstimate } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +35,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
   const { job, bill, totals, badges } = detail;
   const visits = useVisits(job) ?? [];
   const conflicts = useConflicts(job.id);
+  const hasEstimate = openEstimate(detail).length + detail.estimateAnswers.length > 0;
   const pairs = chargedCosts(bill.lines, detail.partAssignments);
 
   function renderItem({ item }: { item: ReturnType<typeof billItems>[number] }) {
@@ -88,7 +89,9 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       renderItem={renderItem}
       ListEmptyComponent={
-        <EmptyState icon="pricetags-outline" title={t('tab.empty')} hint={t('tab.emptyHint')} />
+        hasEstimate ? null : (
+          <EmptyState icon="pricetags-outline" title={t('tab.empty')} hint={t('tab.emptyHint')} />
+        )
       }
       ListFooterComponent={beneath}
     />

@@ -54,6 +54,12 @@ export function DiscountFooter({ detail, form, offers, isKept, check, onSaved }:
     onSaved();
     offerUndo(t('line.saved.discount'), 'voidDiscount', replacesId ? [] : [entityId]);
   }
+  function outcomeOf({ discount, worth, balance }: DiscountOffer): string {
+    if (worth === 0) return t('discount.nothingYet');
+    return discount.billTo === 'customer'
+      ? t('discount.newBalance', { amount: money(balance) })
+      : t('discount.offClaim', { amount: money(worth) });
+  }
   return (
     <>
       <DraftState failure={failure} isKept={isKept} />
@@ -69,9 +75,7 @@ export function DiscountFooter({ detail, form, offers, isKept, check, onSaved }:
                 </Text>
               )}
               <Text variant="caption" color="muted" align="center">
-                {offer.discount.billTo === 'customer'
-                  ? t('discount.newBalance', { amount: money(offer.balance) })
-                  : t('discount.offClaim', { amount: money(offer.worth) })}
+                {outcomeOf(offer)}
               </Text>
               <Button
                 pill

@@ -36,7 +36,7 @@ export function LineFields({ form, read, checked, edit }: Props) {
         // A charge is mostly picked from the list, which the keyboard would hide.
         autoFocus={isCost && !description}
         label={t('line.description')}
-        placeholder={t('line.searchHint')}
+        placeholder={t(isCost ? 'line.costSearchHint' : 'line.searchHint')}
         value={description}
         onChangeText={(typed) => edit(retype(form, { description: typed }))}
         maxLength={MAX_LABEL_CHARS}

@@ -22,6 +22,8 @@ export function LineFigures({ detail, line, isEstimate }: Props) {
   const money = useMoney();
   const { balance, total } = totalsWith(detail, line);
   const amounts = taxedAmount(line);
+  // A cost moves the balance only when it takes a charge's place.
+  const isBilled = !isEstimate && (line.kind === 'charge' || balance !== detail.totals.balance);
 
   const figure = (label: string, minor: number, color: ColorName = 'text') => (
     <View accessible key={label}>
@@ -38,7 +40,7 @@ export function LineFigures({ detail, line, isEstimate }: Props) {
       {!isEstimate && line.kind === 'charge' && <OverAgreed detail={detail} total={total} />}
       <Wrap spread testID="line-figures">
         {(['net', 'tax', 'gross'] as const).map((part) => figure(t(`line.${part}`), amounts[part]))}
-        {!isEstimate &&
+        {isBilled &&
           figure(
             t(balance < 0 ? 'summary.inCredit' : 'line.newBalance'),
             Math.abs(balance),

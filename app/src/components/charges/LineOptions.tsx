@@ -30,6 +30,8 @@ export function LineOptions({ detail, form, quantity, checked, edit }: Props) {
   const [isCounted, setCounted] = useState(false);
   if (!isCounted && (quantity !== 1 || unitOf(form) !== 'each')) setCounted(true);
   const isCost = form.mode === 'cost';
+  const replaced = detail.chargeLines.find(({ id }) => id === form.replacesId);
+  const isPartRecounted = replaced?.partId && replaced.sourceId && replaced.quantity !== quantity;
   const summary = isCost
     ? [t(`purchase.paidBy.${form.paidBy}`), form.supplier.trim()]
     : [taxWords(terms), t(`billTo.${terms.billTo}`)];
@@ -39,6 +41,11 @@ export function LineOptions({ detail, form, quantity, checked, edit }: Props) {
       {(isCounted || unfolded) && (
         <QuantityField form={form} quantity={quantity} checked={checked} edit={edit} />
       )}
+      {isPartRecounted ? (
+        <Text variant="caption" tone="warning">
+          {t('line.partRecounted')}
+        </Text>
+      ) : null}
       {isCost && (
         <ToggleRow
           label={t('purchase.includesTax')}

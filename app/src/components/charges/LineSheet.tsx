@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ReasonPicker } from '@/components/corrections/ReasonPicker';
 import { StaleCorrection } from '@/components/drafts/StaleCorrection';
 import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
-import { Segments, Sheet, Text, useToast } from '@/components/ui';
+import { Button, Segments, Sheet, Text, useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDraftForm } from '@/hooks/useDrafts';
 import { useMoney } from '@/hooks/useMoney';
@@ -15,10 +15,11 @@ import { LineChoices } from './LineChoices';
 import { pickPart, switchMode } from './lineEdits';
 import { LineFields } from './LineFields';
 import { LineFooter } from './LineFooter';
-import { blankLine, LINE_MODES, needsReason, type LineForm } from './lineForm';
+import { blankLine, isForEstimate, LINE_MODES, needsReason, type LineForm } from './lineForm';
 import { LineOptions } from './LineOptions';
 import { readDiscount } from './readDiscount';
 import { readLineForm } from './readLineForm';
+import { StaleQuote } from './StaleQuote';
 
 const isBlank = ({ description, price, receipt }: LineForm) =>
   !description.trim() && !price.trim() && !receipt;
@@ -44,7 +45,7 @@ export function LineSheet({ detail, initial, onClose }: Props) {
   const toast = useToast();
   const { form, edit, isKept } = useDraftForm(detail.job.id, initial, isBlank);
   const [checked, setChecked] = useState(false);
-  const [lastSaved, setLastSaved] = useState<string | null>(null);
+  const [lastSaved, setLastSaved] = useState<LineForm | null>(null);
   const [part, setPart] = useState<SparePart | null>(null);
   const { mode, replacesId } = form;
   const read = readLineForm(form, detail, account.company);
@@ -56,13 +57,18 @@ export function LineSheet({ detail, initial, onClose }: Props) {
     return Boolean(form.description.trim() && (!needsReason(form) || form.reason.trim()));
   }
   function startAnother() {
-    setLastSaved(form.description);
+    setLastSaved(form);
     setChecked(false);
     edit({ ...blankLine(), key: form.key, mode, onEstimate: form.onEstimate });
   }
-  function quotePart(quoted: SparePart) {
+  function quotePart(quoted: SparePart, qty = 1) {
     setPart(null);
-    edit({ ...pickPart(quoted, account.company), onEstimate: true });
+    edit({
+      ...pickPart(quoted, account.company),
+      mode: 'charge',
+      quantity: String(qty),
+      onEstimate: true,
+    });
   }
   function finishPart() {
     // What was typed only found the part, so it is no draft.
@@ -77,26 +83,27 @@ export function LineSheet({ detail, initial, onClose }: Props) {
         part={part}
         onClose={() => setPart(null)}
         onSaved={finishPart}
-        onEstimate={() => quotePart(part)}
+        onEstimate={(qty) => quotePart(part, qty)}
       />
     );
   }
 
   const shared = { detail, form, isKept, check, onSaved: onClose };
+  const justSaved = isBlank(form) ? lastSaved : null;
+  const saving = discount ? (
+    <DiscountFooter {...shared} offers={discount.offers} />
+  ) : (
+    <LineFooter {...shared} ready={read.ready} onAnother={startAnother} />
+  );
   return (
     <Sheet
       layout="tall"
       title={t(replacesId ? 'line.correctTitle' : 'job:addLine')}
       onClose={onClose}
-      footer={
-        discount ? (
-          <DiscountFooter {...shared} offers={discount.offers} />
-        ) : (
-          <LineFooter {...shared} ready={read.ready} onAnother={startAnother} />
-        )
-      }
+      footer={justSaved ? <Button pill label={t('line.done')} onPress={onClose} /> : saving}
     >
       <StaleCorrection form={form} rows={[...detail.bill.lines, ...detail.discounts]} edit={edit} />
+      <StaleQuote form={form} detail={detail} edit={edit} />
       {modes.length > 0 && (
         <Segments
           label={t('kind.label')}
@@ -105,9 +112,12 @@ export function LineSheet({ detail, initial, onClose }: Props) {
           onChange={(value) => edit(switchMode(form, value))}
         />
       )}
-      {lastSaved !== null && isBlank(form) && (
+      {justSaved && (
         <Text role="status" aria-live="polite" variant="caption" color="success">
-          {t('line.savedOne', { description: lastSaved, amount: money(detail.totals.balance) })}
+          {t(isForEstimate(justSaved) ? 'line.quotedOne' : 'line.savedOne', {
+            description: justSaved.description,
+            amount: money(detail.totals.balance),
+          })}
         </Text>
       )}
       {discount ? (
@@ -137,7 +147,7 @@ export function LineSheet({ detail, initial, onClose }: Props) {
             typed={form.description}
             replacesId={replacesId}
             onPick={edit}
-            onPart={form.onEstimate ? quotePart : setPart}
+            onPart={isForEstimate(form) ? quotePart : setPart}
           />
         ))}
       {needsReason(form) ? (

@@ -67,6 +67,14 @@ describe('the line form', () => {
     expect(checkChange(change).payload).toEqual(payload);
   });
 
+  it('sends a unit only when the price list states one', () => {
+    const unitSent = (unit) =>
+      readLineForm({ ...pick(blankLine(), { ...LABOUR, unit }), quantity: '1' }, detail, company)
+        .ready.payload.unit;
+
+    expect(['hour', null].map(unitSent)).toEqual(['hour', undefined]);
+  });
+
   it('reopens a percentage as that percentage', () => {
     const discount = { id: 'given', percent: 10, amount: null, reason: 'Late', billTo: 'customer' };
     expect(discountToCorrect(discount, company, false)).toMatchObject({

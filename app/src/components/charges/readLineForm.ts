@@ -40,10 +40,10 @@ function purchaseOf(form: LineForm, replaced: ChargeLine | undefined): PurchaseT
 function extrasOf(form: LineForm, { chargeLines }: LineJob) {
   const replaced = chargeLines.find(({ id }) => id === form.replacesId);
   const unit = unitOf(form);
-  const isUnusual = unit !== unitOf({ ...form, unit: null }) || replaced?.unit;
+  const isStated = form.unit ?? replaced?.unit;
   const purchase = purchaseOf(form, replaced);
   return {
-    ...(isUnusual && { unit }),
+    ...(isStated && { unit }),
     ...(purchase && { purchase }),
     ...(form.partId && { partId: form.partId }),
     ...(form.source && { sourceId: form.source.id }),

@@ -21,6 +21,9 @@ export function AnswerRow({ detail, answer }: { detail: JobDetail; answer: Estim
   const stillDeclined = detail.estimateLines.filter(
     (line) => statement.estimatedIds.includes(line.id) && stateOfLine(detail, line) === 'declined',
   );
+  const quoted = detail.estimateLines
+    .filter((line) => statement.estimatedIds.includes(line.id))
+    .map(({ terms }) => terms.description);
   const offerAgain = () =>
     saveOrTell(
       stillDeclined.map((line): Intent => ({
@@ -37,6 +40,7 @@ export function AnswerRow({ detail, answer }: { detail: JobDetail; answer: Estim
       tone={isAccepted ? 'success' : 'neutral'}
       title={t(`answer.${isAccepted ? how : 'declined'}`, { agreedBy })}
       excerpt={answer.reason}
+      subtitle={quoted.join(', ')}
       amount={money(statement.total)}
       trailing={
         <IconButton

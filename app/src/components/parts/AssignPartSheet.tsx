@@ -19,7 +19,7 @@ interface Props {
   onClose: () => void;
   onSaved: () => void;
   /** Offers to quote for the part in place of assigning it. */
-  onEstimate?: () => void;
+  onEstimate?: (qty: number) => void;
 }
 
 export function AssignPartSheet(props: Props) {
@@ -117,7 +117,12 @@ export function AssignPartSheet(props: Props) {
         <OrderChoices jobId={jobId} value={chosenOrderId} onChange={setOrderId} />
       )}
       {onEstimate && (
-        <Button compact variant="text" label={t('money:parts.quoteInstead')} onPress={onEstimate} />
+        <Button
+          compact
+          variant="text"
+          label={t('money:parts.quoteInstead')}
+          onPress={() => onEstimate(qty)}
+        />
       )}
     </Sheet>
   );

@@ -1,4 +1,10 @@
-import { linesOfPart, liveVersion, possibleCharges } from '@field-service/domain';
+import {
+  awaitsFitting,
+  chargeAwaiting,
+  linesOfPart,
+  liveVersion,
+  possibleCharges,
+} from '@field-service/domain';
 import type { PartAssignment } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +23,18 @@ function doubtfulCharges({
   assignment,
   description,
 }: Omit<Props, 'onClose'>): LinkedLine[] {
-  const claimed = liveVersion(assignment.chargeId, detail.chargeLines);
-  if (assignment.fittedAt)
-    return claimed ? [{ line: claimed, isLikely: claimed.partId === null }] : [];
-  const candidates = possibleCharges({ code: assignment.partId, description }, detail);
+  const { id, partId, qty, fittedAt, chargeId } = assignment;
+  const agreed = fittedAt
+    ? liveVersion(chargeId, detail.chargeLines)
+    : chargeAwaiting(partId, detail)?.line;
+  const hasAnother = detail.partAssignments.some(
+    (each) => each.id !== id && each.partId === partId && awaitsFitting(each),
+  );
+  if (agreed) return [{ line: agreed, isLikely: agreed.quantity <= qty && !hasAnother }];
+  if (fittedAt) return [];
+  const candidates = possibleCharges({ code: partId, description }, detail);
   const namesake = candidates.find(
-    (line) => line.description === description && line.quantity === assignment.qty,
+    (line) => line.description === description && line.quantity === qty,
   );
   return candidates.map((line) => ({
     line,

@@ -1,5 +1,6 @@
 import {
   chargeAwaiting,
+  chargedCosts,
   lineAmount,
   possibleCharges,
   toChargeLine,
@@ -45,11 +46,13 @@ export function partBill(
     { id: '', authorId: null, createdAt: '', replacesId: null },
   );
   const billTo = choice.payer ?? detail.job.billTo;
+  // A charge that passes a purchase on has brought the part's cost with it.
+  const isCosted = chargedCosts(detail.chargeLines, []).some((pair) => pair.charge === named);
   const fitting = {
     description: part.description,
     ...(quantity > 0 && billTo !== 'included' && { charge: { ...price, billTo } }),
     ...(existing && { chargeId: existing.id }),
-    ...(part.cost !== null && { unitCost: part.cost }),
+    ...(part.cost !== null && !isCosted && { unitCost: part.cost }),
   };
   const isUnanswered = candidates.length > 0 && choice.chargeId === undefined;
   return {

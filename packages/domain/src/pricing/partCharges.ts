@@ -37,6 +37,9 @@ function unclaimed({ chargeLines, partAssignments }: PartRecords) {
 export const chargeAwaiting = (partId: string, records: PartRecords) =>
   unclaimed(records).find(({ line }) => line.partId === partId);
 
+/** Shorter words, such as "for" and "kit", say too little about which part is meant. */
+const tellingWords = (text: string) => text.split(/[\s,.()/-]+/).filter(({ length }) => length > 3);
+
 /** Charges that name no part, and may be for this one. Only a person can tell. */
 export function possibleCharges(
   part: Pick<SparePart, 'code' | 'description'>,
@@ -44,7 +47,10 @@ export function possibleCharges(
 ): ChargeLine[] {
   const [code, name] = [part.code.toLowerCase(), part.description.toLowerCase()];
   const soundsLike = (words: string) =>
-    words.includes(code) || words.includes(name) || name.includes(words);
+    words.includes(code) ||
+    words.includes(name) ||
+    name.includes(words) ||
+    tellingWords(name).some((word) => words.includes(word));
   return unclaimed(records)
     .map(({ line }) => line)
     .filter(({ partId }) => partId === null)
