@@ -1,5 +1,6 @@
 import type { Notice } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner, Button, Text } from '@/components/ui';
 import { useNotices } from '@/hooks/useNotices';
 import { useNoticeWords } from '@/hooks/useNoticeWords';
@@ -52,10 +53,10 @@ export function Notices({ jobId }: Props) {
             title={title}
             message={message}
             action={
-              <>
+              <View>
                 {WORTH_OPENING.includes(kind) && !jobId && button(t('open'), () => openJob(about))}
                 {button(t('dismiss'), () => Promise.all(group.map((each) => dismiss(each.id))))}
-              </>
+              </View>
             }
           />
         );
