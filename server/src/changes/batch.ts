@@ -136,7 +136,7 @@ export function answer(batch: Batch, arrival: Arrival): ChangeResult {
 
 export async function storeBatch(batch: Batch): Promise<void> {
   const { commit, rows, flags } = batch;
-  flags.add({ attention: settleBalances(rows, commit.company.currency, commit.now) });
+  flags.add(settleBalances(rows, commit.company.currency, commit.now));
   await commit.save(rows);
   await batch.answers.store(commit.db);
   await batch.lastSet.store();

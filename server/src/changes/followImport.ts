@@ -56,7 +56,7 @@ export async function followImport(chunk: Chunk<'jobs'>): Promise<void> {
       followed.edits,
     );
   });
-  flags.add({ attention: settleBalances(rows, company.currency, now) });
+  flags.add(settleBalances(rows, company.currency, now));
   await appendToFeed(commit, events);
   await flags.store(commit, null);
 }

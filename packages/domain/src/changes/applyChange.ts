@@ -21,7 +21,7 @@ export interface Applied extends Effect {
 export function conflictAttention(writes: readonly Write[]): AttentionDraft[] {
   return writes.flatMap(({ table, row }) =>
     table === 'history' && row.kind === 'conflict'
-      ? [{ kind: 'conflict', jobId: row.jobId, text: `${row.text}.` }]
+      ? [{ kind: 'conflict', jobId: row.jobId, text: `${row.text}.`, conflict: row.detail }]
       : [],
   );
 }
