@@ -83,14 +83,19 @@ function checkSignedTotal(job, signed, server, attention) {
     .filter(({ payload, at }) => payload.jobId === job.id && at > (job.reopenedAt ?? ''))
     .filter(({ payload }) => payload.statement?.purpose !== 'estimate')
     .sort((a, b) => (a.at + a.entityId < b.at + b.entityId ? -1 : 1))
-    .at(-1)?.payload.statement;
+    .at(-1);
+  const hasGoAhead = signed.some(
+    ({ payload, at }) =>
+      payload.jobId === job.id && payload.statement?.purpose === 'estimate' && at > standing?.at,
+  );
+  const signedTotal = hasGoAhead ? undefined : standing?.payload.statement?.total;
   const paid = server.payments.filter(({ jobId, voidedAt }) => jobId === job.id && !voidedAt);
   const total = paid.reduce((sum, { amount }) => sum + amount, job.outstandingBalance);
   const isTold = attention.some(
     ({ jobId, kind }) => jobId === job.id && /^(changed_after_signing|overpaid)$/.test(kind),
   );
   assert(
-    !standing || standing.total === total || isTold,
+    signedTotal === undefined || signedTotal === total || isTold,
     `Job ${job.number} changed after signing, and nobody was told`,
   );
 }

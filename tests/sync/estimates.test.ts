@@ -1,4 +1,4 @@
-import { agreedTotal, openEstimate } from '@field-service/domain';
+import { agreedTotal, isSignedAsItStands, openEstimate } from '@field-service/domain';
 import { jpeg, serviceJob } from '@field-service/server/testing';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -136,7 +136,9 @@ test.each(['declines', 'reprices', 'removes'])(
 
     expect((await meet()).job.outstandingBalance).toBe(16_800);
     expect(openEstimate(await shown())).toEqual([]);
-    expect(await items()).toEqual([expect.stringMatching(/^conflict.*Drain pump.*£120\.00/)]);
+    expect(await items()).toEqual([
+      expect.stringMatching(/^conflict.* and .* acted on .Drain pump.*£120\.00/),
+    ]);
   },
 );
 
@@ -163,3 +165,16 @@ test.each(['field', 'dispatch'])(
     expect((await meet()).job.outstandingBalance).toBe(16_800);
   },
 );
+
+test('an estimate signed after the first visit was signed off raises nothing', async () => {
+  const { make, jobId, field, shown, sign, accept, meet, items } = await openQuote();
+  expect(isSignedAsItStands(await sign())).toBe(true);
+  await meet();
+
+  const signed = signatureUnder(make, jobId, estimateOf(await shown()), jpeg());
+  await field(...signed, await accept(undefined, { signatureId: signed[1].entityId }));
+
+  expect((await meet()).job.outstandingBalance).toBe(16_800);
+  expect(await items()).toEqual([]);
+  expect(isSignedAsItStands(await shown())).toBe(false);
+});

@@ -1,5 +1,5 @@
 import { awaitsFitting, changeSinceSigning, deliveryGaps, isFinished } from '@field-service/domain';
-import { isLive, openEstimate, standingSignature, type JobStatus } from '@field-service/domain';
+import { isLive, openEstimate, isSignedAsItStands, type JobStatus } from '@field-service/domain';
 import { jobDrafts, jobHistory, jobParts, type JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
@@ -42,9 +42,8 @@ export function useStatusMove(detail: JobDetail) {
   }
 
   function signOffOffer() {
-    const isSignedOff = standingSignature(job, detail.signatures) && !changeSinceSigning(detail);
     const onPress = () => void takeSignature('complete');
-    return isSignedOff ? undefined : { label: t('signature:signOff'), onPress };
+    return isSignedAsItStands(detail) ? undefined : { label: t('signature:signOff'), onPress };
   }
 
   return async (
