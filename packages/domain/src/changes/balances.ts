@@ -17,20 +17,23 @@ export function totalsOf(rows: RowReader, jobId: string): Totals {
 
 /**
  * Ends a run of changes: brings the balance of each job whose money was written up to date, once
- * however many changes touched it, and reports the jobs that the run left further in credit.
+ * however many changes touched it, and reports the jobs that the run left further in credit,
+ * and those that it took out of credit.
  */
-export function settleBalances(rows: RowSet, currency: string, now: string): AttentionDraft[] {
+export function settleBalances(rows: RowSet, currency: string, now: string) {
   const written = MONEY_TABLES.flatMap((table) => rows.written(table));
   const attention: AttentionDraft[] = [];
+  const settled: Omit<AttentionDraft, 'text'>[] = [];
   for (const jobId of new Set(written.map(({ row }) => row.jobId))) {
     const job = rows.get('jobs', jobId);
     const { balance, paid } = totalsOf(rows, jobId);
     if (!job || balance === job.outstandingBalance) continue;
     rows.put(write('jobs', { ...job, outstandingBalance: balance, updatedAt: now }));
+    if (job.outstandingBalance < 0 && balance >= 0) settled.push({ kind: 'overpaid', jobId });
     if (paid > 0 && balance < Math.min(0, job.outstandingBalance)) {
       const text = `The customer has paid ${formatMoney(-balance, currency)} more than they owe.`;
       attention.push({ kind: 'overpaid', jobId, text });
     }
   }
-  return attention;
+  return { attention, settled };
 }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { Refusal } from '../errors';
 import type { Occasion } from '../history/entries';
 import type { AttentionKind } from '../records/choices';
+import type { ConflictFacts } from '../records/historyFacts';
 import type { Company, Job, JobTable, Row, TableName, User } from '../records/tables';
 import type { EntryProblem } from './entryProblem';
 import type { RowReader, Write } from './rowSet';
@@ -19,6 +20,8 @@ export interface AttentionDraft {
   kind: AttentionKind;
   jobId: string;
   text: string;
+  /** A conflict's facts, from which the server words the item with people's names. */
+  conflict?: ConflictFacts;
 }
 
 /** One change, with all that its rule may look at. */
