@@ -177,7 +177,7 @@ test('the engineer and the dispatcher both hear of a reassignment, a cancellatio
   await expect(button(desk, 'Resolve: Work after reassignment, Job S-1')).toBeVisible();
   await expect(button(desk, 'Resolve: Work after cancellation, Job S-2')).toBeVisible();
   await expectAccessible(desk);
-  await expect(desk.getByText('the field set on site')).toBeVisible();
+  await expect(desk.getByText('Eli Engineer set on site')).toBeVisible();
   await button(desk, 'Resolve: Conflict, Job S-3').click();
   await expect(desk.getByTestId('attention-item')).toHaveCount(2);
   const { items } = await office.call('GET', '/office/attention');

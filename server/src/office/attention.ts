@@ -3,6 +3,7 @@ import type { AttentionDraft, AttentionItem } from '@field-service/domain';
 import type { Services } from '../services';
 import type { Commit } from '../storage/commit';
 import type { Db } from '../storage/db';
+import { withNames } from './conflictNames';
 
 const RESOLVED_LISTED = 200;
 const KEY = ['companyId', 'id'];
@@ -39,7 +40,7 @@ export async function raiseAttention(
     .execute();
   const keyOf = ({ kind, jobId }: Pick<AttentionItem, 'kind' | 'jobId'>) => `${kind} ${jobId}`;
   const openIds = new Map(open.map((each) => [keyOf(each), each.id]));
-  const latest = new Map(drafts.map((draft) => [keyOf(draft), draft]));
+  const latest = new Map((await withNames(commit, drafts)).map((draft) => [keyOf(draft), draft]));
   const rows = Array.from(latest, ([key, { kind, jobId, text }]) => ({
     id: openIds.get(key) ?? derivedId(mark.token, kind, jobId),
     kind,
