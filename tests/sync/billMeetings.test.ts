@@ -15,7 +15,9 @@ async function withCharge() {
 }
 
 test("a void that meets a dispatcher's correction is a conflict", async () => {
-  const { make, field, dispatch, voidOf, replacing, meet, office, charge } = await withCharge();
+  const { make, field, dispatch, voidOf, replacing, meet, office, charge, phone, desk } =
+    await withCharge();
+  const users = await office.rows('users');
   await field(voidOf('voidChargeLine', charge));
   await dispatch(make.charge(A, 6000, replacing(charge)));
 
@@ -25,7 +27,15 @@ test("a void that meets a dispatcher's correction is a conflict", async () => {
     { stands: { set: { amount: 7200 } }, overruled: { set: null } },
   ]);
   expect((await office.feed()).at(-1).outcome).toBe('conflict');
-  expect(await attentionKinds(office)).toEqual(['conflict']);
+  const nameOf = ({ session }) => users.find(({ id }) => id === session.account.userId).displayName;
+  expect(await office.attention()).toMatchObject([
+    {
+      kind: 'conflict',
+      text: expect.stringContaining(
+        `${nameOf(phone)} took it off, but ${nameOf(desk)} set £72.00, which stands.`,
+      ),
+    },
+  ]);
 });
 
 test('a losing correction is kept as overruled, and two voids agree', async () => {
@@ -68,6 +78,9 @@ test('a paid call-out and then a repair raises nothing, but a charge after the f
   expect(await office.attention()).toMatchObject([
     { kind: 'total_moved', text: expect.stringContaining('£12.00 is owed') },
   ]);
+
+  await dispatch(make.payment(A, 1200));
+  expect(await attentionKinds(office)).toEqual([]);
 });
 
 test('a dispatcher alone can refund a credit, and no more than it', async () => {
@@ -80,7 +93,9 @@ test('a dispatcher alone can refund a credit, and no more than it', async () => 
   await expect(field(refund(1200))).rejects.toThrow('Only a dispatcher');
   await expect(dispatch(refund(1201))).rejects.toThrow('overCredit');
   const given = refund(1200);
+  expect(await attentionKinds(office)).toEqual(['overpaid']);
   await dispatch(given);
+  expect(await attentionKinds(office)).toEqual([]);
   const booking = (ref) => ({
     jobs: [{ number: 'A', payments: [{ ref, amount: -1200, method: 'card' }] }],
   });

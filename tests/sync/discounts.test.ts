@@ -137,3 +137,15 @@ test.each([
   expect((await meet()).discounts).toHaveLength(sizes.length);
   expect(await attentionKinds(office)).toEqual(raised);
 });
+
+test('the item for a large discount closes when the discount is put right', async () => {
+  const { make, field, discount, replacing, meet, office } = await openBill();
+  const slip = discount({ percent: 50 });
+  await field(make.charge(A, 10_000), slip);
+  await meet();
+  expect(await attentionKinds(office)).toEqual(['large_discount']);
+
+  await field(discount({ percent: 5, ...replacing(slip) }));
+  await meet();
+  expect(await attentionKinds(office)).toEqual([]);
+});

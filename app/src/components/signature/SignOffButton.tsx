@@ -1,4 +1,4 @@
-import { standingSignature } from '@field-service/domain';
+import { isSignedAsItStands } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
@@ -6,22 +6,15 @@ import { Button } from '@/components/ui';
 import { useOpenIfGoingAhead } from '@/hooks/useOpenIfGoingAhead';
 
 /** A delivery has Capture Signature instead. */
-export function SignOffButton({
-  detail: { job, signatures },
-  style,
-}: {
-  detail: JobDetail;
-  style: ViewStyle;
-}) {
+export function SignOffButton({ detail, style }: { detail: JobDetail; style: ViewStyle }) {
   const { t } = useTranslation('signature');
-  const { takeSignature } = useOpenIfGoingAhead(job);
-  if (job.type === 'delivery') return null;
-  const isSigned = standingSignature(job, signatures) !== undefined;
+  const { takeSignature } = useOpenIfGoingAhead(detail.job);
+  if (detail.job.type === 'delivery') return null;
   return (
     <Button
       compact
       variant="outline"
-      icon={isSigned ? 'checkmark' : 'pencil-outline'}
+      icon={isSignedAsItStands(detail) ? 'checkmark' : 'pencil-outline'}
       label={t('signOff')}
       onPress={() => takeSignature()}
       style={style}

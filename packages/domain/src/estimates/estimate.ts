@@ -12,7 +12,7 @@ import { originalOf } from '../records/versions';
  * where it stands follows from the versions and the customer's answers, in whatever order they came.
  */
 
-export const ESTIMATE_TABLES = ['estimateLines', 'estimateAnswers'] as const;
+export const ESTIMATE_TABLES = ['estimateLines', 'estimateAnswers', 'history'] as const;
 
 export interface EstimateRecords {
   estimateLines: readonly EstimateLine[];

@@ -1,3 +1,4 @@
+import type { NameOf } from '../history/billSentences';
 import { formatMoney } from '../money/currency';
 
 export type EstimateFacts =
@@ -13,6 +14,8 @@ export interface EstimateConflict {
   description: string;
   amount: number;
   stands: 'accepted' | 'changed';
+  /** Everybody who wrote, removed or answered a version of the line. */
+  userIds: string[];
 }
 
 export function estimateSentence(facts: EstimateFacts, currency: string): string {
@@ -29,9 +32,15 @@ export function estimateSentence(facts: EstimateFacts, currency: string): string
   }
 }
 
-export function estimateConflictSentence(facts: EstimateConflict, currency: string): string {
+export function estimateConflictSentence(
+  facts: EstimateConflict,
+  currency: string,
+  nameOf?: NameOf,
+): string {
   const amount = formatMoney(facts.amount, currency);
   const outcome =
     facts.stands === 'accepted' ? 'It is accepted, and charged' : 'The later change stands,';
-  return `Conflict: two people acted on "${facts.description}" on the estimate. ${outcome} at ${amount}`;
+  const people =
+    nameOf && facts.userIds.length > 1 ? facts.userIds.map(nameOf).join(' and ') : 'two people';
+  return `Conflict: ${people} acted on "${facts.description}" on the estimate. ${outcome} at ${amount}`;
 }

@@ -21,9 +21,17 @@ function deed(set: SubjectFacts | null, currency: string): string {
     : `set ${formatMoney(Math.abs(set.amount), currency)}`;
 }
 
-export const rivalrySentence = (
+/** Gives a user's name. An entry's own text has none, since a rule cannot see the users. */
+export type NameOf = (userId: string) => string | undefined;
+
+export function rivalrySentence(
   { of, description }: SubjectFacts,
-  sides: Rivalry,
+  { overruled, stands }: Rivalry,
   currency: string,
-) =>
-  `Conflict over the ${of} "${description}": one person ${deed(sides.overruled.set, currency)}, but another ${deed(sides.stands.set, currency)}, which stands`;
+  nameOf?: NameOf,
+): string {
+  const side = ({ userId, set }: Rivalry['stands'], unnamed: string) =>
+    `${userId === null ? 'the office' : (nameOf?.(userId) ?? unnamed)} ${deed(set, currency)}`;
+  const subject = of === 'visit' ? 'a visit' : `the ${of} "${description}"`;
+  return `Conflict over ${subject}: ${side(overruled, 'one person')}, but ${side(stands, 'another')}, which stands`;
+}

@@ -1,20 +1,38 @@
 import { estimateConflictSentence, estimateSentence } from '../estimates/estimateFacts';
 import { formatMoney } from '../money/currency';
 import type { JobStatus } from '../records/choices';
-import type { HistoryFacts, StatusSide, SubjectFacts } from '../records/historyFacts';
+import type {
+  ConflictFacts,
+  HistoryFacts,
+  StatusSide,
+  SubjectFacts,
+} from '../records/historyFacts';
 import { serialSentence } from '../serials/serialSentence';
-import { billSentence, rivalrySentence } from './billSentences';
+import { billSentence, rivalrySentence, type NameOf } from './billSentences';
 
 export type DerivedFacts = Exclude<HistoryFacts, { kind: 'note' }>;
 
 const words = (status: JobStatus) => status.replace(/[A-Z]/g, (first) => ` ${first.toLowerCase()}`);
-const side = ({ status, userId }: StatusSide) =>
-  `${userId === null ? 'the office' : 'the field'} set ${words(status)}`;
 const aside = (text: string | null) => (text ? ` (${text})` : '');
 
 function subject({ of, description, amount }: SubjectFacts, currency: string): string {
   const named = description === '' ? of : `${of} "${description}"`;
   return `${named}${amount === null ? '' : ` of ${formatMoney(amount, currency)}`}`;
+}
+
+export function conflictSentence(facts: ConflictFacts, currency: string, nameOf?: NameOf): string {
+  const side = ({ status, userId }: StatusSide) =>
+    `${userId === null ? 'the office' : (nameOf?.(userId) ?? 'the field')} set ${words(status)}`;
+  switch (facts.about) {
+    case 'status':
+      return `Conflict: ${side(facts.overruled)}, but ${side(facts.stands)}, which stands`;
+    case 'estimate':
+      return estimateConflictSentence(facts, currency, nameOf);
+    case 'correction':
+      return facts.sides
+        ? rivalrySentence(facts, facts.sides, currency, nameOf)
+        : `Conflict: the correction to ${subject(facts, currency)} was not applied, because the original was already void`;
+  }
 }
 
 /** An entry's `text`, for the office's systems. The app words entries from their facts instead. */
@@ -47,11 +65,6 @@ export function sentence(facts: DerivedFacts, currency: string): string {
     case 'void':
       return `Voided ${subject(detail, currency)}${aside(detail.reason)}`;
     case 'conflict':
-      if (detail.about === 'estimate') return estimateConflictSentence(detail, currency);
-      if (detail.about === 'correction' && detail.sides)
-        return rivalrySentence(detail, detail.sides, currency);
-      return detail.about === 'status'
-        ? `Conflict: ${side(detail.overruled)}, but ${side(detail.stands)}, which stands`
-        : `Conflict: the correction to ${subject(detail, currency)} was not applied, because the original was already void`;
+      return conflictSentence(detail, currency);
   }
 }

@@ -91,6 +91,16 @@ export function changeSinceSigning(records: SignedRecords): ChangeSinceSigning |
   if (!signed) return null;
   const { lines, total } = jobBill(records).customer;
   const present = { item: job.itemDescription, serial: job.serial, lines, total };
-  if (total === signed.total && !haveGoodsChanged(signed, present)) return null;
+  // An estimate signed since then is the go-ahead for more work, so the total is free to move again.
+  const hasGoAhead = signatures.some(
+    ({ statement, signedAt }) => statement?.purpose === 'estimate' && signedAt > signature.signedAt,
+  );
+  if ((total === signed.total || hasGoAhead) && !haveGoodsChanged(signed, present)) return null;
   return { signerName: signature.signerName, signedTotal: signed.total, total };
+}
+
+/** Whether the customer has signed for the job as it now stands. */
+export function isSignedAsItStands(records: SignedRecords): boolean {
+  const signed = standingSignature(records.job, records.signatures)?.statement;
+  return signed?.total === jobBill(records).customer.total && !changeSinceSigning(records);
 }

@@ -1,4 +1,5 @@
 export * from '../../history/customerEntries';
+export { conflictSentence } from '../../history/sentence';
 export type * from '../../records/billFacts';
 export * from '../../records/versions';
 export { mayRemovePart } from '../kinds/removePart';

@@ -42,13 +42,17 @@ export function discountGiven(billTo: BillTo, records: BillRecords, company: Com
   return { off, from, isOverLimit: percent > limit || off > percentOf(from, limit) };
 }
 
-/** Tells the office when discounts pass the limit, and again only if another is then given. */
+/** Tells the office while discounts are over the limit, and again only if another is then given. */
 export const largeDiscount: JobRule = {
   watches: discountsFollow.watches,
   reads: BILL_TABLES,
   follow({ rows, before, job, company, onServer }) {
     if (!onServer) return {};
     const now = billRecords(rows, job.id);
+    const isAnyOver = (records: BillRecords) =>
+      BILL_TO.some((billTo) => discountGiven(billTo, records, company).isOverLimit);
+    if (!isAnyOver(now))
+      return isAnyOver(billRecords(before, job.id)) ? { settled: ['large_discount'] } : {};
     const money = (minor: number) => formatMoney(minor, company.currency);
     const attention = BILL_TO.flatMap((billTo) => {
       const { off, from, isOverLimit } = discountGiven(billTo, now, company);

@@ -73,8 +73,12 @@ export const totalMoved: JobRule = {
   reads: ['signatures'],
   follow({ rows, before, job, company, onServer }) {
     const now = onServer && finishedState(rows, job.id);
-    const settled = now && newlyOutgrown(now, finishedState(before, job.id));
-    if (!now || !settled) return {};
+    if (!now) return {};
+    const earlier = finishedState(before, job.id);
+    const isPaidUpAgain = earlier && earlier.total > earlier.paid && now.total <= now.paid;
+    if (isPaidUpAgain && earlier.paid > 0) return { settled: ['total_moved'] };
+    const settled = newlyOutgrown(now, earlier);
+    if (!settled) return {};
     // A signed job has its own item for this.
     if (changeSinceSigning({ job, signatures: rows.ofJob('signatures', job.id), ...now.records }))
       return {};
