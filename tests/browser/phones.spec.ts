@@ -35,6 +35,26 @@ test("a phone's work is rescued from a file, and the office then signs the phone
   await expect.poll(async () => (await storedText(page)).includes('Alder Road')).toBe(false);
 });
 
+test('work that a disabled user could not send is told to the office and to their next phone', async ({
+  page,
+  office,
+  device,
+  otherDevice: next,
+}) => {
+  const setActive = (active) => office.import({ users: [{ username: 'engineer', active }] });
+  await office.import({ jobs: [serviceJob()] });
+  await device.signIn('engineer');
+  await setActive(false);
+  await addNotes(page, 'S-1', 'Pump replaced');
+  await expect
+    .poll(async () => (await office.call('GET', '/office/attention')).items)
+    .toMatchObject([{ kind: 'disabled_with_work' }]);
+
+  await setActive(true);
+  await next.signIn('engineer');
+  await expect(next.page.getByRole('dialog')).toContainText(/another phone.*1 change/);
+});
+
 test('an item opens a job outside the download range, and can be resolved and reopened', async ({
   page,
   office,

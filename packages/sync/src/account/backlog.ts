@@ -15,14 +15,19 @@ export function backlogAfter(sendingIds: Iterable<string> = []): Query<Backlog> 
   };
 }
 
-/** Gives the backlog for each call to report, reading it only when it may have changed. */
+const NO_IDS: ReadonlySet<string> = new Set();
+
+/**
+ * Gives the backlog for each call to report, reading it only when it may have changed. Only the call
+ * that carries a batch leaves it out: another may succeed while the batch fails.
+ */
 export function backlogReader({ database, status }: Pick<Engine, 'database' | 'status'>) {
   let known: { sendingIds: ReadonlySet<string>; backlog: Backlog } | null = null;
   database.changes.subscribe(({ topics }) => {
     if (topics.has('queue')) known = null;
   });
-  return async (): Promise<Backlog> => {
-    const { sendingIds } = status.current;
+  return async (carriesBatch: boolean): Promise<Backlog> => {
+    const sendingIds = carriesBatch ? status.current.sendingIds : NO_IDS;
     if (known?.sendingIds === sendingIds) return known.backlog;
     return database.read(async (db) => {
       known = { sendingIds, backlog: await backlogAfter(sendingIds)(db) };

@@ -25,7 +25,7 @@ export interface SignInEvents {
 
 interface Device extends SignInEvents {
   identity: { deviceId: string; deviceModel: string };
-  backlog(): Promise<Backlog>;
+  backlog(carriesBatch: boolean): Promise<Backlog>;
 }
 
 /** The calls from which the office learns what is waiting on this phone. */
@@ -92,7 +92,7 @@ export class Credentials {
 
   private async sendReporting(request: Request): Promise<Reply> {
     if (!REPORTING_PATHS.has(request.path)) return this.http.send(request);
-    const backlog = writeBacklog(await this.device.backlog());
+    const backlog = writeBacklog(await this.device.backlog(request.path === '/sync/changes'));
     return this.http.send({
       ...request,
       headers: { ...request.headers, [BACKLOG_HEADER]: backlog },
