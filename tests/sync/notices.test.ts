@@ -25,8 +25,16 @@ test('a cancellation says when, and goes when the job is reopened', async () => 
   expect(told).toMatchObject([{ kind: 'cancelled', jobNumber: 'A', cancelledAt }]);
   const statusAt = new Date(Date.parse(cancelledAt) + MINUTE_MS).toISOString();
   expect(await afterImport({ number: 'A', status: 'scheduled', statusAt })).toMatchObject([
-    { kind: 'added' },
+    { kind: 'reopened' },
   ]);
+});
+
+test('a cancellation goes when the job is booked again beyond the download range', async () => {
+  const { afterImport, timeline } = await watching();
+  const after = (ms) => new Date(timeline.nowMs + ms).toISOString();
+  await afterImport({ number: 'A', status: 'cancelled', statusAt: after(0) });
+  const rebooked = { number: 'A', status: 'scheduled', statusAt: after(MINUTE_MS), ...slot(40) };
+  expect(await afterImport(rebooked)).toMatchObject([{ kind: 'moved' }]);
 });
 
 test('a reassignment goes when the job comes back', async () => {

@@ -27,6 +27,7 @@ export function useNoticeWords() {
       case 'cancelled':
         return cancellation(notice.cancelledAt);
       case 'added':
+      case 'reopened':
         return t('what.added', { when: formatMoment(notice.startsAt) });
       case 'moved':
         return t('what.moved', {
