@@ -33,7 +33,8 @@ function arrivalNews(state: DeviceState, was: Job | undefined, job: Job): Notice
     return { kind: 'cancelled', cancelledAt: job.statusAt };
   }
   if (isFinished(job.status)) return null;
-  if (!was || isFinished(was.status)) {
+  if (was && isFinished(was.status)) return { kind: 'reopened', startsAt };
+  if (!was) {
     return isTodayOrTomorrow(state, job) && !cameIntoRange(state, job)
       ? { kind: 'added', startsAt }
       : null;
@@ -44,15 +45,12 @@ function arrivalNews(state: DeviceState, was: Job | undefined, job: Job): Notice
 }
 
 function departureNews(removals: Removals, job: Job): NoticeFacts | null {
-  if (job.status === 'cancelled') return null;
   if (removals.reassignedJobIds?.includes(job.id)) return { kind: 'reassigned' };
-  if (isFinished(job.status)) return null;
   const startsAt = removals.removedJobStarts?.[job.id];
-  if (!startsAt) return { kind: 'removed' };
   // With its start unchanged, it is the range that has moved.
-  return startsAt === job.scheduledStart
-    ? null
-    : { kind: 'moved', startsAt, wasAt: job.scheduledStart };
+  if (startsAt === job.scheduledStart) return null;
+  if (startsAt) return { kind: 'moved', startsAt, wasAt: job.scheduledStart };
+  return isFinished(job.status) ? null : { kind: 'removed' };
 }
 
 async function tellOf(

@@ -16,6 +16,7 @@ export type NoticeFacts =
   | { kind: 'removed' }
   | { kind: 'cancelled'; cancelledAt?: string | null }
   | { kind: 'added'; startsAt: string }
+  | { kind: 'reopened'; startsAt: string }
   | { kind: 'moved'; startsAt: string; wasAt: string }
   /** `by` is null for the office. */
   | { kind: 'bill'; by: string | null; was: BillSums; now: BillSums }

@@ -14,6 +14,7 @@ function isStillTrue(notice: Notice, job: Job | undefined): boolean {
     case 'cancelled':
       return !job || job.status === 'cancelled';
     case 'added':
+    case 'reopened':
       return (
         job?.scheduledStart === notice.startsAt &&
         !isFinished(job.status) &&
