@@ -35,6 +35,24 @@ describe.each([
   ['the same order', (...steps) => steps],
   ['the other order', (...steps) => steps.reverse()],
 ])('when work returns to a restored server in %s', (_, ordered) => {
+  test('a payment that was voided and taken again leaves no overpayment to look into', async () => {
+    const { phone, desk, make, office, inTurn, work, restore } = await backedUp();
+    const mistaken = make.payment(A, 6000);
+    await work(phone, make.charge(A, 5000), mistaken);
+    await inTurn(desk);
+    await work(
+      desk,
+      make.of('voidPayment', mistaken.entityId, { jobId: A, reason: 'Wrong method' }),
+    );
+    await inTurn(phone);
+    await work(phone, make.payment(A, 6000));
+
+    await inTurn(restore, ...ordered(phone, desk), desk);
+
+    expect((await office.job('A')).totals).toMatchObject({ paid: 6000, balance: 0 });
+    expect(await attentionKinds(office)).not.toContain('overpaid');
+  });
+
   test('a serial that was put right stays right', async () => {
     const { phone, desk, make, office, inTurn, work, restore } = await backedUp({
       username: 'driver',
