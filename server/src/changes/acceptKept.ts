@@ -6,6 +6,7 @@ import { Answers } from './answers';
 import { applyArrivals } from './applyBatch';
 import { receive, type Author, type RawChange } from './arrival';
 import { heldUnder, HOLD_REASONS, holdChanges, KeptForDispatcher } from './heldWork';
+import { describeWork } from './workWords';
 
 /**
  * Keeps work from a file whose author cannot be verified. It spends no id, so the author's own
@@ -68,7 +69,11 @@ export function acceptKept(
     }
     await commit.db.query
       .updateTable('attention')
-      .set({ resolvedBy })
+      .set({
+        resolvedBy,
+        kind: 'accepted_work',
+        text: `Accepted: ${describeWork(changes, commit.company.currency)}.`,
+      })
       .where('companyId', '=', companyId)
       .where('id', '=', itemId)
       .where('resolved', '=', 1)
