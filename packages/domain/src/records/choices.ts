@@ -34,6 +34,8 @@ export const ATTENTION_KINDS = [
   'disabled_with_work',
   'restored',
   'held_work',
+  'accepted_work',
+  'rescued_work',
   'changed_after_signing',
   'serial_missing',
   'serial_repeated',
