@@ -13,7 +13,7 @@ export function Entrance() {
   const { t } = useTranslation();
   const fontsReady = useThemeFonts();
   const access = useStorageAccess();
-  const { status, session, restart } = useEngine();
+  const { status, session, cause, restart } = useEngine();
 
   if (!fontsReady) return <SplashScreen fontsReady={false} />;
   if (access !== 'claiming' && access !== 'ready') return <StoppedScreen reason={access} />;
@@ -24,7 +24,7 @@ export function Entrance() {
   }
   if (status === 'success') return <SignInScreen />;
   return (
-    <StoppedScreen reason="unreadable">
+    <StoppedScreen reason={cause}>
       <Button label={t('tryAgain')} onPress={() => restart()} />
     </StoppedScreen>
   );
