@@ -13,6 +13,7 @@ import { PaperView } from '@/platform/PaperView';
 import { print, sharePdf } from '@/platform/printer';
 import { PRINTED_DOCUMENTS, type Wanted } from '@/printing/documents';
 import { createStyles } from '@/theme';
+import { describeThrown } from '@/utils/describeFailure';
 
 export function PrintPreviewScreen({
   route: { params },
@@ -32,7 +33,7 @@ function Preview({ detail, wanted }: { detail: JobDetail; wanted: Wanted }) {
   const styles = useStyles();
   const { settings, change } = useSettings();
   const printout = usePrintout(detail, wanted, settings?.paper ?? 'a4');
-  const [problem, setProblem] = useState<'noPrinter' | 'notShared' | null>(null);
+  const [problem, setProblem] = useState<{ title: string; message: string } | null>(null);
   const header = <Header title={t('title')} subtitle={printout?.title} />;
   if (!settings || !printout)
     return (
@@ -42,16 +43,18 @@ function Preview({ detail, wanted }: { detail: JobDetail; wanted: Wanted }) {
     );
 
   // Success is never announced: the system does not say whether anything was printed.
-  const attempt = (action: typeof print, otherwise: typeof problem) => () => {
+  const attempt = (action: typeof print, explain: (error: unknown) => typeof problem) => () => {
     setProblem(null);
-    return action(printout).catch(() => setProblem(otherwise));
+    return action(printout).catch((error: unknown) => setProblem(explain(error)));
   };
-  const advice =
-    problem === 'notShared'
-      ? 'notShared.message'
-      : sharePdf
-        ? 'noPrinter.orShare'
-        : 'noPrinter.inBrowser';
+  const notShared = (error: unknown) => ({
+    title: t('notShared.title'),
+    message: describeThrown(error),
+  });
+  const noPrinter = () => ({
+    title: t('noPrinter.title'),
+    message: t(sharePdf ? 'noPrinter.orShare' : 'noPrinter.inBrowser'),
+  });
 
   return (
     <Screen
@@ -59,14 +62,14 @@ function Preview({ detail, wanted }: { detail: JobDetail; wanted: Wanted }) {
       header={header}
       footer={
         <>
-          {problem && <Banner tone="error" title={t(`${problem}.title`)} message={t(advice)} />}
+          {problem && <Banner tone="error" {...problem} />}
           <Wrap>
             {sharePdf && (
               <Button
                 pill
                 variant="outline"
                 label={t('share')}
-                onPress={attempt(sharePdf, 'notShared')}
+                onPress={attempt(sharePdf, notShared)}
                 style={styles.button}
               />
             )}
@@ -74,7 +77,7 @@ function Preview({ detail, wanted }: { detail: JobDetail; wanted: Wanted }) {
               pill
               icon="print"
               label={t('print')}
-              onPress={attempt(print, 'noPrinter')}
+              onPress={attempt(print, noPrinter)}
               style={styles.button}
             />
           </Wrap>
