@@ -45,6 +45,19 @@ test('a file applies once under its author, also when the phone syncs later', as
   expect((await office.job('A')).totals).toMatchObject({ paid: 6000, balance: 0 });
 });
 
+test('a dispatcher finds rescued work in the resolved list, once', async () => {
+  const world = await stranded();
+  const desk = await officeDesk(world);
+  await world.office.rescue(world.file);
+  await world.office.rescue(world.file);
+
+  expect(await desk.items()).toEqual([]);
+  const text = expect.stringContaining('payment of £60.00');
+  expect(await desk.items('resolved')).toMatchObject([
+    { kind: 'rescued_work', jobNumber: 'A', username: 'engineer', text },
+  ]);
+});
+
 test('a file holds the log, and nothing that could sign in or end a sign-in', async () => {
   const { phone, office, file } = await stranded();
   const { secrets } = phone.disk.ports({ isOver: false });
@@ -64,7 +77,9 @@ test("a disabled user's file applies, and clears the item about their work", asy
   await office.import({ users: [{ username: 'engineer', active: false }] });
   link.mend();
   await phone.sync();
-  expect(await desk.items()).toMatchObject([{ kind: 'disabled_with_work' }]);
+  expect(await desk.items()).toMatchObject([
+    { kind: 'disabled_with_work', text: expect.stringContaining('3 changes waiting') },
+  ]);
 
   await office.rescue(await rescueFileOf(phone));
   await timeline.pass(20 * MINUTE_MS);
@@ -122,6 +137,9 @@ test("a lost phone saves no file, and one from before waits for a dispatcher's w
     jpeg('stranded'),
   ]);
   expect(await desk.items()).toEqual([]);
+  expect(await desk.items('resolved')).toMatchObject([
+    { kind: 'accepted_work', resolvedBy: 'dispatcher' },
+  ]);
 });
 
 test('a file that was only unpacked and zipped again still verifies', async () => {

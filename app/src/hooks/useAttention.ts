@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
+import { describeThrown } from '@/utils/describeFailure';
 
 const queryKey = ['attention'];
 const REFRESH_EVERY_MS = 30_000;
@@ -29,12 +30,13 @@ export function useAttentionAction() {
   const { office } = useSession();
   const client = useQueryClient();
   const toast = useToast();
-  return async (id: string, action: AttentionAction) => {
+  return async (id: string, action: AttentionAction | 'decline') => {
     try {
-      await office.actOnItem(id, action);
+      await office.actOnItem(id, action === 'decline' ? 'resolve' : action);
     } catch (error) {
       const isRefused = error instanceof SyncFailure && error.kind === 'refused';
-      return toast({ tone: 'error', message: isRefused ? error.message : t(`${action}.failed`) });
+      const failed = t(`${action}.failed`, { why: describeThrown(error) });
+      return toast({ tone: 'error', message: isRefused ? error.message : failed });
     }
     // A refresh that began earlier would bring the item back.
     await client.cancelQueries({ queryKey });

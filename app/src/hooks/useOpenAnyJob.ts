@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { describeThrown } from '@/utils/describeFailure';
 import { useOpenJob } from './useOpenJob';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -37,8 +38,8 @@ export function useOpenAnyJob() {
         setBorrowed(job);
       }
       await openJob(job.id);
-    } catch {
-      toast({ tone: 'error', message: t('jobNotOpened') });
+    } catch (error) {
+      toast({ tone: 'error', message: t('jobNotOpened', { why: describeThrown(error) }) });
     }
     release();
   };

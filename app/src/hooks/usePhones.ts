@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { describeThrown } from '@/utils/describeFailure';
 
 const queryKey = ['phones'];
 const REFRESH_EVERY_MS = 30_000;
@@ -30,8 +31,8 @@ export function useSignOutPhone() {
     if (!(await confirm({ ...question, confirmLabel: t('action'), destructive: true }))) return;
     try {
       await office.signOutDevice(id);
-    } catch {
-      return toast({ tone: 'error', message: t('failed') });
+    } catch (error) {
+      return toast({ tone: 'error', message: t('failed', { why: describeThrown(error) }) });
     }
     toast({ message: t('done') });
     await client.invalidateQueries({ queryKey });

@@ -5,6 +5,7 @@ import { engine } from '@/api/engine';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
 import { handOverZip } from '@/platform/handOver';
+import { describeThrown } from '@/utils/describeFailure';
 
 const fileName = ({ username }: Account, nowMs: number) =>
   `unsent-${username.replace(/\W+/g, '-')}-${dayjs(nowMs).format('YYYY-MM-DD-HHmm')}.zip`;
@@ -17,8 +18,10 @@ export function useRescueFile() {
   return async (account: Account) => {
     const count = await handOverZip(fileName(account, session.now()), (write) =>
       engine.writeRescueFile(account, write),
-    ).catch(() => null);
-    if (count === null) return toast({ tone: 'error', message: t('failed') });
+    ).catch((error: unknown) =>
+      toast({ tone: 'error', message: t('failed', { why: describeThrown(error) }) }),
+    );
+    if (typeof count !== 'number') return;
     const items = count > 0 ? [t('imagesLeftOut', { count })] : [];
     await confirm({ title: t('title'), message: t('message'), items, cancelLabel: null });
   };

@@ -1,4 +1,4 @@
-import type { WritePiece } from '@field-service/sync';
+import { storageFailed, type WritePiece } from '@field-service/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -12,6 +12,14 @@ export function removeHandedOver(): void {
   }
 }
 
+function onDisk<Result>(work: () => Result): Result {
+  try {
+    return work();
+  } catch (error) {
+    return storageFailed(error);
+  }
+}
+
 /** Has `fill` write a zip, and offers it through the share sheet. */
 export async function handOverZip<Result>(
   name: string,
@@ -19,9 +27,11 @@ export async function handOverZip<Result>(
 ): Promise<Result> {
   removeHandedOver();
   const file = new File(Paths.cache, name);
-  file.create();
-  const handle = file.open();
-  const result = await fill((piece) => handle.writeBytes(piece)).finally(() => handle.close());
+  onDisk(() => file.create());
+  const handle = onDisk(() => file.open());
+  const result = await fill((piece) => onDisk(() => handle.writeBytes(piece))).finally(() =>
+    handle.close(),
+  );
   await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   return result;
 }

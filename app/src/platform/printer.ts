@@ -1,3 +1,4 @@
+import { storageFailed } from '@field-service/sync';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -33,9 +34,9 @@ export async function print(printout: Printout): Promise<void> {
 
 /** Null where only the print dialog can make a PDF. */
 export const sharePdf: ((printout: Printout) => Promise<void>) | null = async (printout) => {
-  const { uri } = await printToFileAsync(layout(printout));
+  const { uri } = await printToFileAsync(layout(printout)).catch(storageFailed);
   const named = new File(Paths.cache, `${printout.title.replace(/[^\w-]+/g, '-')}.pdf`);
-  await new File(uri).move(named, { overwrite: true });
+  await new File(uri).move(named, { overwrite: true }).catch(storageFailed);
   await shareAsync(named.uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',

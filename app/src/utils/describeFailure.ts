@@ -1,6 +1,8 @@
 import { EntryRefusal, formatMoney, Refusal, type EntryProblem } from '@field-service/domain';
 import { SyncFailure } from '@field-service/sync';
 import { i18n } from '@/i18n';
+import { causeOf } from './causeOf';
+import { describeProblem } from './describeProblem';
 
 export interface SaveFailure {
   title: string;
@@ -10,8 +12,6 @@ export interface SaveFailure {
 }
 
 const t = i18n.getFixedT(null, 'saving');
-
-const isStorage = (error: unknown) => error instanceof SyncFailure && error.kind === 'device';
 
 function problemMessage(problem: EntryProblem, currency: string): string {
   switch (problem.kind) {
@@ -55,17 +55,21 @@ export function describeFailure(error: unknown, currency: string): SaveFailure {
       items: missingItems(problem),
     };
   }
+  if (error instanceof Refusal && error.code === 'not_understood') {
+    return { title, message: i18n.t('sync:notSavedOutdated'), items: [] };
+  }
   if (error instanceof Refusal) {
     return { title, message: t('refused', { reason: error.message }), items: [] };
   }
   return {
     title,
-    message: isStorage(error) ? t('storage') : i18n.t('sync:notSavedBug'),
+    message: causeOf(error) === 'device' ? t('storage') : i18n.t('sync:notSavedBug'),
     items: [],
   };
 }
 
-/** For work on the device that has no form: only the storage's own errors are blamed on it. */
+/** Why an action that has no form failed, whether on the device or at the server. */
 export function describeThrown(error: unknown): string {
-  return i18n.t(isStorage(error) ? 'sync:problem.device' : 'sync:problem.bug');
+  if (error instanceof SyncFailure) return describeProblem(error.kind, error.message);
+  return i18n.t(`sync:problem.${causeOf(error)}`);
 }

@@ -5,6 +5,7 @@ export type { WritePiece } from './account/rescueFile';
 export { OtherShop, type SignInForm } from './account/signIn';
 export { UnsentWork } from './account/signOut';
 export type { ImageRef } from './files/fetchFiles';
+export { storageFailed } from './engine/blameStorage';
 export { joinBytes } from './joinBytes';
 export { SyncClient } from './client';
 export { earlierVisits } from './download/earlierVisits';

@@ -69,7 +69,7 @@ export async function recordRefusals(
   if (acceptedIds.length === 0) return;
   await db.query
     .updateTable('attention')
-    .set({ resolved: 1 })
+    .set(({ fn, val }) => ({ resolved: 1, resolvedAt: fn.coalesce('resolvedAt', val(commit.now)) }))
     .where('companyId', '=', company.id)
     .where(db.isIn('id', acceptedIds.map(refusalId)))
     .execute();

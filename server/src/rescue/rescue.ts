@@ -1,12 +1,12 @@
 import { MAX_BATCH_ITEMS, Refusal, rescueSignature, type Company } from '@field-service/domain';
 import { lineageOf } from '../accounts/lineage';
 import { keepForDispatcher } from '../changes/acceptKept';
-import { applyBatch } from '../changes/applyBatch';
 import type { Author, RawChange } from '../changes/arrival';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
 import { selectRecord } from '../storage/records';
 import type { Schema } from '../storage/schema';
+import { applyRescued } from './applyRescued';
 import { attachImages, keepImages } from './images';
 import { readRescueFile, type RescueFile } from './rescueFile';
 
@@ -91,11 +91,10 @@ async function takeBatch(
     outcome.repeated += changes.length - held.length;
     return;
   }
-  const repeats = new Set<string>();
-  const options = { rescued: true, onRepeat: (id: string) => repeats.add(id) };
-  for (const result of (await applyBatch(services, author, { changes }, options)).results) {
-    if (repeats.has(result.id)) outcome.repeated++;
-    else if (result.outcome !== 'refused') outcome.applied++;
+  const results = await applyRescued(services, author, changes);
+  outcome.repeated += changes.length - results.length;
+  for (const result of results) {
+    if (result.outcome !== 'refused') outcome.applied++;
     else if (result.error.code === 'held') outcome.held++;
     else outcome.refusals.push(result.error.message);
   }

@@ -17,6 +17,8 @@ const ICONS: Partial<Record<AttentionKind, IconName>> = {
   disabled_with_work: 'person-remove-outline',
   restored: 'time-outline',
   held_work: 'file-tray-outline',
+  accepted_work: 'file-tray-outline',
+  rescued_work: 'file-tray-outline',
   overpaid: 'cash-outline',
   total_moved: 'cash-outline',
   large_discount: 'gift-outline',
@@ -67,7 +69,9 @@ export function AttentionCard({ item, resolved, onOpenJob }: Props) {
   const job = jobNumber && t('job', { number: jobNumber });
   const facts = [job, username ? nameOf(username) : t('office'), formatMoment(item.createdAt)];
   const refused = item.change && describeRefused(item.change, company.currency);
-  const title = kind ? t(`kind.${kind}`) : t('title');
+  const isDeclined = kind === 'held_work' && Boolean(resolvedBy);
+  const kindName = kind ? t(`kind.${kind}`) : t('title');
+  const title = isDeclined ? t('declined') : kindName;
   const named = (label: string) => ({
     label,
     'aria-label': t('named', { action: label, title: [title, job].filter(Boolean).join(', ') }),
@@ -110,8 +114,8 @@ export function AttentionCard({ item, resolved, onOpenJob }: Props) {
           <Button
             compact
             variant="dangerText"
-            {...named(t('decline'))}
-            onPress={() => act(id, 'resolve')}
+            {...named(t('decline.label'))}
+            onPress={() => act(id, 'decline')}
           />
         )}
         <Button

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { Banner, Button, EmptyState, Header, Loading, PageList, Screen } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
+import { i18n } from '@/i18n';
+import { describeThrown } from '@/utils/describeFailure';
 
 interface Props<Item> {
   title: string;
@@ -13,6 +15,12 @@ interface Props<Item> {
   above: ReactNode;
   empty: ReactElement;
   renderItem: (item: Item) => ReactElement;
+}
+
+function whyUnavailable(error: unknown): string {
+  const code = error instanceof SyncFailure && error.code;
+  if (code === 'not_found') return i18n.t('attention:olderServerHint');
+  return code === 'unreachable' ? i18n.t('attention:unavailableHint') : describeThrown(error);
 }
 
 /** The screen of a list that is kept at the server. With no connection it says how old it is. */
@@ -26,10 +34,12 @@ export function OfficeList<Item extends { id: string }>(props: Props<Item>) {
   function renderEmpty() {
     if (items) return props.empty;
     if (!isError) return <Loading />;
-    const isUnknownToServer = error instanceof SyncFailure && error.code === 'not_found';
-    const hint = t(isUnknownToServer ? 'olderServerHint' : 'unavailableHint');
     return (
-      <EmptyState icon="cloud-offline-outline" title={t('unavailable')} hint={hint}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('unavailable')}
+        hint={whyUnavailable(error)}
+      >
         <Button label={t('common:tryAgain')} onPress={() => refetch()} />
       </EmptyState>
     );
@@ -53,7 +63,7 @@ export function OfficeList<Item extends { id: string }>(props: Props<Item>) {
                 tone="warning"
                 icon="cloud-offline"
                 title={t('stale', { time: formatWhen(dataUpdatedAt) })}
-                message={t('unavailableHint')}
+                message={whyUnavailable(error)}
               />
             )}
           </>

@@ -6,7 +6,9 @@ const ICONS = {
   otherTab: 'browsers-outline',
   insecure: 'lock-open-outline',
   noStorage: 'eye-off-outline',
-  unreadable: 'file-tray-full-outline',
+  device: 'file-tray-full-outline',
+  newerData: 'time-outline',
+  bug: 'bandage-outline',
   crashed: 'bandage-outline',
 } satisfies Record<string, IconName>;
 
