@@ -3,8 +3,8 @@ import { noticeDepartures, type Removals } from '../notices/jobNews';
 import { rebase, touchScopes } from '../overlay/overlay';
 import { column, LIST, list, type Reader, type Transaction } from '../db/db';
 
-/** Marks the jobs that the server says have left this user's list. */
-export async function markDepartures(tx: Transaction, page: Removals): Promise<void> {
+/** Records the jobs that the server says have left this user's list. */
+export async function recordDepartures(tx: Transaction, page: Removals): Promise<void> {
   const { removedJobIds, reassignedJobIds } = page;
   if (!removedJobIds?.length) return;
   await noticeDepartures(tx, page);
@@ -15,14 +15,14 @@ export async function markDepartures(tx: Transaction, page: Removals): Promise<v
   touchScopes(tx, removedJobIds);
 }
 
-/** Marks the jobs that a fresh pass did not send. */
-export async function markUnsentJobs(tx: Transaction): Promise<void> {
+/** Records the jobs that a fresh pass did not send. */
+export async function recordUnsentJobs(tx: Transaction): Promise<void> {
   const removedJobIds = await column(
     tx,
     'SELECT id FROM jobs WHERE generation < ? AND id NOT IN (SELECT jobId FROM departures)',
     [tx.state.generation],
   );
-  await markDepartures(tx, { removedJobIds });
+  await recordDepartures(tx, { removedJobIds });
   tx.touch('jobs');
   tx.touchJobs('all');
 }

@@ -4,7 +4,7 @@ import type { Pass } from '../db/state';
 import type { StoredChange } from '../db/storedChange';
 import { dropStaleCatalogues, dropStaleSharedRows, releaseHeldRows } from '../overlay/staleRows';
 import { unpinSettledStock } from '../overlay/stockPins';
-import { markUnsentJobs } from './departures';
+import { recordUnsentJobs } from './departures';
 import { storeRecords } from './storeRecords';
 
 const ANSWERED_BEFORE = 'confirmed = 0 AND answer <= ?';
@@ -19,7 +19,7 @@ export function confirmable(db: Reader, pass: Pass) {
 
 /** What a fresh pass did not send, the server no longer has for this user. */
 async function sweepUnsent(tx: Transaction): Promise<void> {
-  await markUnsentJobs(tx);
+  await recordUnsentJobs(tx);
   await dropStaleSharedRows(tx);
   tx.setState({ mayHoldOrphans: true, cataloguesToSweep: true });
   tx.touch('people');

@@ -7,7 +7,7 @@ import { logEvent } from '../engine/log';
 import { noticingBills } from '../notices/billNews';
 import { noticeConflicts, noticingJobs } from '../notices/jobNews';
 import { dropUntrueNotices } from '../notices/untrueNotices';
-import { markDepartures, removeDeparted } from './departures';
+import { recordDepartures, removeDeparted } from './departures';
 import { storeEarlierVisits } from './earlierVisits';
 import { endCatalogues, endPass } from './endings';
 import { isNothingNew } from './nothingNew';
@@ -54,7 +54,7 @@ async function closePage({ openJobs }: Engine, tx: Transaction, fetched: Fetched
   const wasBehind = tx.state.progress !== null;
   await correctClock(tx, readingOf(fetched));
   moveCursor(tx, fetched);
-  await markDepartures(tx, page);
+  await recordDepartures(tx, page);
   await noticing(tx, fetched, last, () =>
     endsPass ? endPass(tx, last, pass) : storeRecords(tx, last),
   );
