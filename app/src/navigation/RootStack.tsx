@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ToastScope } from '@/components/ui';
+import { ToastBoundary } from '@/components/ui';
 import { CustomerBillScreen } from '@/screens/job/CustomerBillScreen';
 import { JobScreen } from '@/screens/job/JobScreen';
 import { PartsPickerScreen } from '@/screens/parts/PartsPickerScreen';
@@ -19,7 +19,7 @@ export function RootStack() {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children, navigation }) => (
         <ScreenBoundary onGoHome={() => navigation.reset({ routes: [{ name: 'Menu' }] })}>
-          <ToastScope />
+          <ToastBoundary />
           {children}
         </ScreenBoundary>
       )}

@@ -20,7 +20,7 @@ export const blankNote = (): NoteForm => ({
   customerVisible: false,
 });
 
-/** A note that the store refused was never there, so it is written again rather than replaced. */
+/** A note that the server refused was never there, so it is written again rather than replaced. */
 export function noteToCorrect(note: HistoryEntry, wasRefused: boolean): NoteForm {
   const { id, text, customerVisible } = note;
   return {

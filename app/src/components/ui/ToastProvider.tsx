@@ -62,7 +62,7 @@ export function useToast() {
  * Goes inside each screen. No toast follows the user into a new screen, which may be another job's
  * or be turned to the customer. One may report on a screen that has closed, but not offer to undo.
  */
-export function ToastScope() {
+export function ToastBoundary() {
   const show = useToast();
   useEffect(() => {
     show(null);

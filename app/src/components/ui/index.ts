@@ -31,7 +31,7 @@ export { TabBar } from './TabBar';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextArea } from './TextArea';
-export { ToastProvider, ToastScope, useToast } from './ToastProvider';
+export { ToastProvider, ToastBoundary, useToast } from './ToastProvider';
 export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';
 export { Wrap } from './Wrap';

@@ -7,7 +7,7 @@ const ZEROS = [
   0x1040, 0x17e0, 0xff10,
 ];
 
-const MARKS: Record<string, string> = {
+const SEPARATORS: Record<string, string> = {
   '٫': '.',
   '．': '.',
   '。': '.',
@@ -35,7 +35,7 @@ export function plainDigits(text: string): string {
   return text.replace(DIRECTION_MARKS, '').replace(/[^ -~]/g, (character) => {
     const code = character.charCodeAt(0);
     const zero = ZEROS.find((each) => code >= each && code <= each + 9);
-    return zero === undefined ? (MARKS[character] ?? character) : String(code - zero);
+    return zero === undefined ? (SEPARATORS[character] ?? character) : String(code - zero);
   });
 }
 
