@@ -10,7 +10,7 @@ import { touchQueue } from './touchQueue';
 
 type Applied = Exclude<ChangeResult, { outcome: 'refused' }>;
 
-async function markDone(tx: Transaction, applied: [Unsent, Applied][], serverTime: string) {
+async function recordDone(tx: Transaction, applied: [Unsent, Applied][], serverTime: string) {
   const answers = tx.state.answers + 1;
   tx.setState({ answers });
   // Nearly all of a batch has the same answer, and so shares one statement.
@@ -67,7 +67,7 @@ export async function recordAnswers(
     outcome === 'conflict' ? change : [],
   );
 
-  await markDone(tx, applied, serverTime);
+  await recordDone(tx, applied, serverTime);
   await noticeConflicts(tx, overruled, serverTime);
   await takeBack(tx, discardedIds);
   // Only a change with a setback behind it can have been discarded.
