@@ -22,7 +22,7 @@ test('days, weeks and searches find their jobs offline, and Back and reload keep
 
   await page.getByRole('button', { name: 'has jobs' }).nth(1).click();
   await expect(jobCards(page)).toHaveText([/Today, 23:00 – 01:00.*S-2/]);
-  await page.getByLabel('Choose a day').fill(dayIn(40));
+  await page.getByLabel('Choose a day').fill(dayIn(10));
   await expect(page.getByText('No jobs assigned for this day')).toBeVisible();
   await button(page, 'Today').click();
 

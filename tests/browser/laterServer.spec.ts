@@ -57,7 +57,7 @@ test("a later server's values are shown plainly, and the job can be worked on", 
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('button', { name: /^Fuse/ }).click();
   await sheet.getByRole('textbox', { name: 'Kilo', exact: true }).fill('2');
-  await sheet.getByRole('button', { name: /^Save/ }).first().click();
+  await button(sheet, 'Save Charge').click();
   await expect(sheet).toBeHidden();
   await chooseForRow(page, 'Fuse', /^Correct/);
   await expect(sheet.getByRole('textbox', { name: 'Kilo', exact: true })).toHaveValue('2');
