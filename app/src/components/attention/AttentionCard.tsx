@@ -7,6 +7,7 @@ import { useDates } from '@/context/DatesProvider';
 import { useAttentionAction } from '@/hooks/useAttention';
 import { useNameOf } from '@/hooks/useNameOf';
 import type { NamedJob } from '@/hooks/useOpenAnyJob';
+import { plainName } from '@/i18n/plainName';
 import { createStyles } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
 
@@ -70,7 +71,7 @@ export function AttentionCard({ item, resolved, onOpenJob }: Props) {
   const facts = [job, username ? nameOf(username) : t('office'), formatMoment(item.createdAt)];
   const refused = item.change && describeRefused(item.change, company.currency);
   const isDeclined = kind === 'held_work' && Boolean(resolvedBy);
-  const kindName = kind ? t(`kind.${kind}`) : t('title');
+  const kindName = kind ? t(`kind.${kind}`) : plainName(item.kind);
   const title = isDeclined ? t('declined') : kindName;
   const named = (label: string) => ({
     label,
