@@ -1,15 +1,19 @@
-import { cpSync, readdirSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { officeJob, readFeed } from '@field-service/server';
 import { jobDetail, jobDrafts, queueCounts, searchParts, unsentItems } from '@field-service/sync';
 import { expect, it } from 'vitest';
 import { scratchFolder } from '../command/testing/shop';
 import { openWorld } from './world';
 
-const RELEASES = readdirSync('tests/stored').filter((name) => /^\d+\.\d+\.\d+$/.test(name));
+/** How many kinds of change each release had, and the total and the sum paid of each stored job. */
+const RELEASES = [
+  ['0.1.0', 16, { 1: [4800, 800] }],
+  ['0.2.0', 28, { 1: [4800, 800], 3: [10_800, 10_800] }],
+];
 
 it.each(RELEASES)(
   'opens what release %s stored, and sends its whole queue once',
-  async (release) => {
+  async (release, kindCount, money) => {
     const folder = scratchFolder();
     cpSync(`tests/stored/${release}`, folder, { recursive: true });
     const { server, client, link, close } = await openWorld(folder);
@@ -21,10 +25,16 @@ it.each(RELEASES)(
     link.isUp = true;
     await session.syncNow();
 
-    expect(new Set(queued.map(({ intent }) => intent.kind)).size).toBe(16);
+    expect(new Set(queued.map(({ intent }) => intent.kind)).size).toBe(kindCount);
     expect((await session.read(queueCounts)).waiting).toBe(0);
     const { events } = await readFeed(server.services, companyId);
-    expect(events.slice(2).map(({ id }) => id)).toEqual(queued.map(({ intent }) => intent.id));
+    const changes = events.filter(({ causeId }) => causeId === null);
+    expect(changes.slice(2).map(({ id }) => id)).toEqual(queued.map(({ intent }) => intent.id));
+    for (const [number, [total, paid]] of Object.entries(money)) {
+      const { job, totals } = await officeJob(server.services, companyId, number);
+      expect(totals).toMatchObject({ total, paid });
+      expect((await session.read(jobDetail(job.id))).totals).toEqual(totals);
+    }
     const [repair, drop] = await Promise.all(
       ['1', '2'].map((number) => officeJob(server.services, companyId, number)),
     );
@@ -37,7 +47,6 @@ it.each(RELEASES)(
       orderLines: [{ serials: ['UNIT-1'] }],
       attachments: [{ remoteKey: expect.any(String) }],
     });
-    expect((await session.read(jobDetail(repair.job.id))).totals).toEqual(repair.totals);
     expect(await session.read(searchParts('PUMP'))).toMatchObject([{ stockQty: 3 }]);
     expect(await session.read(jobDrafts(repair.job.id))).toMatchObject([
       { body: { text: 'Half a thought' } },

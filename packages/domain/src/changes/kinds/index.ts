@@ -17,7 +17,7 @@ import { setVisit } from './setVisit';
 import { setPayments, setTracking } from './switches';
 import { voidChargeLine, voidDiscount, voidNote, voidPayment } from './voidRow';
 
-/** Every kind of change. The first that matches a change's entity, op and payload handles it. */
+/** Every kind of change. A new one has an entity and an op that no other has. */
 export const kinds = {
   addNote,
   addChargeLine,
