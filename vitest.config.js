@@ -1,6 +1,7 @@
 import { configDefaults, defineConfig } from 'vitest/config';
 
 const POSTGRES = 'tests/setup/postgres.js';
+const RECIPE = 'tests/sync/recipe.test.ts';
 const COMMAND = 'tests/setup/command.js';
 
 // Vitest runs a project's global set-up only when one of that project's files is in the run.
@@ -11,7 +12,7 @@ export default defineConfig({
     // Generous, because `npm test` shares the machine's cores among several tools.
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // Files share loaded modules, except the system's tests, which set the process's time zone.
+    // Files share loaded modules, which saves seconds on each.
     isolate: false,
     projects: [
       project('packages', { include: ['packages/*/src/**/*.test.ts'] }),
@@ -21,10 +22,13 @@ export default defineConfig({
         globalSetup: [POSTGRES, COMMAND],
       }),
       project('system', {
-        isolate: true,
+        // Phones take their day from the process, and a seed must mean the same on every machine.
+        env: { TZ: 'Europe/London' },
         include: ['tests/**/*.test.ts'],
-        exclude: [...configDefaults.exclude, 'tests/command/**'],
+        exclude: [...configDefaults.exclude, 'tests/command/**', RECIPE],
       }),
+      // It adds a table and a kind to the modules that it loads.
+      project('recipe', { isolate: true, include: [RECIPE] }),
     ],
   },
 });

@@ -18,7 +18,13 @@ export function buildCommand() {
     const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
     const { outputFiles } = await build({
       absWorkingDir: ROOT,
-      entryPoints: ['server/src/command/main.ts'],
+      entryPoints: { 'field-service': 'server/src/command/main.ts' },
+      outdir: dirname(COMMAND),
+      // The HTTP server is a part of its own, so that the other commands start without it.
+      splitting: true,
+      chunkNames: 'field-service-[name]',
+      // It speeds up only the schemas that are built after it, in whichever part they are.
+      banner: { js: "import 'zod/compile';" },
       bundle: true,
       platform: 'node',
       format: 'esm',
@@ -26,11 +32,13 @@ export function buildCommand() {
       external: Object.keys(dependencies),
       write: false,
     });
-    // Renamed into place, so that a command starting just now never reads half a file.
-    const draft = `${COMMAND}.${process.pid}`;
     mkdirSync(dirname(COMMAND), { recursive: true });
-    writeFileSync(draft, outputFiles[0].contents, { mode: 0o755 });
-    renameSync(draft, COMMAND);
+    // Renamed into place, so that a command starting just now never reads half a file.
+    for (const { path, contents } of outputFiles) {
+      const draft = `${path}.${process.pid}`;
+      writeFileSync(draft, contents, { mode: 0o755 });
+      renameSync(draft, path);
+    }
   });
 }
 

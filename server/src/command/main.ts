@@ -1,6 +1,4 @@
 #!/usr/bin/env node
-// First, since it speeds up only the schemas that are built after it.
-import 'zod/compile';
 import { Command } from 'commander';
 import { addAdministration } from './administer';
 import { addBackup } from './backup';

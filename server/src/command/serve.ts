@@ -3,7 +3,6 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { buildServer } from '../buildServer';
 import { DEMO_CODE, DEMO_PASSWORD, hasOpenDemo, seedDemo } from '../demo/seedDemo';
 import { systemServices, type Services } from '../services';
 import { openStorage } from '../storage/openStorage';
@@ -55,6 +54,7 @@ async function run(
   }
   const webDir = options.web ?? (existsSync(PACKAGED_WEB) ? PACKAGED_WEB : undefined);
   const logger = { level: 'warn', stream: process.stderr };
+  const { buildServer } = await import('../buildServer');
   const app = await buildServer(services, { webDir, demo, standIn: options.memory, logger });
   console.log(`Field Service Retail is running at ${await app.listen({ host, port })}`);
   if (demo) {
