@@ -9,7 +9,7 @@ const CHARS_PER_BYTE = 5;
 const PROSE_CHARS_PER_BYTE = 3;
 
 function valueBytes(value: StoredValue, column: number, row: readonly StoredValue[]): number {
-  if (value === row[column - 1]) return 0;
+  if (column > 0 && value === row[column - 1]) return 0;
   if (typeof value !== 'string') return value !== null && value > 1 ? NUMBER_BYTES : 0;
   if (value.length !== UUID_CHARS) return value.length / CHARS_PER_BYTE;
   // A row's own id is random. One that it refers to is a repeat.

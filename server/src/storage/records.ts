@@ -38,11 +38,16 @@ export async function selectValues(
   if (values.length === 0) return [];
   // The plus keeps SQLite off the index by version, which would read the whole company's news.
   const after = filter.after ? sql`and +version > ${filter.after}` : sql``;
-  return db.values(
-    columns,
+  const rows = await db.values(
+    [...columns, 'arrival'],
     sql`select * from ${sql.id(table)} where "companyId" = ${companyId}
-      and ${db.isIn(filter.by, values)} ${after} order by arrival`,
+      and ${db.isIn(filter.by, values)} ${after}`,
   );
+  // SQLite would copy each whole row in order to sort it, which doubles the time of the read.
+  const arrival = columns.length;
+  rows.sort((a, b) => Number(a[arrival]) - Number(b[arrival]));
+  for (const row of rows) row.pop();
+  return rows;
 }
 
 export async function selectRecords<Table extends RecordTable>(

@@ -78,9 +78,11 @@ export function checkChange(input: unknown): CheckedChange {
   return { id, entity, entityId, op, at, earlier, name, kind, payload, jobId };
 }
 
+const ALL_KINDS = Object.values(kinds);
+
 /** What the wire calls a row of this table. */
 export function entityOf(table: TableName): string {
-  return Object.values(kinds).find((kind) => kind.table === table)?.entity ?? table;
+  return ALL_KINDS.find((kind) => kind.table === table)?.entity ?? table;
 }
 
 /** The row that a change makes or alters. */

@@ -13,6 +13,14 @@ const columns = Object.fromEntries(
   ]),
 ) as Record<TableName, NamedColumn[]>;
 
+/** Rows start as copies of these. V8 makes a slow dictionary of an object given 20 fields one by one. */
+const blankRows = Object.fromEntries(
+  TABLE_NAMES.map((table) => [
+    table,
+    Object.fromEntries(columns[table].map(({ name }) => [name, null])),
+  ]),
+);
+
 export function columnsOf(table: TableName): readonly NamedColumn[] {
   return columns[table];
 }
@@ -31,7 +39,7 @@ export function fromStoredValue({ type }: Column, value: unknown): unknown {
 }
 
 function convert(table: TableName, row: object, by: (column: Column, value: unknown) => unknown) {
-  const converted: Record<string, unknown> = {};
+  const converted: Record<string, unknown> = { ...blankRows[table] };
   for (const column of columns[table]) {
     converted[column.name] = by(column, (row as Record<string, unknown>)[column.name]);
   }
@@ -52,7 +60,7 @@ export function fromStoredValues<Table extends TableName>(
   table: Table,
   values: readonly StoredValue[],
 ): Row<Table> {
-  const row: Record<string, unknown> = {};
+  const row: Record<string, unknown> = { ...blankRows[table] };
   let index = 0;
   for (const column of columns[table]) row[column.name] = fromStoredValue(column, values[index++]);
   return row as Row<Table>;

@@ -43,8 +43,10 @@ export async function correctClock(tx: Transaction, reading: TimeReading): Promi
 
   const latestMs = measured.lastServerMs + Math.max(0, reading.receivedMs - reading.sentMs);
   const [serverTime, latest] = [toInstant(measured.lastServerMs), toInstant(latestMs)];
+  // Times never go back along the queue, so the changes in the future are its last ones.
   await tx.run(
-    'UPDATE changes SET at = CASE WHEN at <= ? THEN ? ELSE min(at, ?) END WHERE at > ?',
+    `UPDATE changes SET at = CASE WHEN at <= ? THEN ? ELSE min(at, ?) END
+     WHERE seq > coalesce((SELECT max(seq) FROM changes WHERE at <= ?), 0)`,
     [toInstant(reading.lastChangeMs), serverTime, latest, serverTime],
   );
   const savedSince = lastChangeMs > reading.lastChangeMs;

@@ -56,6 +56,11 @@ export class DeviceDatabase {
     return this.current;
   }
 
+  /** Whether a read or a write is waiting for the lock, so that long work should let go of it. */
+  get isAwaited(): boolean {
+    return this.turns.isAwaited;
+  }
+
   /** For facts that are not worth a write of their own. They go to disk with the next one. */
   remember(patch: Partial<DeviceState>): void {
     this.current = { ...this.current, ...patch };

@@ -31,11 +31,15 @@ export async function insertMany<Item>(
   );
   const tuple = `(${literals.map((literal) => literal ?? '?').join()})`;
   const bound = literals.flatMap((literal, column) => (literal === null ? column : []));
+  const textsByCount: Record<number, string> = {};
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const params: SqlValue[] = [];
-    for (const row of chunk) for (const column of bound) params.push(row[column] ?? null);
-    await tx.run(statement(Array<string>(chunk.length).fill(tuple).join()), params);
+    const count = chunk.length;
+    const text = (textsByCount[count] ??= statement(Array<string>(count).fill(tuple).join()));
+    const params = Array<SqlValue>(count * bound.length);
+    let place = 0;
+    for (const row of chunk) for (const column of bound) params[place++] = row[column] ?? null;
+    await tx.run(text, params);
   }
 }
 
@@ -61,9 +65,12 @@ export function putRows(
        ON CONFLICT (id) DO UPDATE SET ${updates.join(',')}`,
     rows,
     (row) => {
-      const values = columns.map((each) => toStoredValue(each, row[each.name as keyof Row]));
-      values.push(generation);
-      if (hasPlainText) values.push(plainTextOf(table, row));
+      const values = Array<SqlValue>(names.length);
+      let place = 0;
+      for (const each of columns)
+        values[place++] = toStoredValue(each, row[each.name as keyof Row]);
+      values[place++] = generation;
+      if (hasPlainText) values[place] = plainTextOf(table, row);
       return values;
     },
   );

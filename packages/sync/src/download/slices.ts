@@ -26,7 +26,7 @@ function rowsByJob(records: Records): Iterable<[TableName, Row][]> {
 }
 
 /**
- * Cuts a page into parts that commit one by one; the cursor commits with the `last`. A job's rows
+ * Cuts a page into parts that can commit apart; the cursor commits with the `last`. A job's rows
  * are never parted. Nor are the jobs that open a pass: asked for again they might be other jobs,
  * and the server would never name the ones that were stored already.
  */

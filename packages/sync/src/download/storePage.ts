@@ -64,22 +64,37 @@ async function closePage({ openJobs }: Engine, tx: Transaction, fetched: Fetched
   if (!page.more) await endCatalogues(tx, wasBehind);
 }
 
+/**
+ * Ids are random, so each commit rewrites most of a table's index. Slices therefore share a commit
+ * until a save or a screen is waiting.
+ */
+async function storeSlices(engine: Engine, fetched: Fetched): Promise<void> {
+  const { database } = engine;
+  const { earlier, last } = slicesOf(fetched);
+  const storeNext = (tx: Transaction) => {
+    const records = earlier.shift();
+    if (!records) return closePage(engine, tx, fetched, last);
+    return noticing(tx, fetched, records, () => storeRecords(tx, records));
+  };
+  let left = earlier.length + 1;
+  while (left > 0) {
+    await database.write(async (tx) => {
+      acceptMark(tx, fetched);
+      do {
+        await storeNext(tx);
+        left -= 1;
+      } while (left > 0 && !database.isAwaited);
+    });
+  }
+}
+
 export async function storePage(engine: Engine, fetched: Fetched): Promise<void> {
   const { database } = engine;
   if (await isNothingNew(engine, fetched)) {
     const lastSyncAt = fetched.reply.serverTime;
     return database.remember({ ...measure(readingOf(fetched)), lastSyncAt });
   }
-  const commit = (work: (tx: Transaction) => Promise<void>) =>
-    database.write((tx) => {
-      acceptMark(tx, fetched);
-      return work(tx);
-    });
-  const { earlier, last } = slicesOf(fetched);
-  for (const records of earlier) {
-    await commit((tx) => noticing(tx, fetched, records, () => storeRecords(tx, records)));
-  }
-  await commit((tx) => closePage(engine, tx, fetched, last));
+  await storeSlices(engine, fetched);
   const rows = entriesOf(fetched.reply.records).reduce((sum, [, each]) => sum + each.length, 0);
   const ms = fetched.receivedMs - fetched.sentMs;
   if (rows > 0) logEvent(engine, 'download', { rows, ms, fresh: fetched.pass.fresh });

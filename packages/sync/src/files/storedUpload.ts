@@ -25,11 +25,14 @@ export interface ReadyUpload extends StoredUpload {
   isVoid: number;
 }
 
-/** The unsent files whose records are at the server, oldest first. */
+/**
+ * The unsent files whose records are at the server, oldest first. Without CROSS, SQLite would read
+ * every kept change for the sake of their order.
+ */
 export const readyUploads: Query<ReadyUpload[]> = (db) =>
   db.all(
     `SELECT uploads.*, changes.payload ->> '$.sha256' AS sha256, voidedAt IS NOT NULL AS isVoid
-     FROM uploads JOIN changes ON changes.id = changeId
+     FROM uploads CROSS JOIN changes ON changes.id = changeId
        LEFT JOIN attachments ON attachments.id = attachmentId
      WHERE uploads.state <> 'done' AND changes.state = 'done'
        AND attachmentId NOT IN

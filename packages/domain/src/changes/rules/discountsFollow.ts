@@ -47,7 +47,8 @@ export const largeDiscount: JobRule = {
   watches: discountsFollow.watches,
   reads: BILL_TABLES,
   follow({ rows, before, job, company, onServer }) {
-    if (!onServer) return {};
+    const lines = rows.ofJob('chargeLines', job.id);
+    if (!onServer || !lines.some(({ category }) => category === 'discount')) return {};
     const now = billRecords(rows, job.id);
     const isAnyOver = (records: BillRecords) =>
       BILL_TO.some((billTo) => discountGiven(billTo, records, company).isOverLimit);
