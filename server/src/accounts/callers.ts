@@ -1,6 +1,7 @@
 import { Refusal, type Role } from '@field-service/domain';
 import type { Nullable } from 'kysely';
 import { instantOf, sha256, type Services } from '../services';
+import { compiledOnce, type Slots } from '../storage/compiledOnce';
 import type { Schema } from '../storage/schema';
 
 const KEY_PREFIX = 'fsk_';
@@ -37,38 +38,42 @@ export const unauthenticated = () => new Refusal('unauthenticated', 'Sign in to 
 export const seesAllJobs = (caller: Caller): boolean =>
   caller.kind === 'key' || caller.role === 'dispatcher';
 
+const userWithToken = compiledOnce((query, slot: Slots<'hash' | 'now'>) =>
+  query
+    .selectFrom('accessTokens')
+    .innerJoin('signIns', 'signIns.refreshHash', 'accessTokens.refreshHash')
+    .innerJoin('users', (join) =>
+      join
+        .onRef('users.companyId', '=', 'signIns.companyId')
+        .onRef('users.id', '=', 'signIns.userId'),
+    )
+    .leftJoin('devices', (join) =>
+      join
+        .onRef('devices.companyId', '=', 'signIns.companyId')
+        .onRef('devices.id', '=', 'signIns.deviceId'),
+    )
+    .select(['signIns.companyId', 'signIns.userId', 'username', 'role', 'signIns.refreshHash'])
+    .select(DEVICE_FACTS)
+    .where('hash', '=', slot('hash'))
+    .where('accessTokens.expiresAt', '>', slot('now'))
+    .where('signIns.expiresAt', '>', slot('now'))
+    .where('active', '=', 1)
+    .compile(),
+);
+
 /** Only reads, so that a download never waits for a writer. */
 export async function identify(services: Services, token: string): Promise<Caller> {
   const hash = sha256(token);
-  const caller = await services.storage.glance(async ({ query }): Promise<Caller | undefined> => {
+  const caller = await services.storage.glance(async (db): Promise<Caller | undefined> => {
     if (token.startsWith(KEY_PREFIX)) {
-      const key = await query
+      const key = await db.query
         .selectFrom('apiKeys')
         .select('companyId')
         .where('hash', '=', hash)
         .executeTakeFirst();
       return key && { kind: 'key', ...key };
     }
-    const user = await query
-      .selectFrom('accessTokens')
-      .innerJoin('signIns', 'signIns.refreshHash', 'accessTokens.refreshHash')
-      .innerJoin('users', (join) =>
-        join
-          .onRef('users.companyId', '=', 'signIns.companyId')
-          .onRef('users.id', '=', 'signIns.userId'),
-      )
-      .leftJoin('devices', (join) =>
-        join
-          .onRef('devices.companyId', '=', 'signIns.companyId')
-          .onRef('devices.id', '=', 'signIns.deviceId'),
-      )
-      .select(['signIns.companyId', 'signIns.userId', 'username', 'role', 'signIns.refreshHash'])
-      .select(DEVICE_FACTS)
-      .where('hash', '=', hash)
-      .where('accessTokens.expiresAt', '>', instantOf(services))
-      .where('signIns.expiresAt', '>', instantOf(services))
-      .where('active', '=', 1)
-      .executeTakeFirst();
+    const user = await userWithToken(db, { hash, now: instantOf(services) });
     if (!user) return undefined;
     const { companyId, userId, username, role, refreshHash, ...device } = user;
     return { kind: 'user', companyId, userId, username, role, refreshHash, device };

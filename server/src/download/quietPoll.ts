@@ -1,39 +1,46 @@
 import { CATALOGUE_TABLES } from '@field-service/domain';
 import { sql } from 'kysely';
 import type { UserCaller } from '../accounts/callers';
+import { compiledOnce, type Slots } from '../storage/compiledOnce';
 import type { Db } from '../storage/db';
 import type { Mark } from '../storage/marks';
 import type { Cursor } from './cursor';
+
+const quietStatement = (seesAll: boolean) =>
+  compiledOnce((query, slot: Slots<'companyId' | 'userId' | 'version' | 'token'>) => {
+    const [companyId, version] = [slot('companyId'), slot('version')];
+    const newsIn = (table: string) => sql`select 1 from ${sql.id(table)} t
+    where t."companyId" = ${companyId} and t.version > ${version}`;
+    // As a value rather than an `exists`, so that no planner starts from the user's placements.
+    const wasTheirs = sql`and (select count(*) from "jobPlacements" p where p."companyId" = t."companyId"
+    and p."jobId" = t."jobId" and p."assigneeId" || '' = ${slot('userId')}) > 0`;
+    const news = [
+      ...['users', ...CATALOGUE_TABLES].map(newsIn),
+      sql`${newsIn('jobTouches')} ${seesAll ? sql`` : wasTheirs}`,
+    ];
+    // The order keeps each search on its index by version, even where news looks likely.
+    const isQuiet = sql.join(
+      news.map((each) => sql`(${each} order by t.version limit 1) is null`),
+      sql` and `,
+    );
+    return sql<Mark & { timeZone: string }>`
+    select newest.version, newest.token, company."timeZone"
+    from company, (select * from commits where "companyId" = ${companyId} order by version desc limit 1) newest
+    where company.id = ${companyId} and company.version <= ${version} and ${isQuiet}
+      and ${slot('token')} = (select token from commits where "companyId" = ${companyId} and version = ${version})`.compile(
+      query,
+    );
+  });
+const [ofAllJobs, ofOwnJobs] = [quietStatement(true), quietStatement(false)];
 
 /**
  * The server's newest mark, if the cursor is part of its history and nothing written since can
  * concern this phone. Most polls of a busy company end here, so it is one statement.
  */
-export async function newestIfQuiet(
-  { query }: Db,
+export function newestIfQuiet(
+  db: Db,
   { companyId, userId }: UserCaller,
   { version, token, window }: Cursor,
 ) {
-  const newsIn = (table: string) => sql`select 1 from ${sql.id(table)} t
-    where t."companyId" = ${companyId} and t.version > ${version}`;
-  // As a value rather than an `exists`, so that no planner starts from the user's placements.
-  const wasTheirs = sql`and (select count(*) from "jobPlacements" p where p."companyId" = t."companyId"
-    and p."jobId" = t."jobId" and p."assigneeId" || '' = ${userId}) > 0`;
-  const news = [
-    ...['users', ...CATALOGUE_TABLES].map(newsIn),
-    sql`${newsIn('jobTouches')} ${window.all ? sql`` : wasTheirs}`,
-  ];
-  // The order keeps each search on its index by version, even where news looks likely.
-  const isQuiet = sql.join(
-    news.map((each) => sql`(${each} order by t.version limit 1) is null`),
-    sql` and `,
-  );
-  const { rows } = await sql<Mark & { timeZone: string }>`
-    select newest.version, newest.token, company."timeZone"
-    from company, (select * from commits where "companyId" = ${companyId} order by version desc limit 1) newest
-    where company.id = ${companyId} and company.version <= ${version} and ${isQuiet}
-      and ${token} = (select token from commits where "companyId" = ${companyId} and version = ${version})`.execute(
-    query,
-  );
-  return rows[0];
+  return (window.all ? ofAllJobs : ofOwnJobs)(db, { companyId, userId, version, token });
 }
