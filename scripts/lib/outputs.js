@@ -1,12 +1,16 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { npm, ROOT, runOrExit, say } from './shell.js';
 import { whenStale } from './staleness.js';
 
 export const COMMAND = join(ROOT, 'dist', 'field-service.js');
+const PARTS = join(ROOT, 'dist', 'parts');
 export const WEB = join(ROOT, 'dist', 'web');
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/lib/outputs.js'];
+
+/** Node would take a third of each start to load these, file by file. */
+const BUNDLED = ['kysely', 'uuid'];
 
 /** Our workspace packages go inside the bundle; users install only the root's dependencies. */
 export function buildCommand() {
@@ -20,19 +24,20 @@ export function buildCommand() {
       absWorkingDir: ROOT,
       entryPoints: { 'field-service': 'server/src/command/main.ts' },
       outdir: dirname(COMMAND),
-      // The HTTP server is a part of its own, so that the other commands start without it.
+      // What is imported late is a part of its own, so that the other commands start without it.
       splitting: true,
-      chunkNames: 'field-service-[name]',
+      chunkNames: 'parts/[name]-[hash]',
       // It speeds up only the schemas that are built after it, in whichever part they are.
       banner: { js: "import 'zod/compile';" },
       bundle: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',
-      external: Object.keys(dependencies),
+      external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
       write: false,
     });
-    mkdirSync(dirname(COMMAND), { recursive: true });
+    rmSync(PARTS, { recursive: true, force: true });
+    mkdirSync(PARTS, { recursive: true });
     // Renamed into place, so that a command starting just now never reads half a file.
     for (const { path, contents } of outputFiles) {
       const draft = `${path}.${process.pid}`;

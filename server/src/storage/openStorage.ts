@@ -4,7 +4,6 @@ import type { Database } from './db';
 import { folderFiles, memoryFiles, type FileFolder } from './fileFolder';
 import { migrate } from './migrations/migrate';
 import { Outage } from './outages';
-import { openPostgres } from './postgres';
 import { openSqliteFile, openSqliteMemory } from './sqlite';
 
 /** Inside the data folder. */
@@ -17,19 +16,22 @@ export interface Storage extends Database {
   files: FileFolder;
 }
 
-function connect(location: StorageLocation): Storage {
+async function connect(location: StorageLocation): Promise<Storage> {
   if (location === 'memory') return { ...openSqliteMemory(), files: memoryFiles() };
   const { data, database } = location;
   mkdirSync(data, { recursive: true, mode: 0o700 });
   return {
-    ...(database ? openPostgres(database) : openSqliteFile(join(data, DATABASE_FILE))),
+    // Imported late, since the driver is slow to load and most shops never use it.
+    ...(database
+      ? (await import('./postgres')).openPostgres(database)
+      : openSqliteFile(join(data, DATABASE_FILE))),
     files: folderFiles(join(data, FILES_FOLDER)),
   };
 }
 
 /** Opens the database and the files, creating or upgrading them if need be. */
 export async function openStorage(location: StorageLocation): Promise<Storage> {
-  const storage = connect(location);
+  const storage = await connect(location);
   try {
     await migrate({ ...storage, write: (work) => storage.write(work, { kind: 'bulk' }) });
     return storage;

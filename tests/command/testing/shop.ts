@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { searchJobs, SyncClient } from '@field-service/sync';
 import { nodePorts } from '@field-service/sync/node';
 import { onTestFinished } from 'vitest';
 import { createCompany, PASSWORD, succeed } from './command';
+
+const DATABASE_FILE = 'field-service.db';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'field-service-command-'));
@@ -20,19 +22,31 @@ export const intent = (kind, payload, entityId = randomUUID()) => ({
   payload,
 });
 
-/** The company `shop` with the example files loaded, as the integrator's page describes. */
-export async function openExampleShop() {
-  const data = scratchFolder();
-  await createCompany(['--data', data], 'shop');
-  const office = (...args) =>
+const officeOf =
+  (data) =>
+  (...args) =>
     succeed([...args, '--data', data, ...(args[0] === 'backup' ? [] : ['--company', 'shop'])], {
       input: `${PASSWORD}\n`,
     });
+
+async function loadExamples() {
+  const data = scratchFolder();
+  await createCompany(['--data', data], 'shop');
   for (const kind of ['users', 'customers', 'products', 'parts', 'prices', 'jobs']) {
-    await office('import', kind, `examples/${kind}.csv`);
+    await officeOf(data)('import', kind, `examples/${kind}.csv`);
   }
-  await office('user', 'password', 'sam');
-  return { data, office };
+  await officeOf(data)('user', 'password', 'sam');
+  const file = join(data, DATABASE_FILE);
+  return { bytes: readFileSync(file), mode: statSync(file).mode };
+}
+let exampleDatabase;
+
+/** The company `shop` with the example files loaded, as the integrator's page describes. */
+export async function openExampleShop() {
+  const data = scratchFolder();
+  exampleDatabase ??= await loadExamples();
+  writeFileSync(join(data, DATABASE_FILE), exampleDatabase.bytes, { mode: exampleDatabase.mode });
+  return { data, office: officeOf(data) };
 }
 
 /** The shipping engine over real HTTP, signed in and synced, and the id of its nearest job. */
