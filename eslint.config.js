@@ -80,8 +80,8 @@ export default defineConfig(
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
-      // It finds the same circles without its first pass over the graph, in two thirds of the time.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      // Import circles are left to oxlint, which finds them in a second where this takes a minute.
+      'import/no-cycle': 'off',
       // The compiler checks these, and the plugin would parse every dependency to do it again.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

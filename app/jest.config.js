@@ -7,7 +7,6 @@ const SOURCE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'uuid',
-  'kysely',
 ];
 
 const EVERY_TEST = ['<rootDir>/**/*.test.{js,ts,tsx}'];

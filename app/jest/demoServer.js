@@ -17,11 +17,11 @@ async function call(url, { body, accessToken }) {
   return JSON.parse(await consumers.text(response));
 }
 
-/** The real server with its demo shop, run from source in a process of its own. */
+/** The built server with its demo shop, in a process of its own. */
 exports.startDemoServer = async () => {
   const data = mkdtempSync(join(tmpdir(), 'field-service-phone-'));
-  const command = ['server/src/command/main.ts', 'serve', '--demo', '--port', '0', '--data', data];
-  const child = spawn(process.execPath, ['--import', 'tsx', ...command], { cwd: ROOT });
+  const command = ['dist/field-service.js', 'serve', '--demo', '--port', '0', '--data', data];
+  const child = spawn(process.execPath, command, { cwd: ROOT });
   const ended = once(child, 'close');
   let output = '';
   child.stderr.on('data', (text) => (output += text));

@@ -1,0 +1,3 @@
+import { buildCommand } from './lib/outputs.js';
+
+await buildCommand();
