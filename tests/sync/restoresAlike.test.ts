@@ -223,6 +223,21 @@ describe.each([
   });
 });
 
+test("a part on the order of a job's former customer goes in again once it is accepted", async () => {
+  const { phone, make, office, inTurn, work, restore } = await backedUp();
+  const load = (customer) => () =>
+    office.import({ orders: [{ number: 'O', customer: 'C1' }], jobs: [{ number: 'A', customer }] });
+  await inTurn(load('C1'), phone);
+  const part = make.part(A, 'PUMP', 2, officeId('orders', 'O'));
+  await work(phone, part);
+
+  await inTurn(load('C2'), restore, load('C2'), phone, phone);
+  const [item] = await heldItems(office);
+  await inTurn(() => office.accept(item.id), phone);
+
+  expect([await appliedIds(office), await stockOf(office)]).toEqual([[part.id], 3]);
+});
+
 test('kept work that a dispatcher declines is refused on the phone', async () => {
   const { phone, make, office, inTurn, work, restore } = await backedUp();
   const assign = (assignee) => () => office.import({ jobs: [serviceJob('N', { assignee })] });

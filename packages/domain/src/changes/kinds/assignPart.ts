@@ -8,9 +8,11 @@ import { lineWrites } from '../billing/partLines';
 import { jobChange, type JobStep } from '../kind';
 import { write } from '../rowSet';
 
-function checkOrder({ rows, job }: JobStep<unknown>, orderId: string): void {
+function checkOrder({ rows, job, actor, wasUndisputed }: JobStep<unknown>, orderId: string): void {
   const order = rows.get('orders', orderId);
   if (!order) throw new Refusal('missing_dependency', 'The order has not reached the store yet.');
+  // After a restore the job may have another customer than it had then, so a dispatcher decides.
+  if (wasUndisputed && actor.role === 'dispatcher') return;
   if (order.jobId !== job.id && order.customerId !== job.customerId) {
     throw new Refusal('not_found', "This job's customer has no such order.");
   }
