@@ -1,7 +1,7 @@
 import { DAY_MS, jpeg, serviceJob } from '@field-service/server/testing';
 import { expect, test } from 'vitest';
 import { apiError, HOUR_MS, MINUTE_MS, OFFLINE } from '../harness';
-import { A, appliedIds, jobNumbers, setUp } from './setUp';
+import { A, appliedIds, B, jobNumbers, setUp } from './setUp';
 import { heldText, officeDesk, onlyFor } from './officeDesk';
 
 /** The server takes no changes from this phone, but its downloads go on. */
@@ -101,7 +101,8 @@ test('a lost phone drops its downloads on next contact, and keeps its work for i
   const { customer } = await phone.job(A);
   const note = make.note(A, 'Typed before it was lost');
   phone.link.fault = () => OFFLINE;
-  await phone.save(note);
+  const part = make.part(B, 'PUMP', 1);
+  await phone.save(note, part);
 
   await desk.signOut(lost.id);
   await spare.sync();
@@ -109,7 +110,7 @@ test('a lost phone drops its downloads on next contact, and keeps its work for i
   phone.link.mend();
   await timeline.pass(MINUTE_MS);
   expect(phone.session).toBeNull();
-  expect(await phone.client.leftAccounts()).toMatchObject([{ lost: true, waiting: 1 }]);
+  expect(await phone.client.leftAccounts()).toMatchObject([{ lost: true, waiting: 2 }]);
   expect(await heldText(phone)).not.toContain(customer.name);
   expect(await appliedIds(office)).toEqual([]);
 
@@ -117,9 +118,10 @@ test('a lost phone drops its downloads on next contact, and keeps its work for i
   await phone.signIn();
   expect(await jobNumbers(phone)).toEqual(['A', 'B', 'C']);
   expect(await phone.history(A)).toMatchObject([{ text: note.payload.text }]);
+  expect(await phone.history(B)).toMatchObject([{ kind: 'part' }]);
   phone.link.mend();
   await phone.sync();
-  expect(await appliedIds(office)).toEqual([note.id]);
+  expect(await appliedIds(office)).toEqual([note.id, part.id]);
   expect(await desk.phonesOf('engineer')).toMatchObject([{ lostAt: null }, { lostAt: null }]);
 });
 

@@ -2,6 +2,7 @@ import { TABLE_NAMES } from '@field-service/domain';
 import type { Engine } from '../engine/engine';
 import { column } from '../db/db';
 import { NOTHING_DOWNLOADED } from '../db/state';
+import { rowKey } from '../db/storedChange';
 import { removeUnusedFiles } from '../files/keptImages';
 
 /** Signing out now would strand work on the device. */
@@ -13,6 +14,7 @@ export class UnsentWork extends Error {
   }
 }
 
+const KEPT_IN_PART = ['company', 'users', 'spareParts'];
 const DERIVED_FROM_DOWNLOADS = ['shadows', 'stockPins', 'departures', 'notices', 'earlierVisits'];
 
 /**
@@ -24,11 +26,17 @@ export function wipeDownloads({
   files,
 }: Pick<Engine, 'database' | 'files'>): Promise<void> {
   return database.write(async (tx) => {
-    const downloaded = TABLE_NAMES.filter((table) => table !== 'company' && table !== 'users');
+    const downloaded = TABLE_NAMES.filter((table) => !KEPT_IN_PART.includes(table));
     for (const table of [...downloaded, ...DERIVED_FROM_DOWNLOADS]) {
       await tx.run(`DELETE FROM ${table}`);
     }
     await tx.run('DELETE FROM users WHERE id <> ?', [tx.owner.userId]);
+    // Jobs come back long before the catalogue, and an unsent fitting cannot show without its part.
+    await tx.run(
+      `DELETE FROM spareParts WHERE ? || id NOT IN
+         (SELECT value FROM changes, json_each(changes.needs) WHERE state <> 'done')`,
+      [rowKey({ table: 'spareParts', id: '' })],
+    );
     await tx.run('DELETE FROM facts');
     await tx.run(
       `UPDATE changes SET confirmed = (state = 'done'),
