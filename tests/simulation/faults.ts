@@ -137,9 +137,11 @@ export const MISHAPS = {
   },
   'night off': {
     weight: 1,
-    strike({ people, random, world }) {
-      for (const { phone } of people) phone.kill();
-      return world.timeline.pass(random.between(8 * HOUR_MS, 3 * DAY_MS));
+    async strike(run) {
+      run.isNight = true;
+      for (const { phone } of run.people) phone.kill();
+      await run.world.timeline.pass(run.random.between(8 * HOUR_MS, 3 * DAY_MS));
+      run.isNight = false;
     },
   },
   ...ofTopics('mishaps'),

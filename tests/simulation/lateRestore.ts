@@ -14,11 +14,10 @@ async function storeOf(office) {
   const isLive = ({ voidedAt }) => !voidedAt;
   // The office does not send its own photos again.
   const canReturn = ({ entity, record }) => entity !== 'attachment' || record.authorId;
+  const applied = (await office.feed()).filter(canReturn);
   return {
-    applied: (await office.feed())
-      .filter(canReturn)
-      .map(({ id }) => id)
-      .sort(),
+    applied: Object.fromEntries(applied.map(({ id, entity, op }) => [id, `${entity} ${op}`])),
+    counts: { applied: applied.length },
     jobs: await by('jobs', (job) => [job.status, job.serial, job.claimRef, job.outstandingBalance]),
     lines: await by('chargeLines', isLive, ({ discountId }) => !discountId),
     payments: await by('payments', isLive, ({ takenBy }) => takenBy),
@@ -36,6 +35,15 @@ async function storeOf(office) {
       ({ id }) => PART_CODES.includes(id),
     ),
   };
+}
+
+function differences(before, after) {
+  return Object.keys(before).flatMap((part) =>
+    Object.keys({ ...before[part], ...after[part] }).flatMap((id) => {
+      const [was, is] = [before, after].map((store) => JSON.stringify(store[part][id]));
+      return was === is ? [] : `${part} ${id} was ${was}, and is ${is}`;
+    }),
+  );
 }
 
 /** The documented recipe: export with no cursor, and skip the ids that the books have. */
@@ -80,6 +88,6 @@ export async function restoreWeeksLater(run, converge) {
   }
   await converge(run);
 
-  assert.deepEqual(await storeOf(office), before);
+  assert.deepEqual(differences(before, await storeOf(office)), []);
   assert.deepEqual(await keepBooks(office, books), sums, 'The books no longer sum to the store');
 }

@@ -49,7 +49,7 @@ export class Person {
 
   /** Begins something, and leaves it to finish as time passes. */
   act(habit = this.random.weighted(HABITS)) {
-    if (this.#isBusy) return;
+    if (this.#isBusy || this.run.isNight) return;
     this.#isBusy = true;
     const { session } = this.phone;
     const isLockedOut = !session || (session.getStatus().needsSignIn && this.random.chance(0.3));

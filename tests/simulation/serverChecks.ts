@@ -24,7 +24,12 @@ export async function sortQueue(phone) {
       behind.add(item.intent.id);
     }
   }
-  const pending = items.filter((item) => !refused.includes(item) && !behind.has(item.intent.id));
+  const isStopped = (item) => refused.includes(item) || behind.has(item.intent.id);
+  // A photo that its author has voided stays on the phone for as long as the void is undecided.
+  const voids = items.filter((item) => item.intent.kind === 'voidAttachment' && isStopped(item));
+  const isWithheld = ({ stage, intent }) =>
+    stage === 'file' && voids.some((each) => each.intent.entityId === intent.entityId);
+  const pending = items.filter((item) => !isStopped(item) && !isWithheld(item));
   return { refused, behind, pending };
 }
 
