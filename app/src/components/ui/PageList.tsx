@@ -1,7 +1,8 @@
-import { useRef, type ReactNode } from 'react';
-import { FlatList, Platform, RefreshControl, type FlatListProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { RefreshControl, type FlatListProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { Box } from './primitives';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> extends FlatListProps<Item> {
   /** Scrolls away with the list, so that large text never squeezes the rows out. */
@@ -14,20 +15,11 @@ interface Props<Item> extends FlatListProps<Item> {
 export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }: Props<Item>) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const scroller = useRef<FlatList<Item>>(null);
-  // A browser reads a hidden list's place as the top, and restores the true one without a word.
-  // The list would come back with no rows where the user left it.
-  function reportPlace() {
-    const node: EventTarget | undefined = scroller.current?.getScrollableNode();
-    node?.dispatchEvent(new Event('scroll'));
-  }
   return (
-    <FlatList
-      ref={scroller}
-      onLayout={Platform.OS === 'web' ? reportPlace : undefined}
+    <VirtualList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
-      windowSize={5}
+      windowSize={3}
       // Android would close a sheet along with its row when the keyboard pushes that out of view.
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}
