@@ -1,8 +1,9 @@
 import { Refusal, type Role } from '@field-service/domain';
-import type { Nullable } from 'kysely';
+import { sql, type Nullable } from 'kysely';
 import { instantOf, sha256, type Services } from '../services';
 import { compiledOnce, type Slots } from '../storage/compiledOnce';
 import type { Schema } from '../storage/schema';
+import { borrowerOf } from './lentTokens';
 
 const KEY_PREFIX = 'fsk_';
 const SECRET_BYTES = 32;
@@ -38,10 +39,14 @@ export const unauthenticated = () => new Refusal('unauthenticated', 'Sign in to 
 export const seesAllJobs = (caller: Caller): boolean =>
   caller.kind === 'key' || caller.role === 'dispatcher';
 
-const userWithToken = compiledOnce((query, slot: Slots<'hash' | 'now'>) =>
-  query
+const userWithToken = compiledOnce((query, slot: Slots<'hash' | 'borrower' | 'now'>) => {
+  const storedOwner = query
     .selectFrom('accessTokens')
-    .innerJoin('signIns', 'signIns.refreshHash', 'accessTokens.refreshHash')
+    .select('refreshHash')
+    .where('hash', '=', slot('hash'))
+    .where('expiresAt', '>', slot('now'));
+  return query
+    .selectFrom('signIns')
     .innerJoin('users', (join) =>
       join
         .onRef('users.companyId', '=', 'signIns.companyId')
@@ -54,12 +59,11 @@ const userWithToken = compiledOnce((query, slot: Slots<'hash' | 'now'>) =>
     )
     .select(['signIns.companyId', 'signIns.userId', 'username', 'role', 'signIns.refreshHash'])
     .select(DEVICE_FACTS)
-    .where('hash', '=', slot('hash'))
-    .where('accessTokens.expiresAt', '>', slot('now'))
+    .where('signIns.refreshHash', '=', sql<string>`coalesce(${slot('borrower')}, ${storedOwner})`)
     .where('signIns.expiresAt', '>', slot('now'))
     .where('active', '=', 1)
-    .compile(),
-);
+    .compile();
+});
 
 /** Only reads, so that a download never waits for a writer. */
 export async function identify(services: Services, token: string): Promise<Caller> {
@@ -73,7 +77,8 @@ export async function identify(services: Services, token: string): Promise<Calle
         .executeTakeFirst();
       return key && { kind: 'key', ...key };
     }
-    const user = await userWithToken(db, { hash, now: instantOf(services) });
+    const borrower = borrowerOf(services, hash);
+    const user = await userWithToken(db, { hash, borrower, now: instantOf(services) });
     if (!user) return undefined;
     const { companyId, userId, username, role, refreshHash, ...device } = user;
     return { kind: 'user', companyId, userId, username, role, refreshHash, device };

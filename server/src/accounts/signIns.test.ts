@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, PASSWORD } from '../testing';
+import { DAY_MS, PASSWORD, serviceJob } from '../testing';
 import { ENGINES, openShop } from '../testing/shop';
 
 describe.each(ENGINES)('accounts on %s', (engine) => {
@@ -81,4 +81,34 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     );
     expect((await shop.login('colleague')).code).toBe('bad_credentials');
   });
+});
+
+it('renews a token while an import holds all of SQLite, briefly and for live sign-ins alone', async () => {
+  let pause = async () => {};
+  const shop = await openShop('sqlite', { pause: () => pause() });
+  const signIns = [];
+  for (let count = 0; count < 3; count++) signIns.push((await shop.login('engineer')).body);
+  const signOut = ({ accessToken }) => shop.withToken(accessToken).call('POST', '/auth/logout');
+  const download = async ({ body }) => (await shop.withToken(body.accessToken).page({})).status;
+  await signOut(signIns[0]);
+  let importing;
+  const finishImport = await new Promise((paused) => {
+    pause = () => new Promise((resume) => paused(resume));
+    importing = shop.office.import({ jobs: [serviceJob('1')] });
+  });
+  pause = async () => {};
+
+  const [ended, ending, live] = await Promise.all(
+    signIns.map(({ refreshToken }) =>
+      shop.withToken(null).call('POST', '/auth/refresh', { refreshToken }),
+    ),
+  );
+  expect([ended.status, await download(ending), await download(live)]).toEqual([401, 200, 200]);
+
+  finishImport();
+  await importing;
+  await signOut(signIns[1]);
+  expect([await download(ending), await download(live)]).toEqual([401, 200]);
+  shop.clock.nowMs += 5 * 60_000;
+  expect(await download(live)).toBe(401);
 });

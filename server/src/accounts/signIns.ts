@@ -3,9 +3,11 @@ import { listDevices } from '../devices/devices';
 import { storeSighting, type DeviceReport, type Sighting } from '../devices/sightings';
 import { instantOf, sha256, type Services } from '../services';
 import type { Db } from '../storage/db';
+import { Busy } from '../storage/outages';
 import { officeIds, selectCompany, selectRecord } from '../storage/records';
 import { newSecret } from './callers';
 import { endSignInsWhere, findSignIn } from './endings';
+import { lendToken } from './lentTokens';
 import { knowsMark, lineageOf } from './lineage';
 import { lockAccount, recordFailure, requireAttemptsLeft } from './throttle';
 
@@ -98,26 +100,47 @@ export async function signIn(
   return reply;
 }
 
-/**
- * The refresh token is not rotated, so neither a lost reply nor a restore signs anybody out.
- * A phone whose sign-in has ended is still heard, so the office learns of the work that it holds.
- */
-export function refreshSignIn(services: Services, refreshToken: string, report: DeviceReport) {
+type Renewal = { accessToken: string; serverTime: string; lineage: string } | { lost: boolean };
+
+/** A phone whose sign-in has ended is still heard, so the office learns of the work that it holds. */
+async function renew(services: Services, db: Db, refreshHash: string, report: DeviceReport) {
+  const renewed = await db.query
+    .updateTable('signIns')
+    .set({ expiresAt: instantOf(services, REFRESH_LIFE_MS) })
+    .where('refreshHash', '=', refreshHash)
+    .where('expiresAt', '>', instantOf(services))
+    .returning('companyId')
+    .executeTakeFirst();
+  if (report.deviceId) await storeSighting(db, { ...report, refreshHash, at: instantOf(services) });
+  if (!renewed) return { lost: (await findSignIn(db, refreshHash))?.lost === 1 };
+  const lineage = await lineageOf(db, renewed.companyId);
+  return { ...(await issueAccessToken(services, db, refreshHash)), lineage };
+}
+
+/** A phone whose token runs out during an import must still be able to download. */
+async function renewWithoutWriting(services: Services, db: Db, refreshHash: string) {
+  const serverTime = instantOf(services);
+  const signIn = await findSignIn(db, refreshHash);
+  if (!signIn || signIn.expiresAt <= serverTime) return { lost: signIn?.lost === 1 };
+  const accessToken = newSecret(services);
+  lendToken(services, sha256(accessToken), refreshHash);
+  return { accessToken, serverTime, lineage: await lineageOf(db, signIn.companyId) };
+}
+
+/** The refresh token is not rotated, so neither a lost reply nor a restore signs anybody out. */
+export function refreshSignIn(
+  services: Services,
+  refreshToken: string,
+  report: DeviceReport,
+): Promise<Renewal> {
+  const { storage } = services;
   const refreshHash = sha256(refreshToken);
-  return services.storage.write(async (db) => {
-    const renewed = await db.query
-      .updateTable('signIns')
-      .set({ expiresAt: instantOf(services, REFRESH_LIFE_MS) })
-      .where('refreshHash', '=', refreshHash)
-      .where('expiresAt', '>', instantOf(services))
-      .returning('companyId')
-      .executeTakeFirst();
-    if (report.deviceId)
-      await storeSighting(db, { ...report, refreshHash, at: instantOf(services) });
-    if (!renewed) return { lost: (await findSignIn(db, refreshHash))?.lost === 1 };
-    const lineage = await lineageOf(db, renewed.companyId);
-    return { ...(await issueAccessToken(services, db, refreshHash)), lineage };
-  });
+  return storage
+    .write((db) => renew(services, db, refreshHash, report), { kind: 'send' })
+    .catch((error: unknown) => {
+      if (!(error instanceof Busy)) throw error;
+      return storage.read((db) => renewWithoutWriting(services, db, refreshHash));
+    });
 }
 
 export async function endSignIns(db: Db, companyId: string, userId: string): Promise<void> {
