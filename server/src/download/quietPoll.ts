@@ -12,8 +12,10 @@ const quietStatement = (seesAll: boolean) =>
     const newsIn = (table: string) => sql`select 1 from ${sql.id(table)} t
     where t."companyId" = ${companyId} and t.version > ${version}`;
     // As a value rather than an `exists`, so that no planner starts from the user's placements.
-    const wasTheirs = sql`and (select count(*) from "jobPlacements" p where p."companyId" = t."companyId"
-    and p."jobId" = t."jobId" and p."assigneeId" || '' = ${slot('userId')}) > 0`;
+    // The order keeps it on the job's own, where SQLite would read the company's for each job.
+    const wasTheirs = sql`and (select 1 from "jobPlacements" p where p."companyId" = t."companyId"
+      and p."jobId" = t."jobId" and p."assigneeId" || '' = ${slot('userId')}
+      order by p."fromVersion" limit 1) is not null`;
     const news = [
       ...['users', ...CATALOGUE_TABLES].map(newsIn),
       sql`${newsIn('jobTouches')} ${seesAll ? sql`` : wasTheirs}`,

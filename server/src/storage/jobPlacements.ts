@@ -60,6 +60,9 @@ export async function everAssigned(
     .select(['jobId', 'assigneeId'])
     .where('companyId', '=', companyId)
     .where(db.isIn('jobId', jobIds))
+    // The order keeps SQLite on the index by job, where it would read all of the company's.
+    .orderBy('jobId')
+    .orderBy('fromVersion')
     .execute();
   return new Set(
     placements.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId),
