@@ -16,6 +16,16 @@ async function failing(fate) {
   return { ...world, note };
 }
 
+test('tapping Sync in vain does not put off the next try', async () => {
+  const { phone, link, office, timeline, note } = await failing(apiError('unavailable'));
+  for (let taps = 0; taps < 4; taps++) await phone.sync();
+
+  link.mend();
+  await timeline.pass(6 * SECOND_MS);
+
+  expect(await appliedIds(office)).toEqual([note.id]);
+});
+
 test.each([
   ['a pocket', false],
   ['the foreground', true],

@@ -107,7 +107,9 @@ export class Lane {
       this.piecesKeptAtFailure = piecesKept;
       const failure = toFailure(error);
       const askedMs = Math.min(failure.retryAfterMs, LONGEST_RETRY_AFTER_MS);
-      return [Math.max(waitAfterMs(++this.failures), askedMs), failure];
+      // Tapping Sync in vain must not put off the next try.
+      if (!hurried || this.failures === 0) this.failures += 1;
+      return [Math.max(waitAfterMs(this.failures), askedMs), failure];
     }
   }
 
