@@ -59,7 +59,7 @@ describe('the command', () => {
     const second = await serve(['--data', backup, '--port', new URL(first.url).port]);
     const restored = ['--company', 'shop', '--data', backup];
     expect((await run(['export', 'charges', '--cursor', cursor, ...restored])).stderr).toContain(
-      'restored',
+      'Export with no cursor',
     );
     await session.syncNow();
     expect((await succeed(['export', 'charges', ...restored])).stdout).toBe(charges.stdout);

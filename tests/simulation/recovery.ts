@@ -75,7 +75,7 @@ async function converge(run) {
     const untilMidnightMs = dayjs(timeline.nowMs).endOf('day').valueOf() - timeline.nowMs;
     if (untilMidnightMs < MINUTE_MS) await timeline.pass(MINUTE_MS);
     before ??= await newest();
-    await timeline.finish(Promise.all(people.map(({ phone }) => phone.session.syncNow())));
+    await timeline.finish(Promise.all(people.map(({ phone }) => phone.session?.syncNow())));
     const isAnyoneOut = people.some(({ phone }) => !phone.session || phone.status.needsSignIn);
     await drainByThemselves(run);
     await acceptHeldWork(office);
