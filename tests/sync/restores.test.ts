@@ -1,6 +1,6 @@
 import { DAY_MS, jpeg, serviceJob } from '@field-service/server/testing';
 import { expect, test } from 'vitest';
-import { jobIdOf, MINUTE_MS, SECOND_MS } from '../harness';
+import { jobIdOf, MINUTE_MS, OFFLINE, SECOND_MS } from '../harness';
 import { A, appliedIds, B, idsOf, jobNumbers, setUp } from './setUp';
 
 const version = async (office) => (await office.stored('counters'))[0].version;
@@ -53,6 +53,22 @@ test('on server_restored, kept changes go again in their first order, ahead of n
   expect(idsOf(resent.changes)).toEqual(idsOf(notes));
   expect(download.query.cursor).toBeUndefined();
   expect(await appliedIds(office)).toEqual(idsOf(notes));
+});
+
+test('work goes again by itself when one photo finds the restore just after another has failed', async () => {
+  const { phone, link, make, office, timeline } = await setUp();
+  const backup = await office.backUp();
+  const photos = ['cut', 'slow'].map((name) => make.photo(A, jpeg(name)));
+  const fates = [OFFLINE, { requestMs: 3 * SECOND_MS }];
+  link.fault = ({ path }) => fates[photos.findIndex(({ entityId }) => path.includes(entityId))];
+  await phone.save(...photos);
+  await timeline.pass(SECOND_MS);
+
+  await office.restore(backup);
+  link.mend();
+  await timeline.pass(MINUTE_MS);
+
+  expect([await appliedIds(office), await phone.queue()]).toEqual([idsOf(photos), []]);
 });
 
 test('a user who has signed out heals a restore at their next sign-in', async () => {

@@ -58,6 +58,7 @@ export class Worker {
     );
     this.fetches = this.fileLane('fetches', () => this.images.fetchAhead());
     this.pings = this.lane('positions', () => sendPings(engine, pingBatch));
+    this.sendAfterEachRestore();
     showDownloadState(engine);
     followSpeech(engine, () => void this.records.hurry());
   }
@@ -96,12 +97,22 @@ export class Worker {
     return [this.records, this.uploads, this.fetches, this.pings];
   }
 
+  /** Any lane can find a restore and queue the work again, however its own run then ends. */
+  private sendAfterEachRestore(): void {
+    const { database } = this.engine;
+    let { restores } = database.state;
+    database.changes.subscribe(() => {
+      if (database.state.restores === restores) return;
+      ({ restores } = database.state);
+      this.records.nudge();
+    });
+  }
+
   /** A restore is no failure: the work is queued again by now, so the run starts over, once. */
   private healing(work: LaneWork): LaneWork {
     return (hurried) =>
       work(hurried).catch((error: unknown) => {
         if (toFailure(error).kind !== 'restored') throw error;
-        this.records.nudge();
         return work(hurried);
       });
   }
