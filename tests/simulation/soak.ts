@@ -1,3 +1,5 @@
+// First, as in the command, since it speeds up only the schemas that are built after it.
+import 'zod/compile';
 import { Command, InvalidArgumentError } from 'commander';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
