@@ -24,7 +24,8 @@ const NAME_PARTS = [
 const PHONE =
   'Phone, Telephone, Tel, Phone Number, Telephone Number, Phone No, Tel No, Home Phone, Contact Number';
 const MOBILE = 'Mobile, Mobile Phone, Mobile Number, Mobile No, Cell, Cell Phone';
-const STREET = 'Street, Street 1, Street Address';
+const STREET = 'Street, Street 1, Street Address, Addr, Addr 1';
+const STREET_2 = 'Street 2, Addr 2';
 
 export const USER_HEADINGS = [
   headed('username', 'Login, User, User ID'),
@@ -42,7 +43,8 @@ export const CUSTOMER_HEADINGS = [
   headed('name', 'Customer Name, Full Name, Account Name'),
   headed('name', ...NAME_PARTS),
   headed('name', 'Customer, Company Name, Company'),
-  headed('addressLines', STREET, 'Street 2'),
+  headed('addressLines', STREET, STREET_2, 'Street 3, Addr 3'),
+  headed('addressLines', STREET, STREET_2),
   headed('addressLines', STREET),
   { ...headed('addressLines', 'Town, City, Town/City, City/Town, Post Town'), adds: true },
   { ...headed('addressLines', 'County, State, Province, County/State'), adds: true },

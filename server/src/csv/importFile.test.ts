@@ -18,10 +18,11 @@ describe.each(ENGINES)('a file imported on %s', (engine) => {
 
   test('says what was skipped and rounded, and what a customer will pay', async () => {
     const { load } = await open();
-    const file = 'SKU,Name,Price,Cost,Bin\nW1,Washer,449,1.2345,A4';
+    const file = 'SKU,Name,Price,Cost,Bin,,\nW1,Washer,449,1.2345,A4,Top shelf,';
 
     expect((await load('parts', file)).notes).toEqual([
       expect.stringContaining('Columns skipped: "Bin".'),
+      'Columns skipped for want of a heading, counting from the left: 6.',
       expect.stringContaining('On line 2, 1.2345 became £1.23.'),
       expect.stringMatching(/pays £538.80 for "Washer".*--prices-include-tax yes/),
     ]);
@@ -42,6 +43,15 @@ describe.each(ENGINES)('a file imported on %s', (engine) => {
       created: 1,
     });
     expect(await load('parts', part('731'))).toMatchObject({ unchanged: 1 });
+  });
+
+  test('names lost zeros as a cause when a job asks for an unknown number', async () => {
+    const { load, office } = await open();
+    await office.import({ jobs: [serviceJob('S1')] });
+    const withCustomer = (ref) => load('jobs', `number,customer\nS1,${ref}`);
+
+    await expect(withCustomer('41')).rejects.toThrow(/no customer 41\. .*leading zeros/);
+    await expect(withCustomer('C41')).rejects.toThrow(/no customer C41\.$/);
   });
 
   test('does not bill an order line twice when its ref loses its zeros', async () => {

@@ -18,6 +18,15 @@ export interface FileImport extends ImportOptions, Pick<Conventions, 'dates'> {
   map: HeadingMap;
 }
 
+const UNKNOWN_NUMBER = /^there is no \w+ [1-9]\d*$/;
+
+/** An issue's words for someone who is looking at a spreadsheet. */
+function forSpreadsheet(message: string): string {
+  if (message.includes('received undefined')) return 'must not be empty';
+  if (!UNKNOWN_NUMBER.test(message)) return message;
+  return `${message}. If a spreadsheet dropped its leading zeros, format the column as text`;
+}
+
 /** Turns an issue's place in the import into its place in the file. */
 function locate(
   { path, message }: ImportIssue,
@@ -31,8 +40,7 @@ function locate(
   if (!column) throw new Refusal('invalid', missingColumn(field, header));
   const line =
     (name === 'lines' && row?.orderLinesAt?.[Number(part)]) || (row?.line ?? header.line);
-  const isEmpty = message.includes('received undefined');
-  return { line, column, message: `${isEmpty ? 'must not be empty' : message}.` };
+  return { line, column, message: `${forSpreadsheet(message)}.` };
 }
 
 /** Reads a spreadsheet's file into the same import that the API runs. */

@@ -10,6 +10,12 @@ function skippedNote({ header }: Sheet): string | undefined {
   return `Columns skipped: ${skipped.join(', ')}. To read one, add --map "Heading=field".`;
 }
 
+function unheadedNote({ unheaded }: Sheet): string | undefined {
+  if (unheaded.size === 0) return undefined;
+  const numbers = Array.from(unheaded, (at) => at + 1).sort((a, b) => a - b);
+  return `Columns skipped for want of a heading, counting from the left: ${numbers.join(', ')}.`;
+}
+
 function roundedNote({ rounded }: Sheet, { currency }: Company): string | undefined {
   const [first] = rounded;
   if (!first) return undefined;
@@ -38,5 +44,6 @@ function priceNote({ rows }: Sheet, company: Company): string | undefined {
 /** What the person importing should know of a file that loaded. */
 export function importNotes(kind: FileKindName, sheet: Sheet, company: Company): string[] {
   const price = kind === 'jobs' ? undefined : priceNote(sheet, company);
-  return [skippedNote(sheet), roundedNote(sheet, company), price].flatMap((note) => note ?? []);
+  const notes = [skippedNote(sheet), unheadedNote(sheet), roundedNote(sheet, company), price];
+  return notes.flatMap((note) => note ?? []);
 }

@@ -117,6 +117,12 @@ describe('headings that offices commonly use', () => {
       { ref: 'C1', phoneNote: 'Side gate' },
       ['Phone'],
     ],
+    [
+      'customers',
+      'Ref,Addr1,Addr2,Addr3,City\nC1,Flat 2,,Mill Lane,Leeds',
+      { ref: 'C1', addressLines: ['Flat 2', 'Mill Lane', 'Leeds'] },
+      [],
+    ],
     // A town alone would replace a known customer's whole address.
     ['customers', 'Ref,Town\nC1,Leeds', { ref: 'C1' }, ['Town']],
     ['parts', 'SKU,Code,On Hand\nS,C,١٢', { code: 'C', stockQty: 12 }, ['SKU']],

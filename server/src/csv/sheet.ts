@@ -18,6 +18,8 @@ export interface Sheet {
   header: Header;
   rows: SheetRow[];
   rounded: { line: number; cell: string; minor: number }[];
+  /** The places of the columns that hold values under no heading. */
+  unheaded: Set<number>;
 }
 
 export function columnOf({ headings, columns }: Header, field: string): FileProblem['column'] {
@@ -73,7 +75,8 @@ export function readSheet(
     header.columns.delete('date');
   }
   const [dateAt = -1] = header.columns.get('date') ?? [];
-  const sheet: Sheet = { header, rows: [], rounded: [] };
+  const sheet: Sheet = { header, rows: [], rounded: [], unheaded: new Set() };
+  const blanks = header.headings.flatMap((heading, at) => (heading ? [] : at));
   const problems: FileProblem[] = [];
   const columns = [...header.columns].flatMap(([field, places]) =>
     places.map((at) => ({ field, at, columnHas: columnTest(text, header, field) })),
@@ -108,6 +111,7 @@ export function readSheet(
     const problem = shapeProblem(row, header);
     if (problem) problems.push({ line: row.line, message: `${problem}.` });
     else sheet.rows.push({ line: row.line, values: valuesOf(row) });
+    for (const at of blanks) if (row.cells[at]) sheet.unheaded.add(at);
     return problems.length < MAX_PROBLEMS;
   });
   if (problems.length > 0) throw refusalOf(problems);
