@@ -19,7 +19,7 @@ test('acceptance check 2: serials, a signature and a payment made offline all re
   await expectAccessible(page);
 
   await button(page, 'Enter Serials').click();
-  await serial(page, 1, 1).fill('SN-001');
+  await serial(page, 1, 1).fill('ＳＮ–٠٠١');
   await button(page, 'Save Serials').click();
   await button(page, 'Capture Signature').click();
   await sign(page, 'M Okafor');
@@ -65,6 +65,8 @@ test('acceptance check 3: Delivered is refused while a serial is missing, naming
     to: 'failed',
     reason: 'Nobody home',
   });
+  await button(page, 'Back').click();
+  await expect(jobCards(page)).toHaveText(/failed$/i);
 });
 
 test('acceptance check 4: 150.00 on a balance of 120.00 is rejected, and 120.00 settles it', async ({

@@ -28,7 +28,9 @@ export const JobCard = memo(function JobCard({ listing, day }: Props) {
   const styles = useStyles();
   const { job, customer, assigneeName, departed, unsent, unreadNotes } = listing;
   const address = addressLine(customer);
-  const owed = job.status === 'cancelled' ? 0 : job.outstandingBalance;
+  // As on its print, nothing is due for goods that did not arrive. A failed repair may owe its call-out.
+  const isUndelivered = job.type === 'delivery' && job.status === 'failed';
+  const owed = isUndelivered || job.status === 'cancelled' ? 0 : job.outstandingBalance;
   return (
     <Card testID="job-card" onPress={() => void openJob(job.id)}>
       <Wrap spread>

@@ -1,4 +1,4 @@
-import { fields, serialKey, type Intent, type OrderLine } from '@field-service/domain';
+import { fields, plainCode, serialKey, type Intent, type OrderLine } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { i18n } from '@/i18n';
 
@@ -30,7 +30,10 @@ export function slotsOf({ job, orderLines }: JobDetail): SerialSlot[] {
   return [...own, ...units];
 }
 
-const valueOf = (slot: SerialSlot, typed: Typed) => (typed[slot.key] ?? slot.saved).trim();
+function valueOf({ key, saved }: SerialSlot, typed: Typed): string {
+  const text = typed[key];
+  return text === undefined ? saved : plainCode(text);
+}
 
 export const changedSlots = (slots: readonly SerialSlot[], typed: Typed): SerialSlot[] =>
   slots.filter((slot) => valueOf(slot, typed) !== slot.saved);

@@ -39,6 +39,13 @@ export function plainDigits(text: string): string {
   });
 }
 
+/** A code such as a serial, as a plain keyboard types it: `ＡＢ–١٢` becomes `AB-12`. */
+export function plainCode(typed: string): string {
+  return plainDigits(typed.normalize('NFKC'))
+    .replace(/[‐-―−]/g, '-')
+    .trim();
+}
+
 /** Null unless the text is only digits. */
 export function parseWholeNumber(typed: string): number | null {
   const text = plainDigits(typed).trim();
