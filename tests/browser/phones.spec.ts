@@ -20,7 +20,13 @@ test("a phone's work is rescued from a file, and the office then signs the phone
   await button(page, 'OK').click();
 
   await desk.signIn('dispatcher');
+  await chooseFromMenu(desk.page, 'Sync Queue');
+  await expect(desk.page.getByText('Everything has reached the office')).toBeVisible();
+  await expect(button(desk.page, 'Save unsent work to a file')).toHaveCount(0);
+  await desk.goOffline();
   await chooseFromMenu(desk.page, 'Phones');
+  await expect(desk.page.getByText('The list could not be loaded')).toBeVisible();
+  await desk.goOnline();
   const card = desk.page.getByTestId('phone').filter({ hasText: 'Eli Engineer' });
   await expect(card).toContainText(/Nothing waitingAs of Today, \d\d:\d\d/);
   await expectAccessible(desk.page);

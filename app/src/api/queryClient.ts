@@ -52,6 +52,14 @@ export function rereadOnChange(client: QueryClient): (change: DataChange) => voi
   };
 }
 
+/** Asks again for what is kept at the server and could not be fetched. */
+export function retryFetches(client: QueryClient): void {
+  void client.refetchQueries(
+    { type: 'active', predicate: ({ meta, state }) => !meta && state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 /** Reads what the screen in front missed while it was behind another. */
 export function catchUp(client: QueryClient): void {
   void client.refetchQueries(

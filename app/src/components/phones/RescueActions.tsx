@@ -5,13 +5,18 @@ import { Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
 import { useRescueFile } from '@/hooks/useRescueFile';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** Anyone can save their own work, and a dispatcher what a colleague left on this device. */
-export function RescueActions() {
+export function RescueActions({ hasUnsent }: { hasUnsent: boolean }) {
   const { t } = useTranslation('phones', { keyPrefix: 'rescue' });
   const { account } = useSession();
   const isDispatcher = useAccount().user.role === 'dispatcher';
   const save = useRescueFile();
+  // The file holds recently sent work too, which a restored server may lack.
+  const cannotSync = useSyncStatus(
+    ({ offline, needsSignIn, failure }) => offline || needsSignIn || failure !== null,
+  );
   const actionFor = (left: LeftAccount) =>
     isDispatcher &&
     !left.lost &&
@@ -21,13 +26,15 @@ export function RescueActions() {
   return (
     <>
       <LeftWork actionFor={actionFor} />
-      <Button
-        compact
-        variant="text"
-        icon="download-outline"
-        label={t('action')}
-        onPress={() => save(account)}
-      />
+      {(hasUnsent || cannotSync) && (
+        <Button
+          compact
+          variant="text"
+          icon="download-outline"
+          label={t('action')}
+          onPress={() => save(account)}
+        />
+      )}
     </>
   );
 }

@@ -77,7 +77,7 @@ export function SyncQueueScreen() {
           <>
             <ExpiredBanner />
             <SyncBanner />
-            <RescueActions />
+            <RescueActions hasUnsent={counts.waiting > 0} />
             <LateDiscards />
             {counts.waiting === 0 && (
               <EmptyState
