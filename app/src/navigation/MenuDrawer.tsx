@@ -2,7 +2,7 @@ import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navi
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { MenuPanel } from '@/components/menu/MenuPanel';
-import { Icon, type IconName } from '@/components/ui';
+import { Icon, useToast, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { AttentionScreen } from '@/screens/attention/AttentionScreen';
 import { FindEngineersScreen } from '@/screens/engineers/FindEngineersScreen';
@@ -34,10 +34,13 @@ export function MenuDrawer() {
   const { colors, size } = useTheme();
   const { width } = useWindowDimensions();
   const isDispatcher = useAccount().user.role === 'dispatcher';
+  const toast = useToast();
   return (
     <Drawer.Navigator
       backBehavior="history"
       drawerContent={(props) => <MenuPanel {...props} />}
+      // These screens stay mounted, so a ToastBoundary would act on the first visit only.
+      screenListeners={{ blur: () => toast(null) }}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

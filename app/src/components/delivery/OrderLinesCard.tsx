@@ -31,6 +31,7 @@ export function OrderLinesCard({
             title={line.description}
             subtitle={facts.filter(Boolean).join(' · ')}
             amount={money(orderLineTotal(line))}
+            last={line === orderLines.at(-1)}
             badge={<SyncBadge state={badges[line.id]?.state} />}
           >
             {line.serialRequired || serials ? (

@@ -8,8 +8,14 @@ import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
 
+interface Props {
+  detail: JobDetail;
+  answer: EstimateAnswer;
+  last: boolean;
+}
+
 /** An estimate that has had its answer. A declined one can be offered again. */
-export function AnswerRow({ detail, answer }: { detail: JobDetail; answer: EstimateAnswer }) {
+export function AnswerRow({ detail, answer, last }: Props) {
   const { t } = useTranslation('estimate');
   const navigation = useNavigation();
   const money = useMoney();
@@ -42,6 +48,7 @@ export function AnswerRow({ detail, answer }: { detail: JobDetail; answer: Estim
       excerpt={answer.reason}
       subtitle={quoted.join(', ')}
       amount={money(statement.total)}
+      last={last}
       trailing={
         <IconButton
           icon="print-outline"

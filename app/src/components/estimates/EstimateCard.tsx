@@ -14,7 +14,12 @@ export function EstimateCard({ detail }: { detail: JobDetail }) {
   return (
     <SectionCard testID="estimate" title={t('title')} icon="reader-outline" tone="info">
       {detail.estimateAnswers.map((answer) => (
-        <AnswerRow key={answer.id} detail={detail} answer={answer} />
+        <AnswerRow
+          key={answer.id}
+          detail={detail}
+          answer={answer}
+          last={lines.length === 0 && answer === detail.estimateAnswers.at(-1)}
+        />
       ))}
       {lines.map((line) => (
         <EstimateLineRow key={line.id} detail={detail} line={line} />

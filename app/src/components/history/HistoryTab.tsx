@@ -48,6 +48,9 @@ export function HistoryTab({ detail }: { detail: JobDetail }) {
   const entries = useFoundHistory(detail.job.id, search, { kinds: FILTERS[filter], limit });
   const newIds = useReadAllNotes(detail);
   const isNarrowed = filter !== 'all' || search.trim() !== '';
+  const filters = (Object.keys(FILTERS) as Filter[]).filter(
+    (each) => each !== 'parts' || detail.job.type !== 'delivery',
+  );
 
   const above = (
     <>
@@ -58,7 +61,7 @@ export function HistoryTab({ detail }: { detail: JobDetail }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.filters}
       >
-        {(Object.keys(FILTERS) as Filter[]).map((each) => (
+        {filters.map((each) => (
           <Chip
             key={each}
             label={t(`history.filters.${each}`)}

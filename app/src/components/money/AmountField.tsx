@@ -11,16 +11,18 @@ interface Props extends Omit<ComponentProps<typeof Field>, 'error' | 'hint'> {
   checked: boolean;
 }
 
-/** Shows beneath itself how the typed amount is understood. */
+/** Shows beneath itself how the typed amount is understood, unless that would only repeat it. */
 export function AmountField({ amount, checked, ...field }: Props) {
   const { currency } = useAccount().company;
   const money = useMoney();
+  const symbol = currencySymbol(currency);
+  const understood = amount.minor === null ? undefined : money(amount.minor);
   return (
     <Field
       inputMode="decimal"
       selectTextOnFocus
-      prefix={currencySymbol(currency)}
-      hint={amount.minor === null ? undefined : money(amount.minor)}
+      prefix={symbol}
+      hint={understood === symbol + field.value ? undefined : understood}
       error={checked || field.value.trim() ? amount.error : null}
       {...field}
     />

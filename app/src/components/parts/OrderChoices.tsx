@@ -26,8 +26,15 @@ export function OrderChoices({ jobId, value, onChange }: Props) {
           number && t('money:parts.fromJob', { number }),
           parts.join(', '),
         ];
-        const label = `${orderName(order)}\n${facts.filter(Boolean).join(' · ')}`;
-        return <Chip key={id} label={label} selected={id === value} onPress={() => onChange(id)} />;
+        return (
+          <Chip
+            key={id}
+            label={orderName(order)}
+            detail={facts.filter(Boolean).join(' · ')}
+            selected={id === value}
+            onPress={() => onChange(id)}
+          />
+        );
       })}
     </>
   );

@@ -32,6 +32,7 @@ export function BalanceCard({ detail }: { detail: JobDetail }) {
             excerpt={payment.reference}
             amount={money(payment.amount)}
             struck={payment.voidedAt !== null}
+            last={payment === detail.payments.at(-1)}
             trailing={<RowMenu of="payment" row={payment} title={title} badge={badge} />}
           >
             <Byline authorId={payment.takenBy} at={payment.takenAt} badge={badge} />

@@ -2,9 +2,11 @@ import { SEARCH_RESULTS, type JobListing } from '@field-service/sync';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { NoMatch } from '@/components/sync/NoMatch';
-import { LedgerRow, ListEnd, PageList } from '@/components/ui';
+import { LedgerRow, ListEnd, PageList, Tag } from '@/components/ui';
+import { useDates } from '@/context/DatesProvider';
 import { useJobSearch } from '@/hooks/useJobs';
 import { addressLine } from '@/utils/addressLine';
+import { dayOf } from '@/utils/dates';
 import { jobTitle } from '@/utils/jobTitle';
 
 const TYPING_PAUSE_MS = 150;
@@ -16,6 +18,7 @@ interface Props {
 
 export function JobMatches({ typed, onPick }: Props) {
   const { t } = useTranslation(['engineers', 'calendar']);
+  const { formatDay } = useDates();
   const [text] = useDebounce(typed, TYPING_PAUSE_MS);
   const found = useJobSearch(text);
   return (
@@ -34,6 +37,7 @@ export function JobMatches({ typed, onPick }: Props) {
           title={jobTitle(item.job)}
           excerpt={item.customer?.name}
           subtitle={addressLine(item.customer)}
+          badge={<Tag tone="neutral" label={formatDay(dayOf(item.job.scheduledStart))} />}
           onPress={() => onPick(item)}
         />
       )}

@@ -1,21 +1,25 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { Stepper, Text, Wrap } from '@/components/ui';
+import { Stepper, Text } from '@/components/ui';
+import { createStyles } from '@/theme';
 
 interface Props extends Omit<ComponentProps<typeof Stepper>, 'children'> {
   hint: string;
 }
 
 export function StepperSetting({ hint, ...stepper }: Props) {
+  const styles = useStyles();
   return (
-    <View>
-      <Wrap spread>
+    <View style={styles.setting}>
+      <View>
         <Text variant="label">{stepper.label}</Text>
-        <Stepper {...stepper} />
-      </Wrap>
-      <Text variant="caption" color="muted">
-        {hint}
-      </Text>
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      </View>
+      <Stepper {...stepper} />
     </View>
   );
 }
+
+const useStyles = createStyles(({ space }) => ({ setting: { gap: space.sm } }));

@@ -2,11 +2,13 @@ import type { HistoryEntry } from '@field-service/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Wrap } from '@/components/ui';
+import { createStyles } from '@/theme';
 
 /** Opens a history entry's signature, under what it was given for. */
 export function OpenSigned({ entry: { jobId, subjectId } }: { entry: HistoryEntry }) {
   const { t } = useTranslation('signature');
   const navigation = useNavigation();
+  const styles = useStyles();
   if (subjectId === null) return null;
   return (
     <Wrap>
@@ -14,6 +16,7 @@ export function OpenSigned({ entry: { jobId, subjectId } }: { entry: HistoryEntr
         compact
         variant="text"
         label={t('open')}
+        style={styles.flush}
         onPress={() =>
           navigation.navigate('PrintPreview', { jobId, document: 'signature', rowId: subjectId })
         }
@@ -21,3 +24,5 @@ export function OpenSigned({ entry: { jobId, subjectId } }: { entry: HistoryEntr
     </Wrap>
   );
 }
+
+const useStyles = createStyles(({ space }) => ({ flush: { marginLeft: -space.md } }));

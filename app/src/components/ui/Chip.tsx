@@ -11,17 +11,20 @@ interface Props {
   /** Leave out for a chip that acts rather than chooses. */
   selected?: boolean;
   icon?: IconName;
+  /** A second, smaller line, for chips that stand one above another. */
+  detail?: string;
 }
 
-export function Chip({ label, onPress, selected, icon }: Props) {
+export function Chip({ label, onPress, selected, icon, detail }: Props) {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'primary';
   return (
     <Touchable {...chosenState(selected)} onPress={onPress} style={styles.target}>
       <Box style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} color={ink} size={16} />}
-        <Text variant="label" color={ink} style={styles.label}>
+        <Text variant="label" color={ink} style={detail ? styles.lines : styles.label}>
           {label}
+          {detail ? <Text variant="caption" color={ink}>{`\n${detail}`}</Text> : null}
         </Text>
       </Box>
     </Touchable>
@@ -44,4 +47,5 @@ const useStyles = createStyles(({ colors, radius, space }) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
+  lines: { flex: 1 },
 }));

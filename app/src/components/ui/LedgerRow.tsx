@@ -22,6 +22,8 @@ interface Props {
   badge?: ReactNode;
   /** Voided: the title and amount are struck through. */
   struck?: boolean;
+  /** It ends a card, so it needs no rule beneath it. */
+  last?: boolean;
   onPress?: () => void;
   /** A control at the far right, outside the row's own button. */
   trailing?: ReactNode;
@@ -36,7 +38,7 @@ export function LedgerRow(props: Props) {
   const { fontScale } = useWindowDimensions();
   const Main = onPress ? Touchable : Box;
   return (
-    <Box testID={props.testID} style={styles.row}>
+    <Box testID={props.testID} style={[styles.row, props.last && styles.last]}>
       <Box style={styles.line}>
         <Main {...(onPress && { onPress })} style={styles.main}>
           <IconDisc icon={icon} tone={struck ? 'neutral' : tone} />
@@ -76,6 +78,7 @@ const useStyles = createStyles(({ colors, space }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
+  last: { paddingBottom: 0, borderBottomWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'flex-start' },
   main: { flex: 1, flexDirection: 'row', gap: space.md },
   columns: {

@@ -20,7 +20,7 @@ interface Props {
 export function VisitsCard({ detail: { job, badges }, visits, conflicts }: Props) {
   const { t } = useTranslation('money', { keyPrefix: 'visits' });
   const { colleagues } = useAccount();
-  const { formatMoment, formatSlot } = useDates();
+  const { formatSlot, formatWhen } = useDates();
   const [opened, setOpened] = useState<{ visit: Visit | null } | null>(null);
   return (
     <SectionCard title={t('title')} icon="time-outline" tone="onSite">
@@ -36,7 +36,7 @@ export function VisitsCard({ detail: { job, badges }, visits, conflicts }: Props
             subtitle={
               endedAt
                 ? formatSlot(startedAt, endedAt)
-                : t('goingOn', { from: formatMoment(startedAt) })
+                : t('goingOn', { from: formatWhen(startedAt) })
             }
             amount={lengthWords(visit.lengthMs)}
             badge={timeId !== null && <SyncBadge state={badges[timeId]?.state} />}
