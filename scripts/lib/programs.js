@@ -6,13 +6,7 @@ const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
 /** The machine's own Chromium or Chrome, if it has one. CHROMIUM_PATH names another. */
 export function findChromium() {
-  const names = [
-    'chromium-headless-shell',
-    'chromium',
-    'chromium-browser',
-    'google-chrome',
-    'google-chrome-stable',
-  ];
+  const names = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
   const places = [
     ...names.flatMap((name) => PATH.map((folder) => join(folder, name))),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',

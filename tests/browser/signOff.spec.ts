@@ -132,6 +132,11 @@ test('a driver is warned before a signature, and a failed delivery says so every
   for (const warning of ['This delivery is not due today', '£120.00 is still owed']) {
     await expect(page.getByText(warning)).toBeInViewport();
   }
+  await page.setViewportSize({ width: 360, height: 600 });
+  await expect(page.getByText('Scroll to read the rest')).toBeVisible();
+  await page.getByTestId('statement').hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(page.getByText('Scroll to read the rest')).toBeHidden();
   await button(page, 'Back').click();
 
   await button(page, 'Update Status').click();

@@ -4,7 +4,16 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NotSaved } from '@/components/sync/NotSaved';
-import { Button, DetailRow, EmptyState, FormScroll, Header, Screen, Wrap } from '@/components/ui';
+import {
+  Button,
+  DetailRow,
+  EmptyState,
+  FormScroll,
+  Header,
+  Screen,
+  Text,
+  Wrap,
+} from '@/components/ui';
 import { useHandedOver } from '@/hooks/useHandedOver';
 import { useMoney } from '@/hooks/useMoney';
 import { useSaveSignature } from '@/hooks/useSaveSignature';
@@ -29,6 +38,7 @@ export function SigningForm({ detail, present, completes }: Props) {
   const pad = useRef<Pad>(null);
   const [name, setName] = useState('');
   const [checked, setChecked] = useState(false);
+  const [hasMore, setHasMore] = useState(false);
   // From the first stroke, a download must not change what the ink stands under.
   const [underInk, setUnderInk] = useState<Statement | null>(null);
   const [padProblem, setPadProblem] = useState<'blank' | 'dot' | 'unreadable' | null>(null);
@@ -75,7 +85,7 @@ export function SigningForm({ detail, present, completes }: Props) {
   return (
     <Screen layout="fill" header={header} footer={footer}>
       <View testID="statement" style={styles.above}>
-        <FormScroll>
+        <FormScroll onMoreBelow={setHasMore}>
           <DeliveryWarnings detail={detail} />
           <NameField
             label={t('signer')}
@@ -85,6 +95,11 @@ export function SigningForm({ detail, present, completes }: Props) {
           />
           <StatementView statement={statement} />
         </FormScroll>
+        {hasMore && (
+          <Text aria-hidden variant="caption" color="primary" align="center" style={styles.more}>
+            {t('more')}
+          </Text>
+        )}
       </View>
       <View style={styles.below}>
         <DetailRow
@@ -106,6 +121,15 @@ export function SigningForm({ detail, present, completes }: Props) {
 
 const useStyles = createStyles(({ colors, space }) => ({
   above: { flex: 3 },
+  more: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingVertical: space.xs,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
   below: {
     flex: 2,
     gap: space.sm,

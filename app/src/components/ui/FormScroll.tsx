@@ -15,17 +15,28 @@ function measure(node: Pick<View, 'measureLayout'>, within: View): Promise<Span>
   );
 }
 
+interface Props {
+  children: ReactNode;
+  /** Hears whether any content lies below what is in view. */
+  onMoreBelow?: (hasMore: boolean) => void;
+}
+
 /**
  * A padded, scrolling column. It keeps the focused field in view when the keyboard shrinks it, and
  * brings the first error into view when its form is submitted.
  */
-export function FormScroll({ children }: { children: ReactNode }) {
+export function FormScroll({ children, onMoreBelow }: Props) {
   const { size, space } = useTheme();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const inView = useRef({ top: 0, height: 0 });
+  const inView = useRef({ top: 0, height: 0, contentHeight: 0 });
   const [errors] = useState(() => new Set<Pick<View, 'measureLayout'>>());
+
+  function note(change: Partial<typeof inView.current>) {
+    const { top, height, contentHeight } = Object.assign(inView.current, change);
+    onMoreBelow?.(height > 0 && top + height < contentHeight - space.gutter);
+  }
 
   function reveal({ top, bottom }: Span) {
     const least = bottom + space.xl - inView.current.height;
@@ -44,7 +55,7 @@ export function FormScroll({ children }: { children: ReactNode }) {
   useEffect(() => submitted.listen(() => void revealFirstError()), []);
 
   function fitTo({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    inView.current.height = layout.height;
+    note({ height: layout.height });
     // Android's scroll view and browsers follow the focus by themselves.
     const focused = Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput();
     if (focused && content.current) void measure(focused, content.current).then(reveal);
@@ -58,7 +69,8 @@ export function FormScroll({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
       scrollEventThrottle={100}
-      onScroll={(event) => (inView.current.top = event.nativeEvent.contentOffset.y)}
+      onScroll={(event) => note({ top: event.nativeEvent.contentOffset.y })}
+      onContentSizeChange={onMoreBelow && ((_width, contentHeight) => note({ contentHeight }))}
       onLayout={fitTo}
     >
       <View ref={content} collapsable={false} style={styles.content}>
