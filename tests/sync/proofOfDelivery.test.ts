@@ -179,4 +179,14 @@ describe('a failed delivery', () => {
     await meet();
     expect(await items()).toContainEqual(expect.stringContaining(`work_after_failure: A ${what}`));
   });
+
+  test('still tells of the payment when a signature follows it', async () => {
+    const { field, make, jobId, sign, move, meet, items } = await openDelivery();
+    await move('enRoute', 'onSite', 'failed');
+    await field(make.payment(jobId, 2400));
+    await meet();
+    await sign();
+    await meet();
+    expect(await items()).toContainEqual(expect.stringMatching(/£24\.00.*signature/));
+  });
 });

@@ -46,9 +46,17 @@ const codes = (items) => items.map(({ code }) => code);
 const partCodes = async (typed) => codes(await phone.session.read(searchParts(typed)));
 
 test.each([
-  ...['O’Neill', 'oneill', 'siobhan', 'SIOBHÁN', 'LS73PD', '8kg', 'O’Neill,Otley', 'bsh77'].map(
-    (typed) => [typed, ['J-2']],
-  ),
+  ...[
+    'O’Neill',
+    'oneill',
+    'siobhan',
+    'SIOBHÁN',
+    'LS73PD',
+    '8kg',
+    'O’Neill,Otley',
+    '“oneill”',
+    'bsh77',
+  ].map((typed) => [typed, ['J-2']]),
   ...['01134960123', '496 0123', '+44 113 496 0123'].map((typed) => [typed, ['J-2']]),
   ...['петр', "d'arcy gross", '07700 900456'].map((typed) => [typed, ['J-21']]),
   ['J2', ['J-2', 'J-21']],

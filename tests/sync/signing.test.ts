@@ -54,6 +54,17 @@ test('a payment, a rewording or a serial filled in changes nothing, but a replac
   ]);
 });
 
+test('a signed total that falls below zero with nothing paid is flagged', async () => {
+  const { field, make, jobId, sign, amend, meet, items } = await atTheDoor(
+    serviceJob('A', callOut(4000)),
+  );
+  await field(make.charge(jobId, -500, { category: 'discount' }));
+  await sign();
+  await amend(callOut(0));
+  await meet();
+  expect(await items()).toContainEqual(expect.stringMatching(/signed for £42.00.*-£6\.00/));
+});
+
 test('an item that was resolved stays so until the job changes again', async () => {
   const { office, desk, timeline, field, make, jobId, sign, amend, meet, items } = await atTheDoor(
     serviceJob('A', callOut(4000)),

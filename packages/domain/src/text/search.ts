@@ -61,7 +61,7 @@ function toSearchWord(word: string): SearchWord {
 export function searchWords(typed: string): SearchWord[] {
   const folded = foldText(typed.slice(0, MAX_WORDS * MAX_WORD_CHARS)).trim();
   const words = folded
-    .split(/[\s,;]+/)
+    .split(/[\s,;"]+/)
     .map((word) => toSearchWord(word.slice(0, MAX_WORD_CHARS)))
     .filter(({ letters }) => letters !== '');
   const isAllPunctuation = words.length === 0 && folded !== '';

@@ -45,18 +45,24 @@ export const workAfterFailure: JobRule = {
     if (job.status !== 'failed' || occasion.authorId === null) return {};
     const payments = rows
       .ofJob('payments', job.id)
-      .filter(({ id, amount }) => amount > 0 && !before.get('payments', id))
-      .map(({ amount }) => `A payment of ${formatMoney(amount, occasion.currency)}`);
-    const signatures = rows
-      .ofJob('signatures', job.id)
-      .filter(({ id }) => !before.get('signatures', id))
-      .map(({ signerName }) => `A signature from ${signerName}`);
-    return {
-      attention: [...payments, ...signatures].map((what) => ({
-        kind: 'work_after_failure',
-        jobId: job.id,
-        text: `${what} was taken, though this job is marked as failed.`,
-      })),
-    };
+      .filter(({ amount, voidedAt }) => amount > 0 && voidedAt === null)
+      .map(({ id, amount, takenAt }) => ({
+        what: `A payment of ${formatMoney(amount, occasion.currency)}`,
+        at: takenAt,
+        isNew: !before.get('payments', id),
+      }));
+    const signatures = rows.ofJob('signatures', job.id).map(({ id, signerName, signedAt }) => ({
+      what: `A signature from ${signerName}`,
+      at: signedAt,
+      isNew: !before.get('signatures', id),
+    }));
+    // A job has one open item of a kind, so it tells of all that has followed the failure.
+    const work = [...payments, ...signatures].filter(
+      ({ at, isNew }) => isNew || at > (job.statusAt ?? ''),
+    );
+    if (!work.some(({ isNew }) => isNew)) return {};
+    const taken = work.map(({ what }) => `${what} was taken.`).join(' ');
+    const text = `${taken} This job is marked as failed.`;
+    return { attention: [{ kind: 'work_after_failure', jobId: job.id, text }] };
   },
 };

@@ -18,7 +18,7 @@ function describeChange(job: Job, rows: RowReader, currency: string): string | n
   const { signerName, signedTotal, total } = change;
   const received = sumOf(records.payments.filter(isLive), ({ amount }) => Math.max(0, amount));
   // A total that has fallen below what was paid is before the office already, as an overpayment.
-  if (total < Math.min(signedTotal, received)) return null;
+  if (received > 0 && total < Math.min(signedTotal, received)) return null;
   if (total === signedTotal)
     return `The goods or their serials are not those that ${signerName} signed for.`;
   const money = (minor: number) => formatMoney(minor, currency);
