@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/lib/programs.js';
+import { findLightChromium } from './scripts/lib/programs.js';
 
 // The tests live in a zone where it is about noon, so that no run meets a change of day.
 // Workers load this file again, and inherit the first answer.
@@ -16,7 +16,7 @@ export default defineConfig({
   // `npm test` asks for more, by the cores that it finds.
   workers: 1,
   reporter: 'list',
-  // Generous, because `npm test` shares the machine's cores among several tools.
+  // Generous, because `npm test` keeps every core busy.
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
@@ -25,6 +25,10 @@ export default defineConfig({
     timezoneId: process.env.TEST_TIME_ZONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findLightChromium(),
+      // No page lives long enough to repay the optimising compilers.
+      args: ['--js-flags=--no-turbofan --no-maglev --liftoff-only'],
+    },
   },
 });

@@ -37,7 +37,7 @@ await tap('Add Cost/Charge');
 await tap(/^Call-out and diagnosis/);
 await tap('Save Charge');
 await tap('Add Cost/Charge');
-await tap(/^Labour, per hour.*on site/);
+await tap(/^Labour.*on site/);
 await capture();
 await tap('Save Charge');
 await page.getByRole('tab', { name: 'Charges' }).click();

@@ -9,7 +9,8 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { brotliCompressSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
@@ -17,6 +18,7 @@ import { withExport } from './expo.mjs';
 
 const API_PATHS =
   /^\/(auth|sync|office|attachments|locations|stand-in)\/|^\/(health|openapi\.json)(\?|$)/;
+const COMPRESSED = /\.(js|wasm|ttf)$/;
 const LARGEST_FILE_BYTES = 20 * 1024 * 1024;
 
 const target = resolve(process.env.INIT_CWD ?? '.', process.argv[2] ?? 'dist/web');
@@ -26,11 +28,11 @@ if (existsSync(target) && readdirSync(target).length > 0 && !existsSync(join(tar
 }
 
 /** The server sends these copies, which are a fifth smaller than what it has time to make. */
-function compressScripts(folder) {
-  const scripts = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.js'));
-  for (const path of scripts.map((name) => join(folder, name))) {
-    writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path)));
-  }
+function compressCodeAndFonts(folder) {
+  const names = readdirSync(folder, { recursive: true }).filter((name) => COMPRESSED.test(name));
+  const compress = async (path) =>
+    writeFileSync(`${path}.br`, await promisify(brotliCompress)(readFileSync(path)));
+  return Promise.all(names.map((name) => compress(join(folder, name))));
 }
 
 await withExport(['--platform', 'web'], async (exported) => {
@@ -52,7 +54,7 @@ await withExport(['--platform', 'web'], async (exported) => {
   });
   // A warning means that a file was left out, and the app would not open offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
-  compressScripts(join(exported, '_expo'));
+  await compressCodeAndFonts(exported);
   rmSync(target, { recursive: true, force: true });
   cpSync(exported, target, { recursive: true });
   chmodSync(target, 0o755);

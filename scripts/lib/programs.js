@@ -15,6 +15,12 @@ export function findChromium() {
   return process.env.CHROMIUM_PATH || places.find((path) => existsSync(path));
 }
 
+/** Chromium without its windows, which takes a fifth less processor time, but has no camera. */
+export function findLightChromium() {
+  const shell = PATH.map((folder) => join(folder, 'chromium-headless-shell')).find(existsSync);
+  return process.env.CHROMIUM_PATH || shell || findChromium();
+}
+
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
 export function findPostgres() {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];

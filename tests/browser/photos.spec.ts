@@ -1,10 +1,12 @@
+import { findChromium } from '../../scripts/lib/programs.js';
 import { expect, expectAccessible, serviceJob, test } from './fixtures';
 import { choosePictures, drawPicture } from './fixtures/pictures';
 import { button, jobCards, syncNow } from './fixtures/steps';
 
 const FAKE_CAMERA = ['--use-fake-device-for-media-stream'];
 test.use({
-  launchOptions: async ({ launchOptions }, use) => use({ ...launchOptions, args: FAKE_CAMERA }),
+  launchOptions: async ({ launchOptions }, use) =>
+    use({ ...launchOptions, executablePath: findChromium(), args: FAKE_CAMERA }),
 });
 
 async function openPhotos({ page, office, device }) {
