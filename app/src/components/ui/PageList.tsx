@@ -19,7 +19,7 @@ export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }
     <VirtualList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
-      windowSize={3}
+      windowSize={5}
       // Android would close a sheet along with its row when the keyboard pushes that out of view.
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}
