@@ -8,24 +8,29 @@ import { runSteps } from './lib/steps.js';
 const script = (name, ...args) => npm('run', '--silent', name, ...args);
 const inApp = (name, ...args) => script(name, '--workspace', 'app', ...args);
 
-// Each stage fills the cores. All at once, they would evict each other's caches and take twice as long.
+// Each stage fills the cores. All at once, they would crowd each other and take far longer.
 const STAGES = [
+  [
+    {
+      name: 'app tests, Android and iOS presets',
+      command: inApp('test', '--', '--maxWorkers=75%'),
+    },
+    { name: 'Android and iOS bundles', command: inApp('bundle:phones') },
+    { name: 'lint', command: script('lint') },
+    { name: 'types', command: script('typecheck') },
+    { name: 'format', command: script('format:check') },
+  ],
   [
     {
       name: 'unit, server and command tests',
       command: script('test:unit', '--', '--maxWorkers=100%'),
     },
-    { name: 'lint', command: script('lint') },
   ],
   [
     {
       name: 'web build and browser tests',
       command: script('test:browser', '--', '--workers=100%'),
     },
-    { name: 'app tests, Android and iOS presets', command: inApp('test', '--', '--maxWorkers=2') },
-    { name: 'Android and iOS bundles', command: inApp('bundle:phones') },
-    { name: 'types', command: script('typecheck') },
-    { name: 'format', command: script('format:check') },
   ],
 ];
 

@@ -18,7 +18,7 @@ import { withExport } from './expo.mjs';
 
 const API_PATHS =
   /^\/(auth|sync|office|attachments|locations|stand-in)\/|^\/(health|openapi\.json)(\?|$)/;
-const COMPRESSED = /\.(js|wasm|ttf)$/;
+const COMPRESSED = /[0-9a-f]{32}\.(js|wasm|ttf)$/;
 const LARGEST_FILE_BYTES = 20 * 1024 * 1024;
 
 const target = resolve(process.env.INIT_CWD ?? '.', process.argv[2] ?? 'dist/web');

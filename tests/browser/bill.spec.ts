@@ -44,6 +44,7 @@ test('a two-visit repair billed offline comes to the same on the phone, the prin
   office,
   device,
 }) => {
+  device.keepApp();
   await office.import({ ...PRICES, jobs: [serviceJob()] });
   const arrival = { entityId: (await office.job('S-1')).job.id, at: at('15:00', -1) };
   const engineer = await office.as('engineer');

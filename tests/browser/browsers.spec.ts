@@ -14,6 +14,7 @@ test('a new build is offered away from the form, and its reload keeps the draft'
   office,
   device,
 }, { outputDir }) => {
+  device.keepApp();
   const web = join(outputDir, 'web');
   cpSync(process.env.TEST_WEB ?? 'dist/web', web, { recursive: true });
   const { url, stop } = await serve([...server.storageArgs, '--web', web]);

@@ -10,6 +10,7 @@ test('days, weeks and searches find their jobs offline, and Back and reload keep
   office,
   device,
 }) => {
+  device.keepApp();
   const oven = { number: 'S-3', itemDescription: 'Range cooker', serial: 'RC-77120' };
   const nextWeek = { scheduledStart: at('09:00', 7), scheduledEnd: at('10:00', 7) };
   await office.import({

@@ -26,6 +26,7 @@ test('acceptance check 6: a note, a cost of 15 and a charge of 40 total rightly,
   office,
   device,
 }) => {
+  device.keepApp();
   await openOffline({ page, office, device }, serviceJob());
   await expectAccessible(page);
 
@@ -66,6 +67,7 @@ test('a listed charge takes three taps, and can be undone; a repeat or a huge pr
   office,
   device,
 }) => {
+  device.keepApp();
   await openOffline({ page, office, device }, serviceJob(), PRICES);
   const addCallOut = async () => {
     await button(page, 'Add Cost/Charge').click();
@@ -115,6 +117,7 @@ test('labour, charging on, warranty, discounts, corrections and voids agree with
   office,
   device,
 }) => {
+  device.keepApp();
   await openOffline({ page, office, device }, serviceJob(), PRICES);
   await button(page, 'Mark En Route').click();
   await button(page, 'Mark On Site').click();
@@ -179,6 +182,7 @@ test('a save that the device cannot store says "Not saved" and keeps the form, w
   office,
   device,
 }) => {
+  device.keepApp();
   await openOffline(
     { page, office, device },
     serviceJob({ itemDescription: 'Long name '.repeat(19) }),

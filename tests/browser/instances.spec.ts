@@ -38,6 +38,7 @@ test("through an HTTPS proxy to two instances, offline work and a photo's pieces
   const office = await signInToApi(direct, 'shop', 'dispatcher');
   await office.import({ ...BASICS, jobs: [serviceJob()] });
   const device = await openDevice(page, proxy, 'shop');
+  device.keepApp();
   await device.signIn('engineer');
   await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);

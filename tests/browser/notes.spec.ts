@@ -74,6 +74,7 @@ test('drafts survive a sync, an expired sign-in and a kill, and are never sent',
   office,
   device,
 }) => {
+  device.keepApp();
   await openOffline({ page, office, device }, serviceJob({ status: 'onSite' }));
   await fillLine(page, 'Charge', 'Half a line', '9');
   await button(page, 'Close').click();
@@ -119,6 +120,7 @@ test('correcting a refused note or line takes it back and reopens its form', asy
   device,
   link,
 }) => {
+  device.keepApp();
   await openOffline({ page, office, device }, serviceJob());
   link.blankOut('Spoilt');
   await openTab(page, 'History');

@@ -22,6 +22,7 @@ test('acceptance check 8: two photos taken offline are pending, upload once onli
   office,
   device,
 }) => {
+  device.keepApp();
   await context.grantPermissions(['camera']);
   await openPhotos({ page, office, device });
   await device.goOffline();
@@ -101,6 +102,7 @@ test("the office's photo of today's job is fetched ahead, and shows with no sign
   office,
   device,
 }) => {
+  device.keepApp();
   await office.import({ jobs: [serviceJob()] });
   const form = new FormData();
   form.set('file', new Blob([await page.screenshot({ type: 'jpeg' })]), 'door.jpg');

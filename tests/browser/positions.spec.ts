@@ -65,6 +65,7 @@ test('acceptance check 10: a dispatcher searches a job and gets engineers by dis
   office,
   device,
 }) => {
+  device.keepApp();
   await office.import({
     customers: [{ ref: 'C2', name: 'Hill Farm' }],
     jobs: [serviceJob(), serviceJob({ number: 'S-2', customer: 'C2' })],

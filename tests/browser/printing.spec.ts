@@ -56,6 +56,7 @@ test('a signature given before the serials is kept, says what is missing, and is
   office,
   device,
 }) => {
+  device.keepApp();
   await office.import({
     jobs: [delivery({ payments: [{ ref: '1', amount: 2000, method: 'card' }] })],
   });

@@ -84,6 +84,7 @@ test('blank fields, a wrong password and an unreachable server each say so, and 
   office,
   device,
 }) => {
+  device.keepApp();
   await page.goto('/');
   await button(page, 'Sign in').click();
   await expect(page.getByText('Enter your company code')).toBeVisible();

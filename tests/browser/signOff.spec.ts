@@ -95,6 +95,7 @@ test('Show customer states the amount once, and no way out of it lands on the ma
   office,
   device,
 }) => {
+  device.keepApp();
   const charges = [{ ref: '1', kind: 'charge', description: 'Call-out', unitPrice: 4000 }];
   await openOffline(
     { page, office, device },

@@ -30,6 +30,7 @@ test('work done offline reaches the office once, though the page is killed in th
   office,
   device,
 }) => {
+  device.keepApp();
   const notes = ['Filter cleared', 'Pump replaced', 'Tested on a full load'];
   await office.import({ jobs: [serviceJob()] });
   await device.signIn('engineer');
@@ -69,6 +70,7 @@ test('a second tab waits for the first, then carries on with all of its work', a
   office,
   device,
 }) => {
+  device.keepApp();
   await office.import({ jobs: [serviceJob()] });
   await device.signIn('engineer');
   await device.goOffline();
@@ -143,6 +145,7 @@ test('the engineer and the dispatcher both hear of a reassignment, a cancellatio
   device,
   otherDevice,
 }) => {
+  device.keepApp();
   await office.import({ jobs: ['S-1', 'S-2', 'S-3'].map((number) => serviceJob({ number })) });
   await device.signIn('engineer');
   await device.goOffline();
