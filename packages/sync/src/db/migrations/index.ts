@@ -2,6 +2,7 @@ import type { SqlDatabase } from '../../ports';
 import { BILL } from './bill';
 import { DOWNLOADS } from './downloads';
 import { FIRST_RELEASE } from './firstRelease';
+import { fromNothing } from './fromNothing';
 import { QUEUE_STATES } from './queueStates';
 import { SEARCH_AND_NOTES } from './searchAndNotes';
 import { ESTIMATES } from './estimates';
@@ -39,6 +40,7 @@ export async function migrate(sql: SqlDatabase, migrations: readonly string[]): 
   const version = found?.user_version ?? 0;
   if (version > migrations.length) throw new NewerDataError();
   if (version === migrations.length) return;
-  for (const migration of migrations.slice(version)) await sql.exec(migration);
+  const scripts = version === 0 ? [fromNothing(migrations)] : migrations.slice(version);
+  for (const script of scripts) await sql.exec(script);
   await sql.exec(`PRAGMA user_version = ${migrations.length}`);
 }
