@@ -68,6 +68,18 @@ export class BackOffice {
     this.office.import({ customers: [{ ref: this.random.pick(CUSTOMERS), name: this.#ref() }] });
   importEverything = () => this.#tell(...this.#books.values());
 
+  /** Books a repair for this moment, or gives it to someone else. */
+  assignNow(number, assignee) {
+    const booked = {
+      type: 'serviceJob',
+      lines: [],
+      scheduledStart: this.#now(),
+      scheduledEnd: this.#now(),
+    };
+    const job = this.#books.get(number) ?? { ...this.#newJob(assignee), ...booked, number };
+    return this.#tell({ ...job, assignee });
+  }
+
   changeCustomer() {
     this.gaveCauseToRefuse = true;
     return this.amend(() => ({ customer: this.random.pick(CUSTOMERS) }));

@@ -1,6 +1,6 @@
 import { DAY_MS, pence } from '@field-service/server/testing';
 import assert from 'node:assert/strict';
-import { MINUTE_MS, OFFLINE } from '../harness';
+import { jobIdOf, MINUTE_MS, OFFLINE } from '../harness';
 import { PART_CODES } from './backOffice';
 
 const BOOKED_COLUMNS = { charges: 'gross', payments: 'amount' };
@@ -58,10 +58,34 @@ async function keepBooks(office, books) {
   return sums;
 }
 
+/**
+ * One job passes through two hands, and the office counts a part that was fitted on it. Chance
+ * seldom puts all of that between a backup and its restore.
+ */
+async function handOverAJob(run, converge) {
+  const { random, people, backOffice, ledger, world } = run;
+  const [jobId, partId] = [jobIdOf('HANDED'), random.pick(PART_CODES)];
+  for (const serial of ['TYPO', 'RIGHT']) {
+    const { phone } = random.pick(people);
+    await backOffice.assignNow('HANDED', phone.credentials.username);
+    await backOffice.countStock(partId);
+    await phone.sync();
+    const intents = [
+      world.make.of('setJobSerial', jobId, { serial }),
+      world.make.part(jobId, partId, 1),
+    ];
+    const entries = ledger.open(intents, phone);
+    await phone.save(...intents);
+    for (const entry of entries) entry.state = 'saved';
+    await converge(run);
+  }
+}
+
 /** Weeks after all has come to rest the server is restored, and the phones return one by one. */
 export async function restoreWeeksLater(run, converge) {
   const { random, people, backOffice, world } = run;
   const { office, timeline } = world;
+  await handOverAJob(run, converge);
   await timeline.pass(random.between(8 * DAY_MS, 18 * DAY_MS));
   if (random.chance(0.3)) {
     run.count('fast server clock');
