@@ -24,6 +24,8 @@ async function capture() {
   pictures.push((await page.screenshot()).toString('base64'));
 }
 
+// As on a phone. A private window would add its warning that unsent work may be cleared.
+await page.addInitScript(() => (navigator.storage.persist = async () => true));
 await page.goto(server.url);
 await tap('Engineer');
 await page.getByText('Last synced').waitFor();
