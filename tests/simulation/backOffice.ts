@@ -118,8 +118,11 @@ export class BackOffice {
 
   async countStock(code = this.random.pick(PART_CODES)) {
     const stockQty = this.random.between(0, 30);
-    await this.office.import({ spareParts: [{ code, description: code, price: 900, stockQty }] });
     const previous = this.told.stock.get(code);
+    // A restore cannot tell two counts with one figure apart, as docs/restores.md says.
+    for (let older = previous?.previous; older; older = older.previous)
+      if (older.stockQty === stockQty) return;
+    await this.office.import({ spareParts: [{ code, description: code, price: 900, stockQty }] });
     if (stockQty === previous?.stockQty) return;
     const afterChanges = (await this.office.feed()).length;
     this.told.stock.set(code, { stockQty, afterChanges, previous, at: this.#now() });
