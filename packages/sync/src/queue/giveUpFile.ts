@@ -11,7 +11,11 @@ const REASON = 'Its image could not be sent';
 export async function giveUpFile(engine: Engine, changeId: string): Promise<boolean> {
   const { database, ports } = engine;
   const [upload] = await database.read((db) =>
-    db.all<StoredUpload>('SELECT * FROM uploads WHERE changeId = ? AND stuck = 1', [changeId]),
+    db.all<StoredUpload>(
+      `SELECT uploads.* FROM uploads JOIN changes ON changes.id = changeId
+       WHERE changeId = ? AND stuck = 1 AND changes.state = 'done'`,
+      [changeId],
+    ),
   );
   if (!upload) return false;
   const { attachmentId: entityId, jobId } = upload;
