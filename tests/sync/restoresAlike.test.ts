@@ -238,6 +238,18 @@ test("a part on the order of a job's former customer goes in again once it is ac
   expect([await appliedIds(office), await stockOf(office)]).toEqual([[part.id], 3]);
 });
 
+test("a fitting stays on its job while a restore has lost the colleague's part", async () => {
+  const { phone, desk, make, inTurn, work, restore } = await backedUp();
+  const part = make.part(A, 'PUMP', 1);
+  await work(desk, part);
+  await inTurn(phone, restore);
+
+  const fitting = { description: 'Drain pump', unitCost: 782 };
+  await work(phone, make.of('fitPart', part.entityId, { jobId: A, fitting }));
+
+  expect((await phone.job(A)).chargeLines).toMatchObject([{ kind: 'cost', unitPrice: 782 }]);
+});
+
 test('kept work that a dispatcher declines is refused on the phone', async () => {
   const { phone, make, office, inTurn, work, restore } = await backedUp();
   const assign = (assignee) => () => office.import({ jobs: [serviceJob('N', { assignee })] });

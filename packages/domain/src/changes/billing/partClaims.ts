@@ -8,12 +8,16 @@ import type { JobStep } from '../kind';
 import type { Write } from '../rowSet';
 import { conflictWrite } from './conflict';
 
+/** A kind that declares it stays on the phone's screen even if a restore loses the assignment. */
+export const assignmentEntry = (id: string) =>
+  ({ table: 'history', id: entryIds.ofRow('partAssignments', id) }) as const;
+
 /** The entries that announced the part: its assignment's first, and then any fitting's. */
 export function entriesOf({ rows, job }: JobStep<unknown>, { id }: PartAssignment) {
   const entries = rows
     .ofJob('history', job.id)
     .flatMap((entry) => (entry.kind === 'part' && entry.subjectId === id ? [entry] : []));
-  const assigned = entries.find((entry) => entry.id === entryIds.ofRow('partAssignments', id));
+  const assigned = entries.find((entry) => entry.id === assignmentEntry(id).id);
   if (!assigned) throw new Refusal('missing_dependency', 'The part has not reached the store yet.');
   return { assigned, fittings: entries.filter((entry) => entry !== assigned) };
 }

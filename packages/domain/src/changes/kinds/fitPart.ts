@@ -7,7 +7,7 @@ import { oldestFirst } from '../../records/order';
 import type { PartAssignment } from '../../records/tables';
 import { overruled } from '../../records/versions';
 import { fit, fittingTerms } from '../billing/fitting';
-import { disagreement, entriesOf } from '../billing/partClaims';
+import { assignmentEntry, disagreement, entriesOf } from '../billing/partClaims';
 import { lineWrites, removerOf } from '../billing/partLines';
 import { strikeWrites } from '../billing/supersede';
 import { dependency, jobChange, type Effect, type JobStep } from '../kind';
@@ -27,6 +27,7 @@ export const fitPart = jobChange({
   isOrderFree: true,
   payload: z.object({ jobId: fields.label, fitting: fittingTerms }),
   writes: ['chargeLines'],
+  reads: (_payload, id) => [assignmentEntry(id)],
   jobTables: ['history', 'partAssignments'],
   checkEntry({ rows, entityId }) {
     const assignment = rows.get('partAssignments', entityId);

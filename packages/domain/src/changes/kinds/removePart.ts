@@ -5,7 +5,7 @@ import { isLive } from '../../money/totals';
 import { linesOfPart } from '../../pricing/partCharges';
 import { fields } from '../../records/fields';
 import type { PartAssignment } from '../../records/tables';
-import { disagreement, entriesOf } from '../billing/partClaims';
+import { assignmentEntry, disagreement, entriesOf } from '../billing/partClaims';
 import { strikeWrites } from '../billing/supersede';
 import { dependency, jobChange, type Actor, type Effect } from '../kind';
 import { write } from '../rowSet';
@@ -32,7 +32,7 @@ export const removePart = jobChange({
     /** The part's lines by other people that the user saw. Any other of theirs is a conflict. */
     seenLineIds: z.array(fields.label).max(MAX_LINES_OF_PART).nullish(),
   }),
-  reads: ({ partId }) => [{ table: 'spareParts', id: partId }],
+  reads: ({ partId }, id) => [{ table: 'spareParts', id: partId }, assignmentEntry(id)],
   writes: ['chargeLines'],
   jobTables: ['history'],
   checkEntry: ({ rows, entityId }) =>
