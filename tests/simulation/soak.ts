@@ -8,8 +8,8 @@ import { startPostgres } from '../setup/postgres.js';
 import { simulate } from './simulate';
 
 const PROGRESS_EVERY_RUNS = 100;
-/** A fresh process now and then keeps a long soak's memory level. */
-const RUNS_PER_PROCESS = 200;
+/** A fresh process keeps memory level, but its first 50 runs are slower while it compiles. */
+const RUNS_PER_PROCESS = 1000;
 
 const wholeNumber = (least) => (text) => {
   if (/^\d{1,15}$/.test(text) && Number(text) >= least) return Number(text);
