@@ -70,6 +70,20 @@ describe('serials', () => {
     },
   );
 
+  test.each([
+    ['the same product', 'WM1', ['AAA', 'BBB']],
+    ['another product', 'WM2', ['', '']],
+  ])('one that was left over is back with its unit only for %s', async (_, product, expected) => {
+    const { field, serials, amend, meet, office } = await openDelivery(line('1', 2));
+    await office.import({ products: [{ code: 'WM2', description: 'Washer', price: 100 }] });
+    await field(serials('1', ['AAA', 'BBB']));
+    await meet();
+    await amend({ lines: [line('1', 1)] });
+    await amend({ lines: [{ ...line('1', 2), product }] });
+
+    expect(serialsOf(await meet())).toEqual([expected]);
+  });
+
   test.each(BOTH_ORDERS)('a lowered quantity takes the empty units, %s first', async (first) => {
     const { field, serials, amend, meet, items } = await openDelivery(line('1', 3));
     await field(serials('1', { 1: 'BBB', 2: 'CCC' }));

@@ -2,6 +2,8 @@
 export interface SerialStamp {
   at: string;
   by: string | null;
+  /** Only on stamps that follow the units' own: a left-over serial, in case its unit comes back. */
+  spare?: { unit: number; serial: string };
 }
 
 /**
