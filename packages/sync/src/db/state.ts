@@ -24,6 +24,8 @@ export interface DeviceState {
   marks: string[];
   /** How many restores have been healed. A reply to a request from before one is dropped. */
   restores: number;
+  /** After a restore, the `seq` of the last kept discard that was told again. Null once all are. */
+  discardsRetold: number | null;
   /** What the server last said it speaks; null until it has been heard. */
   serverSpeech: string | null;
   /** How many batches have been answered. */
@@ -69,6 +71,7 @@ export const INITIAL_STATE: DeviceState = {
   ...NOTHING_DOWNLOADED,
   marks: [],
   restores: 0,
+  discardsRetold: null,
   serverSpeech: null,
   answers: 0,
   clockOffsetMs: 0,

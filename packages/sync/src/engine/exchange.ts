@@ -10,7 +10,7 @@ export interface Exchange<Reply> extends Omit<TimeReading, 'serverTime'> {
   restores: number;
 }
 
-/** Queues every kept change and file again, in their first order, and forgets the download. */
+/** Queues every kept change, file and discard again, in their first order, and forgets the download. */
 async function requeueAll(tx: Transaction): Promise<void> {
   await tx.run(
     `UPDATE changes SET state = 'queued', attempts = 0, faults = 0, hold = NULL, nextTryMs = NULL,
@@ -21,7 +21,13 @@ async function requeueAll(tx: Transaction): Promise<void> {
     `UPDATE uploads SET state = 'pending', attempts = 0, nextTryMs = NULL, errorCode = NULL,
        error = NULL, stuck = 0`,
   );
-  tx.setState({ marks: [], cursor: null, pass: null, restores: tx.state.restores + 1 });
+  tx.setState({
+    marks: [],
+    cursor: null,
+    pass: null,
+    discardsRetold: 0,
+    restores: tx.state.restores + 1,
+  });
   tx.touch('queue');
   tx.touchJobs('all');
 }

@@ -2,9 +2,11 @@ import { LIST, list } from '../db/db';
 import type { DeviceState } from '../db/state';
 import type { StoredChange, Unsent } from '../db/storedChange';
 import type { Engine } from '../engine/engine';
+import { acceptMark, exchange } from '../engine/exchange';
 import { logFailure } from '../engine/log';
 import { SyncFailure } from '../transport/failure';
 import { askServer } from './askServer';
+import { keptDiscardsAfter } from './keptDiscards';
 import { retry } from './remedies';
 import { touchQueue } from './touchQueue';
 
@@ -49,6 +51,35 @@ export async function sendDiscards(engine: Engine, { unsent, state, tried }: Que
     unlessTurnedAway(engine, 'discards'),
   );
   for (const change of about) tried.add(keyOf(change));
+  return true;
+}
+
+/** Tells a restored server of the discards that it may have lost. */
+export async function retellDiscards(engine: Engine, { state }: QueueView) {
+  const { api, database, pacer } = engine;
+  const { discardsRetold, marks, restores } = state;
+  if (discardsRetold === null) return false;
+  const kept = await database.read((db) => keptDiscardsAfter(db, discardsRetold, IDS_PER_REQUEST));
+  const last = kept.at(-1);
+  if (!last) {
+    await database.write(async (tx) => {
+      if (tx.state.restores === restores) tx.setState({ discardsRetold: null });
+    });
+    return true;
+  }
+  if (api.speech.lacks('discards')) return false;
+
+  await pacer.nextPiece('changes', 'up');
+  const ids = kept.map(({ id }) => id);
+  const answered = await exchange(engine, () => api.discard(ids, marks), state).catch(
+    unlessTurnedAway(engine, 'discards'),
+  );
+  if (!answered) return false;
+  await database.write(async (tx) => {
+    acceptMark(tx, answered);
+    tx.setState({ discardsRetold: last.seq });
+  });
+  pacer.keptPiece();
   return true;
 }
 

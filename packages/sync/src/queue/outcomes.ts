@@ -4,6 +4,7 @@ import { LIST, list, type Transaction } from '../db/db';
 import { jobLabels } from '../db/jobLabels';
 import type { Unsent } from '../db/storedChange';
 import { addNotices } from '../notices/notices';
+import { keepDiscards } from './keptDiscards';
 import { LEFT_OUT, refusal, setBack, type Hearing } from './setbacks';
 import { settleDependents, takeBack } from './takeBack';
 import { touchQueue } from './touchQueue';
@@ -70,6 +71,7 @@ export async function recordAnswers(
   await recordDone(tx, applied, serverTime);
   await noticeConflicts(tx, overruled, serverTime);
   await takeBack(tx, discardedIds);
+  await keepDiscards(tx, discardedIds, serverTime);
   // Only a change with a setback behind it can have been discarded.
   if (batch.some(({ hold, discardOf }) => hold ?? discardOf)) {
     await settleDependents(tx);

@@ -10,7 +10,7 @@ import { soonest, waitAfterMs } from '../pacing/schedule';
 import { SyncFailure } from '../transport/failure';
 import { askServer } from './askServer';
 import { chooseBatch } from './chooseBatch';
-import { reviewRefusals, sendDiscards } from './errands';
+import { retellDiscards, reviewRefusals, sendDiscards } from './errands';
 import { fitRequest } from './fitRequest';
 import { OUTDATED, recordAttempt, rejection, setBack, type Setback } from './setbacks';
 
@@ -45,8 +45,12 @@ export class Sender {
         for (const { id } of await this.attempt(batch, view.state)) tried.add(id);
         continue;
       }
-      if ((await sendDiscards(engine, view)) || (await reviewRefusals(engine, view))) continue;
-      const isDiscarding = view.unsent.some(({ discardOf }) => discardOf !== null);
+      if (await sendDiscards(engine, view)) continue;
+      if (await retellDiscards(engine, view)) continue;
+      if (await reviewRefusals(engine, view)) continue;
+      const isDiscarding =
+        view.state.discardsRetold !== null ||
+        view.unsent.some(({ discardOf }) => discardOf !== null);
       return soonest([waitMs, isDiscarding ? waitAfterMs(Infinity) : null]);
     }
   }

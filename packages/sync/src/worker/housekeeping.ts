@@ -17,6 +17,7 @@ export async function forgetOldWork({ database, files, ports }: Engine): Promise
       cutoff,
     );
     await tx.run('DELETE FROM uploads WHERE changeId NOT IN (SELECT id FROM changes)');
+    await tx.run('DELETE FROM keptDiscards WHERE doneAt < ?', cutoff);
     await tx.run('DELETE FROM notices WHERE dismissed = 1 AND at < ?', cutoff);
   });
   await database.write((tx) => removeUnusedFiles(tx, files));

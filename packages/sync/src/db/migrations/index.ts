@@ -9,6 +9,7 @@ import { ESTIMATES } from './estimates';
 import { PROOF } from './proof';
 import { STATUS_ASIDE } from './statusAside';
 import { IMAGES } from './images';
+import { KEPT_DISCARDS } from './keptDiscards';
 
 /** The data was written by a newer release. It is left untouched, for that release to open. */
 export class NewerDataError extends Error {
@@ -32,6 +33,7 @@ export const MIGRATIONS: readonly string[] = [
   STATUS_ASIDE,
   IMAGES,
   DOWNLOADS,
+  KEPT_DISCARDS,
 ];
 
 /** Runs inside one transaction, version number included, so a failure leaves the data as it was. */

@@ -1,0 +1,3 @@
+export const KEPT_DISCARDS = `
+CREATE TABLE keptDiscards (seq INTEGER PRIMARY KEY, id TEXT NOT NULL, doneAt TEXT NOT NULL);
+`;
