@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { MINUTE_MS, OFFLINE } from '../harness';
 import { A, D, deliver, E, setUp } from './setUp';
+import { spoil } from './spoil';
 
 const PHOTO = jpeg('drum '.repeat(2000));
 const isUpload = ({ path }) => path.startsWith('/attachments');
@@ -167,6 +168,28 @@ test('discarding a photo whose file is refused tells the office that it is not c
   expect((await office.job('A')).attachments).toMatchObject([
     { remoteKey: null, voidReason: 'Its image could not be sent' },
   ]);
+});
+
+test('discarding a refused photo whose file is stuck too takes back the photo itself', async () => {
+  const { phone, link, make, office, timeline } = await setUp();
+  const backup = await office.backUp();
+  const photo = make.photo(A, Buffer.from('no JPEG'));
+  link.once('/attachments', { replyMs: 10_000 });
+  await phone.save(photo);
+  await timeline.pass(MINUTE_MS, () => link.to('/attachments').some(({ reply }) => reply));
+  // A restore queues the record again, and it is refused, before the file's refusal arrives.
+  await office.restore(backup);
+  link.fault = spoil(photo);
+  await phone.sync();
+  expect(await phone.select('SELECT stuck FROM uploads')).toEqual([{ stuck: 1 }]);
+  expect(await phone.queue()).toMatchObject([{ stage: 'record', canDiscard: true }]);
+
+  link.mend();
+  await phone.session.discard(photo.id);
+  await phone.sync();
+
+  expect([await phone.queue(), (await phone.job(A)).attachments]).toEqual([[], []]);
+  expect([await office.feed(), await office.attention()]).toEqual([[], []]);
 });
 
 test('a queue that is restored onto another phone doubles nothing, and undoes nothing', async () => {
