@@ -18,6 +18,8 @@ const BULK = {
 export class BackOffice {
   /** Import records by job number. */
   #books = new Map();
+  /** Every count so far, by part. */
+  #counts = new Map(PART_CODES.map((code) => [code, []]));
   #refs = 0;
   #backup = null;
   /** What the server has been told, in the history that it now has. */
@@ -28,6 +30,7 @@ export class BackOffice {
   constructor(world, random, staff, size) {
     const { office, timeline } = world;
     Object.assign(this, { world, office, timeline, random, staff, bulk: BULK[size] });
+    this.givesCountRefs = random.chance(0.5);
   }
 
   async open() {
@@ -116,16 +119,16 @@ export class BackOffice {
     await this.#tell({ ...job, payments: [...others, { ref, amount, method }] });
   }
 
+  /** Sends a new count, or now and then the latest again, which a restore may have lost. */
   async countStock(code = this.random.pick(PART_CODES)) {
-    const stockQty = this.random.between(0, 30);
+    const counts = this.#counts.get(code);
+    if (counts.length === 0 || this.random.chance(0.8)) counts.push(this.#newCount(counts));
+    const count = counts.at(-1);
+    await this.office.import({ spareParts: [{ code, description: code, price: 900, ...count }] });
     const previous = this.told.stock.get(code);
-    // A restore cannot tell two counts with one figure apart, as docs/restores.md says.
-    for (let older = previous?.previous; older; older = older.previous)
-      if (older.stockQty === stockQty) return;
-    await this.office.import({ spareParts: [{ code, description: code, price: 900, stockQty }] });
-    if (stockQty === previous?.stockQty) return;
+    if (count === previous?.record) return;
     const afterChanges = (await this.office.feed()).length;
-    this.told.stock.set(code, { stockQty, afterChanges, previous, at: this.#now() });
+    this.told.stock.set(code, { ...count, record: count, afterChanges, previous, at: this.#now() });
   }
 
   reprice() {
@@ -156,7 +159,7 @@ export class BackOffice {
     const { jobs, stock } = this.told;
     await this.restore();
     await this.#tell(...Array.from(jobs.values(), ({ record }) => record));
-    const spareParts = Array.from(stock, ([code, { stockQty }]) => ({ code, stockQty }));
+    const spareParts = Array.from(stock, ([code, { record }]) => ({ code, ...record }));
     await this.office.import({ spareParts });
   }
 
@@ -164,6 +167,15 @@ export class BackOffice {
   #now = () => new Date(this.timeline.nowMs).toISOString();
   #anyone = () => this.random.pick(this.staff).username;
   #note = () => ({ ref: this.#ref(), text: 'The customer rang.' });
+
+  /** Only a reference tells two counts with one figure apart, so without one no figure returns. */
+  #newCount(earlier) {
+    if (this.givesCountRefs) return { stockQty: this.random.pick([5, 9]), countRef: this.#ref() };
+    const stockQty = this.random.between(0, 30);
+    return earlier.some((each) => each.stockQty === stockQty)
+      ? this.#newCount(earlier)
+      : { stockQty };
+  }
 
   #charge() {
     const unitPrice = this.random.between(1000, 20_000);

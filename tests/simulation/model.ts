@@ -38,7 +38,8 @@ function latestStatuses({ id, status = 'scheduled', statusAt = '' }, applied) {
 
 /** A movement that is sent again after a restore comes off the count that it first came off. */
 function changesAfter(count, applied) {
-  const cameOff = ({ earlier }, { stockQty }) => earlier?.memo === `count ${stockQty}`;
+  const cameOff = ({ earlier }, { stockQty, countRef = '' }) =>
+    earlier?.memo === `count ${stockQty} ${countRef}`.trim();
   const since = (counted, end) =>
     applied
       .slice(counted.afterChanges, end)

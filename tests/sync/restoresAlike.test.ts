@@ -86,6 +86,30 @@ describe.each([
     expect(await stockOf(office)).toBe(left);
   });
 
+  test('of counts of 9, 5 and 9 with references, only the last has parts taken off it', async () => {
+    const { phone, make, office, inTurn, work, restore } = await backedUp();
+    const count = (stockQty, countRef) => () =>
+      office.import({ spareParts: [{ code: 'PUMP', stockQty, countRef }] });
+    const fit = (qty) => () => work(phone, make.part(A, 'PUMP', qty));
+    await inTurn(count(9, 'Monday'), fit(4), count(5, 'Tuesday'), count(9, 'Friday'), fit(1));
+
+    await inTurn(restore, ...ordered(phone, count(9, 'Friday')));
+
+    expect(await stockOf(office)).toBe(8);
+  });
+
+  test('a serial stays with a unit that the backup lacks', async () => {
+    const { phone, make, office, inTurn, work, restore } = await backedUp({ username: 'driver' });
+    const raise = () => office.import({ jobs: [{ number: 'D', lines: [{ ref: '1', qty: 2 }] }] });
+    const payload = { jobId: D, serials: ['AAA', 'BBB'].map((serial, unit) => ({ unit, serial })) };
+    await inTurn(raise, phone);
+    await work(phone, make.of('setLineSerials', officeId('orderLines', 'D', '1'), payload));
+
+    await inTurn(restore, ...ordered(phone, raise));
+
+    expect((await office.job('D')).orderLines).toMatchObject([{ serials: ['AAA', 'BBB'] }]);
+  });
+
   test('payments that were switched off, then on by import, are on', async () => {
     const { desk, make, office, inTurn, work, restore } = await backedUp();
     const switchOn = () => office.import({ company: { paymentsEnabled: true } });
@@ -265,6 +289,30 @@ test('kept work that a dispatcher declines is refused on the phone', async () =>
   expect([await appliedIds(office), await heldItems(office)]).toEqual([[], []]);
 });
 
+test('kept work that its author has discarded cannot be accepted from a later backup', async () => {
+  const { phone, make, office, inTurn, work, restore } = await backedUp();
+  const assign = (assignee) => () => office.import({ jobs: [serviceJob('N', { assignee })] });
+  const charge = make.charge(jobIdOf('N'), 5000);
+  await inTurn(assign('engineer'), phone);
+  await work(phone, charge);
+  await inTurn(restore, assign('colleague'), phone);
+  const withItKept = await office.backUp();
+  const [item] = await heldItems(office);
+  await inTurn(
+    () => office.resolve(item.id),
+    phone,
+    () => phone.session.discard(charge.id),
+    phone,
+  );
+
+  await inTurn(() => office.restore(withItKept));
+  expect(await heldItems(office)).toHaveLength(1);
+  await inTurn(phone);
+
+  expect([await heldItems(office), await office.stored('heldChanges')]).toEqual([[], []]);
+  expect(await office.stored('discardedChanges')).toMatchObject([{ id: charge.id }]);
+});
+
 test('a server clock that is briefly 31 days fast costs no kept work, and sticks no status', async () => {
   const { phone, make, office, timeline, inTurn, work, restore } = await backedUp();
   const note = make.note(A, 'Kept');
@@ -281,6 +329,20 @@ test('a server clock that is briefly 31 days fast costs no kept work, and sticks
   expect((await office.job('A')).job.status).toBe('scheduled');
   await inTurn(restore, phone);
   expect(await appliedIds(office)).toContain(note.id);
+});
+
+test('a count with the same figure is new only under a new reference', async () => {
+  const { phone, make, office, work } = await backedUp();
+  async function stockAfter(count) {
+    await office.import({ spareParts: [{ code: 'PUMP', ...count }] });
+    return stockOf(office);
+  }
+  await stockAfter({ stockQty: 9, countRef: 'Monday' });
+  await work(phone, make.part(A, 'PUMP', 4));
+
+  expect(await stockAfter({ stockQty: 9, price: 1 })).toBe(5);
+  expect(await stockAfter({ stockQty: 9, countRef: 'Monday' })).toBe(5);
+  expect(await stockAfter({ stockQty: 9, countRef: 'Friday' })).toBe(9);
 });
 
 test('retrying an old refused serial leaves a newer one standing', async () => {

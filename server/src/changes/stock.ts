@@ -8,12 +8,19 @@ import type { Schema } from '../storage/schema';
  * the two, so a movement's answer has a memo of the count that it came off.
  */
 
-type Count = Pick<Schema['spareParts'], 'importedQty' | 'countedAt'>;
+/** What the office said of a count. Without a reference, it is known by its figure alone. */
+export type ImportedCount = Pick<Schema['spareParts'], 'importedQty' | 'countRef'>;
+type Count = ImportedCount & Pick<Schema['spareParts'], 'countedAt'>;
+
+function memoOf({ importedQty, countRef }: ImportedCount): string {
+  const figure = `${MEMOS.count}${importedQty ?? 0}`;
+  return countRef === null ? figure : `${figure} ${countRef}`;
+}
 
 /** Stores parts with a new count, less whatever had come off that same count before a restore. */
 export async function storeCounts(
   commit: Commit,
-  parts: readonly (SparePart & Pick<Count, 'importedQty'>)[],
+  parts: readonly (SparePart & ImportedCount)[],
 ): Promise<void> {
   if (parts.length === 0) return;
   const { db, company, now } = commit;
@@ -24,12 +31,13 @@ export async function storeCounts(
     .where(db.isIn('partId', byId.keys()))
     .returningAll()
     .execute();
-  for (const { partId, figure, qty } of taken) {
+  for (const { partId, memo, qty } of taken) {
     const part = byId.get(partId);
-    if (part?.importedQty === figure) byId.set(partId, { ...part, stockQty: part.stockQty - qty });
+    if (part && memoOf(part) === memo) byId.set(partId, { ...part, stockQty: part.stockQty - qty });
   }
-  await commit.putRows('spareParts', [...byId.values()], ({ importedQty }) => ({
+  await commit.putRows('spareParts', [...byId.values()], ({ importedQty, countRef }) => ({
     importedQty,
+    countRef,
     countedAt: now,
   }));
 }
@@ -50,7 +58,7 @@ export class Stock {
     if (partIds.length === 0) return new Stock(commit, new Map());
     const counts = await db.query
       .selectFrom('spareParts')
-      .select(['id', 'importedQty', 'countedAt'])
+      .select(['id', 'importedQty', 'countRef', 'countedAt'])
       .where('companyId', '=', company.id)
       .where(db.isIn('id', new Set(partIds)))
       .execute();
@@ -65,15 +73,14 @@ export class Stock {
   ) {
     const [part, count] = [rows.get('spareParts', partId), this.counts.get(partId)];
     if (!part || !count) throw new Error(`${name} moves stock without reading its part`);
-    const present = `${MEMOS.count}${count.importedQty ?? 0}`;
+    const present = memoOf(count);
     const memo = earlier?.memo?.startsWith(MEMOS.count) ? earlier.memo : undefined;
     const isCounted = earlier && memo !== present && earlier.at <= (count.countedAt ?? '');
     if (isCounted) return { memo, hasMoved: false };
 
     rows.put(write('spareParts', { ...part, stockQty: part.stockQty - qty }));
-    const figure = Number(memo?.slice(MEMOS.count.length));
-    if (memo !== present && Number.isSafeInteger(figure)) {
-      this.lost.push({ companyId: this.commit.company.id, changeId: id, partId, figure, qty });
+    if (memo !== undefined && memo !== present) {
+      this.lost.push({ companyId: this.commit.company.id, changeId: id, partId, memo, qty });
     }
     return { memo: memo ?? present, hasMoved: true };
   }

@@ -98,7 +98,7 @@ export const FILE_KINDS = {
     list: 'spareParts',
     key: 'code',
     common: catalogueHeadings('price'),
-    readers: { ...stocked, cost },
+    readers: { ...stocked, cost, countRef: text },
     aliases: stockAliases,
   },
   prices: {

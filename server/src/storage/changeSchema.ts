@@ -35,10 +35,10 @@ export interface ChangeSchema {
   };
   /** When each value that a change overwrites was last set. */
   lastSet: { companyId: string; key: string; at: string };
-  /** When the office's `importedQty` last differed. */
-  spareParts: { countedAt: string | null };
+  /** The office's reference for its `importedQty`, and when either last differed. */
+  spareParts: { countRef: string | null; countedAt: string | null };
   /** Stock that was taken after a count which a restore lost, and comes off it when it returns. */
-  lostCounts: { companyId: string; changeId: string; partId: string; figure: number; qty: number };
+  lostCounts: { companyId: string; changeId: string; partId: string; memo: string; qty: number };
   /** Some events of one commit, packed. They have the arrival numbers just below `endArrival`. */
   feedRuns: { companyId: string; endArrival: number; count: number; events: Buffer };
   healthProbe: { id: number; filler: string };

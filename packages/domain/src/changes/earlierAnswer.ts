@@ -19,7 +19,7 @@ export const MEMOS = {
   idle: 'idle',
   /** It stood, and overruled somebody. */
   clashed: 'clashed',
-  /** Followed by the office's count of the part, which its movement came off. */
+  /** Followed by the figure and any reference of the office's count, which its movement came off. */
   count: 'count ',
 };
 

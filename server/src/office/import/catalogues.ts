@@ -1,8 +1,10 @@
 import { fromStoredValues, type Product, type SparePart } from '@field-service/domain';
-import { storeCounts } from '../../changes/stock';
+import { storeCounts, type ImportedCount } from '../../changes/stock';
 import { columnNames, selectValues } from '../../storage/records';
 import type { Issues } from './issues';
 import { compare, given, load, putIfChanged, type Chunk, type Entry } from './step';
+
+const NO_COUNT: ImportedCount = { importedQty: null, countRef: null };
 
 const codesOf = (entries: readonly { record: { code: string } }[]) =>
   entries.map(({ record }) => record.code);
@@ -37,44 +39,59 @@ export async function importProducts(chunk: Chunk<'products'>): Promise<void> {
   }
 }
 
-/** The office's stock figure is old news when it repeats, and must not undo the field's movements. */
+/** Null for a count that repeats the last, which is old news and must not undo the field's movements. */
+function newCount(
+  { stockQty, countRef }: Entry<'spareParts'>['record'],
+  last: ImportedCount | undefined,
+): ImportedCount | null {
+  if (stockQty === undefined) return last ? null : NO_COUNT;
+  const isSameRef = countRef === undefined || countRef === last?.countRef;
+  if (stockQty === last?.importedQty && isSameRef) return null;
+  return { importedQty: stockQty, countRef: countRef ?? null };
+}
+
 export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void> {
   const { entries, commit, issues } = chunk;
   const filter = { by: 'id', values: codesOf(entries) } as const;
-  const columns = [...columnNames('spareParts'), 'importedQty'];
+  const columns = [...columnNames('spareParts'), 'importedQty', 'countRef'];
   const stored = await selectValues(commit.db, commit.company.id, 'spareParts', filter, columns);
   const byCode = new Map(
     stored.map((values) => {
       const part = {
         ...fromStoredValues('spareParts', values),
-        importedQty: values.at(-1) as number | null,
+        importedQty: values.at(-2) as number | null,
+        countRef: values.at(-1) as string | null,
       };
       return [part.code, part];
     }),
   );
-  const changed: (SparePart & { importedQty: number | null })[] = [];
+  const changed: (SparePart & ImportedCount)[] = [];
   const counted: typeof changed = [];
   for (const entry of entries) {
     const { record } = entry;
     const known = byCode.get(record.code);
     const product = toProduct(issues, entry, known);
     if (!product) continue;
-    const importedQty = record.stockQty ?? known?.importedQty ?? null;
-    const isOldFigure = importedQty === known?.importedQty;
-    const stockQty = known && isOldFigure ? known.stockQty : product.stockQty;
+    const count = newCount(record, known);
+    const { importedQty, countRef } = count ?? known ?? NO_COUNT;
+    const stockQty = known && !count ? known.stockQty : product.stockQty;
     const part = {
       ...product,
       stockQty,
       cost: given(record.cost, known?.cost ?? null),
       importedQty,
+      countRef,
     };
     const tally = compare('spareParts', known, part);
-    if (!isOldFigure) counted.push(part);
+    if (count) counted.push(part);
     else if (tally !== 'unchanged') changed.push(part);
     chunk.count(tally);
   }
   await storeCounts(commit, counted);
-  await commit.putRows('spareParts', changed, ({ importedQty }) => ({ importedQty }));
+  await commit.putRows('spareParts', changed, ({ importedQty, countRef }) => ({
+    importedQty,
+    countRef,
+  }));
 }
 
 export async function importPriceList(chunk: Chunk<'priceList'>): Promise<void> {

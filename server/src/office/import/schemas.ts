@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 const MAX_LIST_ITEMS = 100;
 const MAX_STOCK = 1e9;
+/** With its figure, it must fit the memo of a change's answer. */
+const MAX_COUNT_REF_CHARS = 100;
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -85,7 +87,12 @@ export const recordSchemas = {
     phoneNote: z.union([blankableLabel, fields.note]).nullable(),
   }),
   products: keyed('code', stocked),
-  spareParts: keyed('code', { ...stocked, cost: price.nullable() }),
+  spareParts: keyed('code', {
+    ...stocked,
+    cost: price.nullable(),
+    /** Tells this `stockQty` from an earlier count with the same figure. */
+    countRef: label.max(MAX_COUNT_REF_CHARS),
+  }),
   priceList: keyed('code', {
     description: label,
     unitPrice: fields.signedAmount,

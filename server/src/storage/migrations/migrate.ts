@@ -4,6 +4,7 @@ import type { Database } from '../db';
 import { devices } from './devices';
 import { bill } from './bill';
 import { changeRecords } from './changeRecords';
+import { countRefs } from './countRefs';
 import { firstRelease } from './firstRelease';
 import { placements } from './placements';
 import { officeFiles } from './officeFiles';
@@ -24,6 +25,7 @@ const MIGRATIONS = [
   proof,
   estimates,
   images,
+  countRefs,
 ];
 const MIGRATION_LOCK = 4_271_903;
 
