@@ -28,7 +28,7 @@ export class Session {
 
   /** Runs one of this package's queries. Screens read nothing but the device's database. */
   read<Result>(query: Query<Result>): Promise<Result> {
-    return this.engine.database.read(query);
+    return this.engine.database.readTogether(query);
   }
 
   /** Called after each commit, with what to read again. Returns the function that unsubscribes. */

@@ -5,6 +5,7 @@ import { readFact, writeFact } from './db';
 import type { DataChange, Owner, Query, Reader, Topic, Transaction } from './db';
 import { EventLog, type SyncEvent } from './eventLog';
 import { migrate, MIGRATIONS } from './migrations';
+import { SharedTurn } from './sharedTurn';
 import { INITIAL_STATE, type DeviceState } from './state';
 
 const STATE_KEY = 'state';
@@ -27,6 +28,7 @@ export class DeviceDatabase {
   readonly changes = new Emitter<DataChange>();
   readonly log: EventLog;
   private readonly turns = new Turns();
+  private shared: SharedTurn | null = null;
   private sealed = false;
 
   private constructor(
@@ -70,8 +72,16 @@ export class DeviceDatabase {
     return this.locked(() => query(this.reader()));
   }
 
+  /** As `read`, in the same turn as the other such reads that are waiting. */
+  readTogether<Result>(query: Query<Result>): Promise<Result> {
+    if (!this.shared?.isOpen) this.shared = new SharedTurn((work) => this.read(work));
+    return this.shared.join(query);
+  }
+
   /** Resolves once the work is on disk. `work` must never wait for the network. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    // A read that is asked after this write must see it.
+    this.shared = null;
     return this.locked(async () => {
       const change = { topics: new Set<Topic>(), jobIds: new Set<string>() as Set<string> | 'all' };
       const staged = { patch: null as Partial<DeviceState> | null, seal: false };

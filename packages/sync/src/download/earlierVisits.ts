@@ -1,5 +1,6 @@
 import type { EarlierVisit } from '@field-service/domain';
-import { column, LIST, list, type Query, type Transaction } from '../db/db';
+import { LIST, list, type Query, type Transaction } from '../db/db';
+import { packed } from '../db/packed';
 import { insertMany } from '../db/rows';
 import type { Page } from './page';
 
@@ -21,6 +22,11 @@ export async function storeEarlierVisits(tx: Transaction, page: Page): Promise<v
 export const earlierVisits =
   (jobId: string): Query<EarlierVisit[]> =>
   async (db) => {
-    const [visits] = await column(db, 'SELECT visits FROM earlierVisits WHERE jobId = ?', [jobId]);
-    return JSON.parse(visits ?? '[]') as EarlierVisit[];
+    const [visits] = await packed<EarlierVisit[]>(
+      db,
+      'json(visits)',
+      'SELECT visits FROM earlierVisits WHERE jobId = ?',
+      [jobId],
+    );
+    return visits ?? [];
   };

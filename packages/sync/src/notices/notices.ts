@@ -2,6 +2,7 @@ import type { HistoryEntry } from '@field-service/domain';
 import { toInstant } from '../db/correctedClock';
 import type { Query, Reader, Transaction } from '../db/db';
 import { jobLabels } from '../db/jobLabels';
+import { packedRows } from '../db/packed';
 import { insertMany } from '../db/rows';
 
 /** What the customer pays, and what warranty and goodwill cover. */
@@ -85,9 +86,10 @@ export async function dismissNotice(tx: Transaction, id: string): Promise<void> 
 
 /** Newest first. */
 export async function undismissedNotices(db: Reader): Promise<Notice[]> {
-  const stored = await db.all<{ facts: string }>(
-    `SELECT id, kind, jobId, jobNumber, customerName, at, facts FROM notices
-       WHERE dismissed = 0 ORDER BY at DESC, rowid DESC`,
+  const stored = await packedRows<Notice & { facts: string }>(
+    db,
+    ['id', 'kind', 'jobId', 'jobNumber', 'customerName', 'at', 'facts'],
+    'SELECT * FROM notices WHERE dismissed = 0 ORDER BY at DESC, rowid DESC',
   );
   return stored.map(({ facts, ...notice }) => ({ ...JSON.parse(facts), ...notice }) as Notice);
 }

@@ -93,8 +93,8 @@ export function daysWithJobs(
     const conditions = days.map(({ from, to }) => during(db, from, to, assigneeId));
     const tests = conditions.map(([where]) => `(EXISTS (SELECT 1 FROM jobs WHERE ${where}))`);
     const params = conditions.flatMap(([, each]) => each);
-    const found = await db.all<{ column1: number }>(`VALUES ${tests.join(',')}`, params);
-    return found.map(({ column1 }) => column1 === 1);
+    const found = await packed<number>(db, 'column1', `VALUES ${tests.join(',')}`, params);
+    return found.map((hasJobs) => hasJobs === 1);
   };
 }
 

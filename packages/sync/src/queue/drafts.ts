@@ -1,4 +1,5 @@
 import { column, type Query, type Transaction } from '../db/db';
+import { packedRows } from '../db/packed';
 
 /** A job has at most one draft under each key, such as `note` or `line`. */
 export interface DraftKey {
@@ -30,7 +31,12 @@ export async function dropDraft(tx: Transaction, { jobId, key }: DraftKey): Prom
 /** Topic: `drafts`. */
 export function jobDrafts(jobId: string): Query<Draft[]> {
   return async (db) => {
-    const drafts = await db.all<Draft<string>>('SELECT * FROM drafts WHERE jobId = ?', [jobId]);
+    const drafts = await packedRows<Draft<string>>(
+      db,
+      ['jobId', 'key', 'body'],
+      'SELECT * FROM drafts WHERE jobId = ?',
+      [jobId],
+    );
     return drafts.map((draft) => ({ ...draft, body: JSON.parse(draft.body) as unknown }));
   };
 }
