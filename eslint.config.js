@@ -23,6 +23,7 @@ const DATA = {
   allowTypeImports: true,
   message: 'Screens and components reach data through hooks.',
 };
+const HOOKED_WORDS = { group: ['react-i18next'], message: 'Below a screen, use `wordsOf`.' };
 
 /** For one file the last matching entry wins, so a narrower entry repeats the wider one's bans. */
 const forbid = (files, patterns, ignores = []) => ({
@@ -126,7 +127,9 @@ export default defineConfig(
   forbid(['packages/sync/src/node/**'], [UI, SERVER]),
   forbid(['server/src/**'], [UI, SYNC]),
   forbid(['app/App.tsx', 'app/src/**'], [NODE, SERVER, SYNC_ON_NODE]),
-  forbid(['app/src/{screens,components}/**'], [NODE, SERVER, SYNC_ON_NODE, DEVICE, DATA]),
+  forbid(['app/src/hooks/**'], [NODE, SERVER, SYNC_ON_NODE, HOOKED_WORDS]),
+  forbid(['app/src/screens/**'], [NODE, SERVER, SYNC_ON_NODE, DEVICE, DATA]),
+  forbid(['app/src/components/**'], [NODE, SERVER, SYNC_ON_NODE, DEVICE, DATA, HOOKED_WORDS]),
   {
     files: ['packages/*/src/**'],
     ignores: [...TESTS, 'packages/sync/src/node/**'],

@@ -1,11 +1,13 @@
 import type { AttentionItem } from '@field-service/domain';
 import { SyncFailure, type AttentionAction } from '@field-service/sync';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
+
+const t = wordsOf('attention');
 
 const queryKey = ['attention'];
 const REFRESH_EVERY_MS = 30_000;
@@ -26,7 +28,6 @@ export function useAttentionItems(list: AttentionList = 'open') {
 
 /** Each action takes the item off the list that shows it. */
 export function useAttentionAction() {
-  const { t } = useTranslation('attention');
   const { office } = useSession();
   const client = useQueryClient();
   const toast = useToast();

@@ -1,8 +1,10 @@
 import { discardOutcome, NotDiscardable, type Draft, type Session } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
+
+const t = wordsOf('sync', 'discard');
 
 /** How long the user is kept for the office's answer before being told that it will follow. */
 const PATIENCE_MS = 4000;
@@ -25,7 +27,6 @@ async function firstNews(session: Session, changeId: string) {
  * and never rejects. `reopenAs` becomes a draft on the job whenever it does go.
  */
 export function useDiscard() {
-  const { t } = useTranslation('sync', { keyPrefix: 'discard' });
   const session = useSession();
   const confirm = useConfirm();
   const toast = useToast();

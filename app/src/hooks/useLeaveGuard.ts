@@ -1,14 +1,15 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('job');
 
 /**
  * Asks before a screen with unsaved input is left. The returned function leaves without asking.
  * With `exit`, every way of leaving is replaced by that one.
  */
 export function useLeaveGuard(hasInput: boolean, exit?: () => void): () => void {
-  const { t } = useTranslation('job');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isDone = useRef(false);

@@ -1,14 +1,15 @@
 import type { Notice } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { dayOf, formatTime } from '@/utils/dates';
 import { authorName, wordEntry } from '@/utils/wordEntry';
 import { useMoney } from './useMoney';
 
+const t = wordsOf('notices');
+
 /** Says what happened, in a sentence or two. Several notices together are of added jobs. */
 export function useNoticeWords() {
-  const { t } = useTranslation('notices');
   const { company, colleagues } = useAccount();
   const { today, formatDate, formatMoment } = useDates();
   const money = useMoney();

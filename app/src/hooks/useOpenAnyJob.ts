@@ -1,12 +1,14 @@
 import { jobDetail } from '@field-service/sync';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
 import { useOpenJob } from './useOpenJob';
 import { useSyncStatus } from './useSyncStatus';
+
+const t = wordsOf('attention');
 
 export interface NamedJob {
   id: string;
@@ -18,7 +20,6 @@ export interface NamedJob {
  * No download renews a borrowed job, so it is borrowed again after each sync until they come back.
  */
 export function useOpenAnyJob() {
-  const { t } = useTranslation('attention');
   const session = useSession();
   const openJob = useOpenJob();
   const toast = useToast();

@@ -1,12 +1,13 @@
 import type { Job } from '@field-service/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import type { RootParams } from '@/navigation/routes';
+
+const t = wordsOf('fieldwork');
 
 /** Opens a payment or a signature, after asking when the job has failed or been cancelled. */
 export function useOpenIfGoingAhead({ id: jobId, status }: Job) {
-  const { t } = useTranslation('fieldwork');
   const navigation = useNavigation();
   const confirm = useConfirm();
 

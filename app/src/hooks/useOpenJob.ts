@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
 import { useReadAhead } from './useJob';
 
+const t = wordsOf('common');
+
 /** The job may turn out not to be on the device. */
 export function useOpenJob() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const readAhead = useReadAhead();
   const toast = useToast();

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
+
+const t = wordsOf('phones', 'signOut');
 
 const queryKey = ['phones'];
 const REFRESH_EVERY_MS = 30_000;
@@ -21,7 +23,6 @@ export function usePhones() {
 }
 
 export function useSignOutPhone() {
-  const { t } = useTranslation('phones', { keyPrefix: 'signOut' });
   const { office } = useSession();
   const client = useQueryClient();
   const confirm = useConfirm();

@@ -1,14 +1,15 @@
 import { discardPreview, type QueueItem } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { describeChange } from '@/utils/describeChange';
 import { describeThrown } from '@/utils/describeFailure';
 import { useDiscard } from './useDiscard';
 
+const t = wordsOf('sync');
+
 export function useQueueRemedies() {
-  const { t } = useTranslation('sync');
   const session = useSession();
   const { currency } = useAccount().company;
   const confirm = useConfirm();

@@ -1,17 +1,18 @@
 import type { Account } from '@field-service/sync';
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import { engine } from '@/api/engine';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { handOverZip } from '@/platform/handOver';
 import { describeThrown } from '@/utils/describeFailure';
+
+const t = wordsOf('phones', 'rescue');
 
 const fileName = ({ username }: Account, nowMs: number) =>
   `unsent-${username.replace(/\W+/g, '-')}-${dayjs(nowMs).format('YYYY-MM-DD-HHmm')}.zip`;
 
 export function useRescueFile() {
-  const { t } = useTranslation('phones', { keyPrefix: 'rescue' });
   const session = useSession();
   const confirm = useConfirm();
   const toast = useToast();

@@ -9,7 +9,6 @@ import {
 import type { ChargeLine, Intent, PayloadOf } from '@field-service/domain';
 import { dearestPrice, type JobDetail } from '@field-service/sync';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isForEstimate, type LineForm } from '@/components/charges/lineForm';
 import {
   atSameMarkup,
@@ -24,15 +23,17 @@ import { useConfirm } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { ResumedDraft } from '@/context/ResumedDraft';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { useFormIds } from './useFormIds';
 import { useLocalQuery } from './useLocalQuery';
 import { useMoney } from './useMoney';
 import { useSave } from './useSave';
 import { useUndo } from './useUndo';
 
+const t = wordsOf('money');
+
 /** Saves a line together with what follows from it, after asking about any likely slip. */
 export function useSaveLine(detail: JobDetail) {
-  const { t } = useTranslation('money');
   const { user } = useAccount();
   const { save, failure } = useSave();
   const session = useSession();

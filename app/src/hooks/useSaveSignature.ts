@@ -1,5 +1,4 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import {
   movesOnSigning,
   signingIntents,
@@ -7,12 +6,14 @@ import {
 } from '@/components/signature/signingIntents';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { useFormIds } from './useFormIds';
 import { useSave } from './useSave';
 
+const t = wordsOf('signature');
+
 /** Saves a signature with all that follows from it, leaves its screen, and says what became of it. */
 export function useSaveSignature(detail: JobDetail, leave: () => void) {
-  const { t } = useTranslation('signature');
   const session = useSession();
   const confirm = useConfirm();
   const toast = useToast();

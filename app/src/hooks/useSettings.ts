@@ -1,8 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { readDeviceSettings, writeDeviceSettings, type DeviceSettings } from '@/api/deviceSettings';
 import { useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('settings');
 
 type Settings = DeviceSettings & { daysAhead: number };
 
@@ -10,7 +12,6 @@ const queryKey = ['settings'];
 
 /** What belongs to this device. A change shows at once, and goes back if it cannot be stored. */
 export function useSettings() {
-  const { t } = useTranslation('settings');
   const session = useSession();
   const client = useQueryClient();
   const toast = useToast();

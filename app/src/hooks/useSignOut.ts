@@ -1,13 +1,14 @@
 import { draftCount, queueCounts, UnsentWork } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { engine } from '@/api/engine';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
 
+const t = wordsOf('account');
+
 export function useSignOut() {
-  const { t } = useTranslation('account');
   const navigation = useNavigation();
   const session = useSession();
   const confirm = useConfirm();

@@ -1,17 +1,18 @@
 import { awaitsFitting, changeSinceSigning, deliveryGaps, isFinished } from '@field-service/domain';
 import { isLive, openEstimate, isSignedAsItStands, type JobStatus } from '@field-service/domain';
 import { jobDrafts, jobHistory, jobParts, type JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { useFormIds } from './useFormIds';
 import { useMoney } from './useMoney';
 import { useOpenIfGoingAhead } from './useOpenIfGoingAhead';
 import { useSave } from './useSave';
 
+const t = wordsOf(['fieldwork', 'common', 'estimate', 'signature']);
+
 /** Makes a move that needs no reason. Finishing a job asks first, naming what is left open. */
 export function useStatusMove(detail: JobDetail) {
-  const { t } = useTranslation(['fieldwork', 'common', 'estimate', 'signature']);
   const session = useSession();
   const confirm = useConfirm();
   const money = useMoney();

@@ -1,17 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { newId } from '@/api/engine';
 import { useConfirm } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
 import { locationAccess, type LocationAccess } from '@/platform/location';
 import { openSystemSettings } from '@/platform/systemSettings';
 import { useSave } from './useSave';
 import { useSettings } from './useSettings';
 
+const t = wordsOf('settings', 'tracking');
+
 export type TrackingProblem = Exclude<LocationAccess, 'granted'> | 'notStarted';
 
 /** The two settings that travel to the office through the queue. */
 export function useSwitches() {
-  const { t } = useTranslation('settings', { keyPrefix: 'tracking' });
   const { user, company } = useAccount();
   const { saveOrTell } = useSave();
   const { settings, change } = useSettings();

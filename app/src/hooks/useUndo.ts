@@ -1,13 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { newId } from '@/api/engine';
 import { useToast } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { useSave } from './useSave';
+
+const t = wordsOf(['job', 'common']);
 
 type VoidKind = 'voidNote' | 'voidChargeLine' | 'voidDiscount' | 'removeEstimateLine';
 
 /** Says that rows were saved, and offers to void them again. With no rows it only says so. */
 export function useUndo(jobId: string) {
-  const { t } = useTranslation(['job', 'common']);
   const toast = useToast();
   const { saveOrTell } = useSave();
   return (message: string, kind: VoidKind, rowIds: readonly string[]) => {

@@ -1,4 +1,10 @@
-import { createInstance } from 'i18next';
+import {
+  createInstance,
+  type KeyPrefix,
+  type Namespace,
+  type TFunction,
+  type TOptions,
+} from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './locales/en';
 import { plainName } from './plainName';
@@ -23,3 +29,24 @@ void i18n.use(initReactI18next).init({
   // React shows text as text. Whatever builds HTML escapes the finished sentence.
   interpolation: { escapeValue: false },
 });
+
+type Lookup = (key: string, values?: TOptions) => string;
+
+/**
+ * The `t` of some namespaces, for everything below a screen: `useTranslation` copies the whole
+ * instance for each component that mounts. The language is fixed at start, so words that take no
+ * values are looked up once.
+ */
+export function wordsOf<const Names extends Namespace, Prefix extends KeyPrefix<Names> = undefined>(
+  names: Names,
+  prefix?: Prefix,
+) {
+  const lookUp = i18n.getFixedT(null, names, prefix as never) as Lookup;
+  const known = new Map<string, string>();
+  function t(key: string, values?: TOptions) {
+    if (values) return lookUp(key, values);
+    if (!known.has(key)) known.set(key, lookUp(key));
+    return known.get(key);
+  }
+  return t as TFunction<Names, Prefix>;
+}

@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { engine } from '@/api/engine';
 import { useConfirm } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
 import { useKeepPositions } from '@/hooks/usePositions';
+import { wordsOf } from '@/i18n';
 import { datesAsOf, dayOf } from '@/utils/dates';
+
+const t = wordsOf('phones');
 
 /** Tells a user who has just signed in of work on their other phones, and keeps positions fresh. */
 export function AccountListener() {
-  const { t } = useTranslation('phones');
   const session = useSession();
   const confirm = useConfirm();
   useKeepPositions();

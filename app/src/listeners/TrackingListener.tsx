@@ -4,7 +4,7 @@ import { checkTrackingSwitch } from '@/api/tracking.api';
 import { useSession } from '@/context/SessionProvider';
 import { useSettings } from '@/hooks/useSettings';
 import { useSwitches, type TrackingProblem } from '@/hooks/useSwitches';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import { locationAccess, startLocationUpdates, stopLocationUpdates } from '@/platform/location';
 
 /**
@@ -29,7 +29,7 @@ export function TrackingListener() {
       const access = await locationAccess({ ask: false });
       if (!wanted) return;
       if (access !== 'granted') return giveUp(access);
-      const t = i18n.getFixedT(null, 'settings', 'tracking.notice');
+      const t = wordsOf('settings', 'tracking.notice');
       await startLocationUpdates({ title: t('title'), body: t('body') });
     }
     const check = () => void start().catch(() => giveUp('notStarted'));

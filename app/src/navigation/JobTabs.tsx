@@ -109,5 +109,5 @@ export function JobTabs({ detail }: { detail: JobDetail }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   // A phone detaches it. A browser would only cover it, and leave it within a keyboard's reach.
-  behind: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
+  behind: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: {} }),
 });

@@ -1,12 +1,12 @@
 import type { Company, Customer, Job } from '@field-service/domain';
 import dayjs from 'dayjs';
-import { i18n } from '@/i18n';
+import { i18n, wordsOf } from '@/i18n';
 import type { Printout } from '@/platform/printer';
 import { jobTitle } from '@/utils/jobTitle';
 import { markup, type Markup } from './markup';
 import { PAPERS, styleSheet, type PaperSize } from './paper';
 
-export const t = i18n.getFixedT(null, 'print', 'page');
+export const t = wordsOf('print', 'page');
 
 /** In full: "Today" would be wrong by tomorrow. */
 export const printedMoment = (instant: string | number) => dayjs(instant).format(t('moment'));

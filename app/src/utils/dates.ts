@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('common');
 
 // A "day" is YYYY-MM-DD in the device's time zone. An "instant" is ISO 8601, or ms since 1970.
 type Instant = string | number;
@@ -17,22 +19,21 @@ export const mondayOf = (day: string): string => addDays(day, -((dayjs(day).day(
 
 export const startOfDay = (day: string): string => dayjs(day).toISOString();
 
-export const formatTime = (instant: Instant): string =>
-  dayjs(instant).format(i18n.t('date.timeFormat'));
+export const formatTime = (instant: Instant): string => dayjs(instant).format(t('date.timeFormat'));
 
 /** The wordings that depend on which day it is now. Screens get them from `useDates`. */
 export function datesAsOf(today: string) {
   const names = {
-    [addDays(today, -1)]: i18n.t('date.yesterday'),
-    [today]: i18n.t('date.today'),
-    [addDays(today, 1)]: i18n.t('date.tomorrow'),
+    [addDays(today, -1)]: t('date.yesterday'),
+    [today]: t('date.today'),
+    [addDays(today, 1)]: t('date.tomorrow'),
   };
 
   /** "Wed 6 Jan", with the year when it is not this one. */
   function formatDate(day: string): string {
     const date = dayjs(day);
     const thisYear = date.year() === dayjs(today).year();
-    return date.format(i18n.t(thisYear ? 'date.dayFormat' : 'date.dayWithYearFormat'));
+    return date.format(t(thisYear ? 'date.dayFormat' : 'date.dayWithYearFormat'));
   }
 
   /** "Today", "Yesterday", "Tomorrow", or the date. */
@@ -40,7 +41,7 @@ export function datesAsOf(today: string) {
 
   /** "Today, 09:30". */
   const formatMoment = (instant: Instant): string =>
-    i18n.t('date.moment', { day: formatDay(dayOf(instant)), time: formatTime(instant) });
+    t('date.moment', { day: formatDay(dayOf(instant)), time: formatTime(instant) });
 
   /** The time alone if it is on `day`, and otherwise with its own day. */
   const formatWhen = (instant: Instant, day = today): string =>
@@ -48,7 +49,7 @@ export function datesAsOf(today: string) {
 
   /** "09:00 – 11:00" as seen on `day`. Without one, the slot starts with its own day. */
   const formatSlot = (start: string, end: string, day?: string): string =>
-    i18n.t('date.range', {
+    t('date.range', {
       from: day ? formatWhen(start, day) : formatMoment(start),
       to: formatWhen(end, day ?? dayOf(start)),
     });

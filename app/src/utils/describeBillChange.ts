@@ -1,12 +1,12 @@
 import { formatMoney, type Intent } from '@field-service/domain';
 import type { IconName } from '@/components/ui';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 
 type BillIntent = Intent<
   'addDiscount' | 'voidDiscount' | 'addRefund' | 'setVisit' | 'fitPart' | 'removePart'
 >;
 
-const t = i18n.getFixedT(null, 'money', 'change');
+const t = wordsOf('money', 'change');
 
 export function billWording(
   { kind, payload }: BillIntent,

@@ -1,14 +1,14 @@
 import { formatMoney, lineAmount, taxedAmount, type Intent } from '@field-service/domain';
 import type { QueueItem } from '@field-service/sync';
 import type { IconName } from '@/components/ui';
-import { i18n } from '@/i18n';
+import { i18n, wordsOf } from '@/i18n';
 import { billWording } from './describeBillChange';
 import { plainName } from '@/i18n/plainName';
 
 type Described = Pick<QueueItem, 'intent' | 'facts' | 'jobNumber'>;
 type Wording = [icon: IconName, what: string, words?: string | null];
 
-const t = i18n.getFixedT(null, 'sync', 'change');
+const t = wordsOf('sync', 'change');
 
 const orCorrected = (what: string, replacesId?: string | null) =>
   replacesId ? t('corrected', { what }) : what;

@@ -1,6 +1,6 @@
 import { EntryRefusal, formatMoney, Refusal, type EntryProblem } from '@field-service/domain';
 import { SyncFailure } from '@field-service/sync';
-import { i18n } from '@/i18n';
+import { i18n, wordsOf } from '@/i18n';
 import { causeOf } from './causeOf';
 import { describeProblem } from './describeProblem';
 
@@ -11,7 +11,7 @@ export interface SaveFailure {
   items: string[];
 }
 
-const t = i18n.getFixedT(null, 'saving');
+const t = wordsOf('saving');
 
 function problemMessage(problem: EntryProblem, currency: string): string {
   switch (problem.kind) {

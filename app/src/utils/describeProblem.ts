@@ -1,6 +1,6 @@
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 
-const t = i18n.getFixedT(null, 'sync', 'problem');
+const t = wordsOf('sync', 'problem');
 
 /** The API's codes for trouble that is not the change's fault, by the failure that they amount to. */
 const OURS = {

@@ -1,9 +1,9 @@
 import type { QueueItem } from '@field-service/sync';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 
 type Refused = Pick<QueueItem, 'error' | 'stage' | 'isResolved'>;
 
-const t = i18n.getFixedT(null, 'sync', 'refusal');
+const t = wordsOf('sync', 'refusal');
 
 const BY_CODE = {
   invalid: 'invalid',

@@ -1,11 +1,11 @@
 import { formatMoney } from '@field-service/domain';
 import type { BillFacts, Discount, Rivalry, SubjectFacts } from '@field-service/domain';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import { formatTime } from './dates';
 
 const MINUTE_MS = 60_000;
 
-const t = i18n.getFixedT(null, 'money');
+const t = wordsOf('money');
 
 interface Vocabulary {
   currency: string;

@@ -1,7 +1,7 @@
 import { formatMoney, type Statement, type StatementLine } from '@field-service/domain';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 
-const t = i18n.getFixedT(null, 'print', 'page');
+const t = wordsOf('print', 'page');
 
 export interface BillLineWords {
   title: string;

@@ -8,7 +8,7 @@ import type {
   SubjectFacts,
   User,
 } from '@field-service/domain';
-import { i18n } from '@/i18n';
+import { i18n, wordsOf } from '@/i18n';
 import { rivalryWords, wordBillEntry } from './wordBillEntry';
 import { estimateConflictWords, estimateTitle, serialWords } from './wordProofEntry';
 import { plainName } from '@/i18n/plainName';
@@ -21,7 +21,7 @@ export interface EntryWords {
 }
 
 type Colleagues = Record<string, Pick<User, 'displayName'>>;
-const t = i18n.getFixedT(null, 'job');
+const t = wordsOf('job');
 
 export const methodName = (method: PaymentMethod): string => i18n.t(`money:method.${method}`);
 

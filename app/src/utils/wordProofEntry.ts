@@ -5,9 +5,9 @@ import type {
   SerialChange,
   SerialFacts,
 } from '@field-service/domain';
-import { i18n } from '@/i18n';
+import { i18n, wordsOf } from '@/i18n';
 
-const t = i18n.getFixedT(null, 'fieldwork', 'serials');
+const t = wordsOf('fieldwork', 'serials');
 
 function changeWords({ from, to, unused }: SerialChange): string {
   const serial = to || t('cleared');

@@ -1,15 +1,17 @@
 import { checkChange, knownAttentionKind, Refusal } from '@field-service/domain';
 import type { AttentionItem, AttentionKind, Intent } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, SectionCard, Text, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useAttentionAction } from '@/hooks/useAttention';
 import { useNameOf } from '@/hooks/useNameOf';
 import type { NamedJob } from '@/hooks/useOpenAnyJob';
+import { wordsOf } from '@/i18n';
 import { plainName } from '@/i18n/plainName';
 import { createStyles } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
+
+const t = wordsOf('attention');
 
 const ICONS: Partial<Record<AttentionKind, IconName>> = {
   refused_change: 'close-circle-outline',
@@ -56,7 +58,6 @@ interface Props {
 }
 
 export function AttentionCard({ item, resolved, onOpenJob }: Props) {
-  const { t } = useTranslation('attention');
   const { formatMoment } = useDates();
   const { company } = useAccount();
   const nameOf = useNameOf();

@@ -2,12 +2,13 @@ import { SyncFailure } from '@field-service/sync';
 import { useFocusEffect } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { Banner, Button, EmptyState, Header, Loading, PageList, Screen } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
-import { i18n } from '@/i18n';
+import { i18n, wordsOf } from '@/i18n';
 import { describeThrown } from '@/utils/describeFailure';
+
+const t = wordsOf(['attention', 'common']);
 
 interface Props<Item> {
   title: string;
@@ -25,7 +26,6 @@ function whyUnavailable(error: unknown): string {
 
 /** The screen of a list that is kept at the server. With no connection it says how old it is. */
 export function OfficeList<Item extends { id: string }>(props: Props<Item>) {
-  const { t } = useTranslation(['attention', 'common']);
   const { formatWhen } = useDates();
   const { data: items, dataUpdatedAt, error, isError, refetch } = props.query;
   const refresh = useCallback(() => void refetch(), [refetch]);

@@ -1,14 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useQueueCounts } from '@/hooks/useQueue';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
 import { useAppCopy } from '@/platform/appCopy';
 import { useStorageIsEvictable } from '@/platform/storageAccess';
 import { NewBuildBanner } from './NewBuildBanner';
 
+const t = wordsOf('startup');
+
 /** What only a browser has to tell. Eviction is mentioned while it could cost the user work. */
 export function BrowserBanners() {
-  const { t } = useTranslation('startup');
   const copy = useAppCopy();
   const isEvictable = useStorageIsEvictable();
   const { waiting } = useQueueCounts();

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useNewBuild } from '@/hooks/useNewBuild';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('startup');
 
 /** Show it away from a job's forms, so that a reload never takes anything half typed. */
 export function NewBuildBanner() {
-  const { t } = useTranslation('startup');
   const reload = useNewBuild();
   if (!reload) return null;
   return (

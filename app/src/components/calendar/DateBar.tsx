@@ -1,10 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Box, Chip, Icon, IconButton, Text, Wrap } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { DayPicker } from '@/platform/DayPicker';
 import { createStyles } from '@/theme';
 import { addDays, mondayOf } from '@/utils/dates';
 import type { DayChoice } from './ChosenDay';
+
+const t = wordsOf(['calendar', 'common']);
 
 interface Props extends DayChoice {
   span: 'day' | 'week';
@@ -13,7 +15,6 @@ interface Props extends DayChoice {
 }
 
 export function DateBar({ span, day, title, subtitle, onPick }: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
   const { today } = useDates();
   const styles = useStyles();
   const showsToday = span === 'day' ? day === today : mondayOf(day) === mondayOf(today);

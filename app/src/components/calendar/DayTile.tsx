@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import { memo } from 'react';
 import { Box, chosenState, Text, Touchable } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 
-const t = i18n.getFixedT(null, 'calendar');
+const t = wordsOf('calendar');
 
 interface Props {
   day: string;

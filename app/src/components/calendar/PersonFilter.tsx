@@ -1,7 +1,9 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, Sheet, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('calendar', 'person');
 
 type Choice = [userId: string | undefined, choose: (userId: string | undefined) => void];
 
@@ -18,7 +20,6 @@ export function PersonFilterProvider({ children }: { children: ReactNode }) {
 export const useFilteredPerson = () => useContext(Chosen)[0];
 
 export function PersonFilter() {
-  const { t } = useTranslation('calendar', { keyPrefix: 'person' });
   const { user, colleagues } = useAccount();
   const [chosenId, choose] = useContext(Chosen);
   const [isOpen, setOpen] = useState(false);

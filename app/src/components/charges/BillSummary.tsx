@@ -1,12 +1,13 @@
 import type { Bill } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('money');
 
 /** The job's sums. They head the tab, where no toast can cover them. */
 export function BillSummary({ bill: { totals, customer } }: { bill: Bill }) {
-  const { t } = useTranslation('money');
   const money = useMoney();
   const { balance, orderLines } = totals;
   const part = (testID: string, label: string, minor: number) => (

@@ -1,7 +1,6 @@
 import { chargedCosts, openEstimate } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EstimateCard } from '@/components/estimates/EstimateCard';
 import { RefundButton } from '@/components/payments/RefundButton';
@@ -21,14 +20,16 @@ import { VisitsCard } from '@/components/visits/VisitsCard';
 import { useConflicts } from '@/hooks/useConflicts';
 import { useMoney } from '@/hooks/useMoney';
 import { useVisits } from '@/hooks/useVisits';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { billItems } from './billItems';
 import { BillSummary } from './BillSummary';
 import { DiscountRow } from './DiscountRow';
 import { LineRow } from './LineRow';
 
+const t = wordsOf('money');
+
 export function ChargesTab({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('money');
   const navigation = useNavigation();
   const money = useMoney();
   const styles = useStyles();

@@ -1,5 +1,4 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatementView } from '@/components/signature/StatementView';
 import { Banner, Card, DetailRow, Header, Loading, Screen, Text } from '@/components/ui';
@@ -7,12 +6,14 @@ import { useAccount } from '@/context/AccountProvider';
 import { useHandedOver } from '@/hooks/useHandedOver';
 import { useMoney } from '@/hooks/useMoney';
 import { useStatement } from '@/hooks/useStatement';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { undeliveredStatus } from '@/utils/statements';
 
+const t = wordsOf(['signature', 'print', 'common']);
+
 /** For turning the phone round: large type, and nothing that is the shop's own business. */
 export function CustomerBill({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation(['signature', 'print', 'common']);
   const { company } = useAccount();
   const money = useMoney();
   const styles = useStyles();

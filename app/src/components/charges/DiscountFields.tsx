@@ -1,11 +1,13 @@
 import { currencySymbol, MAX_LABEL_CHARS, standingPercentage } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { Chip, Field, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
 import type { EditLine, LineForm } from './lineForm';
 import { PayerSegments } from './PayerSegments';
 import { discountPayer } from './readDiscount';
+
+const t = wordsOf('money');
 
 interface Props {
   detail: JobDetail;
@@ -16,7 +18,6 @@ interface Props {
 }
 
 export function DiscountFields({ detail, form, error, checked, edit }: Props) {
-  const { t } = useTranslation('money');
   const { currency } = useAccount().company;
   const { description, isPercent, price, replacesId } = form;
   const billTo = discountPayer(form);

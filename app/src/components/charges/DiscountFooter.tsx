@@ -1,6 +1,5 @@
 import { discountLimit, type Intent } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DraftState } from '@/components/drafts/DraftState';
 import { Button, Text, Wrap } from '@/components/ui';
@@ -9,9 +8,12 @@ import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
 import { useUndo } from '@/hooks/useUndo';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import type { LineForm } from './lineForm';
 import type { DiscountOffer } from './readDiscount';
+
+const t = wordsOf('money');
 
 interface Props {
   detail: JobDetail;
@@ -25,7 +27,6 @@ interface Props {
 
 /** The button that saves a new discount also says whether its number is a percentage or an amount. */
 export function DiscountFooter({ detail, form, offers, isKept, check, onSaved }: Props) {
-  const { t } = useTranslation('money');
   const { company } = useAccount();
   const { save, failure } = useSave();
   const jobId = detail.job.id;

@@ -1,15 +1,17 @@
 import { standingPercentage, type Bill } from '@field-service/domain';
 import type { SyncBadge } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { LedgerRow } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { discountName } from '@/utils/wordBillEntry';
 import { discountToCorrect } from './lineForm';
 import { categoryIcon } from './lineWords';
 import { RowStory } from './RowStory';
+
+const t = wordsOf('money');
 
 interface Props {
   discount: Bill['discounts'][number];
@@ -19,7 +21,6 @@ interface Props {
 }
 
 export function DiscountRow({ discount, all, badge, conflict }: Props) {
-  const { t } = useTranslation('money');
   const { company } = useAccount();
   const open = useOpenForm();
   const money = useMoney();

@@ -2,7 +2,6 @@ import { isHourlyLabour, isLive, unchargedHours, unitOf } from '@field-service/d
 import type { ChargeLine, LineKind, PriceListItem, SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui';
 import { DoubtfulVisit } from '@/components/visits/DoubtfulVisit';
@@ -10,9 +9,12 @@ import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
 import { useLineChoices } from '@/hooks/usePrices';
 import { useVisits } from '@/hooks/useVisits';
+import { wordsOf } from '@/i18n';
 import { ChoiceRow } from './ChoiceRow';
 import { pickListed, pickRecent } from './lineEdits';
 import type { EditLine, LineForm } from './lineForm';
+
+const t = wordsOf('money');
 
 /** About as many as a tall phone shows without scrolling. */
 const LISTED_AT_FIRST = 9;
@@ -28,7 +30,6 @@ interface Props {
 
 /** Time on site, the price list, the user's recent lines and spare parts. Picking saves nothing. */
 export function LineChoices({ detail, kind, typed, replacesId, onPick, onPart }: Props) {
-  const { t } = useTranslation('money');
   const { company } = useAccount();
   const money = useMoney();
   const choices = useLineChoices(kind, typed);

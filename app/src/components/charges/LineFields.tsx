@@ -1,13 +1,15 @@
 import { MAX_LABEL_CHARS, unitOf } from '@field-service/domain';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { AmountField } from '@/components/money/AmountField';
 import { Field } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { retype } from './lineEdits';
 import type { EditLine, LineForm } from './lineForm';
 import type { ReadLine } from './readLineForm';
+
+const t = wordsOf('money');
 
 interface Props {
   form: LineForm;
@@ -18,7 +20,6 @@ interface Props {
 
 /** The two things that every line needs: what it is for, and how much. */
 export function LineFields({ form, read, checked, edit }: Props) {
-  const { t } = useTranslation('money');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const priceInput = useRef<TextInput>(null);

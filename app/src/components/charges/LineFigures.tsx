@@ -1,12 +1,14 @@
 import { taxedAmount, type ChargeLine } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OverAgreed } from '@/components/estimates/OverAgreed';
 import { Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { useTheme, type ColorName } from '@/theme';
 import { totalsWith } from './totalsWith';
+
+const t = wordsOf('money');
 
 interface Props {
   detail: JobDetail;
@@ -17,7 +19,6 @@ interface Props {
 
 /** What the line in the form comes to, and where it would leave the balance. */
 export function LineFigures({ detail, line, isEstimate }: Props) {
-  const { t } = useTranslation('money');
   const { tightFontScale } = useTheme();
   const money = useMoney();
   const { balance, total } = totalsWith(detail, line);

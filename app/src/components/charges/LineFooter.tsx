@@ -1,12 +1,14 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { DraftState } from '@/components/drafts/DraftState';
 import { Button, Wrap } from '@/components/ui';
 import { useSaveLine } from '@/hooks/useSaveLine';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { LineFigures } from './LineFigures';
 import { isForEstimate, type LineForm } from './lineForm';
 import type { ReadLine } from './readLineForm';
+
+const t = wordsOf('money');
 
 interface Props {
   detail: JobDetail;
@@ -20,7 +22,6 @@ interface Props {
 }
 
 export function LineFooter({ detail, form, ready, isKept, check, onSaved, onAnother }: Props) {
-  const { t } = useTranslation('money');
   const { saveLine, failure } = useSaveLine(detail);
   const styles = useStyles();
 

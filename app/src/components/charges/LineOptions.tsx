@@ -1,8 +1,8 @@
 import { CATEGORIES, unitOf } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Chip, Text, ToggleRow, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
 import type { EditLine, LineForm } from './lineForm';
 import { taxWords } from './lineWords';
 import { MarkupField } from './MarkupField';
@@ -10,6 +10,8 @@ import { PayerSegments } from './PayerSegments';
 import { PurchaseFields } from './PurchaseFields';
 import { QuantityField } from './QuantityField';
 import { termsToday, type LineJob } from './readLineForm';
+
+const t = wordsOf('money');
 
 const LINE_CATEGORIES = CATEGORIES.filter((each) => each !== 'discount');
 
@@ -23,7 +25,6 @@ interface Props {
 
 /** The rest of a line. What most lines leave as it is stays folded, but never a quantity that counts. */
 export function LineOptions({ detail, form, quantity, checked, edit }: Props) {
-  const { t } = useTranslation('money');
   const terms = termsToday(form, detail, useAccount().company);
   const [unfolded, setUnfolded] = useState(false);
   // Once shown it stays, so that it does not vanish as "1" is typed on the way to "12".

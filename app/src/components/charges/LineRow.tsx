@@ -1,16 +1,18 @@
 import { taxedAmount, type ChargeLine } from '@field-service/domain';
 import type { SyncBadge } from '@field-service/sync';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { AttachedPhoto } from '@/components/photos/AttachedPhoto';
 import { LedgerRow, Tag, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { chargeFromCost, lineToCorrect } from './lineForm';
 import { categoryIcon, termsWords } from './lineWords';
 import { RowStory } from './RowStory';
+
+const t = wordsOf('money');
 
 interface Props {
   line: ChargeLine;
@@ -21,7 +23,6 @@ interface Props {
 }
 
 export const LineRow = memo(function LineRow({ line, partner, badge, conflict }: Props) {
-  const { t } = useTranslation('money');
   const { company } = useAccount();
   const open = useOpenForm();
   const money = useMoney();

@@ -1,7 +1,6 @@
 import type { SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReasonPicker } from '@/components/corrections/ReasonPicker';
 import { StaleCorrection } from '@/components/drafts/StaleCorrection';
 import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
@@ -9,6 +8,7 @@ import { Button, Segments, Sheet, Text, useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDraftForm } from '@/hooks/useDrafts';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { DiscountFields } from './DiscountFields';
 import { DiscountFooter } from './DiscountFooter';
 import { LineChoices } from './LineChoices';
@@ -20,6 +20,8 @@ import { LineOptions } from './LineOptions';
 import { readDiscount } from './readDiscount';
 import { readLineForm } from './readLineForm';
 import { StaleQuote } from './StaleQuote';
+
+const t = wordsOf(['money', 'job', 'fieldwork']);
 
 const isBlank = ({ description, price, receipt }: LineForm) =>
   !description.trim() && !price.trim() && !receipt;
@@ -39,7 +41,6 @@ interface Props {
 
 /** The one sheet for charges, costs and discounts, new or corrected. */
 export function LineSheet({ detail, initial, onClose }: Props) {
-  const { t } = useTranslation(['money', 'job', 'fieldwork']);
   const account = useAccount();
   const money = useMoney();
   const toast = useToast();

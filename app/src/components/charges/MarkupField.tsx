@@ -4,12 +4,14 @@ import {
   parseQuantity,
   parseWholeNumber,
 } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Chip, Field, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import type { EditLine, LineForm } from './lineForm';
+
+const t = wordsOf('money');
 
 interface Props {
   source: NonNullable<LineForm['source']>;
@@ -19,7 +21,6 @@ interface Props {
 
 /** Sets the price from the cost. It is blank while the price is one that was typed instead. */
 export function MarkupField({ source, price, edit }: Props) {
-  const { t } = useTranslation('money');
   const { currency } = useAccount().company;
   const money = useMoney();
   const styles = useStyles();

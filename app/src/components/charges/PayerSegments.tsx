@@ -1,7 +1,9 @@
 import { BILL_TO, type BillTo } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Segments, Text } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import type { EditLine } from './lineForm';
+
+const t = wordsOf('money');
 
 export function PayerSegments({
   label,
@@ -12,7 +14,6 @@ export function PayerSegments({
   value: BillTo;
   edit: EditLine;
 }) {
-  const { t } = useTranslation('money');
   return (
     <>
       <Text variant="label">{label}</Text>

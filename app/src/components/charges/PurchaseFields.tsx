@@ -1,9 +1,11 @@
 import { MAX_LABEL_CHARS, PURCHASERS } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { AttachedPhoto } from '@/components/photos/AttachedPhoto';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Field, Segments } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import type { EditLine, LineForm } from './lineForm';
+
+const t = wordsOf('money', 'purchase');
 
 export function PurchaseFields({
   jobId,
@@ -14,7 +16,6 @@ export function PurchaseFields({
   form: LineForm;
   edit: EditLine;
 }) {
-  const { t } = useTranslation('money', { keyPrefix: 'purchase' });
   return (
     <>
       <Segments

@@ -1,9 +1,11 @@
 import { MAX_QUANTITY, unitOf } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Field, Stepper } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import type { EditLine, LineForm } from './lineForm';
 import { quantityWords } from './lineWords';
+
+const t = wordsOf('money');
 
 const QUARTER_HOUR = 0.25;
 
@@ -15,7 +17,6 @@ interface Props {
 }
 
 export function QuantityField({ form, quantity, checked, edit }: Props) {
-  const { t } = useTranslation('money');
   const styles = useStyles();
   const unit = unitOf(form);
   const step = unit === 'hour' ? QUARTER_HOUR : 1;

@@ -1,10 +1,12 @@
 import { isOverruled, type ChargeLine, type Discount } from '@field-service/domain';
 import type { SyncBadge } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { ConflictNote } from '@/components/corrections/ConflictNote';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { Byline } from '@/components/job/Byline';
 import { Text } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('money');
 
 interface Props {
   row: ChargeLine | Discount;
@@ -16,7 +18,6 @@ interface Props {
 
 /** Who made a row of the bill, and what has become of it. */
 export function RowStory({ row, badge, conflict, isBeaten }: Props) {
-  const { t } = useTranslation('money');
   const hasLost = isOverruled(row) || (isBeaten && row.voidedAt === null);
   return (
     <>

@@ -1,8 +1,10 @@
 import { stateOfLine } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import type { EditLine, LineForm } from './lineForm';
+
+const t = wordsOf('money', 'drafts');
 
 interface Props {
   form: LineForm;
@@ -12,7 +14,6 @@ interface Props {
 
 /** The way on for a change to an estimate's line that has become a charge meanwhile. */
 export function StaleQuote({ form, detail, edit }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'drafts' });
   const quoted = detail.estimateLines.find(({ id }) => id === form.replacesId);
   if (!quoted || stateOfLine(detail, quoted) !== 'accepted') return null;
   return (

@@ -1,6 +1,6 @@
 import { formatMoney, unitOf, type Category, type ChargeLine } from '@field-service/domain';
 import type { IconName } from '@/components/ui';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 
 const CATEGORY_ICONS: Partial<Record<Category, IconName>> = {
   callOut: 'home-outline',
@@ -10,7 +10,7 @@ const CATEGORY_ICONS: Partial<Record<Category, IconName>> = {
   discount: 'gift-outline',
 };
 
-const t = i18n.getFixedT(null, 'money');
+const t = wordsOf('money');
 
 export const categoryIcon = (category: Category): IconName =>
   CATEGORY_ICONS[category] ?? 'pricetag-outline';

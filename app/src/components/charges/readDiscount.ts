@@ -2,13 +2,13 @@ import { discountGiven, formatMoney, jobBill, mayVoid, parsePercent } from '@fie
 import { standingPercentage, withDiscountsFollowed, type Discount } from '@field-service/domain';
 import type { JobDetail, People } from '@field-service/sync';
 import { readAmount } from '@/components/money/readAmount';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import type { LineForm } from './lineForm';
 
 /** Amounts come off in the order given, and this one is the latest. */
 const LATEST = '9999';
 
-const t = i18n.getFixedT(null, 'money', 'discount');
+const t = wordsOf('money', 'discount');
 
 export interface DiscountOffer {
   discount: Discount;

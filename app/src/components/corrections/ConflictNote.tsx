@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('job');
 
 /** Beneath a row on which two people's changes met: who set what, and which stands. */
 export function ConflictNote({ words }: { words: string | undefined }) {
-  const { t } = useTranslation('job');
   if (!words) return null;
   return (
     <Banner

@@ -1,6 +1,8 @@
 import { MAX_LABEL_CHARS } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Chip, Field, Wrap } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('job');
 
 interface Props {
   choices: readonly string[];
@@ -11,7 +13,6 @@ interface Props {
 }
 
 export function ReasonPicker({ choices, value, onChange, checked }: Props) {
-  const { t } = useTranslation('job');
   return (
     <>
       <Wrap>

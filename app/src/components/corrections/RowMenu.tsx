@@ -2,10 +2,12 @@ import { mayVoid } from '@field-service/domain';
 import type { ChargeLine, Discount, HistoryEntry, Payment } from '@field-service/domain';
 import type { SyncBadge } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, LedgerRow, Sheet, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
 import { VoidSheet, type LinkedLine } from './VoidSheet';
+
+const t = wordsOf('job');
 
 const VOID_KINDS = {
   note: 'voidNote',
@@ -37,7 +39,6 @@ interface Props {
 
 /** The button on a note, line, discount or payment that leads to Correct and Void. */
 export function RowMenu({ of, row, title, badge, onCorrect, extra, linked, voidHint }: Props) {
-  const { t } = useTranslation('job');
   const { user } = useAccount();
   const [open, setOpen] = useState<'menu' | 'void' | null>(null);
   if (row.voidedAt !== null) return null;

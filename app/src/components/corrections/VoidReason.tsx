@@ -1,8 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('job');
 
 export function VoidReason({ reason }: { reason: string }) {
-  const { t } = useTranslation('job');
   return (
     <Text variant="caption" color="danger">
       {t('corrections.voidedBecause', { reason })}

@@ -1,11 +1,13 @@
 import { mayVoid, taxedAmount, type ChargeLine, type Intent } from '@field-service/domain';
 import { useState, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ToggleRow } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { ReasonSheet } from './ReasonSheet';
+
+const t = wordsOf('money');
 
 /** A line that may have to go along with whatever is being voided. */
 export interface LinkedLine {
@@ -19,7 +21,6 @@ interface Props extends Omit<ComponentProps<typeof ReasonSheet>, 'children' | 'a
 
 /** Asks for a void's reason, and about each line that is linked to it. */
 export function VoidSheet({ linked = [], ...sheet }: Props) {
-  const { t } = useTranslation('money');
   const { user } = useAccount();
   const money = useMoney();
   const idOf = useFormIds();

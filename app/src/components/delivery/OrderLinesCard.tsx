@@ -1,16 +1,17 @@
 import { missingSerials, orderLineTotal } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { LedgerRow, SectionCard, Tag, Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('fieldwork');
 
 export function OrderLinesCard({
   detail: { orderLines, products, badges },
 }: {
   detail: JobDetail;
 }) {
-  const { t } = useTranslation('fieldwork');
   const money = useMoney();
   return (
     <SectionCard title={t('delivery.lines')} icon="cube-outline">

@@ -1,9 +1,11 @@
 import type { Draft } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconButton, useConfirm, Wrap } from '@/components/ui';
 import { useOpenForm } from '@/context/OpenForm';
 import { useDraftKeeper, useJobDrafts } from '@/hooks/useDrafts';
+import { wordsOf } from '@/i18n';
 import { draftWords, readDraft } from './jobForm';
+
+const t = wordsOf(['job', 'money']);
 
 const EXCERPT_CHARS = 60;
 
@@ -13,7 +15,6 @@ function excerptOf({ body }: Draft): string {
 }
 
 export function DraftCards({ jobId }: { jobId: string }) {
-  const { t } = useTranslation(['job', 'money']);
   const drafts = useJobDrafts(jobId);
   const { drop } = useDraftKeeper(jobId);
   const open = useOpenForm();

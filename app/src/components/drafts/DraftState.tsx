@@ -1,9 +1,11 @@
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Text, Wrap } from '@/components/ui';
 import { ResumedDraft } from '@/context/ResumedDraft';
+import { wordsOf } from '@/i18n';
 import type { SaveFailure } from '@/utils/describeFailure';
+
+const t = wordsOf(['job', 'money']);
 
 interface Props {
   failure: SaveFailure | null;
@@ -13,7 +15,6 @@ interface Props {
 
 /** Above a form's button, where the keyboard never hides it: what has become of the form. */
 export function DraftState({ failure, isKept }: Props) {
-  const { t } = useTranslation(['job', 'money']);
   const resumed = useContext(ResumedDraft);
   return (
     <>

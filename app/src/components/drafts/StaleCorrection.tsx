@@ -1,11 +1,13 @@
 import { liveVersion, mayVoid, subjectFacts } from '@field-service/domain';
 import type { ChargeLine, Discount, HistoryEntry } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import type { DraftForm } from '@/hooks/useDrafts';
+import { wordsOf } from '@/i18n';
 import { valueWords } from '@/utils/wordBillEntry';
 import { authorName } from '@/utils/wordEntry';
+
+const t = wordsOf('money', 'drafts');
 
 interface Props {
   form: DraftForm;
@@ -15,7 +17,6 @@ interface Props {
 
 /** The way on for a correction whose row has since been corrected or voided. */
 export function StaleCorrection({ form: { replacesId, entityId }, rows, edit }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'drafts' });
   const { user, company, colleagues } = useAccount();
   const isStale = rows.some(({ id, voidedAt }) => id === replacesId && voidedAt !== null);
   const isSaved = rows.some(({ id }) => id === entityId);

@@ -1,12 +1,14 @@
 import { stateOfLine, type EstimateAnswer, type Intent } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Byline } from '@/components/job/Byline';
 import { Button, IconButton, LedgerRow, Wrap } from '@/components/ui';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('estimate');
 
 interface Props {
   detail: JobDetail;
@@ -16,7 +18,6 @@ interface Props {
 
 /** An estimate that has had its answer. A declined one can be offered again. */
 export function AnswerRow({ detail, answer, last }: Props) {
-  const { t } = useTranslation('estimate');
   const navigation = useNavigation();
   const money = useMoney();
   const idOf = useFormIds();

@@ -2,13 +2,15 @@ import type { Statement } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/corrections/ReasonSheet';
 import { Button, DetailRow, Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import { useOpenIfGoingAhead } from '@/hooks/useOpenIfGoingAhead';
 import { useStatement } from '@/hooks/useStatement';
+import { wordsOf } from '@/i18n';
 import { PhoneAgreementSheet } from './PhoneAgreementSheet';
+
+const t = wordsOf(['estimate', 'print']);
 
 /** The answer is to the estimate as it was when its sheet opened, whatever is downloaded meanwhile. */
 interface Answering {
@@ -17,7 +19,6 @@ interface Answering {
 }
 
 export function EstimateActions({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation(['estimate', 'print']);
   const navigation = useNavigation();
   const money = useMoney();
   const { takeSignature } = useOpenIfGoingAhead(detail.job);

@@ -1,14 +1,15 @@
 import { openEstimate } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { AnswerRow } from './AnswerRow';
 import { EstimateActions } from './EstimateActions';
 import { EstimateLineRow } from './EstimateLineRow';
 
+const t = wordsOf('estimate');
+
 /** The lines that await the customer's answer, and the answers so far. Nothing, on most jobs. */
 export function EstimateCard({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('estimate');
   const lines = openEstimate(detail);
   if (lines.length === 0 && detail.estimateAnswers.length === 0) return null;
   return (

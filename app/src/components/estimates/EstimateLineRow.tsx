@@ -1,6 +1,5 @@
 import { asCharge, customerLine, type EstimateLine } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { lineToCorrect } from '@/components/charges/lineForm';
 import { Byline } from '@/components/job/Byline';
 import { IconButton, LedgerRow, useConfirm } from '@/components/ui';
@@ -8,7 +7,10 @@ import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { wordBillLine } from '@/utils/wordBillLine';
+
+const t = wordsOf('estimate');
 
 export function EstimateLineRow({
   detail: { job, badges },
@@ -17,7 +19,6 @@ export function EstimateLineRow({
   detail: JobDetail;
   line: EstimateLine;
 }) {
-  const { t } = useTranslation('estimate');
   const { company } = useAccount();
   const open = useOpenForm();
   const confirm = useConfirm();

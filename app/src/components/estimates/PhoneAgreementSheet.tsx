@@ -1,13 +1,15 @@
 import { type Statement } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NameField } from '@/components/signature/NameField';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Sheet, Text, useToast } from '@/components/ui';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf(['estimate', 'signature']);
 
 interface Props {
   detail: JobDetail;
@@ -16,7 +18,6 @@ interface Props {
 }
 
 export function PhoneAgreementSheet({ detail: { job, customer }, statement, onClose }: Props) {
-  const { t } = useTranslation(['estimate', 'signature']);
   const money = useMoney();
   const toast = useToast();
   const idOf = useFormIds();

@@ -11,13 +11,13 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { LedgerRow, Tag, Wrap, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenForm } from '@/context/OpenForm';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import type { Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { authorName, wordEntry } from '@/utils/wordEntry';
 import { FoldedText } from './FoldedText';
 
-const t = i18n.getFixedT(null, 'job');
+const t = wordsOf('job');
 
 const LOOKS: Record<HistoryKind, { icon: IconName; tone: Tone }> = {
   note: { icon: 'chatbox-ellipses-outline', tone: 'info' },

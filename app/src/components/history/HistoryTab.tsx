@@ -1,16 +1,18 @@
 import type { HistoryEntry, HistoryKind } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Chip, EmptyState, ListHeading, PageList, SearchField } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useReadAllNotes } from '@/hooks/useNotes';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { dayOf } from '@/utils/dates';
 import { HistoryRow } from './HistoryRow';
 import { useFoundHistory } from './useFoundHistory';
+
+const t = wordsOf('job');
 
 const PAGE_ENTRIES = 40;
 const SEARCH_DELAY_MS = 80;
@@ -38,7 +40,6 @@ function withDays(entries: readonly HistoryEntry[]): (HistoryEntry | string)[] {
 }
 
 export function HistoryTab({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('job');
   const { formatDay } = useDates();
   const styles = useStyles();
   const [filter, setFilter] = useState<Filter>('all');

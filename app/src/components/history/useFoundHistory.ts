@@ -4,10 +4,10 @@ import { useMemo } from 'react';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useHistory } from '@/hooks/useHistory';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import { authorName, wordEntry } from '@/utils/wordEntry';
 
-const t = i18n.getFixedT(null, 'job');
+const t = wordsOf('job');
 
 function shownWords(entry: HistoryEntry, { company, colleagues }: People) {
   const { title, body, amount } = wordEntry(entry, company.currency, colleagues);

@@ -1,10 +1,12 @@
 import type { SyncBadge as Badge } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { authorName } from '@/utils/wordEntry';
+
+const t = wordsOf('job');
 
 interface Props {
   authorId: string | null;
@@ -14,7 +16,6 @@ interface Props {
 
 /** Who made a row and when, and whether the office has it yet. */
 export function Byline({ authorId, at, badge }: Props) {
-  const { t } = useTranslation('job');
   const { formatMoment } = useDates();
   const { colleagues } = useAccount();
   return (

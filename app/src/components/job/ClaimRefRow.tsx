@@ -1,12 +1,13 @@
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, DetailRow } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { ClaimRefSheet } from './ClaimRefSheet';
+
+const t = wordsOf('notes', 'claim');
 
 /** Shown only on a job that has a reference, or something to claim under warranty. */
 export function ClaimRefRow({ detail: { job, chargeLines } }: { detail: JobDetail }) {
-  const { t } = useTranslation('notes', { keyPrefix: 'claim' });
   const [isOpen, setOpen] = useState(false);
   const { claimRef } = job;
   if (!claimRef && ![job, ...chargeLines].some(({ billTo }) => billTo === 'warranty')) return null;

@@ -1,13 +1,14 @@
 import { characterCount, MAX_LABEL_CHARS, type Job } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Field, Sheet, useConfirm } from '@/components/ui';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('notes', 'claim');
 
 export function ClaimRefSheet({ job, onClose }: { job: Job; onClose: () => void }) {
-  const { t } = useTranslation('notes', { keyPrefix: 'claim' });
   const idOf = useFormIds();
   const confirm = useConfirm();
   const { save, failure } = useSave();

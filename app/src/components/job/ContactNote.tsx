@@ -1,12 +1,13 @@
 import { splitAtPhoneNumbers } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Box, IconButton, Text, useToast } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('notes');
 
 /** A customer's contact note. Any phone number in it can be tapped, and the first has a button. */
 export function ContactNote({ note }: { note: string }) {
-  const { t } = useTranslation('notes');
   const toast = useToast();
   const styles = useStyles();
   const pieces = splitAtPhoneNumbers(note);

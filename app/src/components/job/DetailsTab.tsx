@@ -1,7 +1,6 @@
 import { isFinished } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OrderLinesCard } from '@/components/delivery/OrderLinesCard';
 import { DraftCards } from '@/components/drafts/DraftCards';
 import { LatestNotes } from '@/components/notes/LatestNotes';
@@ -9,14 +8,16 @@ import { BalanceCard } from '@/components/payments/BalanceCard';
 import { AgreementBanners } from '@/components/signature/AgreementBanners';
 import { FailureNote } from '@/components/status/FailureNote';
 import { Notices } from '@/components/sync/Notices';
-import { Banner, Button, FormScroll } from '@/components/ui';
+import { Banner, Button, FormScroll, Later } from '@/components/ui';
 import { HandedOver } from '@/context/HandedOver';
+import { wordsOf } from '@/i18n';
 import { EarlierVisitsCard } from './EarlierVisitsCard';
 import { JobActionTiles } from './JobActionTiles';
 import { JobHeaderCard } from './JobHeaderCard';
 
+const t = wordsOf(['job', 'signature']);
+
 export function DetailsTab({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation(['job', 'signature']);
   const takeBack = useContext(HandedOver);
   const isPrivate = takeBack === null;
   const { job, departed, orderLines } = detail;
@@ -42,9 +43,11 @@ export function DetailsTab({ detail }: { detail: JobDetail }) {
           onPress={takeBack}
         />
       )}
-      {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
-      <BalanceCard detail={detail} />
-      {isPrivate && <EarlierVisitsCard jobId={job.id} />}
+      <Later>
+        {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
+        <BalanceCard detail={detail} />
+        {isPrivate && <EarlierVisitsCard jobId={job.id} />}
+      </Later>
     </FormScroll>
   );
 }

@@ -1,18 +1,19 @@
 import type { EarlierVisit } from '@field-service/domain';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, Icon, SectionCard, Text, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useEarlierVisits } from '@/hooks/useEarlierVisits';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { dayOf } from '@/utils/dates';
 import { authorName } from '@/utils/wordEntry';
 
+const t = wordsOf(['earlierVisits', 'common']);
+
 /** What was found and done the last times that anyone came to this item. */
 export function EarlierVisitsCard({ jobId }: { jobId: string }) {
-  const { t } = useTranslation('earlierVisits');
   const visits = useEarlierVisits(jobId);
   if (visits.length === 0) return null;
   return (
@@ -28,7 +29,6 @@ export function EarlierVisitsCard({ jobId }: { jobId: string }) {
 }
 
 function Visit({ visit }: { visit: EarlierVisit }) {
-  const { t } = useTranslation(['earlierVisits', 'common']);
   const { colleagues } = useAccount();
   const { formatDay } = useDates();
   const styles = useStyles();

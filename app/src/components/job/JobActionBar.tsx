@@ -1,12 +1,14 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { blankLine } from '@/components/charges/lineForm';
 import { blankNote } from '@/components/notes/noteForm';
 import { NextStatusButton } from '@/components/status/StatusActions';
 import { Button, Wrap } from '@/components/ui';
 import { useOpenForm } from '@/context/OpenForm';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('job');
 
 interface Props {
   detail: JobDetail;
@@ -15,7 +17,6 @@ interface Props {
 
 /** Sits over the tab bar, under the thumb, whichever tab is open. */
 export function JobActionBar({ detail, withStatus }: Props) {
-  const { t } = useTranslation('job');
   const open = useOpenForm();
   const styles = useStyles();
   const { job } = detail;

@@ -1,14 +1,15 @@
 import { standingSignature } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ChangeStatusTile } from '@/components/status/StatusActions';
 import { ActionTile, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useOpenIfGoingAhead } from '@/hooks/useOpenIfGoingAhead';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf(['job', 'fieldwork', 'money']);
 
 export function JobActionTiles({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation(['job', 'fieldwork', 'money']);
   const { paymentsEnabled } = useAccount().company;
   const navigation = useNavigation();
   const { job, signatures } = detail;

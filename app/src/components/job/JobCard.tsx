@@ -6,13 +6,13 @@ import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useMoney } from '@/hooks/useMoney';
 import { useOpenJob } from '@/hooks/useOpenJob';
-import { i18n } from '@/i18n';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { addressLine } from '@/utils/addressLine';
 import { JobTag } from './JobTag';
 import { StatusPill } from './StatusPill';
 
-const t = i18n.getFixedT(null, ['calendar', 'sync', 'notes']);
+const t = wordsOf(['calendar', 'sync', 'notes']);
 
 interface Props {
   listing: JobListing;

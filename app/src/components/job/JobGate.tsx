@@ -1,10 +1,12 @@
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Header, Loading, Screen } from '@/components/ui';
 import { useJob } from '@/hooks/useJob';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('common');
 
 interface Props {
   jobId: string;
@@ -14,7 +16,6 @@ interface Props {
 
 /** Stands in for a job's screen while the job is read, or when the device does not hold it. */
 export function JobGate({ jobId, children }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const detail = useJob(jobId);
   const mayYetArrive = useSyncStatus(({ lastSyncAt, failure }) => !lastSyncAt && !failure);

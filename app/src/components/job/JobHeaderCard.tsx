@@ -1,16 +1,17 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Callout, Card, DetailRow, Tag, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { addressLine } from '@/utils/addressLine';
 import { ClaimRefRow } from './ClaimRefRow';
 import { ContactNote } from './ContactNote';
 import { StatusPill } from './StatusPill';
 
+const t = wordsOf(['job', 'fieldwork']);
+
 export function JobHeaderCard({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation(['job', 'fieldwork']);
   const { formatSlot } = useDates();
   const { user } = useAccount();
   const { job, customer, assigneeName } = detail;

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { CountBadge, Text, Touchable } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('common');
+
+/** A phone has no "current page", and ARIA has no selected button. */
+const CURRENT = Platform.OS === 'web' ? { 'aria-current': 'page' } : { 'aria-selected': true };
 
 interface Props {
   label: string;
@@ -12,13 +18,11 @@ interface Props {
 }
 
 export function MenuItem({ label, icon, onPress, current, count = 0 }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
       aria-label={count > 0 ? t('withCount', { label, count }) : label}
-      accessibilityState={{ selected: current }}
-      {...(current && { 'aria-current': 'page' })}
+      {...(current && CURRENT)}
       onPress={onPress}
       style={[styles.item, current && styles.current]}
     >

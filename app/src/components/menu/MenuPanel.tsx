@@ -1,5 +1,4 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, Icon, IconDisc, Text } from '@/components/ui';
@@ -7,11 +6,13 @@ import { useAccount } from '@/context/AccountProvider';
 import { useAttentionItems } from '@/hooks/useAttention';
 import { useQueueCounts } from '@/hooks/useQueue';
 import { useSignOut } from '@/hooks/useSignOut';
+import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 import { MenuItem } from './MenuItem';
 
+const t = wordsOf(['account', 'common']);
+
 export function MenuPanel({ state, descriptors, navigation }: DrawerContentComponentProps) {
-  const { t } = useTranslation(['account', 'common']);
   const { user, company } = useAccount();
   const { top, bottom } = useSafeAreaInsets();
   const { colors } = useTheme();

@@ -1,11 +1,12 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { DetailRow, Divider } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('money');
 
 /** What the customer is billed, has paid and owes. Nothing here is internal. */
 export function MoneyRows({ detail: { totals } }: { detail: JobDetail }) {
-  const { t } = useTranslation('money');
   const money = useMoney();
   const { total, paid, balance } = totals;
   return (

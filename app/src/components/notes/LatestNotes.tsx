@@ -1,15 +1,16 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { FoldedText } from '@/components/history/FoldedText';
 import { Byline } from '@/components/job/Byline';
 import { Box, SectionCard, Text, Wrap } from '@/components/ui';
 import { useReadOnLeaving } from '@/hooks/useNotes';
+import { wordsOf } from '@/i18n';
 import { NewTag } from './NewTag';
 import { NotePhoto } from './NotePhoto';
 
+const t = wordsOf('notes');
+
 /** What the office and colleagues have lately written. Draws nothing if they have written nothing. */
 export function LatestNotes({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('notes');
   useReadOnLeaving(detail);
   const { latest, unreadIds } = detail.notes;
   if (latest.length === 0) return null;

@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('notes');
 
 export function NewTag() {
-  const { t } = useTranslation('notes');
   return <Tag tone="warning" label={t('new')} />;
 }

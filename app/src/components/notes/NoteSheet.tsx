@@ -1,6 +1,5 @@
 import { characterCount, MAX_NOTE_CHARS } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReasonPicker } from '@/components/corrections/ReasonPicker';
 import { DraftFooter } from '@/components/drafts/DraftFooter';
 import { StaleNote } from '@/components/drafts/StaleNote';
@@ -11,8 +10,11 @@ import { useAccount } from '@/context/AccountProvider';
 import { useDraftForm } from '@/hooks/useDrafts';
 import { useSave } from '@/hooks/useSave';
 import { useUndo } from '@/hooks/useUndo';
+import { wordsOf } from '@/i18n';
 import type { NoteForm } from './noteForm';
 import { NotePhoto } from './NotePhoto';
+
+const t = wordsOf(['job', 'notes']);
 
 interface Props {
   jobId: string;
@@ -21,7 +23,6 @@ interface Props {
 }
 
 export function NoteSheet({ jobId, initial, onClose }: Props) {
-  const { t } = useTranslation(['job', 'notes']);
   const { notePhrases } = useAccount().company;
   const { form, edit, isKept } = useDraftForm(
     jobId,

@@ -2,16 +2,18 @@ import { awaitsFitting, MAX_QUANTITY, PART_TARGETS } from '@field-service/domain
 import type { Intent, PartTarget, SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Banner, Button, Chip, Sheet, Stepper, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { FitPartSheet } from './FitPartSheet';
 import { OrderChoices } from './OrderChoices';
 import { PartBilling } from './PartBilling';
 import { partBill, type BillingChoice } from './partFitting';
+
+const t = wordsOf(['fieldwork', 'money']);
 
 interface Props {
   detail: JobDetail;
@@ -24,7 +26,6 @@ interface Props {
 
 export function AssignPartSheet(props: Props) {
   const { detail, part, onClose, onSaved, onEstimate } = props;
-  const { t } = useTranslation(['fieldwork', 'money']);
   const { company } = useAccount();
   const idOf = useFormIds();
   const { save, failure } = useSave();

@@ -8,16 +8,18 @@ import {
 } from '@field-service/domain';
 import type { JobDetail, JobParts } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConflictNote } from '@/components/corrections/ConflictNote';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LedgerRow, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { FitPartSheet } from './FitPartSheet';
 import { orderName } from './orderName';
 import { RemovePartSheet } from './RemovePartSheet';
+
+const t = wordsOf(['money', 'fieldwork']);
 
 type Props = JobParts['assigned'][number] & {
   detail: JobDetail;
@@ -26,7 +28,6 @@ type Props = JobParts['assigned'][number] & {
 };
 
 export function AssignedPartRow({ detail, assignment, part, order, assignedBy, conflict }: Props) {
-  const { t } = useTranslation(['money', 'fieldwork']);
   const { user } = useAccount();
   const money = useMoney();
   const [open, setOpen] = useState<'fit' | 'remove' | null>(null);

@@ -1,14 +1,16 @@
 import type { PartAssignment, SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { PartBilling } from './PartBilling';
 import { partBill, type BillingChoice } from './partFitting';
+
+const t = wordsOf('money', 'parts');
 
 interface Props {
   detail: JobDetail;
@@ -22,7 +24,6 @@ interface Props {
 
 /** Bills a part that the job has already, and whose stock has therefore moved. */
 export function FitPartSheet({ detail, assignment, part, onClose, onSaved, onAnother }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'parts' });
   const { save, failure } = useSave();
   const idOf = useFormIds();
   const [choice, setChoice] = useState<BillingChoice>({ payer: null });

@@ -1,8 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Chip, Text } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useJobParts } from '@/hooks/useParts';
+import { wordsOf } from '@/i18n';
 import { orderName } from './orderName';
+
+const t = wordsOf(['fieldwork', 'money']);
 
 interface Props {
   jobId: string;
@@ -12,7 +14,6 @@ interface Props {
 
 /** The customer's orders, each with what tells it from the others. */
 export function OrderChoices({ jobId, value, onChange }: Props) {
-  const { t } = useTranslation(['fieldwork', 'money']);
   const { formatMoment } = useDates();
   const orders = useJobParts(jobId)?.orders;
   if (!orders) return null;

@@ -1,11 +1,13 @@
 import { BILL_TO, taxedAmount, type ChargeLine } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { totalsWith } from '@/components/charges/totalsWith';
 import { OverAgreed } from '@/components/estimates/OverAgreed';
 import { Chip, FormError, Text, Wrap } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import type { BillingChoice, PartBill } from './partFitting';
+
+const t = wordsOf('money');
 
 const PAYERS = [...BILL_TO, 'included'] as const;
 
@@ -19,7 +21,6 @@ interface Props {
 
 /** Who pays for a part that is being fitted, once it is clear that nobody has been charged for it. */
 export function PartBilling({ bill, detail, choice, checked, onChange }: Props) {
-  const { t } = useTranslation('money');
   const money = useMoney();
   const { candidates, existing, charge, fitting } = bill;
   const payer = choice.payer ?? detail.job.billTo;

@@ -1,8 +1,10 @@
 import type { SparePart } from '@field-service/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LedgerRow, Tag } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('fieldwork');
 
 interface Props {
   part: SparePart;
@@ -10,7 +12,6 @@ interface Props {
 }
 
 export const PartRow = memo(function PartRow({ part, onPick }: Props) {
-  const { t } = useTranslation('fieldwork');
   const money = useMoney();
   return (
     <LedgerRow

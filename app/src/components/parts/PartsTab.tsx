@@ -1,15 +1,16 @@
 import { entryIds } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, PageList } from '@/components/ui';
 import { useConflicts } from '@/hooks/useConflicts';
 import { useHistory } from '@/hooks/useHistory';
 import { useJobParts } from '@/hooks/useParts';
+import { wordsOf } from '@/i18n';
 import { AssignedPartRow } from './AssignedPartRow';
 
+const t = wordsOf('fieldwork');
+
 export function PartsTab({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('fieldwork');
   const navigation = useNavigation();
   const { job } = detail;
   const assigned = useJobParts(job.id)?.assigned;

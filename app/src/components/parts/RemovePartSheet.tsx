@@ -7,8 +7,10 @@ import {
 } from '@field-service/domain';
 import type { PartAssignment } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { VoidSheet, type LinkedLine } from '@/components/corrections/VoidSheet';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('money', 'parts');
 
 interface Props {
   detail: JobDetail;
@@ -43,7 +45,6 @@ function doubtfulCharges({
 }
 
 export function RemovePartSheet({ onClose, ...part }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'parts' });
   const { detail, assignment, description } = part;
   const seenLineIds = linesOfPart(assignment, detail.chargeLines).map(({ id }) => id);
   return (

@@ -1,5 +1,4 @@
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { RowMenu } from '@/components/corrections/RowMenu';
 import { VoidReason } from '@/components/corrections/VoidReason';
 import { MoneyRows } from '@/components/money/MoneyRows';
@@ -7,13 +6,15 @@ import { Byline } from '@/components/job/Byline';
 import { Card, LedgerRow, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { paymentName } from '@/utils/wordEntry';
 import { methodIcon } from './methods';
 import { RefundButton } from './RefundButton';
 
+const t = wordsOf('money');
+
 /** What is owed, and the payments so far. */
 export function BalanceCard({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('money');
   const { company } = useAccount();
   const money = useMoney();
   return (

@@ -1,10 +1,12 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { methodName } from '@/utils/wordEntry';
 import { methodIcon } from './methods';
+
+const t = wordsOf('money');
 
 interface Props {
   value: PaymentMethod | null;
@@ -12,7 +14,6 @@ interface Props {
 }
 
 export function MethodRows({ value, onChange }: Props) {
-  const { t } = useTranslation('money');
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('payment.method')} style={styles.rows}>

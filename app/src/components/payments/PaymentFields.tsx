@@ -1,11 +1,13 @@
 import { MAX_LABEL_CHARS, type PaymentMethod } from '@field-service/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/money/AmountField';
 import { readAmount } from '@/components/money/readAmount';
 import { Field, FormError } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
 import { MethodRows } from './MethodRows';
+
+const t = wordsOf('money');
 
 interface Typed {
   amount: string;
@@ -44,7 +46,6 @@ export function PaymentFields({
   methodNeeded,
   children,
 }: Props) {
-  const { t } = useTranslation('money');
   return (
     <>
       <AmountField

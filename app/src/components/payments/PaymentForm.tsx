@@ -1,7 +1,6 @@
 import { formatPlainAmount } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Card, Chip, DetailRow, Screen, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
@@ -10,7 +9,10 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
 import { PaymentFields, usePaymentEntry } from './PaymentFields';
+
+const t = wordsOf('money');
 
 interface Props {
   detail: JobDetail;
@@ -19,7 +21,6 @@ interface Props {
 }
 
 export function PaymentForm({ detail: { job, totals }, header, onSaved }: Props) {
-  const { t } = useTranslation('money');
   const { currency } = useAccount().company;
   const money = useMoney();
   const idOf = useFormIds();

@@ -1,14 +1,15 @@
 import { refundable } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
 import { RefundSheet } from './RefundSheet';
+
+const t = wordsOf('money');
 
 /** For a dispatcher, on a job that is in credit. */
 export function RefundButton({ detail: { job, totals } }: { detail: JobDetail }) {
-  const { t } = useTranslation('money');
   const { user } = useAccount();
   const [isOpen, setOpen] = useState(false);
   const credit = refundable(totals);

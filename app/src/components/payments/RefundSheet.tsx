@@ -1,12 +1,14 @@
 import { formatPlainAmount } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Sheet, Text, useToast } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { PaymentFields, usePaymentEntry } from './PaymentFields';
+
+const t = wordsOf('money', 'refund');
 
 interface Props {
   jobId: string;
@@ -15,7 +17,6 @@ interface Props {
 }
 
 export function RefundSheet({ jobId, credit, onClose }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'refund' });
   const entry = usePaymentEntry(formatPlainAmount(credit, useAccount().company.currency));
   const { save, failure } = useSave();
   const idOf = useFormIds();

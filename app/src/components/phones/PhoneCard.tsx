@@ -1,9 +1,11 @@
 import type { ListedDevice } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { Button, Pill, SectionCard, Text, Wrap } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useSignOutPhone } from '@/hooks/usePhones';
+import { wordsOf } from '@/i18n';
 import type { Tone } from '@/theme';
+
+const t = wordsOf('phones');
 
 /** Three times as long as the server may go without writing down a quiet phone. */
 const SILENT_AFTER_MS = 15 * 60_000;
@@ -27,7 +29,6 @@ interface Props {
 }
 
 export function PhoneCard({ device, name }: Props) {
-  const { t } = useTranslation('phones');
   const { formatMoment } = useDates();
   const signOut = useSignOutPhone();
   const { waiting, oldestWaitingAt, lastHeardAt, lostAt, appVersion } = device;

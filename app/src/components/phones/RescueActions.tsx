@@ -1,15 +1,16 @@
 import { areOfOneShop, type LeftAccount } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { LeftWork } from '@/components/signIn/LeftWork';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
 import { useRescueFile } from '@/hooks/useRescueFile';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('phones', 'rescue');
 
 /** Anyone can save their own work, and a dispatcher what a colleague left on this device. */
 export function RescueActions({ hasUnsent }: { hasUnsent: boolean }) {
-  const { t } = useTranslation('phones', { keyPrefix: 'rescue' });
   const { account } = useSession();
   const isDispatcher = useAccount().user.role === 'dispatcher';
   const save = useRescueFile();

@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { Viewfinder, type Shutter } from '@/platform/camera';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('photos');
 
 interface Props {
   onPicture: (uri: string) => Promise<void>;
@@ -12,7 +14,6 @@ interface Props {
 }
 
 export function CameraSheet({ onPicture, onFailure, onClose }: Props) {
-  const { t } = useTranslation('photos');
   const styles = useStyles();
   const shutter = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);

@@ -1,13 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text, useConfirm } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { describeFailure } from '@/utils/describeFailure';
 import { PhotoSources } from './PhotoSources';
 import type { PickedPhoto } from './pickedPhoto';
 import { Thumbnail } from './Thumbnail';
+
+const t = wordsOf('photos');
 
 interface Props {
   label: string;
@@ -17,7 +19,6 @@ interface Props {
 
 /** One photo in a form. The image stays on the device for as long as the form's draft names it. */
 export function PhotoField({ label, photo, onChange }: Props) {
-  const { t } = useTranslation('photos');
   const session = useSession();
   const { currency } = useAccount().company;
   const confirm = useConfirm();

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { LARGEST_PICTURE, type PhotoProblem } from '@/hooks/usePhotoPicker';
+import { wordsOf } from '@/i18n';
 import { openSystemSettings } from '@/platform/systemSettings';
 
+const t = wordsOf('photos');
+
 export function PhotoProblemBanner({ problem }: { problem: PhotoProblem }) {
-  const { t } = useTranslation('photos');
   const key = problem === 'denied' && !openSystemSettings ? 'deniedInBrowser' : problem;
   return (
     <Banner

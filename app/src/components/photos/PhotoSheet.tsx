@@ -1,6 +1,5 @@
 import { MAX_LABEL_CHARS, mayVoid, type Attachment } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReasonSheet } from '@/components/corrections/ReasonSheet';
 import { NotSaved } from '@/components/sync/NotSaved';
@@ -8,7 +7,10 @@ import { Button, Field, Sheet, useConfirm, useToast, Wrap } from '@/components/u
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { PhotoViewer } from './PhotoViewer';
+
+const t = wordsOf('photos');
 
 interface Props {
   photo: Attachment;
@@ -17,7 +19,6 @@ interface Props {
 }
 
 export function PhotoSheet({ photo, name, onClose }: Props) {
-  const { t } = useTranslation('photos');
   const confirm = useConfirm();
   const toast = useToast();
   const idOf = useFormIds();

@@ -1,9 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Wrap } from '@/components/ui';
 import { usePhotoPicker, type KeepPhoto } from '@/hooks/usePhotoPicker';
+import { wordsOf } from '@/i18n';
 import { CameraSheet } from './CameraSheet';
 import { PhotoProblemBanner } from './PhotoProblemBanner';
+
+const t = wordsOf('photos');
 
 interface Props {
   /** How many more photos may be added. */
@@ -15,7 +17,6 @@ interface Props {
 
 /** The buttons for the camera and the gallery, and what went wrong with either. */
 export function PhotoSources({ room, onPhoto, quiet }: Props) {
-  const { t } = useTranslation('photos');
   const { openCamera, openGallery, problem, camera } = usePhotoPicker(onPhoto);
   const shared = { compact: true, disabled: room <= 0, style: styles.button };
   return (

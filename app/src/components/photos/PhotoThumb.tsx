@@ -1,11 +1,13 @@
 import type { DeviceAttachment } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Tag, Text, Touchable, Wrap } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
 import { createStyles, type Tone } from '@/theme';
 import { photoState } from './photoState';
 import { Thumbnail } from './Thumbnail';
+
+const t = wordsOf('photos');
 
 const TONES = {
   pending: 'pending',
@@ -26,7 +28,6 @@ interface Props {
 }
 
 export function PhotoThumb({ photo, name, refused, onPress }: Props) {
-  const { t } = useTranslation('photos');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const uploading = useSyncStatus(({ uploadingIds }) => uploadingIds.has(photo.id));

@@ -1,12 +1,13 @@
 import type { ImageRef } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading } from '@/components/ui';
 import { useImage } from '@/hooks/useAttachmentImage';
+import { wordsOf } from '@/i18n';
 import { ZoomedImage } from './ZoomedImage';
+
+const t = wordsOf('photos');
 
 /** A photo at full size, or why it cannot be shown. */
 export function PhotoViewer({ photo, label }: { photo: ImageRef; label: string }) {
-  const { t } = useTranslation('photos');
   const { uri, isLost } = useImage(photo);
   if (uri === undefined) return <Loading />;
   if (uri) return <ZoomedImage uri={uri} label={label} />;

@@ -1,19 +1,20 @@
 import { MAX_PHOTOS_PER_JOB } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Text } from '@/components/ui';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoSources } from './PhotoSources';
 import { PhotoThumb } from './PhotoThumb';
 import { photoIntent, type PickedPhoto } from './pickedPhoto';
 
+const t = wordsOf('photos');
+
 /** A job's photos and the ways to add one. It neither scrolls nor pads itself. */
 export function PhotosPanel({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('photos');
   const styles = useStyles();
   const { saveOrTell } = useSave();
   const [viewedId, setViewedId] = useState<string | null>(null);

@@ -1,14 +1,15 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { OWN_GESTURES } from '@/platform/ownGestures';
 import { createStyles } from '@/theme';
 import { adjusted, gripOf, MOST_ZOOM, WHOLE, type Grip } from './zoom';
 
+const t = wordsOf('photos');
+
 /** A picture that can be pinched and dragged. Its buttons do the same for one hand, or a mouse. */
 export function ZoomedImage({ uri, label }: { uri: string; label: string }) {
-  const { t } = useTranslation('photos');
   const styles = useStyles();
   const [zoom, setZoom] = useState(WHOLE);
   const [frame, setFrame] = useState({ width: 0, height: 0 });

@@ -1,13 +1,15 @@
 import { SEARCH_RESULTS, type JobListing } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { NoMatch } from '@/components/sync/NoMatch';
 import { LedgerRow, ListEnd, PageList, Tag } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useJobSearch } from '@/hooks/useJobs';
+import { wordsOf } from '@/i18n';
 import { addressLine } from '@/utils/addressLine';
 import { dayOf } from '@/utils/dates';
 import { jobTitle } from '@/utils/jobTitle';
+
+const t = wordsOf(['engineers', 'calendar']);
 
 const TYPING_PAUSE_MS = 150;
 
@@ -17,7 +19,6 @@ interface Props {
 }
 
 export function JobMatches({ typed, onPick }: Props) {
-  const { t } = useTranslation(['engineers', 'calendar']);
   const { formatDay } = useDates();
   const [text] = useDebounce(typed, TYPING_PAUSE_MS);
   const found = useJobSearch(text);

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon, Text } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import type { MapProps } from '@/platform/streetMap';
 import { createStyles, useTheme } from '@/theme';
 import { formatDistance } from './formatDistance';
 import { pinSpots } from './pinSpots';
 import { plotLayout } from './plotLayout';
+
+const t = wordsOf('engineers');
 
 const PIN_BOX = 128;
 const EDGE = 56;
@@ -15,7 +17,6 @@ const DOT_RADIUS = 4;
 
 /** Pins on a grid whose squares are as long as its scale bar, for where there is no street map. */
 export function PinPlot({ pins, covered }: MapProps) {
-  const { t } = useTranslation('engineers');
   const { colors, space } = useTheme();
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });

@@ -1,12 +1,14 @@
 import type { RankedPosition } from '@field-service/domain';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { formatDistance } from './formatDistance';
 import { InitialsDisc } from './InitialsDisc';
+
+const t = wordsOf(['engineers', 'common']);
 
 interface Props {
   positions: readonly RankedPosition[];
@@ -14,7 +16,6 @@ interface Props {
 }
 
 export function StaffList({ positions, withDistances }: Props) {
-  const { t } = useTranslation(['engineers', 'common']);
   const { formatMoment } = useDates();
   const { colleagues } = useAccount();
   const styles = useStyles();

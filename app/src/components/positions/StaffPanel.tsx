@@ -5,11 +5,13 @@ import {
   type RankedPosition,
 } from '@field-service/domain';
 import type { JobListing } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, FormScroll, ListHeading, Loading } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { jobTitle } from '@/utils/jobTitle';
 import { StaffList } from './StaffList';
+
+const t = wordsOf('engineers');
 
 interface Props {
   cached: PositionsReply | null | undefined;
@@ -20,7 +22,6 @@ interface Props {
 }
 
 export function StaffPanel({ cached, ranked, outOfReach, target, onShowEveryone }: Props) {
-  const { t } = useTranslation('engineers');
   const { formatMoment } = useDates();
   if (!cached) {
     if (!outOfReach) return <Loading />;

@@ -1,6 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { PAPERS, type PaperSize } from '@/printing/paper';
+
+const t = wordsOf('print');
 
 interface Props {
   value: PaperSize;
@@ -8,7 +10,6 @@ interface Props {
 }
 
 export function PaperSegments(props: Props) {
-  const { t } = useTranslation('print');
   const sizes = Object.keys(PAPERS) as PaperSize[];
   const options = sizes.map((value) => ({ value, label: t(`paper.${value}`) }));
   return <Segments {...props} label={t('paperSize')} options={options} />;

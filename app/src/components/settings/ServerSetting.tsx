@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SignInSheet } from '@/components/signIn/SignInSheet';
 import { Button, SectionCard, Text } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('account');
 
 export function ServerSetting() {
-  const { t } = useTranslation('account');
   const { serverUrl } = useSession().account;
   const [moving, setMoving] = useState(false);
   return (

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
 import { SignInSheet } from './SignInSheet';
+
+const t = wordsOf(['sync', 'account']);
 
 /** Asks for a new sign-in without getting in the way: the app works on without one. */
 export function ExpiredBanner() {
-  const { t } = useTranslation(['sync', 'account']);
   const expired = useSyncStatus((status) => status.needsSignIn);
   const [asking, setAsking] = useState(false);
   if (asking && !expired) setAsking(false);

@@ -1,12 +1,13 @@
 import type { LeftAccount } from '@field-service/sync';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useLeftAccounts } from '@/hooks/useLeftAccounts';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('phones', 'left');
 
 /** Says whose work is still waiting on a shared device. */
 export function LeftWork({ actionFor }: { actionFor?: (left: LeftAccount) => ReactNode }) {
-  const { t } = useTranslation('phones', { keyPrefix: 'left' });
   return useLeftAccounts()
     .filter(({ waiting }) => waiting > 0)
     .map((left) => (

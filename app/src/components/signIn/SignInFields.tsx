@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Field, IconButton } from '@/components/ui';
 import type { SignInState } from '@/hooks/useSignIn';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('account');
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 const MOVES_ON = { ...AS_TYPED, enterKeyHint: 'next', submitBehavior: 'submit' } as const;
@@ -13,7 +15,6 @@ interface Props {
 }
 
 export function SignInFields({ state: { field, submit }, askForServer }: Props) {
-  const { t } = useTranslation('account');
   const companyCode = useRef<TextInput>(null);
   const username = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);

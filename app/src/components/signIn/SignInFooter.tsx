@@ -1,6 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import type { SignInState } from '@/hooks/useSignIn';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('account');
 
 interface Props {
   state: SignInState;
@@ -8,7 +10,6 @@ interface Props {
 }
 
 export function SignInFooter({ state: { problem, busy, submit }, whenUnreachable }: Props) {
-  const { t } = useTranslation('account');
   const key = problem === 'unreachable' ? whenUnreachable : problem;
   return (
     <>

@@ -1,9 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Sheet, Text } from '@/components/ui';
 import { useSession } from '@/context/SessionProvider';
 import { useSignIn } from '@/hooks/useSignIn';
+import { wordsOf } from '@/i18n';
 import { SignInFields } from './SignInFields';
 import { SignInFooter } from './SignInFooter';
+
+const t = wordsOf('account');
 
 interface Props {
   /** The sign-in has expired, or the server has moved. */
@@ -12,7 +14,6 @@ interface Props {
 }
 
 export function SignInSheet({ purpose, onClose }: Props) {
-  const { t } = useTranslation('account');
   const { serverUrl, companyCode, username } = useSession().account;
   const isMove = purpose === 'move';
   const state = useSignIn(

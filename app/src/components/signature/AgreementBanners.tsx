@@ -1,14 +1,15 @@
 import { changeSinceSigning } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { OverAgreed } from '@/components/estimates/OverAgreed';
 import { Banner, Button } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import { useOpenIfGoingAhead } from '@/hooks/useOpenIfGoingAhead';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('signature');
 
 /** Says so when the job is no longer what the customer signed for, or costs more than they agreed. */
 export function AgreementBanners({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('signature');
   const { takeSignature } = useOpenIfGoingAhead(detail.job);
   const money = useMoney();
   const change = changeSinceSigning(detail);

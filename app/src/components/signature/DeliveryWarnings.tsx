@@ -2,15 +2,16 @@ import { isFinished } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf(['signature', 'money']);
 
 /** What a driver should know before handing over the phone, since signing finishes the delivery. */
 export function DeliveryWarnings({ detail: { job, totals } }: { detail: JobDetail }) {
-  const { t } = useTranslation(['signature', 'money']);
   const { paymentsEnabled } = useAccount().company;
   const { today, formatSlot } = useDates();
   const navigation = useNavigation();

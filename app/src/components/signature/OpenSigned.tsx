@@ -1,12 +1,13 @@
 import type { HistoryEntry } from '@field-service/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button, Wrap } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('signature');
 
 /** Opens a history entry's signature, under what it was given for. */
 export function OpenSigned({ entry: { jobId, subjectId } }: { entry: HistoryEntry }) {
-  const { t } = useTranslation('signature');
   const navigation = useNavigation();
   const styles = useStyles();
   if (subjectId === null) return null;

@@ -1,13 +1,14 @@
 import { isSignedAsItStands } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { Button } from '@/components/ui';
 import { useOpenIfGoingAhead } from '@/hooks/useOpenIfGoingAhead';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('signature');
 
 /** A delivery has Capture Signature instead. */
 export function SignOffButton({ detail, style }: { detail: JobDetail; style: ViewStyle }) {
-  const { t } = useTranslation('signature');
   const { takeSignature } = useOpenIfGoingAhead(detail.job);
   if (detail.job.type === 'delivery') return null;
   return (

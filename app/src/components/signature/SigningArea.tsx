@@ -1,9 +1,11 @@
 import { useState, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { SignaturePad, type Pad } from '@/platform/SignaturePad';
 import { createStyles, useTheme } from '@/theme';
+
+const t = wordsOf('signature');
 
 interface Props {
   ref: Ref<Pad>;
@@ -13,7 +15,6 @@ interface Props {
 }
 
 export function SigningArea({ ref, hasTerms, error, onStroke }: Props) {
-  const { t } = useTranslation('signature');
   const { colors } = useTheme();
   const styles = useStyles();
   // The pad keeps its full height under the keyboard. Shrunk, it would cut off part of the ink.

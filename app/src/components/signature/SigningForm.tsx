@@ -1,7 +1,6 @@
 import { type Statement } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NotSaved } from '@/components/sync/NotSaved';
 import {
@@ -17,6 +16,7 @@ import {
 import { useHandedOver } from '@/hooks/useHandedOver';
 import { useMoney } from '@/hooks/useMoney';
 import { useSaveSignature } from '@/hooks/useSaveSignature';
+import { wordsOf } from '@/i18n';
 import type { Pad } from '@/platform/SignaturePad';
 import { createStyles } from '@/theme';
 import { jobTitle } from '@/utils/jobTitle';
@@ -25,6 +25,8 @@ import { NameField } from './NameField';
 import { SigningArea } from './SigningArea';
 import { StatementView } from './StatementView';
 
+const t = wordsOf(['signature', 'print']);
+
 interface Props {
   detail: JobDetail;
   present: Statement;
@@ -32,7 +34,6 @@ interface Props {
 }
 
 export function SigningForm({ detail, present, completes }: Props) {
-  const { t } = useTranslation(['signature', 'print']);
   const money = useMoney();
   const styles = useStyles();
   const pad = useRef<Pad>(null);

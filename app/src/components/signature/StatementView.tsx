@@ -1,12 +1,14 @@
 import type { Statement, StatementLine } from '@field-service/domain';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListHeading, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { billSections, wordBillLine } from '@/utils/wordBillLine';
+
+const t = wordsOf('print', 'page');
 
 interface LineProps {
   line: StatementLine;
@@ -40,7 +42,6 @@ export function StatementView({
   statement,
   ...look
 }: { statement: Statement } & Omit<LineProps, 'line'>) {
-  const { t } = useTranslation('print', { keyPrefix: 'page' });
   const money = useMoney();
   const { purpose, item, serial, workDone, lines, taxes, terms } = statement;
   return (

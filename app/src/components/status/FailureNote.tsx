@@ -1,15 +1,16 @@
 import type { Job } from '@field-service/domain';
 import { jobHistory } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { wordsOf } from '@/i18n';
 import { authorName } from '@/utils/wordEntry';
+
+const t = wordsOf(['fieldwork', 'job']);
 
 /** Why a job failed. Once it is reopened, whoever makes the next attempt needs that too. */
 export function FailureNote({ job: { id: jobId, status } }: { job: Job }) {
-  const { t } = useTranslation(['fieldwork', 'job']);
   const { colleagues } = useAccount();
   const { formatMoment } = useDates();
   const moves = useLocalQuery(['statusMoves', jobId], jobHistory(jobId, { kinds: ['status'] }), {

@@ -1,12 +1,14 @@
 import { nextStatuses, type JobStatus } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { ReasonSheet } from '@/components/corrections/ReasonSheet';
 import { StatusPill } from '@/components/job/StatusPill';
 import { ActionTile, Button, Sheet, Text, Wrap } from '@/components/ui';
 import { useStatusMove } from '@/hooks/useStatusMove';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('fieldwork');
 
 /** The next move appears under the same thumb, and a double tap must not make it too. */
 const SECOND_TAP_MS = 500;
@@ -16,7 +18,6 @@ const movesOf = ({ job }: JobDetail) => nextStatuses(job.type, job.status) as re
 
 /** One wide button for the usual next move. */
 export function NextStatusButton({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('fieldwork');
   const moveTo = useStatusMove(detail);
   const [next] = movesOf(detail);
   const [settled] = useDebounce(next, SECOND_TAP_MS);
@@ -33,7 +34,6 @@ export function NextStatusButton({ detail }: { detail: JobDetail }) {
 
 /** Leads to every move that the job can make. */
 export function ChangeStatusTile({ detail }: { detail: JobDetail }) {
-  const { t } = useTranslation('fieldwork');
   const moveTo = useStatusMove(detail);
   const [open, setOpen] = useState<'moves' | 'failed' | null>(null);
   const { job } = detail;

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useQueueCounts } from '@/hooks/useQueue';
+import { wordsOf } from '@/i18n';
 import { LateDiscards } from './LateDiscards';
 
+const t = wordsOf('sync');
+
 export function AttentionBanner() {
-  const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const count = useQueueCounts().needAttention;
   const review = () => navigation.navigate('Menu', { screen: 'SyncQueue' });

@@ -1,14 +1,15 @@
 import { lateDiscards } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useQueueRemedies } from '@/hooks/useQueueRemedies';
+import { wordsOf } from '@/i18n';
 import { describeChange } from '@/utils/describeChange';
+
+const t = wordsOf('sync');
 
 /** Discards that came after the change had applied. Each stays until the user has read it. */
 export function LateDiscards() {
-  const { t } = useTranslation('sync');
   const { currency } = useAccount().company;
   const { dismissLateDiscard } = useQueueRemedies();
   const items = useLocalQuery(['lateDiscards'], lateDiscards, { topics: ['notices'] });

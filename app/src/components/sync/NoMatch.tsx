@@ -1,6 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { useHasDownloaded } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('sync', 'noMatchYet');
 
 interface Props {
   title: string;
@@ -9,7 +11,6 @@ interface Props {
 
 /** A search that found nothing. Until the first download ends, the words may not be at fault. */
 export function NoMatch({ title, hint }: Props) {
-  const { t } = useTranslation('sync', { keyPrefix: 'noMatchYet' });
   return useHasDownloaded() ? (
     <EmptyState icon="search" title={title} hint={hint} />
   ) : (

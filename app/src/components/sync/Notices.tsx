@@ -1,10 +1,12 @@
 import type { Notice } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, Text } from '@/components/ui';
 import { useNotices } from '@/hooks/useNotices';
 import { useNoticeWords } from '@/hooks/useNoticeWords';
 import { useOpenJob } from '@/hooks/useOpenJob';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('notices');
 
 const MAX_SHOWN = 3;
 const WORTH_OPENING = ['conflict', 'bill'];
@@ -26,7 +28,6 @@ function toGroups(notices: readonly Notice[], jobId: string | undefined): Group[
 
 /** What others have done to the user's jobs. Each stays until it is dismissed or no longer true. */
 export function Notices({ jobId }: Props) {
-  const { t } = useTranslation('notices');
   const { notices, dismiss } = useNotices();
   const wordsOf = useNoticeWords();
   const openJob = useOpenJob();

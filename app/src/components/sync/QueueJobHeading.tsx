@@ -1,12 +1,13 @@
 import type { QueueItem } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('sync');
 
 /** Heads the waiting changes of one job, from the first of them. */
 export function QueueJobHeading({ first, count }: { first: QueueItem; count: number }) {
-  const { t } = useTranslation('sync');
   const styles = useStyles();
   const { jobNumber: number, customerName } = first;
   const names =

@@ -1,14 +1,16 @@
 import type { QueueItem, SyncStatus } from '@field-service/sync';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LedgerRow, ProgressBar, Tag, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
 import type { Tone } from '@/theme';
 import { describeChange } from '@/utils/describeChange';
 import { QueueRowRemedies } from './QueueRowRemedies';
+
+const t = wordsOf('sync');
 
 const TONES = {
   queued: 'pending',
@@ -45,7 +47,6 @@ interface Props {
 }
 
 export const QueueRow = memo(function QueueRow({ item, grouped }: Props) {
-  const { t } = useTranslation('sync');
   const { formatWhen } = useDates();
   const { currency } = useAccount().company;
   const state = useSyncStatus((status) => stateOf(item, status));

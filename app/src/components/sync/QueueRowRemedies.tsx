@@ -1,14 +1,15 @@
 import type { QueueItem } from '@field-service/sync';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text, Wrap } from '@/components/ui';
 import { useQueueRemedies } from '@/hooks/useQueueRemedies';
+import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 import { describeRefusal } from '@/utils/describeRefusal';
 
+const t = wordsOf('sync');
+
 /** For a change that needs a person: what happened, the way out, and the buttons that take it. */
 export function QueueRowRemedies({ item, title }: { item: QueueItem; title: string }) {
-  const { t } = useTranslation('sync');
   const { tones } = useTheme();
   const styles = useStyles();
   const { retry, discard } = useQueueRemedies();

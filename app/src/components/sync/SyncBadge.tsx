@@ -1,5 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('sync');
 
 interface Props {
   /** A row's `badges[id]?.state`, or a job's `unsent`. Nothing shows for what is at the office. */
@@ -7,7 +9,6 @@ interface Props {
 }
 
 export function SyncBadge({ state }: Props) {
-  const { t } = useTranslation('sync');
   if (!state) return null;
   if (state === 'discarding') return <Tag icon="trash-outline" label={t('badge.discarding')} />;
   return state === 'failed' ? (

@@ -1,25 +1,35 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, ProgressBar } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useQueueCounts } from '@/hooks/useQueue';
 import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
 import { describeProblem } from '@/utils/describeProblem';
+
+const t = wordsOf('sync');
 
 /** Where the device stands with the office. A sync that finds nothing new changes only its time. */
 export function SyncBanner() {
-  const { t } = useTranslation('sync');
   const { formatWhen } = useDates();
   const { offline, failure, lastSyncAt, progress } = useSyncStatus((status) => status);
   const { waiting, needAttention, outdated } = useQueueCounts();
-  const { syncNow } = useSyncNow();
+  const { syncNow, syncing } = useSyncNow();
 
   const lastSync = lastSyncAt
     ? t('banner.lastSync', { time: formatWhen(lastSyncAt) })
     : t('banner.notDownloaded');
   const shared = {
     testID: 'sync-banner',
-    action: <Button compact variant="text" icon="sync" label={t('syncNow')} onPress={syncNow} />,
+    action: (
+      <Button
+        compact
+        variant="text"
+        icon="sync"
+        label={t('syncNow')}
+        busy={syncing}
+        onPress={syncNow}
+      />
+    ),
   };
 
   if (offline) {

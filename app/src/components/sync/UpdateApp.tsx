@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
+
+const t = wordsOf('sync', 'updateApp');
 
 /** For a job whose balance holds an amount that only a later release can itemise. */
 export function UpdateApp({ carried }: { carried: number }) {
-  const { t } = useTranslation('sync', { keyPrefix: 'updateApp' });
   const money = useMoney();
   const styles = useStyles();
   return (

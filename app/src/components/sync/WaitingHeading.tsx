@@ -1,11 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ListHeading } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('sync', 'queue');
 
 /** Says once, for all that is waiting, when it will go. */
 export function WaitingHeading({ count }: { count: number }) {
-  const { t } = useTranslation('sync', { keyPrefix: 'queue' });
   const { formatWhen } = useDates();
   const needsSignIn = useSyncStatus((status) => status.needsSignIn);
   const retryAtMs = useSyncStatus((status) => status.retryAtMs);

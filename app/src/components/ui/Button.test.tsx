@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Button } from './Button';
 
 test('a second tap is dropped until the first has finished', async () => {
@@ -13,7 +13,8 @@ test('a second tap is dropped until the first has finished', async () => {
     fireEvent.press(save);
   });
   expect(onPress).toHaveBeenCalledTimes(1);
-  expect(save).toBeBusy();
+  expect(save).not.toBeBusy();
+  await waitFor(() => expect(save).toBeBusy());
 
   await act(async () => finish());
   fireEvent.press(save);

@@ -18,7 +18,7 @@ const INK = {
 
 interface Props {
   label: string;
-  /** Return a promise, and the button spins and drops taps until it settles. */
+  /** Return a promise, and the button drops taps until it settles. It spins if that takes a while. */
   onPress: () => unknown;
   variant?: keyof typeof INK;
   icon?: IconName;
@@ -36,11 +36,11 @@ interface Props {
 export function Button(props: Props) {
   const { label, variant = 'primary', icon, pill, compact, disabled, style } = props;
   const styles = useStyles();
-  const { press, pending } = useSinglePress(() => {
+  const { press, isSlow } = useSinglePress(() => {
     if (pill) requestAnimationFrame(submitted.send);
     return props.onPress();
   });
-  const busy = pending || props.busy === true;
+  const busy = isSlow || props.busy === true;
   const ink = INK[variant];
   return (
     <Touchable

@@ -1,11 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView } from 'react-native';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
+
+const t = wordsOf('common');
 
 export interface Question {
   title: string;
@@ -28,7 +30,6 @@ interface Props extends Question {
 export function Dialog(props: Props) {
   const { title, message, items, confirmLabel, cancelLabel, destructive, instead, onAnswer } =
     props;
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Overlay label={title} onClose={() => onAnswer(false)}>

@@ -1,10 +1,12 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
+import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Box } from './primitives';
 import { Text } from './Text';
+
+const t = wordsOf('common');
 
 interface Props {
   title: string;
@@ -15,7 +17,6 @@ interface Props {
 }
 
 export function Header({ title, subtitle, leading = 'back', action }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { tightFontScale } = useTheme();
   const styles = useStyles();

@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 
+const t = wordsOf('common');
+
 export function Loading() {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   return (

@@ -1,40 +1,27 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, type FlatListProps } from 'react-native';
-import { createStyles, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 import { Box } from './primitives';
-import { VirtualList } from './VirtualList';
+import { VirtualList, type ListProps } from './VirtualList';
 
-interface Props<Item> extends FlatListProps<Item> {
+interface Props<Item> extends Omit<ListProps<Item>, 'initialNumToRender'> {
   /** Scrolls away with the list, so that large text never squeezes the rows out. */
   above?: ReactNode;
-  /** Leaves a gap between rows, for cards. */
+  /** For cards: it leaves a gap between them, and fewer fill a screen. */
   spaced?: boolean;
 }
 
-/** A virtualised list that fills a page, inside its gutters. `onRefresh` gives it pull to refresh. */
-export function PageList<Item>({ above, spaced, onRefresh, refreshing, ...list }: Props<Item>) {
-  const { colors } = useTheme();
+/** The key for rows that keep no state: a new day or search refills them, and builds no others. */
+export const byPlace = (_item: unknown, index: number) => String(index);
+
+/** A virtualised list that fills a page, inside its gutters. */
+export function PageList<Item>({ above, spaced, ...list }: Props<Item>) {
   const styles = useStyles();
   return (
     <VirtualList
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={6}
-      windowSize={5}
-      // Android would close a sheet along with its row when the keyboard pushes that out of view.
-      removeClippedSubviews={false}
+      initialNumToRender={spaced ? 4 : 6}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={spaced ? Gap : undefined}
       ListHeaderComponent={above ? <Box style={styles.above}>{above}</Box> : null}
-      refreshControl={
-        onRefresh ? (
-          <RefreshControl
-            refreshing={refreshing === true}
-            onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-          />
-        ) : undefined
-      }
       {...list}
     />
   );

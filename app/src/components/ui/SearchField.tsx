@@ -1,11 +1,13 @@
 import { useState, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type TextInput, type TextInputProps } from 'react-native';
+import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Box } from './primitives';
+
+const t = wordsOf('common');
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The accessible name, and the placeholder unless one is given. */
@@ -16,7 +18,6 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 }
 
 export function SearchField({ label, ...input }: Props) {
-  const { t } = useTranslation();
   const { tightFontScale } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -8,6 +8,8 @@ import { Overlay } from './Overlay';
 import { Box } from './primitives';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
+
+const t = wordsOf('common');
 
 interface Props {
   title: string;
@@ -25,7 +27,6 @@ interface Props {
 
 /** Open for as long as it is mounted, so a form inside starts afresh each time. */
 export function Sheet({ title, onClose, children, footer, layout = 'fit' }: Props) {
-  const { t } = useTranslation();
   const { size, tightFontScale } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();

@@ -1,12 +1,14 @@
 import { parseWholeNumber } from '@field-service/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { FormError } from './FormError';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { Box } from './primitives';
 import { Text } from './Text';
+
+const t = wordsOf(['common', 'typing']);
 
 interface Props {
   /** What is counted: it names the field, and the buttons "Decrease …" and "Increase …". */
@@ -27,7 +29,6 @@ interface Props {
 /** A number that is stepped or typed. */
 export function Stepper(props: Props) {
   const { label, value, onChange, min, max, step = 1, unit, onValidity, children } = props;
-  const { t } = useTranslation(['common', 'typing']);
   const styles = useStyles();
   const [typed, setTyped] = useState<string | null>(null);
 

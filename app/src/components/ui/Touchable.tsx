@@ -1,10 +1,9 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme';
 import { userActed } from './formErrors';
+import { Press, type PressProps } from './primitives';
 import { withoutSecondTap } from './secondTap';
 
-interface Props extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+interface Props extends Omit<PressProps, 'pressedStyle'> {
   /** For a control that people tap several times in a row. Any other takes a double tap as one. */
   repeats?: boolean;
 }
@@ -20,16 +19,12 @@ export function Touchable({ style, role = 'button', repeats, onPress, ...rest }:
     { repeats },
   );
   return (
-    <Pressable
+    <Press
       {...rest}
       role={role}
       onPress={onPress && press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
+      pressedStyle={styles.pressed}
     />
   );
 }

@@ -1,63 +1,87 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import {
-  FlatList,
-  View,
-  type CellRendererProps,
-  type FlatListProps,
-  type LayoutChangeEvent,
-  type ViewProps,
-} from 'react-native';
+import { startTransition, useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { Box } from './primitives';
+import type { ListProps } from './VirtualList';
 
-/** For each row that is built, the function that tells the list where it now is. */
-const Measurers = createContext(new Set<() => void>());
+// A `FlatList` measures every row in script, and renders as it scrolls. A browser can say which
+// rows are near the view, and keeps the reader's place by itself.
 
-function Cell({ onLayout, onFocusCapture, style, children }: CellRendererProps<unknown>) {
-  const measurers = useContext(Measurers);
-  const view = useRef<View>(null);
+/** Rows within this of the view, above or below, are built. */
+const NEAR = '150% 0px';
+const SCROLLER = { flex: '1 1 0', minHeight: 0, overflow: 'hidden auto' } as const;
+
+type Scroller = RefObject<HTMLDivElement | null>;
+
+/** Tells whether an element is near the view: once it is laid out, and then at each change. */
+function useNearness(scroller: Scroller, onChange: (isNear: boolean, height: number) => void) {
+  const element = useRef<HTMLDivElement>(null);
+  const tell = useEffectEvent((changes: IntersectionObserverEntry[]) => {
+    for (const { isIntersecting, boundingClientRect: box } of changes) {
+      // In a list that is behind another screen, everything is far away and has no size.
+      if (box.width > 0) startTransition(() => onChange(isIntersecting, box.height));
+    }
+  });
   useEffect(() => {
-    const measure = () =>
-      view.current?.measure((x, y, width, height) =>
-        onLayout?.({ nativeEvent: { layout: { x, y, width, height } } } as LayoutChangeEvent),
-      );
-    measurers.add(measure);
-    return () => void measurers.delete(measure);
-  }, [measurers, onLayout]);
+    const observer = new IntersectionObserver(tell, { root: scroller.current, rootMargin: NEAR });
+    if (element.current) observer.observe(element.current);
+    return () => observer.disconnect();
+  }, [scroller]);
+  return element;
+}
+
+interface RowProps {
+  scroller: Scroller;
+  /** Any other row changes just after the frame that answers a tap. */
+  isUrgent: boolean;
+  children: ReactNode;
+}
+
+/** Far from the view, it is only a space of its last height. */
+function Row({ scroller, isUrgent, children }: RowProps) {
+  const [space, setSpace] = useState<number | null>(null);
+  const element = useNearness(scroller, (isNear, height) => setSpace(isNear ? null : height));
+  const later = useDeferredValue(children);
   return (
-    <View
-      ref={view}
-      style={style}
-      onLayout={onLayout}
-      onFocus={onFocusCapture as ViewProps['onFocus']}
-    >
-      {children}
-    </View>
+    <div ref={element} style={space === null ? undefined : { height: space }}>
+      {space === null && (isUrgent ? children : later)}
+    </div>
   );
 }
 
-/** Tells a `FlatList` two things that a phone would tell it, and a browser does not. */
-export function VirtualList<Item>(props: FlatListProps<Item>) {
-  const list = useRef<FlatList<Item>>(null);
-  const [measurers] = useState(() => new Set<() => void>());
+function End({ scroller, onNear }: { scroller: Scroller; onNear: () => void }) {
+  return <div ref={useNearness(scroller, (isNear) => isNear && onNear())} />;
+}
 
-  // A browser reads a hidden list's place as the top, and restores the true one without a word.
-  // The list would come back with no rows where the user left it.
-  function reportPlace() {
-    const node: EventTarget | undefined = list.current?.getScrollableNode();
-    node?.dispatchEvent(new Event('scroll'));
+export function VirtualList<Item>({ data = [], ...list }: ListProps<Item>) {
+  const { initialNumToRender: screenful, ItemSeparatorComponent: Separator } = list;
+  const scroller = useRef<HTMLDivElement>(null);
+  const [limit, setLimit] = useState(screenful);
+  // It reaches past the end, so that a new row at the top does not push the last one out.
+  const highestLimit = data.length + screenful;
+  if (limit > highestLimit) setLimit(highestLimit);
+  function extend() {
+    setLimit(Math.min(limit + screenful, highestLimit));
+    if (limit >= data.length) list.onEndReached?.();
   }
-  // It reports a row that is resized, but not one that is pushed along by a new row above it.
-  // A list that finds no row at some offset builds every row that it has.
-  const reportRows = () => measurers.forEach((measure) => measure());
-
   return (
-    <Measurers value={measurers}>
-      <FlatList
-        {...props}
-        ref={list}
-        CellRendererComponent={Cell}
-        onLayout={reportPlace}
-        onContentSizeChange={reportRows}
-      />
-    </Measurers>
+    <div ref={scroller} style={SCROLLER}>
+      <Box style={[{ minHeight: '100%' }, list.contentContainerStyle]}>
+        {list.ListHeaderComponent}
+        {data.length === 0 && list.ListEmptyComponent}
+        {data.slice(0, limit).map((item, index) => (
+          <Row
+            key={list.keyExtractor(item, index)}
+            scroller={scroller}
+            isUrgent={index < screenful}
+          >
+            {Separator && index > 0 && <Separator />}
+            {list.renderItem({ item, index })}
+          </Row>
+        ))}
+        {/* A new key makes it look again, whenever there is more to show or more was shown. */}
+        <End key={`${limit} ${data.length}`} scroller={scroller} onNear={extend} />
+        {list.ListFooterComponent}
+      </Box>
+    </div>
   );
 }

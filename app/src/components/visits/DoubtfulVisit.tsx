@@ -1,14 +1,15 @@
 import type { Job, Visit } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { lengthWords } from '@/utils/wordBillEntry';
 import { VisitSheet } from './VisitSheet';
 
+const t = wordsOf('money', 'visits');
+
 /** Asks when a visit ended, if the clock has one that is too long to be true. */
 export function DoubtfulVisit({ job, visits }: { job: Job; visits: readonly Visit[] }) {
-  const { t } = useTranslation('money', { keyPrefix: 'visits' });
   const { formatMoment } = useDates();
   const [opened, setOpened] = useState<Visit | null>(null);
   const visit = visits.find(({ isDoubtful }) => isDoubtful);

@@ -1,8 +1,10 @@
 import { foldText } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, SearchField, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
+import { wordsOf } from '@/i18n';
+
+const t = wordsOf('money', 'visits');
 
 const MATCHES_SHOWN = 6;
 
@@ -14,7 +16,6 @@ interface Props {
 }
 
 export function PersonChips({ likelyIds, value, onChange }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'visits' });
   const everyone = Object.values(useAccount().colleagues);
   const [typed, setTyped] = useState<string | null>(null);
   const likely = everyone.filter(({ id }) => id === value || likelyIds.includes(id));

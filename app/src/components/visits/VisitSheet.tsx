@@ -1,17 +1,19 @@
 import { lengthMs, type Job, type PayloadOf, type Visit } from '@field-service/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotSaved } from '@/components/sync/NotSaved';
 import { Button, Field, IconButton, Sheet, Text, useConfirm, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useSave } from '@/hooks/useSave';
+import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { addDays } from '@/utils/dates';
 import { lengthWords } from '@/utils/wordBillEntry';
 import { PersonChips } from './PersonChips';
 import { readVisitForm, visitForm, type VisitForm } from './visitForm';
+
+const t = wordsOf('money', 'visits');
 
 interface Props {
   job: Job;
@@ -21,7 +23,6 @@ interface Props {
 }
 
 export function VisitSheet({ job, visit, onClose }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'visits' });
   const { user } = useAccount();
   const { today, formatDay } = useDates();
   const { save, failure } = useSave();

@@ -1,15 +1,17 @@
 import type { Visit } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConflictNote } from '@/components/corrections/ConflictNote';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LedgerRow, SectionCard } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
+import { wordsOf } from '@/i18n';
 import { lengthWords } from '@/utils/wordBillEntry';
 import { authorName } from '@/utils/wordEntry';
 import { VisitSheet } from './VisitSheet';
+
+const t = wordsOf('money', 'visits');
 
 interface Props {
   detail: JobDetail;
@@ -18,7 +20,6 @@ interface Props {
 }
 
 export function VisitsCard({ detail: { job, badges }, visits, conflicts }: Props) {
-  const { t } = useTranslation('money', { keyPrefix: 'visits' });
   const { colleagues } = useAccount();
   const { formatSlot, formatWhen } = useDates();
   const [opened, setOpened] = useState<{ visit: Visit | null } | null>(null);

@@ -8,7 +8,7 @@ import { ExpiredBanner } from '@/components/signIn/ExpiredBanner';
 import { AttentionBanner } from '@/components/sync/AttentionBanner';
 import { Notices } from '@/components/sync/Notices';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { ListHeading, Loading, PageList } from '@/components/ui';
+import { byPlace, ListHeading, Loading, PageList } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { useHeldDays } from '@/hooks/useHeldDays';
 import { useAgenda } from '@/hooks/useJobs';
@@ -48,8 +48,7 @@ export function AgendaPage({ span, first, children }: Props) {
     <PageList
       spaced
       data={isSettled ? entries : entries.slice(0, FIRST_ENTRIES)}
-      // By place, so that a new day fills in the cards that are there instead of building others.
-      keyExtractor={(_, index) => String(index)}
+      keyExtractor={byPlace}
       renderItem={({ item }) =>
         'listing' in item ? (
           <JobCard listing={item.listing} day={item.day} />

@@ -8,7 +8,7 @@ import { JobGate } from '@/components/job/JobGate';
 import { AssignPartSheet } from '@/components/parts/AssignPartSheet';
 import { PartRow } from '@/components/parts/PartRow';
 import { NoMatch } from '@/components/sync/NoMatch';
-import { Header, ListEnd, PageList, Screen, SearchField, useToast } from '@/components/ui';
+import { byPlace, Header, ListEnd, PageList, Screen, SearchField, useToast } from '@/components/ui';
 import { usePartSearch } from '@/hooks/useParts';
 import type { RootParams } from '@/navigation/routes';
 import { jobTitle } from '@/utils/jobTitle';
@@ -48,6 +48,7 @@ export function PartsPickerScreen({
               />
             }
             data={parts}
+            keyExtractor={byPlace}
             renderItem={({ item }) => <PartRow part={item} onPick={setPicked} />}
             ListFooterComponent={
               parts?.length === SEARCH_RESULTS ? (

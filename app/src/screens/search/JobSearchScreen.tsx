@@ -6,7 +6,15 @@ import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { JobCard } from '@/components/job/JobCard';
 import { NoMatch } from '@/components/sync/NoMatch';
-import { EmptyState, Header, ListEnd, PageList, Screen, SearchField } from '@/components/ui';
+import {
+  byPlace,
+  EmptyState,
+  Header,
+  ListEnd,
+  PageList,
+  Screen,
+  SearchField,
+} from '@/components/ui';
 import { useJobSearch } from '@/hooks/useJobs';
 import type { MenuParams } from '@/navigation/routes';
 import { createStyles } from '@/theme';
@@ -41,7 +49,7 @@ export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuPar
       <PageList
         spaced
         data={found?.listings}
-        keyExtractor={({ job }) => job.id}
+        keyExtractor={byPlace}
         renderItem={({ item }) => <JobCard listing={item} />}
         ListEmptyComponent={
           found ? (
