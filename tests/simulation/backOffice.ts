@@ -56,7 +56,7 @@ export class BackOffice {
   addJob = () => this.#tell(this.#newJob(this.#anyone()));
   reassign = () => this.amend(() => ({ assignee: this.#anyone() }));
   reschedule = () => this.amend(() => this.#slot());
-  cancel = () => this.amend(() => ({ status: 'cancelled', statusAt: this.#now() }));
+  cancel = (jobId) => this.amend(() => ({ status: 'cancelled', statusAt: this.#now() }), jobId);
   reopen = () => this.amend(() => ({ status: 'scheduled', statusAt: this.#now() }));
   addNote = () => this.amend(({ notes }) => ({ notes: [...notes, this.#note()] }));
   addCharge = () => this.amend(({ charges }) => ({ charges: [...charges, this.#charge()] }));
@@ -210,8 +210,12 @@ export class BackOffice {
     };
   }
 
-  amend(edit) {
-    const job = this.random.pick([...this.#books.values()]);
+  /** Edits the job of this id, or else any. */
+  amend(edit, jobId = undefined) {
+    const jobs = [...this.#books.values()];
+    const job = jobId
+      ? jobs.find(({ number }) => jobIdOf(number) === jobId)
+      : this.random.pick(jobs);
     return this.#tell({ ...job, ...edit(job) });
   }
 

@@ -135,6 +135,14 @@ export const MISHAPS = {
       person.getsNoDownloads = false;
     },
   },
+  'cancellation on the way': {
+    weight: 2,
+    async strike({ backOffice, world }, person) {
+      await backOffice.cancel(person.jobId);
+      await world.timeline.pass(1000);
+      person.act('moveOn');
+    },
+  },
   'night off': {
     weight: 1,
     async strike(run) {

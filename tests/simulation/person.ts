@@ -83,10 +83,19 @@ export class Person {
     if (run.random.chance(0.7)) client.getSession().setForeground(false);
   }
 
-  async work(session) {
+  /** The job that they are on, if any. */
+  get jobId() {
+    return this.#jobId;
+  }
+
+  moveOn(session) {
+    return this.work(session, DEEDS.moveStatus);
+  }
+
+  async work(session, deed = undefined) {
     const { random, run, phone } = this;
     const scene = await this.#lookAround(session);
-    const intents = scene && random.pick(ALL_DEEDS)(scene);
+    const intents = scene && (deed ?? random.pick(ALL_DEEDS))(scene);
     if (!intents?.length) return;
     const entries = run.ledger.open(intents, phone);
     const taps = Array.from({ length: random.chance(0.1) ? 2 : 1 }, () => phone.save(...intents));
