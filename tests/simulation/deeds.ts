@@ -1,4 +1,4 @@
-import { mayVoid, movesToFinish, nextStatuses } from '@field-service/domain';
+import { mayVoid, movesToFinish, nextStatuses, unitAt } from '@field-service/domain';
 import { jpeg } from '@field-service/server/testing';
 import { PART_CODES } from './backOffice';
 
@@ -29,9 +29,12 @@ function line({ make, random, job }, more = {}) {
   });
 }
 
-function serials({ make, random, job }, { id, qty }, units = [random.between(0, qty - 1)]) {
-  const named = units.map((unit) => ({ unit, serial: `SN${random.between(1, 1e9)}` }));
-  return make.of('setLineSerials', id, { jobId: job.id, serials: named });
+function serials({ make, random, job }, ordered, places = [random.between(0, ordered.qty - 1)]) {
+  const named = places.map((place) => ({
+    unit: unitAt(ordered, place),
+    serial: `SN${random.between(1, 1e9)}`,
+  }));
+  return make.of('setLineSerials', ordered.id, { jobId: job.id, serials: named });
 }
 
 const part = ({ make, random, job }, orderId) =>

@@ -1,4 +1,4 @@
-import { deliveryGaps } from '@field-service/domain';
+import { deliveryGaps, unitAt } from '@field-service/domain';
 import { delivery, serviceJob, slot } from '@field-service/server/testing';
 import { describe, expect, test } from 'vitest';
 import { officeId } from '../harness';
@@ -92,6 +92,29 @@ describe('serials', () => {
 
     expect(serialsOf(await meet())).toEqual([['CCC', 'BBB']]);
     expect(await items()).toEqual([]);
+  });
+
+  test.each(BOTH_ORDERS)('a quantity that falls and rises moves none, %s first', async (first) => {
+    const { field, serials, amend, meet } = await openDelivery(line('1', 2));
+    await field(serials('1', { 1: 'BBB' }));
+    if (first === 'phone') await meet();
+    for (const qty of [1, 2]) await amend({ lines: [line('1', qty)] });
+
+    expect(serialsOf(await meet())).toEqual([['', 'BBB']]);
+  });
+
+  test('one that has borrowed a place gives way to its owner, and can be put right', async () => {
+    const { field, serials, amend, meet } = await openDelivery(line('1', 3));
+    await field(serials('1', { 2: 'TYPO' }));
+    await field(serials('1', { 0: 'AAA' }));
+    await amend({ lines: [line('1', 2)] });
+    const [shown] = (await meet()).orderLines;
+    expect(shown.serials).toEqual(['AAA', 'TYPO']);
+
+    await field(serials('1', { [unitAt(shown, 1)]: 'CCC' }));
+    await meet();
+    await amend({ lines: [line('1', 3)] });
+    expect(serialsOf(await meet())).toEqual([['AAA', '', 'CCC']]);
   });
 
   test.each(['synced', 'entered', 'not yet entered'])(

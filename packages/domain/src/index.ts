@@ -34,6 +34,7 @@ export * from './records/order';
 export type * from './records/purchase';
 export * from './records/stored';
 export * from './records/tables';
+export { unitAt } from './serials/entries';
 export * from './serials/lineSerials';
 export * from './signing';
 export * from './status/deliveryGaps';

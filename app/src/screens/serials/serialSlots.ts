@@ -1,4 +1,11 @@
-import { fields, plainCode, serialKey, type Intent, type OrderLine } from '@field-service/domain';
+import {
+  fields,
+  plainCode,
+  serialKey,
+  unitAt,
+  type Intent,
+  type OrderLine,
+} from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { i18n } from '@/i18n';
 
@@ -65,7 +72,7 @@ export function serialIntents(
   return [...new Set(changed.map(({ line }) => line))].map((line): Intent => {
     const serials = changed
       .filter((slot) => slot.line === line)
-      .map((slot) => ({ unit: slot.unit, serial: valueOf(slot, typed) }));
+      .map((slot) => ({ unit: line ? unitAt(line, slot.unit) : 0, serial: valueOf(slot, typed) }));
     return line
       ? {
           kind: 'setLineSerials',

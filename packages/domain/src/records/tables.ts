@@ -1,4 +1,4 @@
-import type { SerialStamp } from '../serials/stamp';
+import type { StoredStamp } from '../serials/stamp';
 import type * as Choice from './choices';
 import { boolean, choice, instant, integer, json, money, nullable, real, text } from './column';
 import type { Column, RowOf } from './column';
@@ -96,7 +96,7 @@ export const tables = {
     unitPrice: money,
     serialRequired: boolean,
     serials: json<string[]>(),
-    serialStamps: nullable(json<(SerialStamp | null)[]>()),
+    serialStamps: nullable(json<(StoredStamp | null)[]>()),
   },
   chargeLines: {
     id: text,

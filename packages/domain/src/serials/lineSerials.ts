@@ -1,5 +1,6 @@
 import type { SerialChange } from '../records/historyFacts';
 import type { OrderLine } from '../records/tables';
+import { entriesOf, EVERY_UNIT, storedStamps, UNDATED, type Entry } from './entries';
 import { supersedes, type SerialStamp } from './stamp';
 
 /** Serials are the same when they match trimmed and ignoring case. */
@@ -15,103 +16,79 @@ export function repeatedSerials(lines: readonly OrderLine[]): Set<string> {
   return repeated;
 }
 
-interface Spare {
-  serial: string;
-  stamp: SerialStamp;
-}
-
-/** For a serial of unknown age, which any other supersedes. */
-const UNDATED: SerialStamp = { at: '', by: null };
-
-/** Edits the serials of one order line, and keeps an account of it for the history. */
+/**
+ * Edits the serials of one order line, and keeps an account of it for the history. What the line
+ * shows follows from its quantity and each unit's latest entry, so no order of edits can alter it.
+ */
 export class LineSerials {
-  readonly changes: SerialChange[] = [];
-  private serials: string[];
-  private stamps: (SerialStamp | null)[];
-  /** The serials that are left over, by the unit that each was entered for. */
-  private spares = new Map<number, Spare>();
+  private readonly entries: Map<number, Entry>;
+  private readonly setUnits = new Set<number>();
+  private readonly superseded: SerialChange[] = [];
 
   constructor(private readonly original: OrderLine) {
-    this.serials = [...original.serials];
-    this.stamps = original.serials.map((_, unit) => original.serialStamps?.[unit] ?? null);
-    for (const stored of original.serialStamps ?? []) {
-      if (!stored?.spare) continue;
-      const { at, by, spare } = stored;
-      this.spares.set(spare.unit, { serial: spare.serial, stamp: { at, by } });
-    }
-  }
-
-  get line(): OrderLine {
-    const stamps = [...this.stamps];
-    for (const [unit, { serial, stamp }] of this.spares)
-      stamps.push({ ...stamp, spare: { unit, serial } });
-    const serialStamps = stamps.some(Boolean) ? stamps : null;
-    return { ...this.original, serials: [...this.serials], serialStamps };
+    this.entries = entriesOf(original);
   }
 
   /** A time in the future was left by a fast clock, and would overrule everything until then. */
   forgetStampsAfter(now: string): void {
-    this.stamps = this.stamps.map((stamp) => (stamp && stamp.at <= now ? stamp : null));
-    for (const spare of this.spares.values()) if (spare.stamp.at > now) spare.stamp = UNDATED;
+    for (const entry of this.entries.values()) if (entry.stamp.at > now) entry.stamp = UNDATED;
   }
 
   /** An empty serial clears the unit. */
   set(unit: number, serial: string, stamp: SerialStamp): void {
-    if (!supersedes(stamp, this.stamps[unit] ?? this.spares.get(unit)?.stamp ?? null)) {
-      this.changes.push({ unit, from: null, to: serial, unused: 'superseded' });
-    } else if (unit < this.serials.length) this.put(unit, serial, stamp);
-    else this.rehouse(unit, serial, stamp);
+    if (supersedes(stamp, this.stampOf(unit))) {
+      this.entries.set(unit, { serial, stamp });
+      this.setUnits.add(unit);
+    } else this.superseded.push({ unit, from: null, to: serial, unused: 'superseded' });
   }
 
   /** Clears all that was entered up to a time, whether it is here already or still on a phone. */
   clearUpTo(at: string): void {
-    this.stamps.forEach((stamp, unit) => {
-      if (stamp === null || stamp.at <= at) this.put(unit, '', { at, by: null });
-    });
-    for (const [unit, { stamp }] of this.spares) if (stamp.at <= at) this.spares.delete(unit);
+    for (const [unit, { stamp }] of this.entries) if (stamp.at <= at) this.entries.delete(unit);
+    if (this.entries.has(EVERY_UNIT)) return;
+    this.entries.set(EVERY_UNIT, { serial: '', stamp: { at, by: null } });
   }
 
-  /** Makes one place for each unit, after the office has changed the quantity. */
-  fitQuantity(): void {
-    const { serials, stamps } = this;
+  /** The line with one place for each unit of its quantity, and how that differs from before. */
+  result(): { line: OrderLine; changes: SerialChange[] } {
+    const { original, entries } = this;
+    const { serials, places, leftOver } = this.layOut();
+    const placed = serials.flatMap((to, unit) => {
+      const from = original.serials[unit] ?? '';
+      const isNews = from !== to || (to !== '' && this.setUnits.has(unit));
+      return isNews ? { unit, from: from || null, to } : [];
+    });
+    const unplaced = leftOver.filter(
+      ({ unit, to }) => this.setUnits.has(unit) || original.serials.includes(to),
+    );
+    return {
+      line: { ...original, serials, serialStamps: storedStamps(entries, original.qty, places) },
+      changes: [...placed, ...this.superseded, ...unplaced],
+    };
+  }
+
+  private stampOf(unit: number): SerialStamp | null {
+    return (this.entries.get(unit) ?? this.entries.get(EVERY_UNIT))?.stamp ?? null;
+  }
+
+  /** The serial of a unit that has gone borrows a free place, so that the empty ones go first. */
+  private layOut() {
     const { qty } = this.original;
-    this.serials = Array.from({ length: qty }, (_, unit) => serials[unit] ?? '');
-    this.stamps = this.serials.map((_, unit) => stamps[unit] ?? null);
-    serials.forEach((serial, unit) => {
-      if (unit >= qty) this.rehouse(unit, serial, stamps[unit] ?? null);
-    });
-    this.takeBackSpares();
-  }
-
-  private has(serial: string): boolean {
-    return this.serials.some((each) => serialKey(each) === serialKey(serial));
-  }
-
-  /** Each left-over serial takes its own unit if that has come back, or else any free place. */
-  private takeBackSpares(): void {
-    for (const [unit, { serial, stamp }] of [...this.spares].sort(([a], [b]) => a - b)) {
-      if (unit >= this.serials.length && !this.serials.includes('')) return;
-      this.spares.delete(unit);
-      if (!this.has(serial)) this.set(unit, serial, stamp);
+    const serials = Array.from({ length: qty }, (_, unit) => this.entries.get(unit)?.serial ?? '');
+    const places = new Map<number, number>();
+    const leftOver: SerialChange[] = [];
+    const gone = [...this.entries].filter(([unit]) => unit >= qty).sort(([a], [b]) => a - b);
+    for (const [unit, { serial, stamp }] of gone) {
+      if (serial === '' || serials.some((each) => serialKey(each) === serialKey(serial))) continue;
+      const free = serials.findIndex(
+        (each, place) => each === '' && supersedes(stamp, this.stampOf(place)),
+      );
+      if (free < 0) leftOver.push({ unit, from: null, to: serial, unused: 'noUnit' });
+      else {
+        serials[free] = serial;
+        places.set(unit, free);
+      }
     }
-  }
-
-  private put(unit: number, serial: string, stamp: SerialStamp | null): void {
-    const from = this.serials[unit] || null;
-    if (from !== null || serial !== '') this.changes.push({ unit, from, to: serial });
-    this.serials[unit] = serial;
-    this.stamps[unit] = stamp;
-  }
-
-  /** The serial of a unit that has gone takes a free place, so that the empty ones go first. */
-  private rehouse(unit: number, serial: string, stamp: SerialStamp | null): void {
-    this.spares.delete(unit);
-    if (serial === '' || this.has(serial)) return;
-    const free = this.serials.indexOf('');
-    if (free < 0) {
-      this.spares.set(unit, { serial, stamp: stamp ?? UNDATED });
-      this.changes.push({ unit, from: null, to: serial, unused: 'noUnit' });
-    } else if (stamp === null) this.put(free, serial, null);
-    else this.set(free, serial, stamp);
+    return { serials, places, leftOver };
   }
 }

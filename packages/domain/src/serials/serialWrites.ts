@@ -21,10 +21,11 @@ export function serialEntry(
 /** Stores an edited line with its account, and flags each serial that is left without a unit. */
 export function lineSerialsEffect(
   id: string,
-  { line, changes }: LineSerials,
+  edited: LineSerials,
   occasion: Occasion,
   because?: SerialFacts['because'],
 ): { writes: Write[]; attention: AttentionDraft[] } {
+  const { line, changes } = edited.result();
   const { description, qty, jobId } = line;
   const facts = { description, serials: changes, ...(because && { because }) };
   const entries = changes.length > 0 ? [serialEntry(id, line.id, occasion, facts)] : [];

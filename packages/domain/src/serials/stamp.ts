@@ -2,8 +2,11 @@
 export interface SerialStamp {
   at: string;
   by: string | null;
-  /** Only on stamps that follow the units' own: a left-over serial, in case its unit comes back. */
-  spare?: { unit: number; serial: string };
+}
+
+export interface StoredStamp extends SerialStamp {
+  /** For a unit that the line lacks: its serial, and the place that it has borrowed, if any. */
+  beyond?: { unit: number; serial: string; place: number | null };
 }
 
 /**

@@ -39,10 +39,7 @@ export const setLineSerials = jobChange({
     const edited = new LineSerials(line);
     // A replay runs at its change's own time, after which a serial can truly have been set.
     if (isEntry || onServer) edited.forgetStampsAfter(now);
-    // The line's own units go first, so that one which has gone cannot take their places.
-    for (const { unit, serial } of [...payload.serials].sort((a, b) => a.unit - b.unit)) {
-      edited.set(unit, serial, { at, by: actor.id });
-    }
+    for (const { unit, serial } of payload.serials) edited.set(unit, serial, { at, by: actor.id });
     return lineSerialsEffect(id, edited, occasion);
   },
 });

@@ -44,7 +44,6 @@ export const serialsFitLines: JobRule = {
       if (!lapse && line.serials.length === line.qty) return [];
       const edited = new LineSerials(line);
       if (lapse) edited.clearUpTo(lapse.upTo);
-      edited.fitQuantity();
       return lineSerialsEffect(`${step.id}:${line.id}`, edited, step.occasion, lapse?.because);
     });
     return {
