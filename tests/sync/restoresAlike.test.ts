@@ -313,6 +313,21 @@ test('kept work that its author has discarded cannot be accepted from a later ba
   expect(await office.stored('discardedChanges')).toMatchObject([{ id: charge.id }]);
 });
 
+test('a part that a backup holds as kept is not taken off a count that includes it', async () => {
+  const { phone, make, office, inTurn, work, restore } = await backedUp();
+  const assign = (assignee) => () => office.import({ jobs: [serviceJob('N', { assignee })] });
+  const count = () => office.import({ spareParts: [{ code: 'PUMP', stockQty: 7 }] });
+  const accept = async () => office.accept((await heldItems(office))[0].id);
+  await inTurn(assign('engineer'), phone, restore, assign('colleague'));
+  await work(phone, make.part(jobIdOf('N'), 'PUMP', 3));
+  const withItKept = await office.backUp();
+  await inTurn(accept, phone, count);
+
+  await inTurn(() => office.restore(withItKept), count, phone, accept);
+
+  expect([(await appliedIds(office)).length, await stockOf(office)]).toEqual([1, 7]);
+});
+
 test('a server clock that is briefly 31 days fast costs no kept work, and sticks no status', async () => {
   const { phone, make, office, timeline, inTurn, work, restore } = await backedUp();
   const note = make.note(A, 'Kept');

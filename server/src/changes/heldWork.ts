@@ -67,6 +67,19 @@ async function rewordItems(commit: Commit, { username }: Author, itemIds: Readon
   );
 }
 
+/** A backup's copy is from before the change applied, and so lacks the answer that it had then. */
+function replaceCopy(
+  { db }: Commit,
+  { companyId, userId }: Author,
+  { id, hash, change }: Pick<Held, 'id' | 'hash' | 'change'>,
+) {
+  return db.query
+    .updateTable('heldChanges')
+    .set({ change })
+    .where((where) => where.and({ companyId, userId, id, hash }))
+    .execute();
+}
+
 /**
  * Keeps changes under one open item for each author, job and reason, each change once. Returns the
  * ids of those that a dispatcher has declined already, by resolving their item.
@@ -84,11 +97,12 @@ export async function holdChanges(
     .innerJoin('attention', (join) =>
       join.onRef('attention.companyId', '=', 'held.companyId').onRef('attention.id', '=', 'itemId'),
     )
-    .select(['held.id', 'hash', 'itemId', 'held.jobId', 'reason', 'resolved'])
+    .select(['held.id', 'hash', 'itemId', 'held.jobId', 'reason', 'held.change', 'resolved'])
     .where('held.companyId', '=', companyId)
     .where('held.userId', '=', userId)
     .execute();
   const resolvedByChange = new Map(known.map(({ id, hash, resolved }) => [id + hash, resolved]));
+  const knownCopies = new Set(known.map(({ change }) => change));
   const openItems = new Map(
     known
       .filter(({ resolved }) => !resolved)
@@ -99,7 +113,11 @@ export async function holdChanges(
     const { id, jobId, change } = refusedCopy(arrival, refusal);
     const [{ hash }, { reason }] = [arrival, refusal];
     if (resolvedByChange.get(id + hash)) declinedIds.add(id);
-    if (resolvedByChange.has(id + hash)) continue;
+    if (resolvedByChange.has(id + hash)) {
+      if (arrival.raw.earlier && !knownCopies.has(change))
+        await replaceCopy(commit, author, { id, hash, change });
+      continue;
+    }
     const itemId = openItems.get(`${jobId} ${reason}`) ?? derivedId('held', id, hash);
     openItems.set(`${jobId} ${reason}`, itemId);
     resolvedByChange.set(id + hash, 0);
