@@ -4,7 +4,7 @@ import type { Records } from '../db/rows';
 import type { Fetched } from './page';
 
 /** A save or a screen waits for at most one slice, so this bounds how long a download blocks it. */
-const SLICE_VALUES = 28_000;
+const SLICE_VALUES = 7000;
 const WITH_JOBS: readonly TableName[] = ['jobs', ...JOB_TABLES];
 const BEFORE_JOBS = TABLE_NAMES.filter(
   (table) => ![...WITH_JOBS, ...CATALOGUE_TABLES].includes(table),
