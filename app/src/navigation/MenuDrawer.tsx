@@ -2,7 +2,7 @@ import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navi
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { MenuPanel } from '@/components/menu/MenuPanel';
-import { Icon, useToast, type IconName } from '@/components/ui';
+import { Icon, Later, useToast, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { AttentionScreen } from '@/screens/attention/AttentionScreen';
 import { FindEngineersScreen } from '@/screens/engineers/FindEngineersScreen';
@@ -38,7 +38,11 @@ export function MenuDrawer() {
   return (
     <Drawer.Navigator
       backBehavior="history"
-      drawerContent={(props) => <MenuPanel {...props} />}
+      drawerContent={(props) => (
+        <Later>
+          <MenuPanel {...props} />
+        </Later>
+      )}
       // These screens stay mounted, so a ToastBoundary would act on the first visit only.
       screenListeners={{ blur: () => toast(null) }}
       screenOptions={{

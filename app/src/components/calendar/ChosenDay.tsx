@@ -1,5 +1,6 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+import { userActed } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { dayOf } from '@/utils/dates';
 
@@ -27,6 +28,8 @@ export function ChosenDayProvider({ asked, onAsk, children }: Props) {
   if (state.asked !== asked) setState({ asked, picked: asked });
   const { picked } = state;
   const tellRoute = useDebouncedCallback(onAsk, ROUTE_DELAY_MS);
+  // The next tap may leave the Calendar, and Back must then find this day in its address.
+  useEffect(() => userActed.listen(tellRoute.flush), [tellRoute]);
 
   function onPick(day: string) {
     const next = day === today ? undefined : day;

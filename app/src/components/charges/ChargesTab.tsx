@@ -1,12 +1,12 @@
 import { chargedCosts, openEstimate } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { EstimateCard } from '@/components/estimates/EstimateCard';
 import { RefundButton } from '@/components/payments/RefundButton';
 import { AgreementBanners } from '@/components/signature/AgreementBanners';
 import { SignOffButton } from '@/components/signature/SignOffButton';
 import {
+  Box,
   Button,
   DetailRow,
   EmptyState,
@@ -72,7 +72,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
     </>
   );
   const beneath = (
-    <View style={styles.beneath}>
+    <Box style={styles.beneath}>
       <VisitsCard detail={detail} visits={visits} conflicts={conflicts} />
       <SectionCard title={t('summary.internal')} icon="lock-closed-outline" tone="neutral">
         {totals.covered !== 0 && (
@@ -81,7 +81,7 @@ export function ChargesTab({ detail }: { detail: JobDetail }) {
         <DetailRow testID="costs" label={t('summary.costs')} value={money(totals.costs)} />
         <DetailRow testID="margin" label={t('summary.margin')} value={money(totals.margin)} />
       </SectionCard>
-    </View>
+    </Box>
   );
   return (
     <PageList

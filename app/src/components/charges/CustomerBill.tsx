@@ -1,7 +1,6 @@
 import type { JobDetail } from '@field-service/sync';
-import { View } from 'react-native';
 import { StatementView } from '@/components/signature/StatementView';
-import { Banner, Card, DetailRow, Header, Loading, Screen, Text } from '@/components/ui';
+import { Banner, Box, Card, DetailRow, Header, Loading, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useHandedOver } from '@/hooks/useHandedOver';
 import { useMoney } from '@/hooks/useMoney';
@@ -25,18 +24,18 @@ export function CustomerBill({ detail }: { detail: JobDetail }) {
   const isLoneAmount = !undelivered && lines.length === 1 && total > 0;
   return (
     <Screen header={<Header title={t('bill.title')} subtitle={company.name} />}>
-      <View testID="customer-bill" style={styles.column}>
+      <Box testID="customer-bill" style={styles.column}>
         {undelivered ? (
           <Banner tone="neutral" title={t(`print:page.notDelivered.${undelivered}`)} />
         ) : (
-          <View style={styles.headline}>
+          <Box style={styles.headline}>
             <Text variant="large" color="muted">
               {t(balance < 0 ? 'common:inCredit' : 'print:page.balance')}
             </Text>
             <Text variant="display" color={balance > 0 ? 'owed' : 'success'}>
               {money(Math.abs(balance))}
             </Text>
-          </View>
+          </Box>
         )}
         {paid !== 0 && (
           <Card>
@@ -52,7 +51,7 @@ export function CustomerBill({ detail }: { detail: JobDetail }) {
         ) : (
           <Loading />
         )}
-      </View>
+      </Box>
     </Screen>
   );
 }

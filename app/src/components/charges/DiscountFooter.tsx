@@ -1,8 +1,7 @@
 import { discountLimit, type Intent } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
-import { View } from 'react-native';
 import { DraftState } from '@/components/drafts/DraftState';
-import { Button, Text, Wrap } from '@/components/ui';
+import { Box, Button, Text, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useMoney } from '@/hooks/useMoney';
@@ -69,7 +68,7 @@ export function DiscountFooter({ detail, form, offers, isKept, check, onSaved }:
       ) : (
         <Wrap style={styles.offers}>
           {offers.map((offer) => (
-            <View key={offer.discount.amount === null ? 'percent' : 'amount'} style={styles.offer}>
+            <Box key={offer.discount.amount === null ? 'percent' : 'amount'} style={styles.offer}>
               {offer.isOverLimit && (
                 <Text variant="caption" tone="warning" align="center">
                   {t('discount.overLimit', { limit: discountLimit(company) })}
@@ -84,7 +83,7 @@ export function DiscountFooter({ detail, form, offers, isKept, check, onSaved }:
                 label={t('discount.take', { size: offer.size })}
                 onPress={() => submit(offer)}
               />
-            </View>
+            </Box>
           ))}
         </Wrap>
       )}

@@ -2,8 +2,8 @@ import { isHourlyLabour, isLive, unchargedHours, unitOf } from '@field-service/d
 import type { ChargeLine, LineKind, PriceListItem, SparePart } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Keyboard } from 'react-native';
+import { Box, Button } from '@/components/ui';
 import { DoubtfulVisit } from '@/components/visits/DoubtfulVisit';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
@@ -54,7 +54,7 @@ export function LineChoices({ detail, kind, typed, replacesId, onPick, onPart }:
     return unit === 'each' ? price : `${price} ${t(`unit.per.${unit}`)}`;
   }
   return (
-    <View>
+    <Box>
       {rate && <DoubtfulVisit job={detail.job} visits={visits} />}
       {rate && hours > 0 && (
         <ChoiceRow
@@ -99,6 +99,6 @@ export function LineChoices({ detail, kind, typed, replacesId, onPick, onPart }:
             onPress={() => onPart(part)}
           />
         ))}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { MAX_LABEL_CHARS, unitOf } from '@field-service/domain';
 import { useRef } from 'react';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 import { AmountField } from '@/components/money/AmountField';
-import { Field } from '@/components/ui';
+import { Box, Field } from '@/components/ui';
 import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 import { retype } from './lineEdits';
@@ -31,7 +31,7 @@ export function LineFields({ form, read, checked, edit }: Props) {
   // Until something is typed the two share a row, which leaves more of the price list in view.
   const sharesRow = !isCost && !description && !form.price && !checked && fontScale <= 1;
   return (
-    <View style={[styles.fields, sharesRow && styles.row]}>
+    <Box style={[styles.fields, sharesRow && styles.row]}>
       <Field
         style={sharesRow && styles.description}
         // A charge is mostly picked from the list, which the keyboard would hide.
@@ -59,7 +59,7 @@ export function LineFields({ form, read, checked, edit }: Props) {
         amount={read.amount}
         checked={checked}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -46,8 +46,12 @@ export function DetailsTab({ detail }: { detail: JobDetail }) {
       <Later>
         {(job.type === 'delivery' || orderLines.length > 0) && <OrderLinesCard detail={detail} />}
         <BalanceCard detail={detail} />
-        {isPrivate && <EarlierVisitsCard jobId={job.id} />}
       </Later>
+      {isPrivate && (
+        <Later>
+          <EarlierVisitsCard jobId={job.id} />
+        </Later>
+      )}
     </FormScroll>
   );
 }

@@ -1,7 +1,6 @@
 import type { EarlierVisit } from '@field-service/domain';
 import { Fragment } from 'react';
-import { View } from 'react-native';
-import { Divider, Icon, SectionCard, Text, type IconName } from '@/components/ui';
+import { Box, Divider, Icon, SectionCard, Text, type IconName } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { useEarlierVisits } from '@/hooks/useEarlierVisits';
@@ -36,13 +35,13 @@ function Visit({ visit }: { visit: EarlierVisit }) {
   const person = authorName(assigneeId, colleagues);
   const status = t(`common:status.${visit.status}`, { defaultValue: visit.status });
   return (
-    <View style={styles.visit}>
-      <View>
+    <Box style={styles.visit}>
+      <Box>
         <Text weight="bold">{t('heading', { date: formatDay(dayOf(startsAt)), person })}</Text>
         <Text variant="caption" color="muted">
           {t('job', { number, status })}
         </Text>
-      </View>
+      </Box>
       {fault ? <Line icon="alert-circle-outline" text={t('fault', { fault })} /> : null}
       {notes.map(({ text, authorId }, index) => (
         <Line
@@ -58,17 +57,17 @@ function Visit({ visit }: { visit: EarlierVisit }) {
       {parts.map((part, index) => (
         <Line key={index} icon="construct-outline" text={t('part', part)} />
       ))}
-    </View>
+    </Box>
   );
 }
 
 function Line({ icon, text }: { icon: IconName; text: string }) {
   const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Icon name={icon} color="muted" size={18} />
       <Text style={styles.words}>{text}</Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,8 @@
 import type { JobDetail } from '@field-service/sync';
-import { View } from 'react-native';
 import { blankLine } from '@/components/charges/lineForm';
 import { blankNote } from '@/components/notes/noteForm';
 import { NextStatusButton } from '@/components/status/StatusActions';
-import { Button, Wrap } from '@/components/ui';
+import { Box, Button, Wrap } from '@/components/ui';
 import { useOpenForm } from '@/context/OpenForm';
 import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
@@ -21,7 +20,7 @@ export function JobActionBar({ detail, withStatus }: Props) {
   const styles = useStyles();
   const { job } = detail;
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       {withStatus && <NextStatusButton detail={detail} />}
       <Wrap>
         <Button
@@ -40,7 +39,7 @@ export function JobActionBar({ detail, withStatus }: Props) {
           />
         )}
       </Wrap>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Divider, Icon, IconDisc, Text } from '@/components/ui';
+import { Box, Divider, Icon, IconDisc, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useAttentionItems } from '@/hooks/useAttention';
 import { useQueueCounts } from '@/hooks/useQueue';
@@ -27,17 +27,17 @@ export function MenuPanel({ state, descriptors, navigation }: DrawerContentCompo
       role="navigation"
       contentContainerStyle={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <View style={styles.person}>
+      <Box style={styles.person}>
         <IconDisc icon="person" size={52} />
-        <View>
+        <Box>
           <Text variant="heading">{user.displayName}</Text>
           <Text color="muted">
             {t('roleAt', { role: t(`common:role.${user.role}`), company: company.name })}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Divider />
-      <View style={[styles.items, styles.screens]}>
+      <Box style={[styles.items, styles.screens]}>
         {state.routes.map(({ key, name, params }, index) => {
           const { title = name, drawerIcon } = descriptors[key]?.options ?? {};
           const focused = index === state.index;
@@ -54,9 +54,9 @@ export function MenuPanel({ state, descriptors, navigation }: DrawerContentCompo
             />
           );
         })}
-      </View>
+      </Box>
       <Divider />
-      <View style={styles.items}>
+      <Box style={styles.items}>
         <MenuItem
           label={t('signOut.action')}
           icon={<Icon name="log-out-outline" size={22} />}
@@ -65,7 +65,7 @@ export function MenuPanel({ state, descriptors, navigation }: DrawerContentCompo
             void signOut();
           }}
         />
-      </View>
+      </Box>
     </ScrollView>
   );
 }

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Button, Text, useConfirm } from '@/components/ui';
+import { Box, Button, Text, useConfirm } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useSession } from '@/context/SessionProvider';
 import { wordsOf } from '@/i18n';
@@ -36,17 +35,17 @@ export function PhotoField({ label, photo, onChange }: Props) {
   }
 
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <Text variant="label">{label}</Text>
       {photo ? (
-        <View style={styles.row}>
+        <Box style={styles.row}>
           <Thumbnail small photo={{ ...photo, remoteKey: null }} label={label} />
           <Button compact variant="dangerText" label={t('remove')} onPress={() => onChange(null)} />
-        </View>
+        </Box>
       ) : (
         <PhotoSources quiet room={1} onPhoto={keep} />
       )}
-    </View>
+    </Box>
   );
 }
 

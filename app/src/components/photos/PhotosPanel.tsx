@@ -1,8 +1,7 @@
 import { MAX_PHOTOS_PER_JOB } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { EmptyState, Text } from '@/components/ui';
+import { Box, EmptyState, Text } from '@/components/ui';
 import { useSave } from '@/hooks/useSave';
 import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
@@ -32,7 +31,7 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
   }
 
   return (
-    <View style={styles.panel}>
+    <Box style={styles.panel}>
       <PhotoSources room={room} onPhoto={add} />
       {photos.length === 0 ? (
         <EmptyState icon="images-outline" title={t('empty.title')} hint={t('empty.hint')} />
@@ -41,7 +40,7 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
           {t(room > 0 ? 'count' : 'full', { count: photos.length, max: MAX_PHOTOS_PER_JOB })}
         </Text>
       )}
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         {photos.map(({ photo, name }) => (
           <PhotoThumb
             key={photo.id}
@@ -51,9 +50,9 @@ export function PhotosPanel({ detail }: { detail: JobDetail }) {
             onPress={() => setViewedId(photo.id)}
           />
         ))}
-      </View>
+      </Box>
       {viewed && <PhotoSheet {...viewed} onClose={() => setViewedId(null)} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ImageRef } from '@field-service/sync';
-import { Image, StyleSheet, View } from 'react-native';
-import { Icon, Spinner } from '@/components/ui';
+import { Image, StyleSheet } from 'react-native';
+import { Box, Icon, Spinner } from '@/components/ui';
 import { useImage } from '@/hooks/useAttachmentImage';
 import { createStyles } from '@/theme';
 
@@ -15,7 +15,7 @@ export function Thumbnail({ photo, label, small }: Props) {
   const { uri, isLost } = useImage(photo);
   const styles = useStyles();
   return (
-    <View style={[styles.frame, small && styles.small]}>
+    <Box style={[styles.frame, small && styles.small]}>
       {uri === undefined && <Spinner />}
       {uri === null && (
         <Icon
@@ -33,7 +33,7 @@ export function Thumbnail({ photo, label, small }: Props) {
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-    </View>
+    </Box>
   );
 }
 

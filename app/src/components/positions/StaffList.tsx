@@ -1,6 +1,5 @@
 import type { RankedPosition } from '@field-service/domain';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Box, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useDates } from '@/context/DatesProvider';
 import { wordsOf } from '@/i18n';
@@ -24,22 +23,22 @@ export function StaffList({ positions, withDistances }: Props) {
     return role && t(`common:role.${role}`);
   };
   return positions.map(({ userId, displayName, at, metres, isRecent }) => (
-    <View key={userId} testID="staff-row" style={styles.row}>
+    <Box key={userId} testID="staff-row" style={styles.row}>
       <InitialsDisc name={displayName} faded={!isRecent} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label">{displayName}</Text>
         <Text variant="caption" color="muted">
           {[roleOf(userId), t('lastSeen', { moment: formatMoment(at) })]
             .filter(Boolean)
             .join(' · ')}
         </Text>
-      </View>
+      </Box>
       {withDistances && (
         <Text weight="bold" color={isRecent ? 'text' : 'muted'}>
           {formatDistance(metres)}
         </Text>
       )}
-    </View>
+    </Box>
   ));
 }
 

@@ -1,7 +1,6 @@
 import { worthMapping, type Place, type RankedPosition } from '@field-service/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Box, Icon, Text } from '@/components/ui';
 import { useDates } from '@/context/DatesProvider';
 import { StreetMap, type MapPin, type MapProps } from '@/platform/streetMap';
 import { createStyles } from '@/theme';
@@ -27,7 +26,7 @@ export function StaffMap({ positions, target, covered }: Props) {
     lat,
     lng,
     view: (
-      <View style={styles.pin}>
+      <Box style={styles.pin}>
         {disc}
         <Text
           variant="caption"
@@ -38,7 +37,7 @@ export function StaffMap({ positions, target, covered }: Props) {
         >
           {caption}
         </Text>
-      </View>
+      </Box>
     ),
   });
   const pins = worthMapping(positions).map((position) =>
@@ -51,9 +50,9 @@ export function StaffMap({ positions, target, covered }: Props) {
   );
   if (target) {
     const disc = (
-      <View style={styles.target}>
+      <Box style={styles.target}>
         <Icon name="home" color="text" size={18} />
-      </View>
+      </Box>
     );
     // First, so that it never hides the person who is nearest.
     pins.unshift(pin(`job ${target.number}`, target, disc, target.number));

@@ -1,6 +1,5 @@
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
-import { Stepper, Text } from '@/components/ui';
+import { Box, Stepper, Text } from '@/components/ui';
 import { createStyles } from '@/theme';
 
 interface Props extends Omit<ComponentProps<typeof Stepper>, 'children'> {
@@ -10,15 +9,15 @@ interface Props extends Omit<ComponentProps<typeof Stepper>, 'children'> {
 export function StepperSetting({ hint, ...stepper }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.setting}>
-      <View>
+    <Box style={styles.setting}>
+      <Box>
         <Text variant="label">{stepper.label}</Text>
         <Text variant="caption" color="muted">
           {hint}
         </Text>
-      </View>
+      </Box>
       <Stepper {...stepper} />
-    </View>
+    </Box>
   );
 }
 

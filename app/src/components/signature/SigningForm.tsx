@@ -1,9 +1,9 @@
 import { type Statement } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { NotSaved } from '@/components/sync/NotSaved';
 import {
+  Box,
   Button,
   DetailRow,
   EmptyState,
@@ -85,7 +85,7 @@ export function SigningForm({ detail, present, completes }: Props) {
   );
   return (
     <Screen layout="fill" header={header} footer={footer}>
-      <View testID="statement" style={styles.above}>
+      <Box testID="statement" style={styles.above}>
         <FormScroll onMoreBelow={setHasMore}>
           <DeliveryWarnings detail={detail} />
           <NameField
@@ -101,8 +101,8 @@ export function SigningForm({ detail, present, completes }: Props) {
             {t('more')}
           </Text>
         )}
-      </View>
-      <View style={styles.below}>
+      </Box>
+      <Box style={styles.below}>
         <DetailRow
           strong
           testID="signed-total"
@@ -115,7 +115,7 @@ export function SigningForm({ detail, present, completes }: Props) {
           error={padProblem && t(padProblem)}
           onStroke={noteStroke}
         />
-      </View>
+      </Box>
     </Screen>
   );
 }

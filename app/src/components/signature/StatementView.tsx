@@ -1,7 +1,6 @@
 import type { Statement, StatementLine } from '@field-service/domain';
 import { Fragment } from 'react';
-import { View } from 'react-native';
-import { ListHeading, Text } from '@/components/ui';
+import { Box, ListHeading, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useMoney } from '@/hooks/useMoney';
 import { wordsOf } from '@/i18n';
@@ -21,8 +20,8 @@ function Line({ line, isLarge, hidesAmount }: LineProps) {
   const { title, details, amount } = wordBillLine(line, useAccount().company.currency);
   const variant = isLarge ? 'heading' : 'label';
   return (
-    <View style={styles.line}>
-      <View style={styles.words}>
+    <Box style={styles.line}>
+      <Box style={styles.words}>
         <Text variant={variant} weight="regular">
           {title}
         </Text>
@@ -31,9 +30,9 @@ function Line({ line, isLarge, hidesAmount }: LineProps) {
             {detail}
           </Text>
         ))}
-      </View>
+      </Box>
       {!hidesAmount && <Text variant={variant}>{amount}</Text>}
-    </View>
+    </Box>
   );
 }
 

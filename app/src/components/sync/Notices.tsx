@@ -1,6 +1,5 @@
 import type { Notice } from '@field-service/sync';
-import { View } from 'react-native';
-import { Banner, Button, Text } from '@/components/ui';
+import { Banner, Box, Button, Text } from '@/components/ui';
 import { useNotices } from '@/hooks/useNotices';
 import { useNoticeWords } from '@/hooks/useNoticeWords';
 import { useOpenJob } from '@/hooks/useOpenJob';
@@ -54,10 +53,10 @@ export function Notices({ jobId }: Props) {
             title={title}
             message={message}
             action={
-              <View>
+              <Box>
                 {WORTH_OPENING.includes(kind) && !jobId && button(t('open'), () => openJob(about))}
                 {button(t('dismiss'), () => Promise.all(group.map((each) => dismiss(each.id))))}
-              </View>
+              </Box>
             }
           />
         );

@@ -1,6 +1,5 @@
 import type { QueueItem } from '@field-service/sync';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Box, Text } from '@/components/ui';
 import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
 
@@ -13,14 +12,14 @@ export function QueueJobHeading({ first, count }: { first: QueueItem; count: num
   const names =
     number === null ? [t('queue.settings')] : [t('queue.job', { number }), customerName];
   return (
-    <View testID="queue-job" style={styles.heading}>
+    <Box testID="queue-job" style={styles.heading}>
       <Text role="heading" aria-level={3} weight="bold" color="primary" style={styles.name}>
         {names.filter(Boolean).join(' · ')}
       </Text>
       <Text variant="caption" color="mutedStrong">
         {t('queue.changes', { count })}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { QueueItem } from '@field-service/sync';
-import { View } from 'react-native';
-import { Button, Text, Wrap } from '@/components/ui';
+import { Box, Button, Text, Wrap } from '@/components/ui';
 import { useQueueRemedies } from '@/hooks/useQueueRemedies';
 import { wordsOf } from '@/i18n';
 import { createStyles, useTheme } from '@/theme';
@@ -18,14 +17,14 @@ export function QueueRowRemedies({ item, title }: { item: QueueItem; title: stri
   const next = t(item.nextTry === 'retry' ? 'queue.waitsForYou' : 'queue.triesAgain');
   return (
     <>
-      <View style={[styles.refusal, { backgroundColor: tones[tone].fill }]}>
+      <Box style={[styles.refusal, { backgroundColor: tones[tone].fill }]}>
         <Text tone={tone} weight="semibold">
           {what}
         </Text>
         <Text tone={tone} variant="caption">
           {wayOut}
         </Text>
-      </View>
+      </Box>
       {detail ? (
         <Text variant="caption" color="muted">
           {detail}

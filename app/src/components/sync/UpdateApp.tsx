@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Banner } from '@/components/ui';
+import { Banner, Box } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import { wordsOf } from '@/i18n';
 import { createStyles } from '@/theme';
@@ -11,13 +10,13 @@ export function UpdateApp({ carried }: { carried: number }) {
   const money = useMoney();
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Banner
         tone="warning"
         title={t('title')}
         message={t('message', { amount: money(carried) })}
       />
-    </View>
+    </Box>
   );
 }
 

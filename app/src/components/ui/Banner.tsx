@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 const ICONS = {
@@ -28,11 +28,11 @@ export function Banner({ tone, title, message, icon, action, children, testID }:
   const { fill, border } = useTheme().tones[tone];
   const styles = useStyles();
   return (
-    <View testID={testID} style={[styles.banner, { backgroundColor: fill, borderColor: border }]}>
-      <View style={styles.main}>
+    <Box testID={testID} style={[styles.banner, { backgroundColor: fill, borderColor: border }]}>
+      <Box style={styles.main}>
         <Icon name={icon ?? ICONS[tone]} tone={tone} />
-        <View style={styles.words}>
-          <View
+        <Box style={styles.words}>
+          <Box
             role={tone === 'error' ? 'alert' : undefined}
             aria-live={tone === 'neutral' ? 'off' : 'polite'}
           >
@@ -44,12 +44,12 @@ export function Banner({ tone, title, message, icon, action, children, testID }:
                 {message}
               </Text>
             ) : null}
-          </View>
+          </Box>
           {children}
-        </View>
-      </View>
-      {action ? <View style={styles.action}>{action}</View> : null}
-    </View>
+        </Box>
+      </Box>
+      {action ? <Box style={styles.action}>{action}</Box> : null}
+    </Box>
   );
 }
 

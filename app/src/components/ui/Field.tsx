@@ -99,9 +99,10 @@ const useStyles = createStyles(({ colors, radius, size, space }) => ({
     outlineWidth: 0,
   },
   area: {
-    minHeight: size.textArea,
+    minHeight: size.textArea - space.sm,
     maxHeight: size.textArea * 1.5,
-    paddingTop: space.gutter,
+    // Long text scrolls through the padding, and would run into the label.
+    marginTop: space.sm,
     textAlignVertical: 'top',
   },
   prefix: { paddingLeft: space.gutter },

@@ -9,6 +9,7 @@ import type { ListProps } from './VirtualList';
 /** Rows within this of the view, above or below, are built. */
 const NEAR = '150% 0px';
 const SCROLLER = { flex: '1 1 0', minHeight: 0, overflow: 'hidden auto' } as const;
+const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
 
 type Scroller = RefObject<HTMLDivElement | null>;
 
@@ -42,44 +43,48 @@ function Row({ scroller, isUrgent, children }: RowProps) {
   const element = useNearness(scroller, (isNear, height) => setSpace(isNear ? null : height));
   const later = useDeferredValue(children);
   return (
-    <div ref={element} style={space === null ? undefined : { height: space }}>
+    <div ref={element} style={space === null ? COLUMN : { height: space }}>
       {space === null && (isUrgent ? children : later)}
     </div>
   );
 }
 
-function End({ scroller, onNear }: { scroller: Scroller; onNear: () => void }) {
-  return <div ref={useNearness(scroller, (isNear) => isNear && onNear())} />;
+function End({ scroller, onNear }: { scroller: Scroller; onNear?: () => void }) {
+  return <div ref={useNearness(scroller, (isNear) => isNear && onNear?.())} />;
+}
+
+/** How many rows are in the page. Once in it, a row is not pushed out by new ones above. */
+function useReach(keys: readonly string[], screenful: number) {
+  const [last, setLast] = useState({ count: 0, key: '' });
+  const wanted = Math.max(screenful, last.count, keys.indexOf(last.key) + 1);
+  const count = Math.min(wanted, keys.length);
+  const key = keys[count - 1] ?? '';
+  if (count !== last.count || key !== last.key) setLast({ count, key });
+  return { count, reachFurther: () => setLast({ count: count + screenful, key }) };
 }
 
 export function VirtualList<Item>({ data = [], ...list }: ListProps<Item>) {
   const { initialNumToRender: screenful, ItemSeparatorComponent: Separator } = list;
   const scroller = useRef<HTMLDivElement>(null);
-  const [limit, setLimit] = useState(screenful);
-  // It reaches past the end, so that a new row at the top does not push the last one out.
-  const highestLimit = data.length + screenful;
-  if (limit > highestLimit) setLimit(highestLimit);
-  function extend() {
-    setLimit(Math.min(limit + screenful, highestLimit));
-    if (limit >= data.length) list.onEndReached?.();
-  }
+  const keys = data.map(list.keyExtractor);
+  const { count, reachFurther } = useReach(keys, screenful);
   return (
     <div ref={scroller} style={SCROLLER}>
       <Box style={[{ minHeight: '100%' }, list.contentContainerStyle]}>
         {list.ListHeaderComponent}
         {data.length === 0 && list.ListEmptyComponent}
-        {data.slice(0, limit).map((item, index) => (
-          <Row
-            key={list.keyExtractor(item, index)}
-            scroller={scroller}
-            isUrgent={index < screenful}
-          >
+        {data.slice(0, count).map((item, index) => (
+          <Row key={keys[index]} scroller={scroller} isUrgent={index < screenful}>
             {Separator && index > 0 && <Separator />}
             {list.renderItem({ item, index })}
           </Row>
         ))}
         {/* A new key makes it look again, whenever there is more to show or more was shown. */}
-        <End key={`${limit} ${data.length}`} scroller={scroller} onNear={extend} />
+        <End
+          key={`${count} ${data.length}`}
+          scroller={scroller}
+          onNear={count < data.length ? reachFurther : list.onEndReached}
+        />
         {list.ListFooterComponent}
       </Box>
     </div>

@@ -38,7 +38,7 @@ export { Wrap } from './Wrap';
 export { ListHeading } from './ListHeading';
 export { byPlace, PageList } from './PageList';
 export { FormError } from './FormError';
-export { useFailedTry } from './formErrors';
+export { useFailedTry, userActed } from './formErrors';
 export { ListEnd } from './ListEnd';
 export { Box } from './primitives';
 export { Later } from './Later';

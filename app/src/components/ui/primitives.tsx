@@ -4,7 +4,7 @@ import type { GestureResponderEvent, StyleProp, ViewProps, ViewStyle } from 'rea
 
 export type BoxProps = Pick<
   ViewProps,
-  'style' | 'children' | 'testID' | 'role' | 'aria-label' | 'aria-hidden'
+  'style' | 'children' | 'testID' | 'role' | 'aria-label' | 'aria-hidden' | 'aria-live'
 >;
 
 export interface PressProps

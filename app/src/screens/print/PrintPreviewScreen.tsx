@@ -2,10 +2,9 @@ import type { JobDetail } from '@field-service/sync';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { JobGate } from '@/components/job/JobGate';
 import { PaperSegments } from '@/components/settings/PaperSegments';
-import { Banner, Button, Header, Loading, Screen, Text, Wrap } from '@/components/ui';
+import { Banner, Box, Button, Header, Loading, Screen, Text, Wrap } from '@/components/ui';
 import { usePrintout } from '@/hooks/usePrintout';
 import { useSettings } from '@/hooks/useSettings';
 import type { RootParams } from '@/navigation/routes';
@@ -89,12 +88,12 @@ function Preview({ detail, wanted }: { detail: JobDetail; wanted: Wanted }) {
         </>
       }
     >
-      <View style={styles.preview}>
+      <Box style={styles.preview}>
         <PaperSegments value={settings.paper} onChange={(paper) => change({ paper })} />
-        <View style={styles.paper}>
+        <Box style={styles.paper}>
           <PaperView html={printout.html} label={printout.title} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Screen>
   );
 }

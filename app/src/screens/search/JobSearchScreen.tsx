@@ -2,11 +2,11 @@ import { SEARCH_RESULTS } from '@field-service/sync';
 import type { DrawerScreenProps } from '@react-navigation/drawer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { JobCard } from '@/components/job/JobCard';
 import { NoMatch } from '@/components/sync/NoMatch';
 import {
+  Box,
   byPlace,
   EmptyState,
   Header,
@@ -36,7 +36,7 @@ export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuPar
 
   return (
     <Screen layout="fill" header={<Header leading="menu" title={t('title')} />}>
-      <View style={styles.field}>
+      <Box style={styles.field}>
         <SearchField
           label={t('field')}
           value={typed}
@@ -45,7 +45,7 @@ export function JobSearchScreen({ route, navigation }: DrawerScreenProps<MenuPar
             search(text);
           }}
         />
-      </View>
+      </Box>
       <PageList
         spaced
         data={found?.listings}

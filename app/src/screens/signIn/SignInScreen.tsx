@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { NewBuildBanner } from '@/components/browser/NewBuildBanner';
 import { DemoRoles } from '@/components/signIn/DemoRoles';
 import { LeftWork } from '@/components/signIn/LeftWork';
 import { SignInFields } from '@/components/signIn/SignInFields';
 import { SignInFooter } from '@/components/signIn/SignInFooter';
-import { Banner, IconDisc, Screen, Text } from '@/components/ui';
+import { Banner, Box, IconDisc, Screen, Text } from '@/components/ui';
 import { useFinishSignOuts, useLeftAccounts } from '@/hooks/useLeftAccounts';
 import { useLastSignIn, useSignIn } from '@/hooks/useSignIn';
 import { canChooseServer } from '@/platform/serverAddress';
@@ -26,18 +25,18 @@ function SignInPage(last: { serverUrl: string; companyCode: string }) {
   useFinishSignOuts();
   return (
     <Screen footer={<SignInFooter state={state} whenUnreachable={whenUnreachable} />}>
-      <View style={styles.brand}>
+      <Box style={styles.brand}>
         <IconDisc tile icon="cube" />
         <Text variant="label" color="primary" style={styles.name}>
           {t('common:appName')}
         </Text>
-      </View>
-      <View style={styles.titles}>
+      </Box>
+      <Box style={styles.titles}>
         <Text role="heading" variant="display">
           {t('signIn')}
         </Text>
         <Text color="muted">{t('welcome')}</Text>
-      </View>
+      </Box>
       {lastToLeave?.lost && (
         <Banner
           tone="info"
