@@ -83,6 +83,9 @@ test('acceptance check 4: 150.00 on a balance of 120.00 is rejected, and 120.00 
   await pay(page, '120.00', 'Cash');
   await button(page, 'Done').click();
   await expect(shown(page, 'balance')).toContainText('£0.00');
+  await button(page, 'Take Payment').click();
+  await expect(page.getByText('Nothing to pay')).toBeVisible();
+  await button(page, 'Back').click();
   await openTab(page, 'History');
   await expect(shown(page, 'history-row')).toContainText(['£120.00']);
 

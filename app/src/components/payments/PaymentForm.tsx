@@ -2,7 +2,7 @@ import { formatPlainAmount } from '@field-service/domain';
 import type { JobDetail } from '@field-service/sync';
 import type { ReactNode } from 'react';
 import { NotSaved } from '@/components/sync/NotSaved';
-import { Button, Card, Chip, DetailRow, Screen, Wrap } from '@/components/ui';
+import { Button, Card, Chip, DetailRow, EmptyState, Screen, Wrap } from '@/components/ui';
 import { useAccount } from '@/context/AccountProvider';
 import { useFormIds } from '@/hooks/useFormIds';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -26,7 +26,8 @@ export function PaymentForm({ detail: { job, totals }, header, onSaved }: Props)
   const idOf = useFormIds();
   const { save, failure } = useSave();
   const entry = usePaymentEntry('');
-  useLeaveGuard(entry.typed.amount !== '' || entry.typed.reference !== '');
+  const hasTyped = entry.typed.amount !== '' || entry.typed.reference !== '';
+  useLeaveGuard(hasTyped);
   // Only advice, which must not keep a payment from a server that does not know it.
   const takesTotal = useSyncStatus(({ server }) => server.has('settledTotal'));
   const due = Math.max(0, totals.balance);
@@ -40,6 +41,13 @@ export function PaymentForm({ detail: { job, totals }, header, onSaved }: Props)
       await save([{ kind: 'addPayment', id: idOf('change'), entityId: idOf('payment'), payload }])
     )
       onSaved(terms.amount);
+  }
+  if (due === 0 && !hasTyped) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon="checkmark" title={t('payment.nothing')} hint={t('payment.nothingHint')} />
+      </Screen>
+    );
   }
   const footer = (
     <>
