@@ -3,7 +3,7 @@ import { gzipSync, strToU8 } from 'fflate';
 /** Below about a packet, zipping saves no time on any link. */
 const GZIP_FROM_CHARS = 1400;
 /** Most of a zipped batch is random ids, which no higher level shrinks. */
-const GZIP_LEVEL = 2;
+export const GZIP_LEVEL = 2;
 
 interface Message {
   body?: string | Uint8Array;
