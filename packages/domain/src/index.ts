@@ -7,6 +7,7 @@ export * from './changes/followUp';
 export type { Actor, AttentionDraft, ChangeOp, RowRef } from './changes/kind';
 export * from './changes/billing';
 export * from './changes/loadRows';
+export * from './changes/openBills';
 export * from './changes/rowSet';
 export type { ChangeContext } from './changes/steps';
 export { mayVoid } from './changes/voiding';

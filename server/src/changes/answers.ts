@@ -1,10 +1,12 @@
 import { Refusal, type ChangeResult, type CheckedChange } from '@field-service/domain';
+import { sql } from 'kysely';
 import type { Db } from '../storage/db';
 import type { Schema } from '../storage/schema';
 import type { Arrival, Author } from './arrival';
 import { BOOKED_TABLES } from './bookedBack';
 
 type Answer = Schema['appliedChanges'];
+type Given = Pick<Answer, 'id' | 'hash' | 'userId' | 'result'>;
 type Taken = Exclude<ChangeResult, { outcome: 'refused' }>;
 
 const PLAIN_RESULT = JSON.stringify({ outcome: 'accepted' });
@@ -17,7 +19,7 @@ export const refusedResult = (id: string, { code, message }: Refusal): ChangeRes
   error: { code, message },
 });
 
-const resultOf = ({ id, result }: Answer) =>
+const resultOf = ({ id, result }: Given) =>
   ({ id, ...(JSON.parse(result ?? PLAIN_RESULT) as object) }) as ChangeResult;
 
 /** The final answers to one author's changes: applied once, or never to be. Refusals are not final. */
@@ -26,25 +28,22 @@ export class Answers {
 
   private constructor(
     private readonly author: Author,
-    private readonly applied: Map<string, Answer>,
+    private readonly applied: Map<string, Given>,
     private readonly discardedIds: Set<string>,
   ) {}
 
   static async load(db: Db, author: Author, ids: readonly string[]): Promise<Answers> {
-    const among = db.isIn('id', ids);
-    const applied = await db.query
-      .selectFrom('appliedChanges')
-      .selectAll()
-      .where('companyId', '=', author.companyId)
-      .where(among)
-      .execute();
-    const discards = await db.query
-      .selectFrom('discardedChanges')
-      .select('id')
-      .where('companyId', '=', author.companyId)
-      .where('userId', '=', author.userId)
-      .where(among)
-      .execute();
+    const { companyId, userId } = author;
+    const [applied, discards] = await Promise.all([
+      db.rows<Given>(
+        ['id', 'hash', 'userId', 'result'],
+        db.rowsWith('appliedChanges', companyId, 'id', ids),
+      ),
+      db.rows<{ id: string }>(
+        ['id'],
+        sql`${db.rowsWith('discardedChanges', companyId, 'id', ids)} and "userId" = ${userId}`,
+      ),
+    ]);
     return new Answers(
       author,
       new Map(applied.map((each) => [each.id, each])),
@@ -77,14 +76,15 @@ export class Answers {
     { id, outcome, server, memo }: Taken,
   ): void {
     const { companyId, userId } = this.author;
-    const result = JSON.stringify({ outcome, server, memo });
+    const isPlain = outcome === 'accepted' && server === undefined && memo === undefined;
+    const result = isPlain ? null : JSON.stringify({ outcome, server, memo });
     const recordId = op === 'create' && BOOKED_TABLES.includes(kind.table) ? entityId : null;
     const answer = {
       companyId,
       id,
       hash,
       userId,
-      result: result === PLAIN_RESULT ? null : result,
+      result,
       recordId,
     };
     this.applied.set(id, answer);

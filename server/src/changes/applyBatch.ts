@@ -1,5 +1,5 @@
 import { Refusal, type ChangeResult, type ChangesReply } from '@field-service/domain';
-import { recordRefusals, type RefusedChange } from '../office/attention';
+import { hasRefusalOf, recordRefusals, type RefusedChange } from '../office/attention';
 import type { Services } from '../services';
 import { inCommit, type Commit } from '../storage/commit';
 import { formatMark, parseMarks, requireMarks } from '../storage/marks';
@@ -13,7 +13,7 @@ import {
   type RawChange,
 } from './arrival';
 import { answer, openBatch, storeBatch, type BatchOptions } from './batch';
-import { declined, holdChanges, KeptForDispatcher, releaseChanges } from './heldWork';
+import { declined, holdChanges, holdsWorkOf, KeptForDispatcher, releaseChanges } from './heldWork';
 
 /** Nobody at the office has anything to decide about these. */
 const UNREMARKED: readonly string[] = ['not_understood', 'discarded'];
@@ -26,7 +26,12 @@ export async function applyArrivals(
   arrivals: readonly Arrival[],
   options: BatchOptions,
 ): Promise<ChangeResult[]> {
-  const batch = await openBatch(commit, author, arrivals, options);
+  const ids = arrivals.map(({ raw }) => raw.id);
+  const [batch, wasAnyRefused, isAnyHeld] = await Promise.all([
+    openBatch(commit, author, arrivals, options),
+    hasRefusalOf(commit, ids),
+    holdsWorkOf(commit, author),
+  ]);
   const kept: { arrival: Arrival; refusal: KeptForDispatcher }[] = [];
   const refused: RefusedChange[] = [];
   const outdatedJobIds = new Set<string | null>();
@@ -50,8 +55,9 @@ export async function applyArrivals(
 
   const appliedIds = batch.answers.added.map(({ id }) => id);
   await storeBatch(batch);
-  await recordRefusals(commit, author.username, refused, appliedIds);
-  await releaseChanges(commit, author, appliedIds);
+  if (wasAnyRefused || refused.length > 0)
+    await recordRefusals(commit, author.username, refused, appliedIds);
+  if (isAnyHeld) await releaseChanges(commit, author, appliedIds);
   const declinedIds = await holdChanges(commit, author, kept);
   return results.map((result) =>
     declinedIds.has(result.id) ? refusedResult(result.id, declined()) : result,
@@ -66,10 +72,11 @@ export function answerPhone(
   work: (commit: Commit) => Promise<ChangeResult[]>,
 ): Promise<ChangesReply> {
   const marks = parseMarks(mark);
-  return inCommit(services, companyId, async (commit) => {
+  const answerAll = async (commit: Commit) => {
     await requireMarks(commit.db, companyId, marks);
     return { serverTime: commit.now, mark: formatMark(commit.mark), results: await work(commit) };
-  });
+  };
+  return inCommit(services, companyId, answerAll, { isRoutine: true });
 }
 
 export function applyBatch(

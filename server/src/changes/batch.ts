@@ -1,7 +1,7 @@
 import {
   carryOut,
   conflictAttention,
-  loadRows,
+  loadServerRows,
   MEMOS,
   Refusal,
   settleBalances,
@@ -40,10 +40,12 @@ async function standingOf(
   fresh: readonly CheckedChange[],
 ) {
   const { db, company, now } = commit;
-  if (fresh.some((change) => showsRestore(commit, change))) await noticeRestore(commit);
-  const jobIds = new Set(fresh.flatMap(({ jobId }) => jobId ?? []));
-  const ownJobs = author.role === 'dispatcher' ? jobIds : await everAssigned(db, author, jobIds);
-  const newRowIds = fresh.flatMap(({ op, entityId }) => (op === 'create' ? entityId : []));
+  const jobIds = new Set(fresh.map(({ jobId }) => jobId).filter((id) => id !== null));
+  const newRowIds = fresh.filter(({ op }) => op === 'create').map(({ entityId }) => entityId);
+  const [ownJobs, isForeign] = await Promise.all([
+    author.role === 'dispatcher' ? jobIds : everAssigned(db, author, jobIds),
+    claimSeries(db, author, [...arrivals.map(({ raw }) => raw.id), ...newRowIds]),
+  ]);
   return {
     context: {
       actor: { id: author.userId, role: author.role },
@@ -52,7 +54,7 @@ async function standingOf(
       purpose: 'server',
       mayTouch: (job) => ownJobs.has(job.id),
     },
-    isForeign: await claimSeries(db, author, [...arrivals.map(({ raw }) => raw.id), ...newRowIds]),
+    isForeign,
     restoredAt: commit.restores.lastAt,
   } satisfies Partial<Standing>;
 }
@@ -70,17 +72,22 @@ export async function openBatch(
     author,
     arrivals.map(({ raw }) => raw.id),
   );
-  const fresh = arrivals.flatMap(({ raw, checked }) =>
-    answers.isFinal(raw.id) || checked instanceof Refusal ? [] : checked,
-  );
-  const standing = await standingOf(commit, author, arrivals, fresh);
+  const fresh = arrivals
+    .map(({ checked }) => checked)
+    .filter((checked): checked is CheckedChange => !(checked instanceof Refusal))
+    .filter(({ id }) => !answers.isFinal(id));
+  if (fresh.some((change) => showsRestore(commit, change))) await noticeRestore(commit);
+  const [standing, rows] = await Promise.all([
+    standingOf(commit, author, arrivals, fresh),
+    loadServerRows(rowSource(db, company.id), company, fresh),
+  ]);
   return {
     commit,
     author,
     options,
     answers,
     standing: { ...standing, isVouchedFor: options.isVouchedFor ?? false },
-    rows: await loadRows(rowSource(db, company.id), company, fresh, 'server'),
+    rows,
     lastSet: await LastSet.load(commit, fresh),
     stock: await Stock.load(commit, fresh),
     flags: new Flags(),

@@ -37,9 +37,10 @@ const isRecord = ({ table, row }: Edit) =>
   table === 'history' ? row.kind === 'note' : table !== 'jobs';
 
 function tellingEntries(edits: readonly Edit[]): HistoryEntry[] {
-  return edits.flatMap(({ table, row }) =>
-    table === 'history' && TELLING_KINDS.includes(row.kind) ? row : [],
-  );
+  return edits
+    .filter((edit) => edit.table === 'history')
+    .map(({ row }) => row)
+    .filter(({ kind }) => TELLING_KINDS.includes(kind));
 }
 
 function toEvent(rows: RowSet, origin: Origin, telling: Telling): FeedEvent {

@@ -1,4 +1,5 @@
 import { derivedId, Refusal } from '@field-service/domain';
+import { sql } from 'kysely';
 import type { Commit } from '../storage/commit';
 import type { Schema } from '../storage/schema';
 import { refusedCopy, type Arrival, type Author, type RawChange } from './arrival';
@@ -139,6 +140,12 @@ export async function holdChanges(
   });
   await rewordItems(commit, author, new Set(added.map(({ itemId }) => itemId)));
   return declinedIds;
+}
+
+export function holdsWorkOf({ db }: Commit, { companyId, userId }: Author) {
+  return db.hasAny(
+    sql`select * from "heldChanges" where "companyId" = ${companyId} and "userId" = ${userId}`,
+  );
 }
 
 /** For changes that have now been applied or discarded. */

@@ -11,20 +11,19 @@ export async function claimSeries(
   { companyId, userId }: Author,
   ids: readonly string[],
 ): Promise<(id: string) => boolean> {
-  const named = new Set(ids.flatMap((id) => seriesOf(id) ?? []));
+  const named = new Set(ids.map(seriesOf).filter((series) => series !== null));
   if (named.size === 0) return () => false;
-  const known = await db.query
-    .selectFrom('idSeries')
-    .select(['series', 'userId'])
-    .where('companyId', '=', companyId)
-    .where(db.isIn('series', named))
-    .execute();
-  const owners = new Map(known.map((each) => [each.series, each.userId]));
+  const known = await db.values(
+    ['series', 'userId'],
+    db.rowsWith('idSeries', companyId, 'series', named),
+  );
+  const owners = new Map(known.map(([series, owner]) => [series, owner]));
   const fresh = [...named].filter((series) => !owners.has(series));
   await db.upsert(
     'idSeries',
     fresh.map((series) => ({ companyId, series, userId })),
     { key: ['companyId', 'series'], update: () => false },
   );
-  return (id) => (owners.get(seriesOf(id) ?? '') ?? userId) !== userId;
+  if (known.every(([, owner]) => owner === userId)) return () => false;
+  return (id) => (owners.get(seriesOf(id)) ?? userId) !== userId;
 }

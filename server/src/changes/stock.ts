@@ -52,15 +52,16 @@ export class Stock {
 
   static async load(commit: Commit, changes: readonly CheckedChange[]): Promise<Stock> {
     const { db, company } = commit;
-    const partIds = changes
-      .flatMap(needsOf)
-      .flatMap(({ table, id }) => (table === 'spareParts' ? id : []));
-    if (partIds.length === 0) return new Stock(commit, new Map());
+    const partIds = new Set<string>();
+    for (const change of changes) {
+      for (const { table, id } of needsOf(change)) if (table === 'spareParts') partIds.add(id);
+    }
+    if (partIds.size === 0) return new Stock(commit, new Map());
     const counts = await db.query
       .selectFrom('spareParts')
       .select(['id', 'importedQty', 'countRef', 'countedAt'])
       .where('companyId', '=', company.id)
-      .where(db.isIn('id', new Set(partIds)))
+      .where(db.isIn('id', partIds))
       .execute();
     return new Stock(commit, new Map(counts.map((count) => [count.id, count])));
   }

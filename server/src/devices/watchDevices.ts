@@ -58,7 +58,7 @@ export function watchDevices(api: Api, services: Services): void {
         async (db) => {
           for (const sighting of sightings) await storeSighting(db, sighting);
         },
-        { kind: 'send' },
+        { kind: 'send', isRoutine: true },
       )
       .catch((error: Error) => api.log.warn({ cause: error.name }, 'Phones were not noted'));
     for (const sighting of sightings) {

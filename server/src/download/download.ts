@@ -1,9 +1,12 @@
 import { fromStoredRow, MAX_PAGE_ROWS } from '@field-service/domain';
 import type { DownloadQuery, DownloadReply } from '@field-service/domain';
+import { sql } from 'kysely';
 import type { UserCaller } from '../accounts/callers';
 import { instantOf, type Services } from '../services';
 import type { Db } from '../storage/db';
-import { formatMark } from '../storage/marks';
+import { formatMark, newestMark, requireMarks } from '../storage/marks';
+import { columnNames } from '../storage/records';
+import type { Schema } from '../storage/schema';
 import { encodeCursor, type Cursor, type Pass } from './cursor';
 import type { Filling } from './filling';
 import { Page } from './page';
@@ -11,8 +14,8 @@ import { advancePass, newPass } from './pass';
 import { planMove } from './placements';
 import { progressAfter } from './progress';
 import { recordsFor } from './sendPage';
-import { addCatalogues } from './sharedRows';
-import { cursorIfQuiet, readStart, type Start } from './start';
+import { addCatalogues, tablesWithoutNews } from './sharedRows';
+import { cursorIfQuiet, settledCursor, startOf, type Start } from './start';
 import { isSameWindow } from './window';
 
 /** Small, so that the Calendar opens at once. */
@@ -60,24 +63,43 @@ async function toBeContinued(
   };
 }
 
+async function readCompany(db: Db, id: string) {
+  const columns = [...columnNames('company'), 'version'] as (keyof Schema['company'])[];
+  const [company] = await db.rows<Schema['company']>(
+    columns,
+    sql`select * from company where id = ${id}`,
+  );
+  if (!company) throw new Error('A caller has no company');
+  return company;
+}
+
 async function readPage(
   services: Services,
   db: Db,
   caller: UserCaller,
   query: DownloadQuery,
+  isRoutine: boolean,
 ): Promise<DownloadReply> {
   const { companyId, userId } = caller;
-  const company = await db.query
-    .selectFrom('company')
-    .selectAll()
-    .where('id', '=', companyId)
-    .executeTakeFirstOrThrow();
-  const { start, latest, isFresh } = await readStart(db, caller, query, company.timeZone);
+  const [company, newest] = await Promise.all([
+    readCompany(db, companyId),
+    newestMark(db, companyId),
+  ]);
+  const { start, latest, isFresh, unchecked } = startOf(
+    { ...newest, timeZone: company.timeZone },
+    caller,
+    query,
+  );
   const { since, reached } = start.pass;
   const views = { since, until: start, newest: latest.version };
-  const move = await planMove({ db, companyId, userId, ...views });
+  const [move, quietTables] = await Promise.all([
+    planMove({ db, companyId, userId, ...views }),
+    tablesWithoutNews({ db, companyId, since }),
+    requireMarks(db, companyId, unchecked),
+  ]);
+  if (isRoutine && !move.onlyJobIds) await db.leaveRoutine();
   const page = new Page({ rows: rowLimit(start.pass, query), bytes: query.bytes ?? Infinity });
-  const filling = { move, page, pause: services.pause };
+  const filling = { move, page, quietTables, pause: services.pause };
 
   const next = await fillPage(filling, start, query);
 
@@ -102,8 +124,13 @@ export async function download(
   caller: UserCaller,
   query: DownloadQuery,
 ): Promise<DownloadReply> {
-  const quiet = await cursorIfQuiet(services, caller, query);
-  if (!quiet) return services.storage.read((db) => readPage(services, db, caller, query));
+  const settled = settledCursor(query);
+  const quiet = settled && (await cursorIfQuiet(services, caller, query, settled));
+  const isRoutine = settled !== null;
+  if (!quiet)
+    return services.storage.read((db) => readPage(services, db, caller, query, isRoutine), {
+      isRoutine,
+    });
   const head = { serverTime: instantOf(services), mark: formatMark(quiet) };
   return { ...head, cursor: encodeCursor(quiet), more: false, records: {} };
 }

@@ -11,6 +11,8 @@ export const USUAL_ROWS_PER_JOB = 15;
 export interface Filling {
   move: Move;
   page: Page;
+  /** The shared tables in which nothing was written since the phone's view. */
+  quietTables: readonly string[];
   pause(): Promise<void>;
 }
 

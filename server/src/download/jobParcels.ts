@@ -20,16 +20,19 @@ const SOURCES: readonly Source[] = [
 async function rowsAfter(move: Move, jobs: readonly JobToSend[], after: number) {
   const found = new Map<unknown, TableRow[]>();
   if (jobs.length === 0) return found;
-  for (const [table, by, jobKey] of SOURCES) {
-    const names = columnNames(table);
+  const read = SOURCES.map(([table, by, jobKey]) => {
     const filter = { by, values: new Set(jobs.map((job) => job[jobKey])), after };
-    const place = names.indexOf(by);
-    for (const row of await selectValues(move.db, move.companyId, table, filter, names)) {
+    return selectValues(move.db, move.companyId, table, filter, columnNames(table));
+  });
+  const bySource = await Promise.all(read);
+  SOURCES.forEach(([table, by], index) => {
+    const place = columnNames(table).indexOf(by);
+    for (const row of bySource[index] ?? []) {
       const rows = found.get(row[place]);
       if (rows) rows.push([table, row]);
       else found.set(row[place], [[table, row]]);
     }
-  }
+  });
   return found;
 }
 
@@ -38,21 +41,23 @@ export async function parcelsOf(
   move: Move,
   jobs: readonly JobToSend[],
 ): Promise<(job: JobToSend) => JobParcel> {
-  const whole = await rowsAfter(
-    move,
-    jobs.filter(({ held }) => !held),
-    0,
-  );
-  const newer = await rowsAfter(
-    move,
-    jobs.filter(({ held }) => held),
-    move.since?.version ?? 0,
-  );
-  const visits = await earlierVisitsOf(
-    move.db,
-    move.companyId,
-    jobs.map(({ jobId }) => jobId),
-  );
+  const [whole, newer, visits] = await Promise.all([
+    rowsAfter(
+      move,
+      jobs.filter(({ held }) => !held),
+      0,
+    ),
+    rowsAfter(
+      move,
+      jobs.filter(({ held }) => held),
+      move.since?.version ?? 0,
+    ),
+    earlierVisitsOf(
+      move.db,
+      move.companyId,
+      jobs.map(({ jobId }) => jobId),
+    ),
+  ]);
   return ({ held, jobId, customerId }) => {
     const found = held ? newer : whole;
     const rows = [...(found.get(jobId) ?? []), ...(found.get(customerId) ?? [])];

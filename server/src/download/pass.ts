@@ -22,6 +22,7 @@ function jobsStep(direction: 'asc' | 'desc'): Step {
     const tomorrow = new Date(today + DAY_MS).toISOString();
     let after = from ?? [new Date(today).toISOString(), ''];
     for (;;) {
+      if (page.jobCount === move.onlyJobIds?.length) return { after, isDone: true };
       const rowsPerJob =
         page.jobCount > 0 ? Math.max(1, page.size.rows / page.jobCount) : USUAL_ROWS_PER_JOB;
       const rowsToRead = Math.min(ROWS_PER_READ, page.roomInRows);

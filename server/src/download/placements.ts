@@ -22,6 +22,8 @@ export interface Move {
   newest: number;
   /** Set when no other job can differ between the two views. */
   onlyJobIds: readonly string[] | null;
+  /** False when the window and the placements of those jobs have all stood still. */
+  mayHaveDepartures: boolean;
 }
 
 export interface JobToSend {
@@ -46,16 +48,38 @@ export interface Departure {
 const MOST_JOBS_NAMED = 1000;
 const NEVER = sql`(1 = 0)`;
 
+/**
+ * Whether the job of touch `t` was ever this user's. It is a value rather than an `exists`, so that
+ * no planner starts from the user's placements. The order keeps it on the job's own, where SQLite
+ * would read the company's for each job.
+ */
+export const wasEverTheirs = (userId: string | Sql) => sql`(select 1 from "jobPlacements" p
+  where p."companyId" = t."companyId" and p."jobId" = t."jobId" and p."assigneeId" || '' = ${userId}
+  order by p."fromVersion" limit 1) is not null`;
+
 /** While the window stands still only touched jobs can differ, however large the company is. */
-export async function planMove(move: Omit<Move, 'onlyJobIds'>): Promise<Move> {
-  const { db, companyId, since, until } = move;
-  if (!since || !isSameWindow(since.window, until.window)) return { ...move, onlyJobIds: null };
-  const touched = await db.values(
-    ['jobId'],
-    sql`select "jobId" from "jobTouches" where "companyId" = ${companyId}
-      and version > ${since.version} limit ${sql.lit(MOST_JOBS_NAMED + 1)}`,
+export async function planMove(
+  move: Omit<Move, 'onlyJobIds' | 'mayHaveDepartures'>,
+): Promise<Move> {
+  const { db, companyId, userId, since, until } = move;
+  const anyJobs = { ...move, onlyJobIds: null, mayHaveDepartures: true };
+  if (!since || !isSameWindow(since.window, until.window)) return anyJobs;
+  const isTheirs = until.window.all ? sql`1 = 1` : wasEverTheirs(userId);
+  const hasMoved = sql`(select max(p."fromVersion") from "jobPlacements" p
+    where p."companyId" = t."companyId" and p."jobId" = t."jobId") > ${since.version}`;
+  const touched = await db.rows<{ jobId: string; isTheirs: number; hasMoved: number }>(
+    ['jobId', 'isTheirs', 'hasMoved'],
+    sql`select "jobId", ${asNumber(isTheirs)} as "isTheirs", ${asNumber(hasMoved)} as "hasMoved"
+      from "jobTouches" t where "companyId" = ${companyId} and version > ${since.version}
+      order by version limit ${sql.lit(MOST_JOBS_NAMED + 1)}`,
   );
-  return { ...move, onlyJobIds: touched.length > MOST_JOBS_NAMED ? null : touched.map(String) };
+  if (touched.length > MOST_JOBS_NAMED) return anyJobs;
+  const theirs = touched.filter((job) => job.isTheirs);
+  return {
+    ...move,
+    onlyJobIds: theirs.map(({ jobId }) => jobId),
+    mayHaveDepartures: theirs.some((job) => job.hasMoved),
+  };
 }
 
 const instant = (ms: number) => new Date(ms).toISOString();
@@ -104,8 +128,12 @@ function jobsInView(move: Move, view: View): Sql {
 const jobsWithNews = (move: Move) => sql`${jobsInView(move, move.until)}
   and (t.version > ${move.since?.version ?? 0} or not ${wasInView(move, move.since)})`;
 
-async function select<Row>({ db, onlyJobIds }: Move, query: () => RawBuilder<Row>): Promise<Row[]> {
-  return onlyJobIds?.length === 0 ? [] : (await query().execute(db.query)).rows;
+async function select<Row>(
+  { db, onlyJobIds }: Move,
+  columns: (keyof Row & string)[],
+  query: () => Sql,
+): Promise<Row[]> {
+  return onlyJobIds?.length === 0 ? [] : db.rows<Row>(columns, query());
 }
 
 /** The next jobs by their end, going away from `after` into the future or the past. */
@@ -115,30 +143,36 @@ export function nextJobs(
   [endsAt, jobId]: Bookmark,
   limit: number,
 ): Promise<JobToSend[]> {
-  return select(move, () => {
-    const [order, beyond] = [sql.raw(direction), sql.raw(direction === 'asc' ? '>' : '<')];
-    const now = holdsAt('o', move.newest);
-    const isTakenAway = wasEver(sql`${now} and ${isSomeoneElses(move, move.until)}`);
-    return sql<JobToSend>`
+  return select<JobToSend>(
+    move,
+    ['jobId', 'startsAt', 'endsAt', 'customerId', 'held', 'takenAway'],
+    () => {
+      const [order, beyond] = [sql.raw(direction), sql.raw(direction === 'asc' ? '>' : '<')];
+      const now = holdsAt('o', move.newest);
+      const isTakenAway = wasEver(sql`${now} and ${isSomeoneElses(move, move.until)}`);
+      // Where it cannot bind it is left out, so that every small update is the same statement.
+      const mayBind = (move.onlyJobIds?.length ?? Infinity) > limit;
+      return sql`
       select p."jobId", p."startsAt", p."endsAt", ${ofSameJob('customerId', now)} as "customerId",
         ${asNumber(isHeld(move))} as held, ${asNumber(isTakenAway)} as "takenAway"
       from ${jobsWithNews(move)} and (p."endsAt", p."jobId") ${beyond} (${String(endsAt)}, ${jobId})
-      order by p."endsAt" ${order}, p."jobId" ${order} limit ${sql.lit(limit)}`;
-  });
+      order by p."endsAt" ${order}, p."jobId" ${order} ${mayBind ? sql`limit ${sql.lit(limit)}` : sql``}`;
+    },
+  );
 }
 
 export async function countJobs(move: Move): Promise<number> {
-  const counted = () => sql<{ count: number }>`select count(*) as count from ${jobsWithNews(move)}`;
-  return (await select(move, counted))[0]?.count ?? 0;
+  const counted = () => sql`select count(*) as count from ${jobsWithNews(move)}`;
+  return (await select<{ count: number }>(move, ['count'], counted))[0]?.count ?? 0;
 }
 
 /** The jobs that were in the earlier view and are not in the later. */
 export async function departedJobs(move: Move): Promise<Departure[]> {
   const { since, until } = move;
-  if (!since) return [];
-  return select(move, () => {
+  if (!since || !move.mayHaveDepartures) return [];
+  return select<Departure>(move, ['jobId', 'reassigned', 'movedTo'], () => {
     const then = holdsAt('o', until.version);
-    return sql<Departure>`
+    return sql`
       select p."jobId",
         ${asNumber(wasEver(sql`${then} and o."assigneeId" <> p."assigneeId"`))} as reassigned,
         ${ofSameJob('startsAt', sql`${then} and o."assigneeId" = p."assigneeId" || ''`)} as "movedTo"

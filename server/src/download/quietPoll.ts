@@ -5,17 +5,14 @@ import { compiledOnce, type Slots } from '../storage/compiledOnce';
 import type { Db } from '../storage/db';
 import type { Mark } from '../storage/marks';
 import type { Cursor } from './cursor';
+import { wasEverTheirs } from './placements';
 
 const quietStatement = (seesAll: boolean) =>
   compiledOnce((query, slot: Slots<'companyId' | 'userId' | 'version' | 'token'>) => {
     const [companyId, version] = [slot('companyId'), slot('version')];
     const newsIn = (table: string) => sql`select 1 from ${sql.id(table)} t
     where t."companyId" = ${companyId} and t.version > ${version}`;
-    // As a value rather than an `exists`, so that no planner starts from the user's placements.
-    // The order keeps it on the job's own, where SQLite would read the company's for each job.
-    const wasTheirs = sql`and (select 1 from "jobPlacements" p where p."companyId" = t."companyId"
-      and p."jobId" = t."jobId" and p."assigneeId" || '' = ${slot('userId')}
-      order by p."fromVersion" limit 1) is not null`;
+    const wasTheirs = sql`and ${wasEverTheirs(slot('userId'))}`;
     const news = [
       ...['users', ...CATALOGUE_TABLES].map(newsIn),
       sql`${newsIn('jobTouches')} ${seesAll ? sql`` : wasTheirs}`,

@@ -1,4 +1,4 @@
-import { CATALOGUE_TABLES, type CatalogueTable } from '@field-service/domain';
+import { CATALOGUE_TABLES } from '@field-service/domain';
 import { sql } from 'kysely';
 import { columnNames } from '../storage/records';
 import type { Bookmark, Cursor, View } from './cursor';
@@ -7,7 +7,8 @@ import type { Move } from './placements';
 
 /* The tables that every phone of a company holds whole. They are read in the order of writing. */
 
-type SharedTable = CatalogueTable | 'users';
+const SHARED_TABLES = ['users', ...CATALOGUE_TABLES] as const;
+type SharedTable = (typeof SHARED_TABLES)[number];
 export type Bookmarks = NonNullable<Cursor['catalogues']>;
 
 const afterVersionOf = (view: Pick<View, 'version'> | null): Bookmark => [
@@ -15,19 +16,36 @@ const afterVersionOf = (view: Pick<View, 'version'> | null): Bookmark => [
   '',
 ];
 
-function rowsAfter({ companyId, since }: Move, table: SharedTable, after?: Bookmark | null) {
+function rowsAfter(
+  { companyId, since }: Pick<Move, 'companyId' | 'since'>,
+  table: SharedTable,
+  after?: Bookmark | null,
+) {
   const [version, id] = after ?? afterVersionOf(since);
   return sql`${sql.id(table)} where "companyId" = ${companyId}
     and (version, id) > (${Number(version) || 0}, ${id})`;
 }
 
+/** Most updates are of jobs alone, and one statement then stands for a read of each table. */
+export async function tablesWithoutNews(move: Pick<Move, 'db' | 'companyId' | 'since'>) {
+  if (!move.since) return [];
+  const hasNews = await Promise.all(
+    SHARED_TABLES.map((table) =>
+      move.db.hasAny(sql`select * from ${rowsAfter(move, table)} order by version, id`),
+    ),
+  );
+  return SHARED_TABLES.filter((_, index) => !hasNews[index]);
+}
+
 export async function addSharedRows(
-  { move, page, pause }: Filling,
+  { move, page, pause, quietTables }: Filling,
   table: SharedTable,
   from: Bookmark | null,
 ): Promise<Reached> {
   let after = from;
+  const isPastView = !from || Number(from[0]) > (move.since?.version ?? 0);
   while (page.roomInRows > 0) {
+    if (isPastView && quietTables.includes(table)) return { after, isDone: true };
     const limit = Math.min(ROWS_PER_READ, page.roomInRows);
     const rows = await move.db.values(
       [...columnNames(table), 'version'],

@@ -1,8 +1,7 @@
 import { TABLES_TAG, type DownloadQuery } from '@field-service/domain';
 import { seesAllJobs, type UserCaller } from '../accounts/callers';
 import type { Services } from '../services';
-import type { Db } from '../storage/db';
-import { formatMark, newestMark, parseMarks, requireMarks, restored } from '../storage/marks';
+import { formatMark, parseMarks, restored } from '../storage/marks';
 import type { Mark } from '../storage/marks';
 import { decodeCursor, type Cursor, type Pass } from './cursor';
 import { newPass } from './pass';
@@ -41,14 +40,19 @@ function usableCursor(query: DownloadQuery, latest: Cursor): Cursor | null {
   return null;
 }
 
+/** The phone's cursor, if its last download ran to the end. */
+export function settledCursor(query: DownloadQuery): Cursor | null {
+  const given = query.cursor ? decodeCursor(query.cursor) : null;
+  return given?.pass || given?.catalogues ? null : given;
+}
+
 /** The phone's next cursor, when there is nothing to send it. */
 export async function cursorIfQuiet(
   { storage }: Services,
   caller: UserCaller,
   query: DownloadQuery,
+  given: Cursor,
 ) {
-  const given = query.cursor && decodeCursor(query.cursor);
-  if (!given || given.pass || given.catalogues) return null;
   if (query.mark && query.mark !== formatMark(given)) return null;
   const newest = await storage.glance((db) => newestIfQuiet(db, caller, given));
   const latest = newest && cursorAt(newest, caller, query);
@@ -57,22 +61,20 @@ export async function cursorIfQuiet(
     : null;
 }
 
-/** Where a page starts from, and the `latest` cursor that the phone could reach. */
-export async function readStart(
-  db: Db,
+/** Where a page starts from, the `latest` cursor that the phone could reach, and the marks to check. */
+export function startOf(
+  newest: Mark & { timeZone: string },
   caller: UserCaller,
   query: DownloadQuery,
-  timeZone: string,
 ) {
-  const latest = cursorAt({ ...(await newestMark(db, caller.companyId)), timeZone }, caller, query);
+  const latest = cursorAt(newest, caller, query);
   const given = usableCursor(query, latest);
   const carried = [...parseMarks(query.mark), ...(given ? [given] : [])];
   const unchecked = new Map(carried.map((mark) => [formatMark(mark), mark]));
   unchecked.delete(formatMark(latest));
-  await requireMarks(db, caller.companyId, [...unchecked.values()]);
   // A pass keeps the view that it set out for, so all its pages agree on which jobs are in it.
   const start: Start = given?.pass
     ? { ...given, pass: given.pass }
-    : { ...given, ...latest, pass: newPass(given, midnight(query.from, 0, timeZone)) };
-  return { start, latest, isFresh: given === null };
+    : { ...given, ...latest, pass: newPass(given, midnight(query.from, 0, newest.timeZone)) };
+  return { start, latest, isFresh: given === null, unchecked: [...unchecked.values()] };
 }

@@ -51,6 +51,11 @@ export async function raiseAttention(
   await db.upsert('attention', rows, { key: KEY, update: (name) => OF_LATEST_CASE.includes(name) });
 }
 
+/** Whether the office has a copy of any of these changes, from when it was refused. */
+export function hasRefusalOf({ db, company }: Commit, changeIds: readonly string[]) {
+  return db.hasAny(db.rowsWith('attention', company.id, 'id', changeIds.map(refusalId)));
+}
+
 /** Keeps a copy of each refused change, once, and closes the items of those now accepted. */
 export async function recordRefusals(
   commit: Commit,

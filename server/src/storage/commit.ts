@@ -1,15 +1,21 @@
-import { toStoredRow } from '@field-service/domain';
+import { toStoredRow, toStoredValues } from '@field-service/domain';
 import type { Company, Row, RowSet, StoredRow } from '@field-service/domain';
 import { instantOf, type Services } from '../services';
 import { recordPlacements } from './jobPlacements';
 import type { Db, WriteOptions } from './db';
 import { newToken, type Mark } from './marks';
-import { requireCompany, selectValues } from './records';
+import { columnNames, requireCompany, selectValues } from './records';
 import { laterJobsOnSameItems } from './repeatJobs';
 import type { RecordTable } from './schema';
 
 /** An arrival number is its commit's version times this, plus a count within the commit. */
 export const ARRIVALS_PER_COMMIT = 2 ** 22;
+
+/** Whether any of these rows is new, or has another value in a column than it had. */
+const differsIn = (edits: readonly { row: Row; before: Row | null }[]) => (column: string) =>
+  edits.some(
+    ({ row, before }) => !before || row[column as keyof Row] !== before[column as keyof Row],
+  );
 
 /** One transaction on one company. Every row that it writes carries its version. */
 export class Commit {
@@ -30,22 +36,31 @@ export class Commit {
     return this.mark.version * ARRIVALS_PER_COMMIT + this.arrivals - count;
   }
 
-  /** `extra` gives the values of columns that only the server has. */
+  /**
+   * `extra` gives the values of columns that only the server has. `mayDiffer` can spare a row that
+   * is there already the writing of some columns, and so of their indexes.
+   */
   putRows<Table extends RecordTable, Each extends Row<Table>>(
     table: Table,
     rows: readonly Each[],
     extra?: (row: Each) => StoredRow,
+    mayDiffer: (column: string) => boolean = () => true,
   ): Promise<void> {
-    const stored = rows.map((row) =>
-      Object.assign(toStoredRow(table, row), extra?.(row), {
-        companyId: this.company.id,
-        version: this.mark.version,
-        arrival: this.nextArrival(),
-      }),
-    );
-    return this.db.upsert(table, stored, {
+    const names = [...columnNames(table), 'version', 'arrival'];
+    // A user's record names its company already.
+    const lacksCompany = !names.includes('companyId');
+    if (lacksCompany) names.push('companyId');
+    if (extra && rows[0]) names.push(...Object.keys(extra(rows[0])));
+    const stored = rows.map((row) => {
+      const values = toStoredValues(table, row);
+      values.push(this.mark.version, this.nextArrival());
+      if (lacksCompany) values.push(this.company.id);
+      if (extra) values.push(...Object.values(extra(row)));
+      return values;
+    });
+    return this.db.upsertValues(table, names, stored, {
       key: ['companyId', 'id'],
-      update: (name) => name !== 'arrival',
+      update: (name) => name === 'version' || (name !== 'arrival' && mayDiffer(name)),
     });
   }
 
@@ -56,9 +71,10 @@ export class Commit {
     const jobIds = new Set<string>();
     const customerIds = new Set<string>();
     for (const table of rows.writtenTables()) {
-      const written = rows.written(table).map(({ row }) => row);
+      const edits = rows.written(table);
+      const written = edits.map(({ row }) => row);
       if (table === 'company') await this.putCompany(written[0] as Company);
-      else await this.putRows(table, written as Row<RecordTable>[]);
+      else await this.putRows(table, written as Row<RecordTable>[], undefined, differsIn(edits));
       for (const row of written) {
         if (table === 'jobs') jobIds.add(row.id);
         else if (table === 'customers') customerIds.add(row.id);
@@ -112,14 +128,15 @@ export function inCommit<Result>(
   services: Services,
   companyId: string,
   work: (commit: Commit) => Promise<Result>,
-  kind: WriteOptions['kind'] = 'send',
+  options: Omit<WriteOptions, 'companyId'> = {},
 ): Promise<Result> {
   return services.storage.write(async (db) => work(await beginCommit(services, db, companyId)), {
-    kind,
+    kind: 'send',
+    ...options,
     companyId,
   });
 }
 
 /** For work that may hold the company's lock for long, such as an import. */
 export const inBulkCommit: typeof inCommit = (services, companyId, work) =>
-  inCommit(services, companyId, work, 'bulk');
+  inCommit(services, companyId, work, { kind: 'bulk' });

@@ -1,4 +1,5 @@
 import { isFinished, type Job } from '@field-service/domain';
+import { sql } from 'kysely';
 import type { Db } from './db';
 
 /** The `toVersion` of a placement that still holds. */
@@ -12,6 +13,11 @@ const placementOf = (job: Job) => ({
   finished: Number(isFinished(job.status)),
 });
 
+function isSamePlacement(one: Job, other: Job): boolean {
+  const others = Object.values(placementOf(other));
+  return Object.values(placementOf(one)).every((value, index) => value === others[index]);
+}
+
 /** Keeps the past as well, so that a download can tell exactly which jobs a phone already has. */
 export async function recordPlacements(
   db: Db,
@@ -19,10 +25,7 @@ export async function recordPlacements(
   version: number,
   jobs: readonly { row: Job; before: Job | null }[],
 ): Promise<void> {
-  const moved = jobs.filter(
-    ({ row, before }) =>
-      !before || JSON.stringify(placementOf(row)) !== JSON.stringify(placementOf(before)),
-  );
+  const moved = jobs.filter(({ row, before }) => !before || !isSamePlacement(row, before));
   if (moved.length === 0) return;
   await db.query
     .updateTable('jobPlacements')
@@ -55,16 +58,12 @@ export async function everAssigned(
   { companyId, userId }: { companyId: string; userId: string },
   jobIds: Iterable<string>,
 ): Promise<Set<string>> {
-  const placements = await db.query
-    .selectFrom('jobPlacements')
-    .select(['jobId', 'assigneeId'])
-    .where('companyId', '=', companyId)
-    .where(db.isIn('jobId', jobIds))
-    // The order keeps SQLite on the index by job, where it would read all of the company's.
-    .orderBy('jobId')
-    .orderBy('fromVersion')
-    .execute();
+  // The order keeps SQLite on the index by job, where it would read all of the company's.
+  const placements = await db.values(
+    ['jobId', 'assigneeId'],
+    sql`${db.rowsWith('jobPlacements', companyId, 'jobId', jobIds)} order by "jobId", "fromVersion"`,
+  );
   return new Set(
-    placements.filter(({ assigneeId }) => assigneeId === userId).map(({ jobId }) => jobId),
+    placements.filter(([, assigneeId]) => assigneeId === userId).map(([jobId]) => jobId as string),
   );
 }

@@ -1,4 +1,5 @@
 import { MARK_SEPARATOR, Refusal } from '@field-service/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Services } from '../services';
 import type { Db } from './db';
 
@@ -48,17 +49,13 @@ export function parseMarks(text: string | null | undefined): Mark[] {
   return marks.map(parseMark);
 }
 
-export async function markAt(
-  db: Db,
-  companyId: string,
-  version: number,
-): Promise<Mark | undefined> {
-  return db.query
-    .selectFrom('commits')
-    .select(['version', 'token'])
-    .where('companyId', '=', companyId)
-    .where('version', '=', version)
-    .executeTakeFirst();
+async function selectMark(db: Db, companyId: string, which: RawBuilder<unknown>) {
+  const query = sql`select * from commits where "companyId" = ${companyId} ${which}`;
+  return (await db.rows<Mark>(['version', 'token'], query)).at(0);
+}
+
+export function markAt(db: Db, companyId: string, version: number): Promise<Mark | undefined> {
+  return selectMark(db, companyId, sql`and version = ${version}`);
 }
 
 /** Throws `server_restored` unless every mark is part of this database's history. */
@@ -67,18 +64,13 @@ export async function requireMarks(
   companyId: string,
   marks: readonly Mark[],
 ): Promise<void> {
-  for (const { version, token } of marks) {
-    if ((await markAt(db, companyId, version))?.token !== token)
-      throw new LostMark({ version, token });
-  }
+  const known = await Promise.all(marks.map(({ version }) => markAt(db, companyId, version)));
+  const lost = marks.find(({ token }, index) => known[index]?.token !== token);
+  if (lost) throw new LostMark(lost);
 }
 
-export function newestMark(db: Db, companyId: string): Promise<Mark> {
-  return db.query
-    .selectFrom('commits')
-    .select(['version', 'token'])
-    .where('companyId', '=', companyId)
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow();
+export async function newestMark(db: Db, companyId: string): Promise<Mark> {
+  const mark = await selectMark(db, companyId, sql`order by version desc limit 1`);
+  if (!mark) throw new Error('A company has no commit');
+  return mark;
 }

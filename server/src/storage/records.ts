@@ -1,6 +1,6 @@
 import { columnsOf, fromStoredRow, fromStoredValues, Refusal } from '@field-service/domain';
-import type { Company, Row, RowSource, StoredValue, TableName } from '@field-service/domain';
-import { sql } from 'kysely';
+import type { Company, Row, ServerRows, StoredValue, TableName } from '@field-service/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from './db';
 import { quickDerivedId } from './quickDerivedId';
 import type { RecordTable } from './schema';
@@ -22,6 +22,8 @@ export interface RowFilter {
   values: Iterable<string>;
   /** Only rows written after this version. */
   after?: number;
+  /** Only rows that meet this condition. */
+  only?: RawBuilder<unknown>;
 }
 
 export const columnNames = (table: TableName): string[] => columnsOf(table).map(({ name }) => name);
@@ -38,10 +40,10 @@ export async function selectValues(
   if (values.length === 0) return [];
   // The plus keeps SQLite off the index by version, which would read the whole company's news.
   const after = filter.after ? sql`and +version > ${filter.after}` : sql``;
+  const only = filter.only ? sql`and (${filter.only})` : sql``;
   const rows = await db.values(
     [...columns, 'arrival'],
-    sql`select * from ${sql.id(table)} where "companyId" = ${companyId}
-      and ${db.isIn(filter.by, values)} ${after}`,
+    sql`${db.rowsWith(table, companyId, filter.by, values)} ${after} ${only}`,
   );
   // SQLite would copy each whole row in order to sort it, which doubles the time of the read.
   const arrival = columns.length;
@@ -69,12 +71,18 @@ export async function selectRecord<Table extends RecordTable>(
   return (await selectRecords(db, companyId, table, { by: 'id', values: [id] }))[0] ?? null;
 }
 
-export function rowSource(db: Db, companyId: string): RowSource {
+export function rowSource(db: Db, companyId: string): ServerRows {
   const select = <Table extends TableName>(table: Table, filter: RowFilter) =>
     selectRecords(db, companyId, table as RecordTable, filter) as Promise<Row<Table>[]>;
   return {
     byIds: (table, values) => select(table, { by: 'id', values }),
     byJobs: (table, values) => select(table, { by: 'jobId', values }),
+    oddLines: (values) =>
+      select('chargeLines', {
+        by: 'jobId',
+        values,
+        only: sql`category = 'discount' or "authorId" is null`,
+      }),
   };
 }
 

@@ -21,15 +21,11 @@ export async function selectJobsOnItems(
   values: readonly string[],
 ): Promise<JobOnItem[]> {
   if (values.length === 0) return [];
-  return db.query
-    .selectFrom('jobs')
-    .select(COLUMNS)
-    .where('companyId', '=', companyId)
-    .where(db.isIn(by, new Set(values)))
-    .where(sql<boolean>`coalesce(serial, "productId") is not null`)
-    .orderBy('scheduledStart', 'desc')
-    .orderBy('number')
-    .execute();
+  return db.rows<JobOnItem>(
+    COLUMNS,
+    sql`${db.rowsWith('jobs', companyId, by, new Set(values))}
+      and coalesce(serial, "productId") is not null order by "scheduledStart" desc, number`,
+  );
 }
 
 /** The jobs that list one of the given jobs as an earlier visit, or did until it was written. */

@@ -5,16 +5,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { transact, type Database } from './db';
 import { Busy, codeOf } from './outages';
 import { EachRow } from './rowSources';
+import { checkpointingWhenIdle } from './idleCheckpoints';
 import type { Schema } from './schema';
 import { SEND_PATIENCE_MS, WriterLine } from './writerLine';
 
 const READERS = 4;
 const CACHED_STATEMENTS = 300;
 const BUSY_TIMEOUT_MS = 5000;
-/** At SQLite's default of 1,000 every full batch would wait for a checkpoint. The log is synced anyway. */
-const CHECKPOINT_PAGES = 8000;
+/** For a new file. Each page of a commit is two calls to the system, so larger ones halve its time. */
+const PAGE_BYTES = 8192;
+/** For a writer that is never idle. At SQLite's default of 1,000, most full batches would wait for one. */
+const CHECKPOINT_PAGES = 4000;
 /** Ids are random, so a large import writes all over its indexes. Memory is taken only as needed. */
-const WRITER_CACHE_KIB = 256 * 1024;
+const WRITER_CACHE_KIB = 64 * 1024;
 const LOCK_POLL_MS = 20;
 const LOCK_WAIT_MS = 120_000;
 
@@ -61,7 +64,7 @@ async function beginWhenFree(run: (statement: string) => Promise<unknown>, patie
   throw new Busy();
 }
 
-function database(connections: Sqlite.Database[]): Database {
+function database(connections: Sqlite.Database[], afterWrite = () => {}): Database {
   const [writer, ...others] = connections.map(kyselyOver);
   if (!writer) throw new Error('A database needs a connection');
   const readers = others.length > 0 ? others : [writer];
@@ -84,7 +87,7 @@ function database(connections: Sqlite.Database[]): Database {
     glance: (work) => opened.read(work),
     write: (work, { kind } = {}) =>
       line.join(kind === 'send' ? SEND_PATIENCE_MS : LOCK_WAIT_MS, (leftMs) =>
-        transact(writer, 'sqlite', (run) => beginWhenFree(run, leftMs), work),
+        transact(writer, 'sqlite', (run) => beginWhenFree(run, leftMs), work).finally(afterWrite),
       ),
     async close() {
       // Each waits for the work ahead of it. The writer goes last, and folds in the log.
@@ -101,6 +104,7 @@ export function openSqliteFile(path: string): Database {
   // SQLite gives its log files the mode of the database file.
   closeSync(openSync(path, 'a', 0o600));
   const writer = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  writer.pragma(`page_size = ${PAGE_BYTES}`);
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('busy_timeout = 0');
@@ -112,7 +116,7 @@ export function openSqliteFile(path: string): Database {
     { length: READERS },
     () => new Sqlite(path, { readonly: true, timeout: BUSY_TIMEOUT_MS }),
   );
-  return database([writer, ...readers]);
+  return database([writer, ...readers], checkpointingWhenIdle(writer));
 }
 
 /** One connection serves reads and writes in turn. `image` is an earlier `serialize()`. */

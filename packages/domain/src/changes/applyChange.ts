@@ -19,11 +19,17 @@ export interface Applied extends Effect {
 
 /** Every conflict that is written into a job's history is also put before the office. */
 export function conflictAttention(writes: readonly Write[]): AttentionDraft[] {
-  return writes.flatMap(({ table, row }) =>
-    table === 'history' && row.kind === 'conflict'
-      ? [{ kind: 'conflict', jobId: row.jobId, text: `${row.text}.`, conflict: row.detail }]
-      : [],
-  );
+  const attention: AttentionDraft[] = [];
+  for (const { table, row } of writes) {
+    if (table !== 'history' || row.kind !== 'conflict') continue;
+    attention.push({
+      kind: 'conflict',
+      jobId: row.jobId,
+      text: `${row.text}.`,
+      conflict: row.detail,
+    });
+  }
+  return attention;
 }
 
 /** Work in the field is a fact, so it is taken whatever became of the job, and flagged. */

@@ -25,6 +25,8 @@ export const FOLLOW_UP_TABLES: readonly JobTable[] = [
 
 /** Runs the rules that one cause's edits to one job set off, and puts what they write. */
 export function followUp(rows: RowSet, cause: Cause, causeEdits: readonly Edit[]) {
+  if (!causeEdits.some(({ table }) => isFollowed(table)))
+    return { edits: [], attention: [], settled: [] };
   const { id, occasion, company, onServer, now } = cause;
   const { jobId } = occasion;
   const soFar = [...causeEdits];
@@ -34,7 +36,7 @@ export function followUp(rows: RowSet, cause: Cause, causeEdits: readonly Edit[]
   for (const { rule, tables } of readers) {
     const watched: readonly TableName[] = rule.watches;
     const job = soFar.some(({ table }) => watched.includes(table)) && rows.get('jobs', jobId);
-    if (!job) continue;
+    if (!job || rule.concerns?.(job, rows) === false) continue;
     const declared = { by: 'A follow-up rule', jobId, tables, refs: [] };
     const effect = rule.follow({
       id,

@@ -77,6 +77,8 @@ interface KindBase<Entity, Op, Schema extends z.ZodType, KindStep> {
   jobTables?: readonly JobTable[];
   /** More such tables, which it needs for some payloads only. */
   jobTablesFor?(payload: z.output<Schema>): readonly JobTable[];
+  /** With this payload it writes one line that is no discount, and looks at no other on the server. */
+  onlyAddsLine?(payload: z.output<Schema>): boolean;
   /** More such tables, which only `checkEntry` reads. */
   entryTables?: readonly JobTable[];
   checkEntry?(step: KindStep): EntryProblem | null;

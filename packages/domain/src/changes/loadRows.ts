@@ -15,20 +15,36 @@ export interface RowSource {
 /** What the rows are for: the server's verdict, a user's save, or a replay over a download. */
 export type Purpose = 'server' | 'entry' | 'replay';
 
-function note<Table>(wanted: Map<Table, Set<string>>, table: Table, id: string): void {
-  wanted.set(table, (wanted.get(table) ?? new Set<string>()).add(id));
+function note<Key>(wanted: Map<Key, Set<string>>, key: Key, id: string): void {
+  const ids = wanted.get(key);
+  if (ids) ids.add(id);
+  else wanted.set(key, new Set([id]));
 }
 
-export const tablesWritten = (kind: ChangeKind): TableName[] => [
+/** A batch asks the same of a few kinds a thousand times. */
+function onceEach<Value>(find: (kind: ChangeKind) => Value): (kind: ChangeKind) => Value {
+  const known = new Map<ChangeKind, Value>();
+  return (kind) => {
+    if (!known.has(kind)) known.set(kind, find(kind));
+    return known.get(kind) as Value;
+  };
+}
+
+export const tablesWritten = onceEach((kind): readonly TableName[] => [
   kind.table,
   'history',
   ...(kind.writes ?? []),
-];
+]);
+
+const tablesAlwaysRead = onceEach((kind): readonly JobTable[] => [
+  ...(kind.jobTables ?? []),
+  ...(tablesWritten(kind).some(isFollowed) ? FOLLOW_UP_TABLES : []),
+]);
 
 /** The tables from which a change needs all of its job's rows: for itself, and for what follows it. */
-export function tablesRead({ kind, payload }: CheckedChange): JobTable[] {
-  const following = tablesWritten(kind).some(isFollowed) ? FOLLOW_UP_TABLES : [];
-  return [...(kind.jobTables ?? []), ...(kind.jobTablesFor?.(payload) ?? []), ...following];
+export function tablesRead({ kind, payload }: CheckedChange): readonly JobTable[] {
+  const more = kind.jobTablesFor?.(payload);
+  return more?.length ? [...more, ...tablesAlwaysRead(kind)] : tablesAlwaysRead(kind);
 }
 
 /** Reads all that a run of changes declares, in at most two queries a table, all asked at once. */
@@ -49,10 +65,8 @@ export async function loadRows(
     if (purpose === 'server' && kind.table === 'history') {
       for (const id of bookingIds(change, change.entityId)) note(byId, 'history', id);
     }
-    const entryTables = purpose === 'entry' ? kind.entryTables : undefined;
-    for (const table of [...tablesRead(change), ...(entryTables ?? [])]) {
-      note(byJob, table, jobId);
-    }
+    for (const table of tablesRead(change)) note(byJob, table, jobId);
+    if (purpose === 'entry') for (const table of kind.entryTables ?? []) note(byJob, table, jobId);
   }
   byId.delete('company');
 

@@ -24,7 +24,10 @@ function inner<Key, Value>(maps: Map<Key, Map<string, Value>>, key: Key): Map<st
 
 /** The rows that a run of changes reads and writes, in memory, so that storage works in sets. */
 export class RowSet {
-  /** By job, what the server's balance has beyond this release's sum. Only a phone fills it. */
+  /**
+   * By job, what its balance has beyond the sum of these rows: on a phone, what this release cannot
+   * account for, and on the server, the lines that were left unread.
+   */
   readonly carried = new Map<string, number>();
   private readonly byId = new Map<TableName, Map<string, Row>>();
   private readonly byJob = new Map<TableName, Map<string, Map<string, Row>>>();
@@ -45,6 +48,14 @@ export class RowSet {
     inner(this.byId, table).set(row.id, row);
     if (isJobTable(table)) {
       inner(inner(this.byJob, table), (row as Row<JobTable>).jobId).set(row.id, row);
+    }
+  }
+
+  /** Takes in all of some jobs' rows. Any that were held already take their place in this order. */
+  holdAfresh<Table extends JobTable>(table: Table, rows: readonly Row<Table>[]): void {
+    for (const row of rows) {
+      this.byJob.get(table)?.get(row.jobId)?.delete(row.id);
+      this.hold(table, row);
     }
   }
 

@@ -36,6 +36,11 @@ export interface JobRule {
   watches: readonly (JobTable | 'jobs')[];
   /** More tables from which it reads the job's rows. */
   reads?: readonly JobTable[];
+  /**
+   * False for a job that it has nothing to say about, whatever was written. Of the job's lines it
+   * may look only for discounts, so that the server need not read the rest: see `openBills.ts`.
+   */
+  concerns?(job: Job, rows: RowReader): boolean;
   /** Pure, and never refuses. It writes only rows of its own job, and only those that differ. */
   follow(step: RuleStep): RuleEffect;
 }

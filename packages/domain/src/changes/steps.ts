@@ -21,7 +21,7 @@ export function stepOf(
   rows: RowSet,
   change: CheckedChange,
   context: ChangeContext,
-  moreTables: readonly TableName[] = [],
+  moreTables?: readonly TableName[],
 ): JobStep<unknown> {
   const { id, entityId, at, payload, jobId, earlier } = change;
   const { actor, now, purpose } = context;
@@ -37,7 +37,7 @@ export function stepOf(
     rows: declaredRows(rows, {
       by: change.name,
       jobId,
-      tables: [...tablesRead(change), ...moreTables],
+      tables: moreTables ? [...tablesRead(change), ...moreTables] : tablesRead(change),
       refs: [targetOf(change), ...needsOf(change)],
     }),
     now,

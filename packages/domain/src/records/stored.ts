@@ -50,6 +50,14 @@ export function toStoredRow<Table extends TableName>(table: Table, row: Row<Tabl
   return convert(table, row, toStoredValue) as StoredRow;
 }
 
+/** In the order of `columnsOf`. */
+export function toStoredValues<Table extends TableName>(
+  table: Table,
+  row: Row<Table>,
+): StoredValue[] {
+  return columns[table].map((column) => toStoredValue(column, row[column.name as keyof Row]));
+}
+
 /** Keeps only the record's own fields, so a side's private columns never leak. */
 export function fromStoredRow<Table extends TableName>(table: Table, stored: object): Row<Table> {
   return convert(table, stored, fromStoredValue) as Row<Table>;
@@ -62,6 +70,9 @@ export function fromStoredValues<Table extends TableName>(
 ): Row<Table> {
   const row: Record<string, unknown> = { ...blankRows[table] };
   let index = 0;
-  for (const column of columns[table]) row[column.name] = fromStoredValue(column, values[index++]);
+  for (const column of columns[table]) {
+    const value = values[index++];
+    if (value !== null) row[column.name] = fromStoredValue(column, value);
+  }
   return row as Row<Table>;
 }

@@ -70,6 +70,7 @@ export const addChargeLine = jobChange({
   writes: ['discounts'],
   jobTablesFor: ({ replacesId }) =>
     replacesId ? [...rivalTables(replacesId), 'partAssignments'] : [],
+  onlyAddsLine: ({ replacesId, category }) => !replacesId && category !== 'discount',
   checkEntry(step) {
     const added = lineOf(step);
     const removedId = added.replacesId;

@@ -20,8 +20,8 @@ export const discountLimit = ({ discountLimitPercent }: Company): number =>
 export const discountsFollow: JobRule = {
   watches: ['chargeLines', 'orderLines', 'discounts'],
   reads: BILL_TABLES,
+  concerns: (job, rows) => rows.ofJob('discounts', job.id).length > 0,
   follow({ rows, job, occasion }) {
-    if (rows.ofJob('discounts', job.id).length === 0) return {};
     const moves = discountLineMoves(billRecords(rows, job.id), occasion.at);
     return { writes: moves.map((line) => write('chargeLines', line)) };
   },
@@ -46,9 +46,10 @@ export function discountGiven(billTo: BillTo, records: BillRecords, company: Com
 export const largeDiscount: JobRule = {
   watches: discountsFollow.watches,
   reads: BILL_TABLES,
+  concerns: (job, rows) =>
+    rows.ofJob('chargeLines', job.id).some(({ category }) => category === 'discount'),
   follow({ rows, before, job, company, onServer }) {
-    const lines = rows.ofJob('chargeLines', job.id);
-    if (!onServer || !lines.some(({ category }) => category === 'discount')) return {};
+    if (!onServer) return {};
     const now = billRecords(rows, job.id);
     const isAnyOver = (records: BillRecords) =>
       BILL_TO.some((billTo) => discountGiven(billTo, records, company).isOverLimit);

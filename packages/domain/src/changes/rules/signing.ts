@@ -28,5 +28,6 @@ function describeChange(job: Job, rows: RowReader, currency: string): string | n
 /** A signature's own arrival counts too, since the office may have changed the job before it. */
 export const changedAfterSigning: JobRule = {
   watches: ['signatures', 'jobs', ...BILL_TABLES],
+  concerns: (job, rows) => rows.ofJob('signatures', job.id).length > 0,
   follow: whileTrue('changed_after_signing', describeChange),
 };

@@ -71,6 +71,7 @@ function newlyOutgrown(now: JobState, earlier: JobState | null): number | null {
 export const totalMoved: JobRule = {
   watches: ['jobs', ...BILL_TABLES],
   reads: ['signatures'],
+  concerns: (job) => isFinished(job.status),
   follow({ rows, before, job, company, onServer }) {
     const now = onServer && finishedState(rows, job.id);
     if (!now) return {};
