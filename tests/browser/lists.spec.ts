@@ -58,3 +58,21 @@ test("a row keeps what is typed in its sheet as the office's entries push it dow
   await expect(shown(page, 'history-row')).toHaveCount(10);
   await expect(field(onTop(page), 'Reason')).toHaveValue('Half a reas');
 });
+
+test('a list keeps its rows built behind another tab, so that it comes back whole', async ({
+  page,
+  office,
+  device,
+}) => {
+  await openOffline({ page, office, device }, serviceJob({ notes: notes(3) }));
+  await openTab(page, 'History');
+  await expect(shown(page, 'history-row')).toHaveCount(3);
+  const row = await shown(page, 'history-row').first().elementHandle();
+  await openTab(page, 'Charges');
+  await page.waitForTimeout(300);
+  await page.getByRole('button', { name: 'Show customer' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'History');
+  await expect(shown(page, 'history-row')).toHaveCount(3);
+  expect(await row.evaluate((element) => element.isConnected)).toBe(true);
+});
