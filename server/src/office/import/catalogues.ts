@@ -57,11 +57,10 @@ export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void
   const stored = await selectValues(commit.db, commit.company.id, 'spareParts', filter, columns);
   const byCode = new Map(
     stored.map((values) => {
-      const part = {
-        ...fromStoredValues('spareParts', values),
+      const part = Object.assign(fromStoredValues('spareParts', values), {
         importedQty: values.at(-2) as number | null,
         countRef: values.at(-1) as string | null,
-      };
+      });
       return [part.code, part];
     }),
   );
@@ -75,13 +74,9 @@ export async function importSpareParts(chunk: Chunk<'spareParts'>): Promise<void
     const count = newCount(record, known);
     const { importedQty, countRef } = count ?? known ?? NO_COUNT;
     const stockQty = known && !count ? known.stockQty : product.stockQty;
-    const part = {
-      ...product,
-      stockQty,
-      cost: given(record.cost, known?.cost ?? null),
-      importedQty,
-      countRef,
-    };
+    const cost = given(record.cost, known?.cost ?? null);
+    // Adding fields after a spread gives each part a hidden class of its own, of about a kilobyte.
+    const part = Object.assign(product, { stockQty, cost, importedQty, countRef });
     const tally = compare('spareParts', known, part);
     if (count) counted.push(part);
     else if (tally !== 'unchanged') changed.push(part);

@@ -13,8 +13,11 @@ import { companyRecord, recordSchemas, type ImportKey, type ImportRecord } from 
 import { compare, type Chunk, type Entry, type ImportOptions, type Tally } from './step';
 import { importUsers } from './users';
 
-/** Other requests get their turn between chunks. A job brings a dozen rows or so with it. */
-const RECORDS_PER_CHUNK = 2000;
+/**
+ * Other requests get their turn between chunks, and a small one's garbage is collected early.
+ * A job brings a dozen rows or so with it.
+ */
+const RECORDS_PER_CHUNK = 500;
 const JOBS_PER_CHUNK = 200;
 const KEYS = Object.keys(recordSchemas) as ImportKey[];
 const list = z.custom<unknown[]>(Array.isArray, 'must be a list').optional();
