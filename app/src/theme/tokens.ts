@@ -73,7 +73,8 @@ export const lightTheme = {
   space: { xs: 4, sm: 8, md: 12, gutter: 16, lg: 20, xl: 28, xxl: 36 },
   radius: { sm: 6, segment: 10, md: 12, button: 14, lg: 16, xl: 24, pill: 999 },
   size: { touch: 48, field: 56, textArea: 120, header: 56, tabBar: 60, dialog: 360, column: 720 },
-  motionMs: { slide: 160, rise: 120 },
+  // A spinner waits out `patience`. For quicker work it would only flash, and delay the answer.
+  motionMs: { slide: 160, rise: 120, patience: 200 },
   shadow: { card: '0 2px 6px rgba(0, 0, 0, 0.05)', raised: '0 6px 20px rgba(15, 23, 42, 0.22)' },
   /** The most that text may grow in a bar or a field's border, where it has no room to wrap. */
   tightFontScale: 1.4,

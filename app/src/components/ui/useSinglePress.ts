@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
-
-/** Most work is done by then. A spinner for less would only flash, and delay the answer. */
-const PATIENCE_MS = 200;
+import { useTheme } from '@/theme';
 
 /** Drops further presses for as long as the promise of the first is open. */
 export function useSinglePress(onPress: () => unknown) {
+  const { patience } = useTheme().motionMs;
   const running = useRef(false);
   const [isSlow, setSlow] = useState(false);
 
@@ -13,7 +12,7 @@ export function useSinglePress(onPress: () => unknown) {
     const result = onPress();
     if (!(result instanceof Promise)) return;
     running.current = true;
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    const timer = setTimeout(() => setSlow(true), patience);
     void result.finally(() => {
       clearTimeout(timer);
       running.current = false;

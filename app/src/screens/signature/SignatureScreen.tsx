@@ -24,7 +24,7 @@ function Signing({ detail, step }: { detail: JobDetail; step: Step }) {
   if (statement)
     return <SigningForm detail={detail} present={statement} completes={step === 'complete'} />;
   return (
-    <Screen>
+    <Screen layout="fill">
       <Loading />
     </Screen>
   );
